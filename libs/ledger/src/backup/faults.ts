@@ -1,0 +1,35 @@
+import type { Refusal } from "../core/outcome";
+
+export type BackupTable =
+    | "households"
+    | "members"
+    | "categories"
+    | "bills"
+    | "shares"
+    | "payments"
+    | "changes"
+    | "settings";
+
+/** Rows count from 1. */
+export interface RowPlace {
+    table: BackupTable | "header";
+    row: number;
+}
+
+/** Why a file is not a valid backup. */
+export type BackupFault =
+    | { code: "tooLarge" | "tooDeep" | "notUtf8" | "notJson" | "noFormat" | "unknownFormat" }
+    | { code: "missingTable"; table: BackupTable }
+    | ({ code: "repeatedId" } & RowPlace)
+    | ({ code: "orphan"; field: string } & RowPlace)
+    | ({ code: "badRow"; field: string; refusal: Refusal } & RowPlace);
+
+/** Carries a fault out of the reader's nested loops. It never leaves the reader. */
+export class InvalidBackup extends Error {
+    readonly fault: BackupFault;
+
+    constructor(fault: BackupFault) {
+        super(fault.code);
+        this.fault = fault;
+    }
+}

@@ -1,0 +1,47 @@
+import { LIMITS } from "../core/limits";
+import { InvalidBackup } from "./faults";
+import { BACKUP_FORMAT } from "./format";
+
+const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Array.from('"\\[]{}', (mark) =>
+    mark.charCodeAt(0)
+);
+/** The shortest real row is longer than this, so a file with more containers for its size is no backup. */
+const CHARACTERS_PER_CONTAINER = 20;
+const FREE_CONTAINERS = 1000;
+
+/** JSON.parse would take gigabytes over a file of nothing but brackets, so they are counted first. */
+function nestsTooMuch(text: string): boolean {
+    let depth = 0;
+    let containersLeft = FREE_CONTAINERS + text.length / CHARACTERS_PER_CONTAINER;
+    let inString = false;
+    for (let at = 0; at < text.length; at++) {
+        const code = text.charCodeAt(at);
+        if (code === QUOTE) inString = !inString;
+        else if (inString) at += code === BACKSLASH ? 1 : 0;
+        else if (code === CLOSE_LIST || code === CLOSE_OBJECT) depth--;
+        else if (code === OPEN_LIST || code === OPEN_OBJECT) {
+            if (++depth > LIMITS.backupDepth || --containersLeft < 0) return true;
+        }
+    }
+    return false;
+}
+
+function parseJson(text: string): unknown {
+    try {
+        // JSON's own white space does not include a byte-order mark; trim's does.
+        return JSON.parse(text.trim());
+    } catch {
+        throw new InvalidBackup({ code: "notJson" });
+    }
+}
+
+export function parseFile(text: string): Record<string, unknown> {
+    if (text.length > LIMITS.backupBytes) throw new InvalidBackup({ code: "tooLarge" });
+    // The app never stores U+FFFD, so it can only stand for bytes that were not UTF-8.
+    if (text.includes("\ufffd")) throw new InvalidBackup({ code: "notUtf8" });
+    if (nestsTooMuch(text)) throw new InvalidBackup({ code: "tooDeep" });
+    const file = parseJson(text);
+    if (typeof file !== "object" || file === null || !("format" in file)) throw new InvalidBackup({ code: "noFormat" });
+    if (file.format !== BACKUP_FORMAT) throw new InvalidBackup({ code: "unknownFormat" });
+    return file;
+}

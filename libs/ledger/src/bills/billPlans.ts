@@ -1,0 +1,91 @@
+import { differenceOf, recordChange } from "../changes/record";
+import { whenValid } from "../core/fields";
+import { findById } from "../core/lists";
+import { accept, type Outcome, type Refusal, refuse, type Stamp } from "../core/outcome";
+import type { Bill, BillFacts, Directory, Instant } from "../core/records";
+import { factsOf, planStoring, withFacts } from "./billFacts";
+import { type BillTerms, billTermsSchema } from "./billRules";
+import { withOpeningReading } from "./readings";
+import { allot, splitRefusal } from "./split";
+import { shareOf } from "./standing";
+
+/** Archived members and categories stay on the bills that have them, and join no others. */
+function archiveRefusal(terms: BillTerms, edited: Bill | undefined, directory: Directory): Refusal | null {
+    if (terms.categoryId !== edited?.categoryId && findById(directory.categories, terms.categoryId)?.archived) {
+        return { code: "archivedCategory" };
+    }
+    const joining = terms.parts.filter(({ memberId }) => !edited || !shareOf(edited, memberId));
+    return joining.some(({ memberId }) => findById(directory.members, memberId)?.archived)
+        ? { code: "archivedMember" }
+        : null;
+}
+
+function whenAllotted(
+    input: BillTerms,
+    edited: Bill | undefined,
+    directory: Directory,
+    next: (facts: BillFacts) => Outcome
+): Outcome {
+    return whenValid(billTermsSchema, input, (terms) => {
+        const refusal = splitRefusal(terms) ?? archiveRefusal(terms, edited, directory);
+        const { parts: _parts, ...fields } = terms;
+        return refusal ? refuse(refusal) : next({ ...fields, split: allot(terms, edited) });
+    });
+}
+
+export function planNewBill(
+    { id, householdId }: Pick<Bill, "id" | "householdId">,
+    input: BillTerms,
+    directory: Directory,
+    stamp: Stamp
+): Outcome {
+    return whenAllotted(input, undefined, directory, (facts) => {
+        const { split: _split, ...fields } = facts;
+        const blank = { id, householdId, ...fields, createdAt: stamp.now, updatedAt: stamp.now, shares: [] };
+        return planStoring(withFacts(blank, facts, stamp), undefined, directory);
+    });
+}
+
+function planFacts(bill: Bill, facts: BillFacts, directory: Directory, stamp: Stamp): Outcome {
+    const difference = differenceOf(factsOf(bill), facts);
+    if (!difference) return accept({});
+    const edited = withFacts(bill, facts, stamp);
+    const outcome = planStoring(edited, bill, directory);
+    if (!outcome.ok) return outcome;
+    const change = recordChange({ kind: "billEdited", ...difference }, [edited, bill], directory, stamp);
+    return accept({ ...outcome.writes, changes: [change] });
+}
+
+export interface BillEdit {
+    terms: BillTerms;
+    /** The version that the keeper was looking at, so that an edit never undoes one that it has not seen. */
+    seenUpdatedAt: Instant;
+}
+
+/** `follower` is a later bill whose opening reading is corrected along with this bill's current one. */
+export function planBillEdit(
+    bill: Bill,
+    { terms, seenUpdatedAt }: BillEdit,
+    follower: Bill | undefined,
+    directory: Directory,
+    stamp: Stamp
+): Outcome {
+    const outcome = whenAllotted(terms, bill, directory, (facts) => planFacts(bill, facts, directory, stamp));
+    if (!outcome.ok || !outcome.writes.bills) return outcome;
+    if (seenUpdatedAt !== bill.updatedAt) return refuse({ code: "changedMeanwhile" });
+    if (!follower?.readings || !terms.readings) return outcome;
+
+    const readings = withOpeningReading(follower.readings, terms.readings.current);
+    const corrected = planFacts(follower, { ...factsOf(follower), readings }, directory, stamp);
+    if (!corrected.ok) return corrected;
+    const both = [outcome.writes, corrected.writes];
+    return accept({
+        bills: both.flatMap((writes) => writes.bills ?? []),
+        changes: both.flatMap((writes) => writes.changes ?? []),
+    });
+}
+
+export function planBillDeletion(bill: Bill, directory: Directory, stamp: Stamp): Outcome {
+    const change = recordChange({ kind: "billDeleted", bill }, [bill], directory, stamp);
+    return accept({ deleted: { bills: [bill.id] }, changes: [change] });
+}

@@ -1,0 +1,57 @@
+import { gapBetween } from "../calendar/periods";
+import type { Bill, Period, Readings } from "../core/records";
+import { dailyUse, openingReading } from "./readings";
+import { lastReadingBy } from "./series";
+
+const RECENT_BILLS = 12;
+const UNUSUAL_FACTOR = 3;
+
+/** Something worth a second look. A notice never blocks saving. */
+export type Notice =
+    | { code: "repeats" | "overlaps"; other: Bill }
+    | { code: "gapBefore" | "gapAfter"; days: number }
+    | { code: "readingJump"; expected: number }
+    | { code: "highAmount" | "highUse"; highest: number };
+
+/** As much of a bill as has been typed so far. */
+export interface BillSketch extends Period {
+    amountMinor: number | null;
+    readings: Readings | null;
+}
+
+function periodNotices(sketch: Period, others: readonly Bill[], earlier: readonly Bill[]): Notice[] {
+    const twin = others.find((bill) => bill.periodStart === sketch.periodStart && bill.periodEnd === sketch.periodEnd);
+    if (twin) return [{ code: "repeats", other: twin }];
+    const notices: Notice[] = [];
+    const other = others.find((bill) => bill.periodStart < sketch.periodEnd && sketch.periodStart < bill.periodEnd);
+    if (other) notices.push({ code: "overlaps", other });
+    const next = others[others.length - earlier.length - 1];
+    const daysBefore = earlier[0] ? gapBetween(earlier[0], sketch) : 0;
+    const daysAfter = next ? gapBetween(sketch, next) : 0;
+    if (daysBefore > 0) notices.push({ code: "gapBefore", days: daysBefore });
+    if (daysAfter > 0) notices.push({ code: "gapAfter", days: daysAfter });
+    return notices;
+}
+
+function unusual(code: "highAmount" | "highUse", value: number, recent: number[]): Notice[] {
+    const highest = Math.max(0, ...recent);
+    return highest > 0 && value > UNUSUAL_FACTOR * highest ? [{ code, highest }] : [];
+}
+
+/** `others` is the bill's series without the bill itself. */
+export function noticesFor(sketch: BillSketch, others: readonly Bill[]): Notice[] {
+    const earlier = others.filter((bill) => bill.periodEnd <= sketch.periodEnd);
+    const recent = earlier.slice(0, RECENT_BILLS);
+    const amounts = recent.map((bill) => bill.amountMinor);
+    const notices = [
+        ...periodNotices(sketch, others, earlier),
+        ...unusual("highAmount", sketch.amountMinor ?? 0, amounts),
+    ];
+    if (!sketch.readings) return notices;
+    const expected = lastReadingBy(earlier, sketch.periodEnd);
+    if (expected !== null && expected !== openingReading(sketch.readings)) {
+        notices.push({ code: "readingJump", expected });
+    }
+    const uses = recent.map((bill) => (bill.readings ? dailyUse(bill.readings, bill) : 0));
+    return [...notices, ...unusual("highUse", dailyUse(sketch.readings, sketch), uses)];
+}

@@ -1,0 +1,40 @@
+import { dayCount } from "../calendar/days";
+import { scaleRounded } from "../core/arithmetic";
+import { READING_DECIMALS } from "../core/limits";
+import type { Refusal } from "../core/outcome";
+import type { Bill, Period, ReadingPair, Readings } from "../core/records";
+
+/** A unit price has this many more decimals than the currency. */
+export const UNIT_COST_EXTRA_DECIMALS = 2;
+
+export const consumptionOf = (pair: ReadingPair): number => pair.current - pair.previous;
+
+/** Counts the old meter's last stretch too. */
+export function totalUse(readings: Readings): number {
+    return consumptionOf(readings) + (readings.oldMeter ? consumptionOf(readings.oldMeter) : 0);
+}
+
+export const dailyUse = (readings: Readings, period: Period): number =>
+    scaleRounded(totalUse(readings), 1, dayCount(period));
+
+/** The whole amount, fixed charges included, over the use. Null when nothing was used. */
+export function unitCost({ amountMinor, readings }: Bill): number | null {
+    const use = readings ? totalUse(readings) : 0;
+    return use === 0 ? null : scaleRounded(amountMinor, 10 ** (READING_DECIMALS + UNIT_COST_EXTRA_DECIMALS), use);
+}
+
+/** The reading that should continue from the bill before. */
+export const openingReading = (readings: Readings): number => (readings.oldMeter ?? readings).previous;
+
+export function withOpeningReading(readings: Readings, previous: number): Readings {
+    return readings.oldMeter
+        ? { ...readings, oldMeter: { ...readings.oldMeter, previous } }
+        : { ...readings, previous };
+}
+
+export const pairRefusal = (pair: ReadingPair): Refusal | null =>
+    consumptionOf(pair) < 0 ? { code: "readingOrder" } : null;
+
+export function readingsRefusal(readings: Readings | null): Refusal | null {
+    return readings && (pairRefusal(readings) ?? (readings.oldMeter && pairRefusal(readings.oldMeter)));
+}

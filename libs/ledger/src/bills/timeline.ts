@@ -1,0 +1,22 @@
+import type { Bill, Change, Day, Instant, Payment } from "../core/records";
+import { compareText } from "../core/text";
+
+export type TimelineEvent = { key: string; day: Day } & (
+    | { kind: "added" }
+    | { kind: "paid"; memberId: string; payment: Payment }
+    | { kind: "changed"; change: Change }
+);
+
+/** Oldest first. A payment stands on the day it was paid, which may be before the bill was typed in. */
+export function timelineOf(bill: Bill, changes: readonly Change[], dayOf: (at: Instant) => Day): TimelineEvent[] {
+    const events: TimelineEvent[] = [{ kind: "added", key: bill.id, day: dayOf(bill.createdAt) }];
+    for (const { memberId, payments } of bill.shares) {
+        for (const payment of payments) {
+            events.push({ kind: "paid", key: payment.id, day: payment.paidOn, memberId, payment });
+        }
+    }
+    for (const change of changes) {
+        if (change.billId === bill.id) events.push({ kind: "changed", key: change.id, day: dayOf(change.at), change });
+    }
+    return events.sort((left, right) => compareText(left.day, right.day));
+}

@@ -1,0 +1,42 @@
+import { DateTime } from "luxon";
+import type { Day, Month, Period } from "../core/records";
+
+export interface DayRange {
+    from?: Day | null;
+    to?: Day | null;
+}
+
+export const yearOf = (day: Day | Month): number => Number(day.slice(0, 4));
+export const monthNumberOf = (day: Day | Month): number => Number(day.slice(5, 7));
+export const dayNumberOf = (day: Day): number => Number(day.slice(8, 10));
+export const monthOf = (day: Day): Month => day.slice(0, 7);
+
+export const toMonth = (year: number, month: number): Month =>
+    `${String(year).padStart(4, "0")}-${String(month).padStart(2, "0")}`;
+export const toDay = (year: number, month: number, day: number): Day =>
+    `${toMonth(year, month)}-${String(day).padStart(2, "0")}`;
+
+// In UTC every day has 24 hours, whatever the device's zone.
+const toDateTime = (day: Day): DateTime => DateTime.utc(yearOf(day), monthNumberOf(day), dayNumberOf(day));
+
+export function shiftDay(day: Day, by: { months?: number; days?: number }): Day {
+    const shifted = toDateTime(day).plus(by);
+    return toDay(shifted.year, shifted.month, shifted.day);
+}
+
+export const shiftMonth = (month: Month, months: number): Month => monthOf(shiftDay(`${month}-01`, { months }));
+
+export const daysBetween = (from: Day, to: Day): number =>
+    (toDateTime(to).toMillis() - toDateTime(from).toMillis()) / 86_400_000;
+
+/** Both ends count. */
+export const dayCount = (period: Period): number => daysBetween(period.periodStart, period.periodEnd) + 1;
+
+export const inRange = (day: Day, { from, to }: DayRange): boolean => (!from || day >= from) && (!to || day <= to);
+
+export const rangeOfMonths = (first: Month, last: Month): { from: Day; to: Day } => ({
+    from: `${first}-01`,
+    to: shiftDay(`${last}-01`, { months: 1, days: -1 }),
+});
+
+export const rangeOfYear = (year: number): { from: Day; to: Day } => rangeOfMonths(toMonth(year, 1), toMonth(year, 12));

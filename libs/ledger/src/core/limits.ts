@@ -1,0 +1,24 @@
+export const PERCENT_DECIMALS = 2;
+export const READING_DECIMALS = 3;
+export const WHOLE_PERCENT = 100 * 10 ** PERCENT_DECIMALS;
+
+/** Every limit is inclusive. Text lengths count Unicode code points. */
+export const LIMITS = {
+    amountMinor: 100_000_000,
+    reading: 999_999_999_999,
+    firstYear: 1900,
+    lastYear: 2199,
+    householdName: 60,
+    address: 200,
+    memberName: 40,
+    categoryName: 40,
+    unit: 12,
+    icon: 60,
+    note: 500,
+    search: 100,
+    cycleStartDay: 28,
+    remindDaysBefore: 7,
+    currencyDecimals: 4,
+    backupBytes: 100_000_000,
+    backupDepth: 32,
+} as const;

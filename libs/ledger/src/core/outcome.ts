@@ -1,0 +1,67 @@
+import type { Bill, Category, Change, Household, Instant, Member, Settings } from "./records";
+
+export interface Overpayment {
+    memberId: string;
+    paidMinor: number;
+    shareMinor: number;
+}
+
+export type Refusal =
+    | {
+          code:
+              | "required"
+              | "malformed"
+              | "notPositive"
+              | "amountTooLarge"
+              | "readingTooLarge"
+              | "percentTooLarge"
+              | "impossibleDate"
+              | "yearOutOfRange"
+              | "periodOrder"
+              | "bothReadings"
+              | "readingOrder"
+              | "noMembers"
+              | "memberTwice"
+              | "sharesMissAmount"
+              | "foreignMember"
+              | "archivedMember"
+              | "archivedCategory"
+              | "memberInUse"
+              | "categoryInUse"
+              | "gone"
+              | "billGone"
+              | "categoryGone"
+              | "changedMeanwhile"
+              | "notLatestEdit"
+              | "alreadyUndone"
+              | "storageFailed";
+      }
+    | { code: "tooLong"; max: number }
+    | { code: "outOfRange"; min: number; max: number }
+    | { code: "percentTotal"; total: number }
+    | { code: "fixedTotal"; leftMinor: number }
+    | { code: "overDue"; dueMinor: number }
+    | { code: "overpaid"; members: Overpayment[] }
+    | { code: "memberGone" | "notOnBill"; name: string };
+
+/** What one transaction stores. Deleting a household also deletes its members, bills and changes. */
+export interface Writes {
+    households?: Household[];
+    members?: Member[];
+    categories?: Category[];
+    bills?: Bill[];
+    changes?: Change[];
+    settings?: Settings;
+    deleted?: Partial<Record<"households" | "members" | "categories" | "bills" | "changes", string[]>>;
+}
+
+export type Outcome = { ok: true; writes: Writes } | { ok: false; refusal: Refusal };
+
+/** The clock and the id source, which the rules are handed so that they stay pure. */
+export interface Stamp {
+    now: Instant;
+    newId: () => string;
+}
+
+export const accept = (writes: Writes): Outcome => ({ ok: true, writes });
+export const refuse = (refusal: Refusal): Outcome => ({ ok: false, refusal });

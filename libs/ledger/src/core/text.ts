@@ -1,0 +1,20 @@
+// Control characters, halves of surrogate pairs and U+FFFD do not survive every trip through SQLite and a file.
+// oxlint-disable-next-line no-control-regex
+const UNSTORABLE = /[\u0000-\u0008\u000b-\u001f\u007f\ufffd\ud800-\udfff]/gu;
+
+export function cleanText(text: string): string {
+    return text.replace(/\r\n?/g, "\n").replace(UNSTORABLE, "").normalize("NFC").trim();
+}
+
+/** Drops case and accents. Vietnamese đ is a letter of its own, which decomposition leaves alone. */
+export function foldText(text: string): string {
+    return text
+        .toLowerCase()
+        .normalize("NFD")
+        .replace(/[\u0300-\u036f]/g, "")
+        .replace(/đ/g, "d");
+}
+
+export function compareText(left: string, right: string): number {
+    return left < right ? -1 : left > right ? 1 : 0;
+}

@@ -1,0 +1,40 @@
+import * as z from "zod";
+import { requiredText, textUpTo, whenValid } from "../core/fields";
+import { LIMITS } from "../core/limits";
+import { findById } from "../core/lists";
+import { accept, type Outcome, refuse } from "../core/outcome";
+import type { Category, Directory } from "../core/records";
+
+export const categoryTermsSchema = z.object({
+    name: requiredText(LIMITS.categoryName),
+    unit: textUpTo(LIMITS.unit),
+    icon: textUpTo(LIMITS.icon),
+    color: z.string().regex(/^#([\da-f]{3}){1,2}$/i),
+});
+export type CategoryTerms = z.output<typeof categoryTermsSchema>;
+
+/** Stored under these English names, and shown translated until they are renamed. */
+export const BUILT_IN_CATEGORIES = [
+    { name: "Electricity", unit: "kWh", icon: "flash", color: "#F9A825" },
+    { name: "Water", unit: "m³", icon: "water", color: "#1E88E5" },
+    { name: "Internet", unit: "", icon: "wifi", color: "#43A047" },
+    { name: "Other", unit: "", icon: "dots-horizontal", color: "#757575" },
+] as const;
+
+export function seedCategories(newId: () => string): Category[] {
+    return BUILT_IN_CATEGORIES.map((terms) => ({ id: newId(), ...terms, builtIn: true, archived: false }));
+}
+
+export function planCategory(id: string, input: CategoryTerms, directory: Directory): Outcome {
+    const category = findById(directory.categories, id) ?? { id, builtIn: false, archived: false };
+    return whenValid(categoryTermsSchema, input, (terms) => accept({ categories: [{ ...category, ...terms }] }));
+}
+
+export function planCategoryArchiving(id: string, archived: boolean, directory: Directory): Outcome {
+    const category = findById(directory.categories, id);
+    return category ? accept({ categories: [{ ...category, archived }] }) : refuse({ code: "gone" });
+}
+
+export function planCategoryDeletion(id: string, billCount: number): Outcome {
+    return billCount > 0 ? refuse({ code: "categoryInUse" }) : accept({ deleted: { categories: [id] } });
+}

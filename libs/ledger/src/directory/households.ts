@@ -1,0 +1,22 @@
+import * as z from "zod";
+import { optionalText, requiredText, whenValid, wholeNumber } from "../core/fields";
+import { LIMITS } from "../core/limits";
+import { findById } from "../core/lists";
+import { accept, type Outcome, type Stamp } from "../core/outcome";
+import type { Directory } from "../core/records";
+
+export const householdTermsSchema = z.object({
+    name: requiredText(LIMITS.householdName),
+    address: optionalText(LIMITS.address),
+    cycleStartDay: wholeNumber(1, LIMITS.cycleStartDay),
+    cycleLength: z.enum(["monthly", "bimonthly"]),
+    cycleStartMonth: z.literal([1, 2]),
+});
+export type HouseholdTerms = z.output<typeof householdTermsSchema>;
+
+export function planHousehold(id: string, input: HouseholdTerms, directory: Directory, { now }: Stamp): Outcome {
+    const createdAt = findById(directory.households, id)?.createdAt ?? now;
+    return whenValid(householdTermsSchema, input, (terms) =>
+        accept({ households: [{ id, ...terms, createdAt, updatedAt: now }] })
+    );
+}

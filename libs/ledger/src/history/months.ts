@@ -1,0 +1,41 @@
+import { newestFirst } from "../bills/series";
+import { monthOf } from "../calendar/days";
+import { groupBy } from "../core/lists";
+import type { Bill, Month } from "../core/records";
+import { compareText } from "../core/text";
+
+/** A bill belongs to the month in which its period ends. Months and their bills are newest first. */
+export interface BillMonth {
+    month: Month;
+    bills: Bill[];
+}
+
+const latestMonthFirst = (left: BillMonth, right: BillMonth): number => compareText(right.month, left.month);
+
+export function groupByMonth(bills: readonly Bill[]): BillMonth[] {
+    const groups = groupBy(bills, (bill) => monthOf(bill.periodEnd));
+    return Array.from(groups, ([month, group]) => ({ month, bills: group.sort(newestFirst) })).sort(latestMonthFirst);
+}
+
+export function billsIn(months: readonly BillMonth[]): Bill[] {
+    const bills: Bill[] = [];
+    for (const month of months) for (const bill of month.bills) bills.push(bill);
+    return bills;
+}
+
+/** Rebuilds only the months that a write touches; the others stay the same objects. */
+export function applyToMonths(
+    months: readonly BillMonth[],
+    written: readonly Bill[],
+    staleIds: ReadonlySet<string>
+): BillMonth[] {
+    const targets = new Set(written.map((bill) => monthOf(bill.periodEnd)));
+    const untouched: BillMonth[] = [];
+    const regrouped = [...written];
+    for (const month of months) {
+        if (targets.has(month.month) || month.bills.some(({ id }) => staleIds.has(id))) {
+            regrouped.push(...month.bills.filter(({ id }) => !staleIds.has(id)));
+        } else untouched.push(month);
+    }
+    return [...untouched, ...groupByMonth(regrouped)].sort(latestMonthFirst);
+}

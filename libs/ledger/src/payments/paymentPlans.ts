@@ -1,0 +1,91 @@
+import * as z from "zod";
+import { dueOnShare } from "../bills/standing";
+import { differenceOf, recordChange } from "../changes/record";
+import { amountField, dayField, noteField, whenValid } from "../core/fields";
+import { findById, withItem } from "../core/lists";
+import { accept, type Outcome, type Refusal, refuse, type Stamp } from "../core/outcome";
+import type { Bill, Day, Directory, Payment, PaymentTerms, Share } from "../core/records";
+
+export const paymentTermsSchema = z.object({ amountMinor: amountField, paidOn: dayField, note: noteField });
+
+/** The most that this payment can be: what is due, and what it already covers if it is being edited. */
+export function roomFor(share: Share, paymentId: string): number {
+    return dueOnShare(share) + (findById(share.payments, paymentId)?.amountMinor ?? 0);
+}
+
+export const overDueRefusal = (amountMinor: number, dueMinor: number): Refusal | null =>
+    amountMinor > dueMinor ? { code: "overDue", dueMinor } : null;
+
+export const fitRefusal = (share: Share, payment: Payment): Refusal | null =>
+    overDueRefusal(payment.amountMinor, roomFor(share, payment.id));
+
+export function withPayment(bill: Bill, share: Share, payment: Payment): Bill {
+    return { ...bill, shares: withItem(bill.shares, { ...share, payments: withItem(share.payments, payment) }) };
+}
+
+/** Adds the payment, or edits the one with its id. */
+export function planPayment(
+    bill: Bill,
+    { id, shareId }: { id: string; shareId: string },
+    input: PaymentTerms,
+    directory: Directory,
+    stamp: Stamp
+): Outcome {
+    const share = findById(bill.shares, shareId);
+    if (!share) return refuse({ code: "gone" });
+    return whenValid(paymentTermsSchema, input, (terms) => {
+        const stored = findById(share.payments, id);
+        const payment = { id, ...terms, transferId: stored?.transferId ?? null };
+        const refusal = fitRefusal(share, payment);
+        if (refusal) return refuse(refusal);
+        const bills = [withPayment(bill, share, payment)];
+        if (!stored) return accept({ bills });
+
+        const difference = differenceOf<PaymentTerms>(stored, terms);
+        if (!difference) return accept({});
+        const detail = { kind: "paymentEdited", memberId: share.memberId, paymentId: id, ...difference } as const;
+        return accept({ bills, changes: [recordChange(detail, [bill], directory, stamp)] });
+    });
+}
+
+/** Pays whatever is still due on the given shares. */
+export function planFullPayment(bill: Bill, shareIds: readonly string[], paidOn: Day, { newId }: Stamp): Outcome {
+    let paid = bill;
+    for (const share of bill.shares) {
+        const amountMinor = shareIds.includes(share.id) ? dueOnShare(share) : 0;
+        if (amountMinor === 0) continue;
+        paid = withPayment(paid, share, { id: newId(), amountMinor, paidOn, note: null, transferId: null });
+    }
+    return accept(paid === bill ? {} : { bills: [paid] });
+}
+
+function withoutPayments(bills: readonly Bill[], paymentIds: readonly string[]): Bill[] {
+    const kept = (payment: Payment): boolean => !paymentIds.includes(payment.id);
+    return bills.map((bill) => ({
+        ...bill,
+        shares: bill.shares.map((share) => ({ ...share, payments: share.payments.filter(kept) })),
+    }));
+}
+
+/** Removes payments without a record: for Undo straight after they were added. */
+export function planPaymentWithdrawal(bills: readonly Bill[], paymentIds: readonly string[]): Outcome {
+    return bills.length > 0 ? accept({ bills: withoutPayments(bills, paymentIds) }) : refuse({ code: "billGone" });
+}
+
+export function planPaymentDeletion(
+    bills: readonly Bill[],
+    paymentIds: readonly string[],
+    directory: Directory,
+    stamp: Stamp
+): Outcome {
+    const changes = bills.flatMap((bill) =>
+        bill.shares.flatMap(({ memberId, payments }) =>
+            payments
+                .filter(({ id }) => paymentIds.includes(id))
+                .map((payment) => recordChange({ kind: "paymentDeleted", memberId, payment }, [bill], directory, stamp))
+        )
+    );
+    return changes.length > 0
+        ? accept({ bills: withoutPayments(bills, paymentIds), changes })
+        : refuse({ code: "gone" });
+}

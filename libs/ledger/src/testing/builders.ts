@@ -1,0 +1,91 @@
+import { allot } from "../bills/split";
+import type { Stamp } from "../core/outcome";
+import type { Bill, Directory, Household, Member, Payment, Readings, Snapshot } from "../core/records";
+import { seedCategories } from "../directory/categories";
+import { defaultSettings } from "../preferences/settings";
+
+export const CREATED = "2025-01-01T00:00:00.000Z";
+
+export const idOf = (number: number): string => `00000000-0000-4000-8000-${String(number).padStart(12, "0")}`;
+
+let lastId = 1000;
+export const nextId = (): string => idOf(++lastId);
+export const stamp: Stamp = { now: "2025-06-01T10:00:00.000Z", newId: nextId };
+
+export const flat: Household = {
+    id: idOf(1),
+    name: "Flat 3B",
+    address: null,
+    cycleStartDay: 1,
+    cycleLength: "monthly",
+    cycleStartMonth: 1,
+    createdAt: CREATED,
+    updatedAt: CREATED,
+};
+
+const memberNamed = (number: number, name: string, defaultWeight: number): Member => ({
+    id: idOf(number),
+    householdId: flat.id,
+    name,
+    note: null,
+    defaultWeight,
+    archived: false,
+    createdAt: CREATED,
+});
+export const ana = memberNamed(11, "Ana", 5000);
+export const ben = memberNamed(12, "Ben", 3000);
+export const chi = memberNamed(13, "Chi", 2000);
+
+let lastCategory = 20;
+const categories = seedCategories(() => idOf(++lastCategory));
+export const ELECTRICITY = idOf(21);
+export const WATER = idOf(22);
+export const INTERNET = idOf(23);
+
+export const directory: Directory = { households: [flat], members: [ana, ben, chi], categories };
+
+/** Takes whole units, as they stand on a meter. */
+export function readingsOf(previous: number, current: number, rest: Partial<Readings> = {}): Readings {
+    const [from, to] = [Math.round(previous * 1000), Math.round(current * 1000)];
+    return { previous: from, current: to, estimated: false, oldMeter: null, ...rest };
+}
+
+export interface BillRecipe extends Partial<Omit<Bill, "shares">> {
+    between?: Member[];
+    /** What each member has paid, in their order. */
+    paid?: (number | Partial<Payment>)[];
+}
+
+/** An equally split bill: January 2025's electricity for the three members, unless told otherwise. */
+export function billOf({ between = directory.members, paid = [], ...fields }: BillRecipe = {}): Bill {
+    const bill: Bill = {
+        id: nextId(),
+        householdId: flat.id,
+        categoryId: ELECTRICITY,
+        periodStart: "2025-01-01",
+        periodEnd: "2025-01-31",
+        dueDate: null,
+        amountMinor: 12_000,
+        readings: null,
+        splitMethod: "equal",
+        note: null,
+        createdAt: CREATED,
+        updatedAt: CREATED,
+        shares: [],
+        ...fields,
+    };
+    const parts = between.map(({ id }) => ({ memberId: id, weight: 1 }));
+    const shares = allot({ ...bill, parts }).map((allotment, index) => {
+        const given = paid[index];
+        const payment = { id: nextId(), amountMinor: allotment.shareMinor, paidOn: bill.periodEnd };
+        const overrides = typeof given === "number" ? { amountMinor: given } : given;
+        const payments = given ? [{ ...payment, note: null, transferId: null, ...overrides }] : [];
+        return { id: nextId(), ...allotment, payments };
+    });
+    return { ...bill, shares };
+}
+
+export function snapshotOf(bills: Bill[] = [], rest: Partial<Snapshot> = {}): Snapshot {
+    const settings = defaultSettings({ currencyCode: "USD", currencyDecimals: 2 });
+    return { ...directory, bills, changes: [], settings, ...rest };
+}

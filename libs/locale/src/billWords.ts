@@ -1,0 +1,53 @@
+import {
+    type Bill,
+    type Day,
+    daysBetween,
+    dueOnBill,
+    type Notice,
+    type ReadingPair,
+    type Readings,
+    type Share,
+    shareStatus,
+    statusOf,
+} from "@splitter/ledger";
+import type { Locale } from "./locale";
+
+export const describeShareStatus = (share: Share, { t }: Locale): string =>
+    share.shareMinor === 0 ? t("status.nothingDue") : t(`status.${shareStatus(share)}`);
+
+export function describeDeadline(bill: Bill, today: Day, { t }: Locale): string {
+    const dueMinor = dueOnBill(bill);
+    if (dueMinor === 0 || !bill.dueDate) return t(`status.${statusOf(bill.amountMinor, dueMinor)}`);
+    const days = daysBetween(today, bill.dueDate);
+    if (days === 0) return t("status.dueToday");
+    return t(days > 0 ? "status.dueIn" : "status.overdueBy", { count: Math.abs(days) });
+}
+
+/** The old meter's stretch comes first, if there is one. */
+export function describeReadings(readings: Readings, locale: Locale, link = " → "): string {
+    const stretch = (pair: ReadingPair): string =>
+        [pair.previous, pair.current].map((at) => locale.quantity(at)).join(link);
+    return readings.oldMeter ? `${stretch(readings.oldMeter)}; ${stretch(readings)}` : stretch(readings);
+}
+
+export const describeBalance = (balanceMinor: number, { t, money }: Locale): string =>
+    balanceMinor < 0 ? t("statement.ahead", { amount: money(-balanceMinor) }) : money(balanceMinor);
+
+export function describeNotice(notice: Notice, unit: string, locale: Locale): string {
+    const { t } = locale;
+    switch (notice.code) {
+        case "repeats":
+            return t("notice.repeats", { amount: locale.money(notice.other.amountMinor) });
+        case "overlaps":
+            return t("notice.overlaps", { period: locale.period(notice.other) });
+        case "gapBefore":
+        case "gapAfter":
+            return t(`notice.${notice.code}`, { count: notice.days });
+        case "readingJump":
+            return t("notice.readingJump", { reading: locale.quantity(notice.expected) });
+        case "highAmount":
+            return t("notice.highAmount", { amount: locale.money(notice.highest) });
+        case "highUse":
+            return t("notice.highUse", { use: locale.quantity(notice.highest, unit) });
+    }
+}

@@ -1,0 +1,119 @@
+import {
+    balancesByMember,
+    type Bill,
+    type Day,
+    type DayRange,
+    type Directory,
+    dueOnBill,
+    dueOnShare,
+    findById,
+    type Household,
+    inRange,
+    type Share,
+    spendingOf,
+    statusOf,
+    sumOf,
+    totalUse,
+} from "@splitter/ledger";
+import { DASH, describeReadings, describeShareStatus, joinFacts, type Locale } from "@splitter/locale";
+import { type Markup, markup } from "./markup";
+import { figure, page, type PrintableDocument, remark, row, table } from "./page";
+
+export interface ReportSource extends Pick<Directory, "members" | "categories"> {
+    household: Household;
+    /** Newest first. */
+    bills: readonly Bill[];
+    range: DayRange;
+    today: Day;
+}
+
+export function billsToReport(bills: readonly Bill[], range: DayRange, categoryIds: readonly string[]): Bill[] {
+    return bills.filter((bill) => inRange(bill.periodEnd, range) && categoryIds.includes(bill.categoryId));
+}
+
+function categoryTotals({ bills, categories }: ReportSource, locale: Locale): Markup {
+    const { t, money } = locale;
+    const { spentMinor, byCategory } = spendingOf(bills);
+    const rows = categories.flatMap((category) => {
+        const sum = byCategory.get(category.id);
+        if (!sum) return [];
+        const use = sum.use === null ? DASH : locale.quantity(sum.use, category.unit);
+        return row([locale.categoryName(category), figure(use), figure(money(sum.spentMinor))]);
+    });
+    const headings = [t("common.category"), figure(t("readings.consumption")), figure(t("common.amount"))];
+    const total = joinFacts(t("common.total"), t("common.bills", { count: bills.length }));
+    return table(t("report.byCategory"), headings, [rows, row([total, "", figure(money(spentMinor))], "strong")]);
+}
+
+/** Owed, paid and still due. */
+const standing = (owedMinor: number, dueMinor: number, { money }: Locale): ReturnType<typeof figure>[] =>
+    [owedMinor, owedMinor - dueMinor, dueMinor].map((minor) => figure(money(minor)));
+
+function memberTotals({ bills, members }: ReportSource, locale: Locale): Markup {
+    const { t } = locale;
+    const balances = balancesByMember(bills);
+    const rows = members.flatMap(({ id, name }) => {
+        const balance = balances.get(id);
+        return balance ? row([name, ...standing(balance.chargedMinor, balance.dueMinor, locale)]) : [];
+    });
+    const billedMinor = sumOf(bills, (bill) => bill.amountMinor);
+    const total = row([t("common.total"), ...standing(billedMinor, sumOf(bills, dueOnBill), locale)], "strong");
+    const headings = [t("statement.charged"), t("common.paid"), t("common.stillDue")].map(figure);
+    return table(t("report.byMember"), [t("common.member"), ...headings], [rows, total]);
+}
+
+function shareRow(share: Share, { members }: ReportSource, locale: Locale): Markup {
+    const name = joinFacts(
+        findById(members, share.memberId)?.name,
+        share.percent !== null && locale.percent(share.percent)
+    );
+    const payments = share.payments.map(({ paidOn, amountMinor, note }) =>
+        joinFacts(locale.t("bill.sharePaid", { paid: locale.money(amountMinor) }), locale.day(paidOn), note)
+    );
+    const amounts = standing(share.shareMinor, dueOnShare(share), locale);
+    return row([
+        markup`<span class="typed">${name}</span>${payments.map(remark)}`,
+        ...amounts,
+        figure(describeShareStatus(share, locale)),
+    ]);
+}
+
+function billRows(bill: Bill, source: ReportSource, locale: Locale): Markup {
+    const { t } = locale;
+    const { readings, dueDate, amountMinor } = bill;
+    const category = findById(source.categories, bill.categoryId);
+    const metered =
+        readings &&
+        joinFacts(
+            describeReadings(readings, locale),
+            locale.quantity(totalUse(readings), category?.unit),
+            readings.estimated && t("readings.estimated")
+        );
+    const facts = joinFacts(dueDate && t("bill.dueOn", { day: locale.day(dueDate) }), metered);
+    const title = [joinFacts(locale.categoryName(category), locale.period(bill)), remark(facts), remark(bill.note)];
+    const dueMinor = dueOnBill(bill);
+    const status = figure(t(`status.${statusOf(amountMinor, dueMinor)}`));
+    const heading = row([title, ...standing(amountMinor, dueMinor, locale), status], "strong");
+    return markup`<tbody class="together">${heading}${bill.shares.map((share) => shareRow(share, source, locale))}</tbody>`;
+}
+
+export function householdReport(source: ReportSource, locale: Locale): PrintableDocument {
+    const { t } = locale;
+    const { household, range, today } = source;
+    const headings = [t("common.amount"), t("common.paid"), t("common.stillDue"), t("history.status")].map(figure);
+    const rows = [...source.bills].reverse().map((bill) => billRows(bill, source, locale));
+    return page(
+        {
+            title: household.name,
+            subtitles: [household.address, joinFacts(t("report.heading"), locale.range(range))],
+            nameParts: [t("report.title"), household.name, range.from, range.to],
+            today,
+        },
+        [
+            categoryTotals(source, locale),
+            memberTotals(source, locale),
+            table(t("household.bills"), [t("report.entry"), ...headings], rows),
+        ],
+        locale
+    );
+}

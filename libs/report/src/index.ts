@@ -1,0 +1,3 @@
+export { billsToReport, householdReport } from "./householdReport";
+export type { PrintableDocument } from "./page";
+export { statementReport } from "./statementReport";

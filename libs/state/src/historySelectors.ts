@@ -1,0 +1,10 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { balancesByMember, indexHistory, spendingBookOf } from "@splitter/ledger";
+import { selectBills, selectUnpaidBills } from "./selectors";
+
+// Each is computed when a visible screen first asks for it after a write.
+
+export const selectHistoryIndex = createSelector([selectBills], indexHistory);
+export const selectSpendingBook = createSelector([selectBills], spendingBookOf);
+/** Only `dueMinor` is a member's whole figure here, since paid bills are left out. */
+export const selectOpenBalances = createSelector([selectUnpaidBills], balancesByMember);

@@ -1,0 +1,113 @@
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import {
+    allot,
+    type Allotment,
+    type Bill,
+    type BillMonth,
+    billsIn,
+    type Category,
+    type Change,
+    compareText,
+    findById,
+    type Household,
+    type Member,
+    newestFirst,
+    type Refusal,
+    type Settings,
+    splitRefusal,
+    totalWeight,
+} from "@splitter/ledger";
+import { categoryTable, householdTable, memberTable } from "./slices/directory";
+import type { SplitSketch } from "./slices/splitPreview";
+import type { LedgerState } from "./store";
+
+export const selectSettings = (state: LedgerState): Settings => state.settings;
+
+export const selectHouseholds = householdTable.getSelectors(
+    (state: LedgerState) => state.directory.households
+).selectAll;
+export const selectMembers = memberTable.getSelectors((state: LedgerState) => state.directory.members).selectAll;
+export const selectCategories = categoryTable.getSelectors(
+    (state: LedgerState) => state.directory.categories
+).selectAll;
+
+// Ids can come from the address bar, so they are looked up in lists, where "constructor" finds nothing.
+export const selectHousehold = (state: LedgerState, id?: string): Household | undefined =>
+    findById(selectHouseholds(state), id);
+export const selectMember = (state: LedgerState, id?: string): Member | undefined => findById(selectMembers(state), id);
+export const selectCategory = (state: LedgerState, id?: string): Category | undefined =>
+    findById(selectCategories(state), id);
+
+const householdIdOf = (_: LedgerState, householdId?: string): string | undefined => householdId;
+
+function inHousehold<Item extends { householdId: string }>(items: Item[], householdId?: string): Item[] {
+    return householdId ? items.filter((item) => item.householdId === householdId) : items;
+}
+
+// From here on, leaving the household out means every household.
+
+export const selectMembersOf = createSelector([selectMembers, householdIdOf], inHousehold<Member>);
+export const selectUnpaidBills = createSelector(
+    [(state: LedgerState) => state.bills.unpaid, householdIdOf],
+    inHousehold<Bill>
+);
+
+export const selectHouseholdIds = createSelector([selectHouseholds, householdIdOf], (households, householdId) =>
+    households.map(({ id }) => id).filter((id) => !householdId || id === householdId)
+);
+
+export const selectHistoryIsRead = (state: LedgerState, householdId?: string): boolean =>
+    selectHouseholdIds(state, householdId).every((id) => state.bills.histories[id]);
+
+const NO_MONTHS: BillMonth[] = [];
+export const selectMonths = (state: LedgerState, householdId: string): BillMonth[] =>
+    state.bills.histories[householdId]?.months ?? NO_MONTHS;
+
+const selectHistories = (state: LedgerState): LedgerState["bills"]["histories"] => state.bills.histories;
+const selectBillsOfHousehold = createSelector([selectMonths], billsIn);
+const allBillsIn = lruMemoize((histories: LedgerState["bills"]["histories"]) =>
+    Object.values(histories)
+        .flatMap(({ months }) => billsIn(months))
+        .sort(newestFirst)
+);
+
+/** Newest first. Empty until the history has been read. */
+export const selectBills = (state: LedgerState, householdId?: string): Bill[] =>
+    householdId ? selectBillsOfHousehold(state, householdId) : allBillsIn(selectHistories(state));
+
+export function selectBill(state: LedgerState, id?: string): Bill | undefined {
+    for (const { months } of id ? Object.values(selectHistories(state)) : []) {
+        for (const { bills } of months) {
+            const bill = findById(bills, id);
+            if (bill) return bill;
+        }
+    }
+    return undefined;
+}
+
+/** Oldest first. */
+export const selectChanges = createSelector([selectHistories, householdIdOf], (histories, householdId): Change[] =>
+    householdId
+        ? (histories[householdId]?.changes ?? [])
+        : Object.values(histories)
+              .flatMap(({ changes }) => changes)
+              .sort((left, right) => compareText(left.at, right.at))
+);
+
+export interface SplitPreview {
+    /** Empty until the amount is known and the split adds up. */
+    shares: Allotment[];
+    totalWeight: number;
+    refusal: Refusal | null;
+}
+
+export const selectSplitPreview = createSelector(
+    [(state: LedgerState) => state.splitPreview, (_: LedgerState, edited?: Bill) => edited],
+    (sketch: SplitSketch | null, edited): SplitPreview | null => {
+        if (!sketch) return null;
+        const terms = { ...sketch, amountMinor: sketch.amountMinor ?? 0 };
+        const refusal = splitRefusal(terms);
+        const shares = refusal || !sketch.amountMinor ? [] : allot(terms, edited);
+        return { shares, totalWeight: totalWeight(sketch.parts), refusal };
+    }
+);

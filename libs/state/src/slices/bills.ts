@@ -1,0 +1,56 @@
+import type { UnknownAction } from "@reduxjs/toolkit";
+import {
+    applyToMonths,
+    type Bill,
+    type BillMonth,
+    type Change,
+    dueOnBill,
+    groupByMonth,
+    withItem,
+    type Writes,
+} from "@splitter/ledger";
+import { historyRead, ledgerOpened, writesCommitted } from "./events";
+
+export interface History {
+    months: BillMonth[];
+    /** Oldest first. */
+    changes: Change[];
+}
+
+export interface BillsState {
+    /** Of every household. Home and the reminders need no others, so a launch does not slow down with the years. */
+    unpaid: Bill[];
+    /** By household: read when first needed, then kept up to date from each write. */
+    histories: Record<string, History>;
+}
+
+function afterWrites(state: BillsState, { bills = [], changes = [], deleted = {} }: Writes): BillsState {
+    const staleIds = new Set([...bills.map(({ id }) => id), ...(deleted.bills ?? [])]);
+    const stays = (householdId: string): boolean => !deleted.households?.includes(householdId);
+
+    const histories: BillsState["histories"] = {};
+    for (const [id, history] of Object.entries(state.histories).filter(([householdId]) => stays(householdId))) {
+        const isOurs = (record: Bill | Change): boolean => record.householdId === id;
+        const kept = deleted.changes
+            ? history.changes.filter((change) => !deleted.changes?.includes(change.id))
+            : history.changes;
+        histories[id] = {
+            months: staleIds.size > 0 ? applyToMonths(history.months, bills.filter(isOurs), staleIds) : history.months,
+            changes: changes.filter(isOurs).reduce<Change[]>(withItem, kept),
+        };
+    }
+    const untouched = state.unpaid.filter((bill) => !staleIds.has(bill.id) && stays(bill.householdId));
+    return { unpaid: [...untouched, ...bills.filter((bill) => dueOnBill(bill) > 0)], histories };
+}
+
+/** A plain reducer: Immer would walk and freeze every share and payment of a history. */
+export function billsReducer(state: BillsState = { unpaid: [], histories: {} }, action: UnknownAction): BillsState {
+    if (ledgerOpened.match(action)) return { unpaid: action.payload.unpaid, histories: {} };
+    if (historyRead.match(action)) {
+        const { householdId, bills, changes } = action.payload;
+        return { ...state, histories: { ...state.histories, [householdId]: { months: groupByMonth(bills), changes } } };
+    }
+    if (!writesCommitted.match(action)) return state;
+    const { bills, changes, deleted } = action.payload;
+    return bills || changes || deleted ? afterWrites(state, action.payload) : state;
+}

@@ -1,0 +1,18 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { SplitMethod, SplitPart } from "@splitter/ledger";
+
+/** The bill form's split, as far as it can be read. What is typed stays with the form. */
+export interface SplitSketch {
+    amountMinor: number | null;
+    splitMethod: SplitMethod;
+    parts: SplitPart[];
+}
+
+const slice = createSlice({
+    name: "splitPreview",
+    initialState: null as SplitSketch | null,
+    reducers: { splitSketched: (_, action: PayloadAction<SplitSketch | null>) => action.payload },
+});
+
+export const splitPreview = slice.reducer;
+export const { splitSketched } = slice.actions;

@@ -1,0 +1,118 @@
+import {
+    accept,
+    type Bill,
+    type BillEdit,
+    type BillTerms,
+    type Day,
+    type Directory,
+    type Outcome,
+    type PaymentTerms,
+    planBillDeletion,
+    planBillEdit,
+    planErasure,
+    planFullPayment,
+    planNewBill,
+    planPayment,
+    planPaymentDeletion,
+    planPaymentWithdrawal,
+    planTransfer,
+    planUndo,
+    refuse,
+    type Stamp,
+    type Writes,
+} from "@splitter/ledger";
+import type { BillQuery, Repository } from "@splitter/storage";
+import type { Thunk } from "../store";
+import { write } from "./write";
+
+/** `undo` takes back what was just written, if anything was. */
+export type UndoableOutcome = Outcome & { undo?: Thunk<Outcome> };
+
+type BillsPlan = (
+    bills: Bill[],
+    directory: Directory,
+    stamp: Stamp,
+    repository: Repository
+) => Outcome | Promise<Outcome>;
+
+export const undoChanges = (changes: readonly { id: string; billId: string }[]): Thunk<Outcome> =>
+    write(async (repository, stamp) => {
+        const billIds = changes.map(({ billId }) => billId);
+        const log = await repository.readChanges({ billIds });
+        const bills = await repository.readBills({ ids: billIds });
+        const changeIds = changes.map(({ id }) => id);
+        return planUndo(changeIds, log, bills, await repository.readDirectory(), stamp);
+    });
+
+export const eraseDeleted = ({ id, billId }: { id: string; billId: string }): Thunk<Outcome> =>
+    write(async (repository) => planErasure(id, await repository.readChanges({ billIds: [billId] })));
+
+const paymentIdsOf = (bills: readonly Bill[]): string[] =>
+    bills.flatMap((bill) => bill.shares.flatMap((share) => share.payments.map(({ id }) => id)));
+
+function undoOf(before: readonly Bill[], { bills = [], changes }: Writes): Thunk<Outcome> | undefined {
+    if (changes) return undoChanges(changes);
+    const known = new Set(paymentIdsOf(before));
+    const added = paymentIdsOf(bills).filter((id) => !known.has(id));
+    if (added.length === 0) return undefined;
+    const ids = bills.map(({ id }) => id);
+    return write(async (repository) => planPaymentWithdrawal(await repository.readBills({ ids }), added));
+}
+
+function writeBills(query: BillQuery, plan: BillsPlan): Thunk<UndoableOutcome> {
+    return async (dispatch) => {
+        let before: Bill[] = [];
+        const outcome = await dispatch(
+            write(async (repository, stamp) => {
+                before = await repository.readBills(query);
+                return plan(before, await repository.readDirectory(), stamp, repository);
+            })
+        );
+        return outcome.ok ? { ...outcome, undo: undoOf(before, outcome.writes) } : outcome;
+    };
+}
+
+function writeBill(
+    id: string,
+    plan: (bill: Bill, directory: Directory, stamp: Stamp) => Outcome
+): Thunk<UndoableOutcome> {
+    return writeBills({ ids: [id] }, ([bill], directory, stamp) =>
+        bill ? plan(bill, directory, stamp) : refuse({ code: "billGone" })
+    );
+}
+
+// New bills, payments and transfers get their ids when their forms open, so saving twice writes once.
+
+export const addBill = (identity: Pick<Bill, "id" | "householdId">, terms: BillTerms): Thunk<UndoableOutcome> =>
+    writeBills({ ids: [identity.id] }, ([stored], directory, stamp) =>
+        stored ? accept({}) : planNewBill(identity, terms, directory, stamp)
+    );
+
+export const editBill = (id: string, edit: BillEdit, followerId?: string): Thunk<UndoableOutcome> =>
+    writeBills({ ids: [id] }, async ([bill], directory, stamp, repository) => {
+        const [follower] = followerId ? await repository.readBills({ ids: [followerId] }) : [];
+        return bill ? planBillEdit(bill, edit, follower, directory, stamp) : refuse({ code: "billGone" });
+    });
+
+export const deleteBill = (id: string): Thunk<UndoableOutcome> => writeBill(id, planBillDeletion);
+
+export const savePayment = (
+    identity: { id: string; billId: string; shareId: string },
+    terms: PaymentTerms
+): Thunk<UndoableOutcome> =>
+    writeBill(identity.billId, (bill, directory, stamp) => planPayment(bill, identity, terms, directory, stamp));
+
+export const payInFull = (billId: string, shareIds: readonly string[], paidOn: Day): Thunk<UndoableOutcome> =>
+    writeBill(billId, (bill, _, stamp) => planFullPayment(bill, shareIds, paidOn, stamp));
+
+export const deletePayments = (billIds: readonly string[], paymentIds: readonly string[]): Thunk<UndoableOutcome> =>
+    writeBills({ ids: billIds }, (bills, directory, stamp) => planPaymentDeletion(bills, paymentIds, directory, stamp));
+
+export const settle = (
+    identity: { transferId: string; memberId: string },
+    terms: PaymentTerms
+): Thunk<UndoableOutcome> =>
+    writeBills({ notFullyPaid: true }, async (unpaid, _, stamp, repository) => {
+        const written = await repository.countBills({ transferId: identity.transferId });
+        return written.bills > 0 ? accept({}) : planTransfer(identity, terms, unpaid, stamp);
+    });

@@ -1,0 +1,54 @@
+import { type Currency, defaultSettings, seedCategories } from "@splitter/ledger";
+import type { BillCount, BillQuery } from "@splitter/storage";
+import { selectBill } from "../selectors";
+import { historyRead, ledgerOpened } from "../slices/events";
+import type { Thunk } from "../store";
+
+/** The first launch stores the settings and the built-in categories together, so they are seeded once. */
+export function openLedger(regionCurrency: Currency): Thunk<void> {
+    return (dispatch, _, { repository, turns, newId }) =>
+        turns.runExclusive(async () => {
+            let settings = await repository.readSettings();
+            if (!settings) {
+                settings = defaultSettings(regionCurrency);
+                await repository.commit({ settings, categories: seedCategories(newId) });
+            }
+            const directory = await repository.readDirectory();
+            dispatch(ledgerOpened({ settings, directory, unpaid: await repository.readBills({ notFullyPaid: true }) }));
+        });
+}
+
+export function loadHistories(householdIds: readonly string[]): Thunk<void> {
+    return (dispatch, getState, { repository, turns }) =>
+        turns.runExclusive(async () => {
+            for (const householdId of householdIds) {
+                if (getState().bills.histories[householdId]) continue;
+                const bills = await repository.readBills({ householdId });
+                dispatch(historyRead({ householdId, bills, changes: await repository.readChanges({ householdId }) }));
+            }
+        });
+}
+
+/** For a bill reached by its address or a reminder, before anything says which household it is in. */
+export function loadHistoryOfBill(billId: string): Thunk<void> {
+    return async (dispatch, getState, { repository }) => {
+        if (selectBill(getState(), billId)) return;
+        const bills = await repository.readBills({ ids: [billId] });
+        await dispatch(loadHistories(bills.map((bill) => bill.householdId)));
+    };
+}
+
+/** One real amount, to show what a change of decimals would do to it. Deleted bills can come back, so they count. */
+export function findSampleAmount(): Thunk<number | null> {
+    return async (_dispatch, _getState, { repository }) => {
+        const [bill] = await repository.readBills({ lastAdded: true });
+        if (bill) return bill.amountMinor;
+        const deleted = (await repository.readChanges({})).find(({ detail }) => detail.kind === "billDeleted");
+        return deleted?.detail.kind === "billDeleted" ? deleted.detail.bill.amountMinor : null;
+    };
+}
+
+export const countBills =
+    (query: BillQuery): Thunk<BillCount> =>
+    (_dispatch, _getState, { repository }) =>
+        repository.countBills(query);

@@ -1,0 +1,5 @@
+export type { BillCount, BillQuery, ChangeQuery, Repository } from "./repository";
+export type { SqlDriver } from "./sqlite/connection";
+export { NewerDatabaseError } from "./sqlite/migrations";
+export { openRepository } from "./sqlite/openRepository";
+export { readSnapshot } from "./readSnapshot";

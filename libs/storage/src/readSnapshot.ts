@@ -1,0 +1,10 @@
+import type { Snapshot } from "@splitter/ledger";
+import type { Repository } from "./repository";
+
+/** Several reads: the caller keeps writes out until they are done. */
+export async function readSnapshot(repository: Repository): Promise<Snapshot> {
+    const settings = await repository.readSettings();
+    if (!settings) throw new Error("The database has no settings");
+    const directory = await repository.readDirectory();
+    return { ...directory, bills: await repository.readBills({}), changes: await repository.readChanges({}), settings };
+}

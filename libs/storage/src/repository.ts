@@ -1,0 +1,36 @@
+import type { Bill, Change, DayRange, Directory, Settings, Snapshot, Writes } from "@splitter/ledger";
+
+/** Bills must meet every condition given. The range applies to the end of the period. */
+export interface BillQuery extends DayRange {
+    ids?: readonly string[];
+    householdId?: string;
+    categoryId?: string;
+    memberId?: string;
+    transferId?: string;
+    notFullyPaid?: true;
+    lastAdded?: true;
+}
+
+export interface ChangeQuery {
+    householdId?: string;
+    billIds?: readonly string[];
+}
+
+export interface BillCount {
+    bills: number;
+    payments: number;
+}
+
+/** Stores records and holds no rules. Lists come back in the order their records were first stored. */
+export interface Repository {
+    /** Null until the first launch has stored them. */
+    readSettings(): Promise<Settings | null>;
+    readDirectory(): Promise<Directory>;
+    readBills(query: BillQuery): Promise<Bill[]>;
+    countBills(query: BillQuery): Promise<BillCount>;
+    readChanges(query: ChangeQuery): Promise<Change[]>;
+    /** All of it, or none of it. */
+    commit(writes: Writes): Promise<void>;
+    /** All of it, or none of it. Progress runs from 0 to 1. */
+    replaceAll(snapshot: Snapshot, onProgress?: (fraction: number) => void): Promise<void>;
+}

@@ -1,0 +1,17 @@
+const names = (list: string): string[] => list.split(/\s+/);
+
+/** The stored columns of each table, parents first. They bear the names of the records' fields. */
+export const COLUMNS = {
+    households: names("id name address cycleStartDay cycleLength cycleStartMonth createdAt updatedAt"),
+    members: names("id householdId name note defaultWeight archived createdAt"),
+    categories: names("id name unit icon color builtIn archived"),
+    bills: names(`id householdId categoryId periodStart periodEnd dueDate amountMinor splitMethod note createdAt
+        updatedAt prevReading currReading estimated oldMeterPrevReading oldMeterCurrReading`),
+    shares: names("id billId memberId shareMinor percent fixedMinor status"),
+    payments: names("id shareId amountMinor paidOn note transferId"),
+    changes: names("id householdId billId at undoneAt context detail"),
+    settings: names(`id theme language currencyCode currencyDecimals faceLock remindersOn remindDaysBefore
+        lastBackupAt unbackedSince backupNudgeDismissedAt`),
+};
+
+export type Table = keyof typeof COLUMNS;

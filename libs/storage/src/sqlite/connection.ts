@@ -1,0 +1,51 @@
+import { Mutex } from "async-mutex";
+
+/** The little that is asked of a SQLite library. */
+export interface SqlDriver {
+    /** Runs one statement and returns its rows. */
+    query<Row>(sql: string, parameters?: string[]): Promise<Row[]>;
+    inTransaction(): Promise<boolean>;
+    close(): Promise<void>;
+}
+
+export interface Connection {
+    read<Result>(work: (driver: SqlDriver) => Promise<Result>): Promise<Result>;
+    transact(work: (driver: SqlDriver) => Promise<void>): Promise<void>;
+}
+
+/**
+ * One queue for reads and writes, so that nothing sees or joins another's open transaction. expo-sqlite's own
+ * helpers will not do: one has no lock, and the other opens a second connection with foreign keys off.
+ */
+export function connect(driver: SqlDriver): Connection {
+    const queue = new Mutex();
+    let needsRollback = false;
+
+    async function rollBack(): Promise<void> {
+        // After some errors, such as a full disk, SQLite has already rolled back.
+        if (await driver.inTransaction()) await driver.query("ROLLBACK");
+        needsRollback = false;
+    }
+
+    const read: Connection["read"] = (work) =>
+        queue.runExclusive(async () => {
+            if (needsRollback) await rollBack();
+            return work(driver);
+        });
+
+    const transact: Connection["transact"] = (work) =>
+        read(async () => {
+            try {
+                await driver.query("BEGIN IMMEDIATE");
+                await work(driver);
+                await driver.query("COMMIT");
+            } catch (error) {
+                needsRollback = true;
+                // A failed rollback must not hide the first error. The next turn tries it again.
+                await rollBack().catch(() => undefined);
+                throw error;
+            }
+        });
+
+    return { read, transact };
+}

@@ -1,0 +1,24 @@
+import type { Repository } from "../repository";
+import { connect, type SqlDriver } from "./connection";
+import { migrate } from "./migrations";
+import { countBills, readBills, readChanges, readDirectory, readSettings } from "./reading";
+import { applyWrites, replaceAll } from "./writing";
+
+/** Rejects, leaving the file as it is, if it cannot be read or comes from a newer version. */
+export async function openRepository(database: SqlDriver): Promise<Repository> {
+    await database.query("PRAGMA foreign_keys = ON");
+    // What the keeper erases for good should not linger in free pages.
+    await database.query("PRAGMA secure_delete = ON");
+    const connection = connect(database);
+    await migrate(connection);
+    const { read, transact } = connection;
+    return {
+        readSettings: () => read(readSettings),
+        readDirectory: () => read(readDirectory),
+        readBills: (query) => read((driver) => readBills(driver, query)),
+        countBills: (query) => read((driver) => countBills(driver, query)),
+        readChanges: (query) => read((driver) => readChanges(driver, query)),
+        commit: (writes) => transact((driver) => applyWrites(driver, writes)),
+        replaceAll: (snapshot, onProgress) => transact((driver) => replaceAll(driver, snapshot, onProgress)),
+    };
+}

@@ -1,0 +1,75 @@
+import { type Bill, type BillRow, type Snapshot, toTables, type Writes } from "@splitter/ledger";
+import { COLUMNS, type Table } from "./columns";
+import type { SqlDriver } from "./connection";
+
+const BILLS_PER_BATCH = 250;
+
+/** Rows travel as one JSON parameter: one statement a table, with no limit on the number of values. */
+async function insert(driver: SqlDriver, table: Table, rows: readonly object[], onConflict = ""): Promise<void> {
+    if (rows.length === 0) return;
+    const columns = COLUMNS[table];
+    const values = rows.map((row) => columns.map((column) => (row as Record<string, unknown>)[column]));
+    await driver.query(
+        `INSERT INTO ${table} (${columns.join(", ")})
+        SELECT ${columns.map((_, index) => `value ->> ${index}`).join(", ")} FROM json_each(?) WHERE true ${onConflict}`,
+        [JSON.stringify(values)]
+    );
+}
+
+function upsert(driver: SqlDriver, table: Table, rows: readonly object[] = []): Promise<void> {
+    const updates = COLUMNS[table].slice(1).map((column) => `${column} = excluded.${column}`);
+    return insert(driver, table, rows, `ON CONFLICT (id) DO UPDATE SET ${updates.join(", ")}`);
+}
+
+async function deleteWhere(driver: SqlDriver, table: Table, column: string, ids: string[] = []): Promise<void> {
+    if (ids.length === 0) return;
+    await driver.query(`DELETE FROM ${table} WHERE ${column} IN (SELECT value FROM json_each(?))`, [
+        JSON.stringify(ids),
+    ]);
+}
+
+function withReadingColumns({ readings, ...bill }: BillRow): object {
+    return {
+        ...bill,
+        prevReading: readings?.previous,
+        currReading: readings?.current,
+        estimated: readings?.estimated ?? false,
+        oldMeterPrevReading: readings?.oldMeter?.previous,
+        oldMeterCurrReading: readings?.oldMeter?.current,
+    };
+}
+
+/** A bill's shares and payments are written anew under their own ids, which also rewrites each stored status. */
+async function writeBills(driver: SqlDriver, whole: readonly Bill[]): Promise<void> {
+    const { bills, shares, payments } = toTables(whole);
+    const billIds = bills.map(({ id }) => id);
+    await upsert(driver, "bills", bills.map(withReadingColumns));
+    await deleteWhere(driver, "shares", "billId", billIds);
+    await insert(driver, "shares", shares);
+    await insert(driver, "payments", payments);
+}
+
+export async function applyWrites(driver: SqlDriver, writes: Writes): Promise<void> {
+    for (const table of ["changes", "bills", "members", "categories", "households"] as const) {
+        await deleteWhere(driver, table, "id", writes.deleted?.[table]);
+    }
+    for (const table of ["households", "members", "categories", "changes"] as const) {
+        await upsert(driver, table, writes[table]);
+    }
+    await writeBills(driver, writes.bills ?? []);
+    if (writes.settings) await upsert(driver, "settings", [{ id: 1, ...writes.settings }]);
+}
+
+export async function replaceAll(
+    driver: SqlDriver,
+    { bills, ...rest }: Snapshot,
+    onProgress?: (fraction: number) => void
+): Promise<void> {
+    for (const table of Object.keys(COLUMNS).reverse()) await driver.query(`DELETE FROM ${table}`);
+    await applyWrites(driver, rest);
+    for (let done = 0; done < bills.length; done += BILLS_PER_BATCH) {
+        onProgress?.(done / bills.length);
+        await writeBills(driver, bills.slice(done, done + BILLS_PER_BATCH));
+    }
+    onProgress?.(1);
+}

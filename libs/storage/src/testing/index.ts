@@ -1,0 +1,2 @@
+export { createMemoryRepository } from "./memoryRepository";
+export { openNodeDriver } from "./nodeDriver";

@@ -1,0 +1,25 @@
+packages:
+    - "apps/*"
+    - "libs/*"
+    - "tools"
+
+catalog:
+    "@reduxjs/toolkit": ^2.11.2
+    "@types/node": ^20.19.0
+    async-mutex: ^0.5.0
+    esbuild: ^0.27.0
+    fast-check: ^4.3.0
+    i18next: ^26.2.0
+    typescript: ~6.0.3
+    vitest: ^4.1.6
+    zod: ^4.4.3
+
+overrides:
+    # Version 2 needs Node 22.
+    sax: ^1.4.1
+
+ignoredBuiltDependencies:
+    - esbuild
+
+confirmModulesPurge: false
+updateNotifier: false
