@@ -30,6 +30,7 @@ export interface Locale extends DateWriter, Currency {
     figure(minor: number): string;
     unitCost(cost: number | null): string;
     quantity(thousandths: number, unit?: string): string;
+    count(whole: number): string;
     percent(hundredths: number): string;
     /** A rise or fall, to one decimal. */
     change(hundredths: number | null): string;
@@ -87,6 +88,7 @@ export function createLocale(
         signedMoney: (minor) => `${minor > 0 ? "+" : ""}${money(minor)}`,
         unitCost: (cost) => (cost === null ? DASH : withSign(writeNumber(cost, language, costStyle))),
         quantity: (thousandths, unit) => `${trimmed(thousandths, READING_DECIMALS)}${unit ? NO_BREAK + unit : ""}`,
+        count: (whole) => trimmed(whole, 0),
         percent: (hundredths) => `${trimmed(hundredths, PERCENT_DECIMALS)}%`,
         change: (hundredths) => {
             if (hundredths === null) return DASH;

@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { balancesByMember, indexHistory, spendingBookOf } from "@splitter/ledger";
-import { selectBills, selectUnpaidBills } from "./selectors";
+import { selectBills, selectCategories, selectUnpaidBills } from "./selectors";
 
 // Each is computed when a visible screen first asks for it after a write.
 
@@ -8,3 +8,8 @@ export const selectHistoryIndex = createSelector([selectBills], indexHistory);
 export const selectSpendingBook = createSelector([selectBills], spendingBookOf);
 /** Only `dueMinor` is a member's whole figure here, since paid bills are left out. */
 export const selectOpenBalances = createSelector([selectUnpaidBills], balancesByMember);
+
+export const selectBilledCategories = createSelector([selectCategories, selectBills], (categories, bills) => {
+    const billed = new Set(bills.map((bill) => bill.categoryId));
+    return categories.filter(({ id }) => billed.has(id));
+});

@@ -22,7 +22,7 @@ function decimal(field: z.ZodNumber, decimals: number): z.ZodCodec<z.ZodNumber, 
 }
 
 function optional<Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z.ZodNullable<Schema>> {
-    return z._default(z.nullable(schema), null as never);
+    return schema.nullable().default(null as never);
 }
 
 const percent = decimal(percentField, PERCENT_DECIMALS);

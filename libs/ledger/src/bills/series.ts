@@ -39,7 +39,7 @@ export function lastReadingBy(series: readonly Bill[], periodEnd: Day): number |
 /** The next bill with readings, if it opens on this bill's current reading and could open on the corrected one. */
 export function followerToCorrect(series: readonly Bill[], bill: Bill, corrected: number): Bill | undefined {
     if (!bill.readings || bill.readings.current === corrected) return undefined;
-    const follower = series.filter((other) => other.readings && newestFirst(other, bill) < 0).at(-1);
+    const follower = series.findLast((other) => other.readings && newestFirst(other, bill) < 0);
     if (!follower?.readings || openingReading(follower.readings) !== bill.readings.current) return undefined;
     return readingsRefusal(withOpeningReading(follower.readings, corrected)) ? undefined : follower;
 }

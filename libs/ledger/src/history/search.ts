@@ -22,7 +22,7 @@ function amountTest(word: string, decimals: number): AmountTest | null {
     const leading = mayBeWhole ? Number(groups.join("")) : -1;
     const beginsWhole: AmountTest = (amountMinor) => {
         let whole = Math.floor(amountMinor / unit);
-        while (leading > 0 && whole > leading) whole = Math.floor(whole / 10);
+        while (whole > leading && whole > 9) whole = Math.floor(whole / 10);
         return whole === leading;
     };
     if (groups.length === 1 || last.length > decimals) return beginsWhole;
@@ -32,6 +32,10 @@ function amountTest(word: string, decimals: number): AmountTest | null {
     return (amountMinor) => (amountMinor >= lowest && amountMinor < lowest + step) || beginsWhole(amountMinor);
 }
 
+const hasAmount = (entry: HistoryEntry, test: AmountTest): boolean =>
+    test(entry.amountMinor) ||
+    (entry.kind === "bill" ? test(entry.bill.amountMinor) : entry.parts.some((part) => test(part.payment.amountMinor)));
+
 function wordTest(word: string, { names, currencyDecimals }: SearchContext): (entry: HistoryEntry) => boolean {
     const named = new Set(names.filter(({ name }) => foldText(name).includes(word)).map(({ id }) => id));
     const isAmount = amountTest(word, currencyDecimals);
@@ -40,11 +44,7 @@ function wordTest(word: string, { names, currencyDecimals }: SearchContext): (en
         entry.kind === "bill"
             ? namesBill(entry.bill) || entry.bill.shares.some((share) => named.has(share.memberId))
             : named.has(entry.memberId) || entry.parts.some((part) => namesBill(part.bill));
-    const hasAmount = (entry: HistoryEntry, test: AmountTest): boolean =>
-        test(entry.amountMinor) ||
-        (entry.kind === "bill"
-            ? test(entry.bill.amountMinor)
-            : entry.parts.some((part) => test(part.payment.amountMinor)));
+
     return (entry) =>
         entry.words.includes(word) ||
         (isAmount !== null && hasAmount(entry, isAmount)) ||

@@ -67,7 +67,7 @@ function trendOf(currentMinor = 0, previousMinor = 0): Trend {
 
 /** The year's last month with bills against the calendar month before it. */
 export function monthlyTrend(book: SpendingBook, year: number): (Trend & { month: Month; before: Month }) | null {
-    const month = book.billedMonths.filter((billed) => yearOf(billed) === year).at(-1);
+    const month = book.billedMonths.findLast((billed) => yearOf(billed) === year);
     if (!month) return null;
     const before = shiftMonth(month, -1);
     return { month, before, ...trendOf(book.months.get(month)?.spentMinor, book.months.get(before)?.spentMinor) };
@@ -86,6 +86,8 @@ export interface YearReview extends Trend {
     billedBefore: number;
 }
 
+const spent = (billed: Spending[]): number => sumOf(billed, (spending) => spending.spentMinor);
+
 /** A month without a bill still counts in the average, so that bi-monthly bills do not double it. */
 export function reviewYear(book: SpendingBook, year: number): YearReview {
     const first = book.billedMonths[0] ?? "";
@@ -94,7 +96,7 @@ export function reviewYear(book: SpendingBook, year: number): YearReview {
     const billedIn = (inYear: number): Spending[] =>
         months.flatMap((month) => book.months.get(toMonth(inYear, monthNumberOf(month))) ?? []);
     const [now, before] = [billedIn(year), billedIn(year - 1)];
-    const spent = (billed: Spending[]): number => sumOf(billed, (spending) => spending.spentMinor);
+
     return {
         ...trendOf(spent(now), spent(before)),
         months,

@@ -1,0 +1,87 @@
+import { Roboto_400Regular } from "@expo-google-fonts/roboto/400Regular";
+import { Roboto_500Medium } from "@expo-google-fonts/roboto/500Medium";
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { defaultSettings } from "@splitter/ledger";
+import { selectSettings } from "@splitter/state";
+import { useFonts } from "expo-font";
+import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
+import { type ReactElement, useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider } from "react-redux";
+import { useLedger } from "../components/context/store";
+import { MEDIUM_FONT, REGULAR_FONT } from "../components/context/theme";
+import { OverlayHost } from "../components/overlay/Overlay";
+import { QuestionsProvider } from "../components/overlay/Questions";
+import { ToastProvider } from "../components/overlay/Toast";
+import { retryOpening } from "../device/database";
+import { sweepCache } from "../device/files";
+import { KeyboardProvider } from "../device/keyboard";
+import { RootStack } from "../navigation/RootStack";
+import { LockGate } from "../screens/lock/LockGate";
+import { CrashGuard } from "../screens/recovery/CrashGuard";
+import { RecoveryScreen } from "../screens/recovery/RecoveryScreen";
+import { type Launch, launch, launchFromBackup, regionCurrency } from "./launch";
+import { Presentation } from "./Presentation";
+import { Reminders } from "./Reminders";
+
+void preventAutoHideAsync();
+
+const FONTS = { [REGULAR_FONT]: Roboto_400Regular, [MEDIUM_FONT]: Roboto_500Medium, ...MaterialCommunityIcons.font };
+
+function OpenApp(): ReactElement {
+    return (
+        <Presentation {...useLedger(selectSettings)}>
+            <CrashGuard>
+                <Reminders />
+                <LockGate>
+                    <ToastProvider>
+                        <OverlayHost>
+                            <QuestionsProvider>
+                                <RootStack />
+                            </QuestionsProvider>
+                        </OverlayHost>
+                    </ToastProvider>
+                </LockGate>
+            </CrashGuard>
+        </Presentation>
+    );
+}
+
+export function App(): ReactElement | null {
+    const [fontsLoaded, fontError] = useFonts(FONTS);
+    const [launched, setLaunched] = useState<Launch | null>(null);
+    useEffect(() => {
+        if (launched) return;
+        sweepCache();
+        void launch().then(setLaunched);
+    }, [launched]);
+
+    const ready = launched !== null && (fontsLoaded || fontError !== null);
+    useEffect(() => {
+        if (ready) hideSplash();
+    }, [ready]);
+    if (!ready) return null;
+
+    return (
+        <GestureHandlerRootView>
+            <SafeAreaProvider>
+                <KeyboardProvider>
+                    {"store" in launched ? (
+                        <Provider store={launched.store}>
+                            <OpenApp />
+                        </Provider>
+                    ) : (
+                        <Presentation {...defaultSettings(regionCurrency())}>
+                            <RecoveryScreen
+                                problem={launched.problem}
+                                onRetry={() => retryOpening(() => setLaunched(null))}
+                                restore={(backup, options) => launchFromBackup(backup, options, setLaunched)}
+                            />
+                        </Presentation>
+                    )}
+                </KeyboardProvider>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+}

@@ -1,0 +1,46 @@
+import { dueOnBill, findById, REMINDER_HOUR, wantedReminders } from "@splitter/ledger";
+import { localDay, localTime } from "@splitter/locale";
+import { selectHouseholds, selectSettings, selectUnpaidBills } from "@splitter/state";
+import { useEffect } from "react";
+import { useLocale } from "../components/context/locale";
+import { useLedger, useNames } from "../components/context/store";
+import { nowAndOnForeground } from "../device/foreground";
+import { alignNotifications } from "../device/notifications";
+
+/** Brings the device's notifications into line after every change, and on each return to the foreground. */
+export function Reminders(): null {
+    const locale = useLocale();
+    const names = useNames();
+    const bills = useLedger(selectUnpaidBills);
+    const households = useLedger(selectHouseholds);
+    const { remindersOn, remindDaysBefore, faceLock } = useLedger(selectSettings);
+
+    useEffect(() => {
+        const { t } = locale;
+        return nowAndOnForeground(() => {
+            const now = new Date();
+            const wanted = wantedReminders(
+                bills,
+                { remindersOn, remindDaysBefore },
+                { today: localDay(now), hour: now.getHours() }
+            );
+            const planned = wanted.map(({ bill, dueDate, remindOn }) => {
+                const facts = {
+                    category: names.categoryName(bill.categoryId),
+                    household: findById(households, bill.householdId)?.name,
+                    amount: locale.money(dueOnBill(bill)),
+                    day: locale.day(dueDate),
+                };
+                return {
+                    billId: bill.id,
+                    at: localTime(remindOn, REMINDER_HOUR),
+                    title: faceLock ? t("reminder.privateTitle") : t("reminder.title", facts),
+                    body: faceLock ? t("reminder.privateBody") : t("reminder.body", facts),
+                };
+            });
+            // If the system refuses, the next change or return to the foreground tries again.
+            alignNotifications(planned, t("reminder.channel")).catch(() => undefined);
+        });
+    }, [bills, households, names, locale, remindersOn, remindDaysBefore, faceLock]);
+    return null;
+}

@@ -1,0 +1,45 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { type ReactElement, useCallback } from "react";
+import { StyleSheet } from "react-native";
+import { GUTTER, useColors } from "../context/theme";
+import { useToast } from "../overlay/Toast";
+import { Icon } from "./Icon";
+import { Tappable } from "./Tappable";
+
+const SIZE = 56;
+
+interface Props {
+    label: string;
+    onPress: () => void;
+    /** The height of a tab bar under it. */
+    above?: number;
+}
+
+export function AddButton({ label, onPress, above = 0 }: Props): ReactElement {
+    const colors = useColors();
+    const { keepClear } = useToast();
+    useFocusEffect(useCallback(() => keepClear(above + SIZE + GUTTER), [keepClear, above]));
+    return (
+        <Tappable
+            aria-label={label}
+            onPress={onPress}
+            style={[styles.button, { backgroundColor: colors.primaryContainer }]}
+        >
+            <Icon name="plus" color={colors.onPrimaryContainer} />
+        </Tappable>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: {
+        position: "absolute",
+        right: GUTTER,
+        bottom: GUTTER,
+        width: SIZE,
+        height: SIZE,
+        borderRadius: 16,
+        alignItems: "center",
+        justifyContent: "center",
+        boxShadow: "0 2px 6px rgba(0, 0, 0, 0.3)",
+    },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "./Icon";
+import { layout } from "./layout";
+import { Tappable } from "./Tappable";
+import { Text } from "./Text";
+
+interface Props {
+    label: string;
+    checked: boolean;
+    onChange: (checked: boolean) => void;
+    role?: "checkbox" | "radio";
+    /** Under the label. */
+    children?: ReactNode;
+}
+
+const ICONS = {
+    checkbox: ["checkbox-blank-outline", "checkbox-marked"],
+    radio: ["radiobox-blank", "radiobox-marked"],
+} as const;
+
+export function CheckRow({ label, checked, onChange, role = "checkbox", children }: Props): ReactElement {
+    return (
+        <Tappable role={role} aria-checked={checked} onPress={() => onChange(!checked)} style={styles.row}>
+            <Icon name={ICONS[role][checked ? 1 : 0]} tone={checked ? "accent" : "muted"} />
+            <View style={layout.fill}>
+                <Text>{label}</Text>
+                {children}
+            </View>
+        </Tappable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 4 },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text, type Tone } from "./Text";
+
+export interface Figure {
+    label: string;
+    value: string;
+    tone?: Tone;
+    note?: string;
+}
+
+/** Labelled figures side by side. They wrap rather than shrink. */
+export function Figures({
+    figures,
+    large,
+}: {
+    figures: (Figure | false | null | undefined)[];
+    large?: boolean;
+}): ReactElement {
+    return (
+        <View style={styles.figures}>
+            {figures
+                .filter((figure): figure is Figure => Boolean(figure))
+                .map(({ label, value, tone, note }) => (
+                    <View
+                        key={label}
+                        accessible
+                        role="group"
+                        aria-label={[label, value, note].filter(Boolean).join(": ")}
+                        style={styles.figure}
+                    >
+                        <Text variant="caption" tone="muted">
+                            {label}
+                        </Text>
+                        <Text variant={large ? "headline" : "title"} tone={tone}>
+                            {value}
+                        </Text>
+                        {note ? (
+                            <Text variant="caption" tone="muted">
+                                {note}
+                            </Text>
+                        ) : null}
+                    </View>
+                ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    figures: { flexDirection: "row", flexWrap: "wrap", columnGap: 16, rowGap: 8 },
+    figure: { flexGrow: 1, maxWidth: "100%" },
+});

@@ -1,0 +1,28 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactElement, Ref } from "react";
+import { layout } from "./layout";
+
+interface Item {
+    key: string;
+    /** Rows of one kind are recycled for each other. */
+    kind?: string;
+}
+
+const keyOf = ({ key }: Item): string => key;
+const kindOf = ({ kind }: Item): string => kind ?? "row";
+// By default the list holds on to its first visible row, which would hide a row added above it.
+const UNANCHORED = { disabled: true };
+
+/** Draws only the rows in view. */
+export function List<Row extends Item>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }): ReactElement {
+    return (
+        <FlashList
+            keyExtractor={keyOf}
+            getItemType={kindOf}
+            maintainVisibleContentPosition={UNANCHORED}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={layout.clearOfButton}
+            {...props}
+        />
+    );
+}

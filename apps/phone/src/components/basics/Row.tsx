@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { GUTTER } from "../context/theme";
+import { Tappable } from "./Tappable";
+import { Text, type Tone } from "./Text";
+
+export interface RowProps {
+    leading?: ReactNode;
+    title: string;
+    detail?: string | null;
+    /** Further lines under the detail. */
+    children?: ReactNode;
+    amount?: string;
+    amountTone?: Tone;
+    /** Under the amount. */
+    status?: ReactNode;
+    /** Controls of their own, beside the part that `onPress` covers. */
+    actions?: ReactNode;
+    onPress?: () => void;
+    expanded?: boolean;
+    roomy?: boolean;
+}
+
+/** Icon on the left, name over muted detail, amount on the right over its status. */
+export function Row(props: RowProps): ReactElement {
+    const { leading, title, detail, children, amount, amountTone, status, actions, onPress, expanded } = props;
+    const content = (
+        <>
+            {leading}
+            {/* The figures drop to a line of their own when large text leaves the words too little room. */}
+            <View style={styles.columns}>
+                <View style={styles.words}>
+                    <Text>{title}</Text>
+                    {detail ? (
+                        <Text variant="detail" tone="muted">
+                            {detail}
+                        </Text>
+                    ) : null}
+                    {children}
+                </View>
+                {amount || status ? (
+                    <View style={styles.figures}>
+                        <Text variant="title" tone={amountTone}>
+                            {amount}
+                        </Text>
+                        {status}
+                    </View>
+                ) : null}
+            </View>
+        </>
+    );
+    const style = [styles.row, props.roomy && styles.roomy, actions ? styles.besideActions : null];
+    const main = onPress ? (
+        <Tappable onPress={onPress} aria-expanded={expanded} style={style}>
+            {content}
+        </Tappable>
+    ) : (
+        <View style={style}>{content}</View>
+    );
+    if (!actions) return main;
+    return (
+        <View style={styles.withActions}>
+            {main}
+            <View style={styles.actions}>{actions}</View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", alignItems: "center", gap: 12, paddingHorizontal: GUTTER, paddingVertical: 10 },
+    roomy: { paddingVertical: 18 },
+    columns: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+    words: { flexGrow: 1, flexShrink: 1, flexBasis: 96, minWidth: 0 },
+    figures: { alignItems: "flex-end", marginLeft: "auto", maxWidth: "100%" },
+    withActions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+    besideActions: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingRight: 4 },
+    actions: { flexDirection: "row", alignItems: "center", marginLeft: "auto", paddingRight: 4 },
+});

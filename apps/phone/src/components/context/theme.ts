@@ -1,0 +1,96 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } from "react-native-paper";
+
+export const REGULAR_FONT = "Roboto_400Regular";
+export const MEDIUM_FONT = "Roboto_500Medium";
+
+export const GUTTER = 16;
+export const TOUCH_TARGET = 48;
+export const TAB_BAR_HEIGHT = 68;
+/** In a wider window the app is centred at this width. */
+export const APP_WIDTH = 520;
+
+const LIGHT = {
+    primary: "#005FAF",
+    onPrimary: "#FFFFFF",
+    primaryContainer: "#D4E3FF",
+    onPrimaryContainer: "#001C3A",
+    secondary: "#545F71",
+    secondaryContainer: "#D8E3F8",
+    onSecondaryContainer: "#111C2B",
+    background: "#FDFCFF",
+    surface: "#FDFCFF",
+    onBackground: "#1A1C1E",
+    onSurface: "#1A1C1E",
+    surfaceVariant: "#EDF1F9",
+    onSurfaceVariant: "#43474E",
+    outline: "#74777F",
+    outlineVariant: "#D5D8E1",
+    inverseSurface: "#2F3033",
+    inverseOnSurface: "#F1F0F4",
+    inversePrimary: "#A5C8FF",
+    error: "#C62828",
+    errorContainer: "#FFEDEA",
+    backdrop: "rgba(20, 24, 32, 0.5)",
+    raised: "#E9EFF9",
+    paid: "#1B5E20",
+    caution: "#6B4E00",
+    cautionContainer: "#FFF3D6",
+};
+
+const DARK: typeof LIGHT = {
+    primary: "#A5C8FF",
+    onPrimary: "#00315F",
+    primaryContainer: "#004786",
+    onPrimaryContainer: "#D4E3FF",
+    secondary: "#BCC7DC",
+    secondaryContainer: "#3D4758",
+    onSecondaryContainer: "#D8E3F8",
+    background: "#141619",
+    surface: "#141619",
+    onBackground: "#E3E2E6",
+    onSurface: "#E3E2E6",
+    surfaceVariant: "#272B32",
+    onSurfaceVariant: "#C3C6CF",
+    outline: "#8D9199",
+    outlineVariant: "#3A3E45",
+    inverseSurface: "#E3E2E6",
+    inverseOnSurface: "#2F3033",
+    inversePrimary: "#005FAF",
+    error: "#E57373",
+    errorContainer: "#33191A",
+    backdrop: "rgba(0, 0, 0, 0.6)",
+    raised: "#1F242B",
+    paid: "#81C784",
+    caution: "#F2C960",
+    cautionContainer: "#332A10",
+};
+
+export type AppTheme = MD3Theme & { colors: typeof LIGHT };
+
+// Each weight is a font of its own, so none may be made bold on top.
+const fonts = configureFonts({
+    config: Object.fromEntries(
+        Object.entries(MD3LightTheme.fonts).map(([variant, font]) => [
+            variant,
+            { ...font, fontFamily: font.fontWeight === "500" ? MEDIUM_FONT : REGULAR_FONT, fontWeight: "400" as const },
+        ])
+    ),
+});
+
+function themeOf(base: MD3Theme, palette: typeof LIGHT): AppTheme {
+    const { raised } = palette;
+    const elevation = {
+        level0: "transparent",
+        level1: raised,
+        level2: raised,
+        level3: raised,
+        level4: raised,
+        level5: raised,
+    };
+    return { ...base, fonts, colors: { ...base.colors, ...palette, elevation } };
+}
+
+export const lightTheme = themeOf(MD3LightTheme, LIGHT);
+export const darkTheme = themeOf(MD3DarkTheme, DARK);
+
+export const useColors = (): AppTheme["colors"] => useTheme<AppTheme>().colors;

@@ -1,0 +1,45 @@
+import { type Day, LIMITS } from "@splitter/ledger";
+import { localDay, localTime, translator } from "@splitter/locale";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Calendar, en, registerTranslation } from "react-native-paper-dates";
+import { Button } from "../basics/Button";
+import { useLocale } from "../context/locale";
+import { Dialog } from "../overlay/Dialog";
+
+// Only the calendar is used, and these two are all of its own words that it shows.
+for (const language of ["en", "vi"]) {
+    const t = translator.getFixedT(language);
+    registerTranslation(language, { ...en, previous: t("calendar.previous"), next: t("calendar.next") });
+}
+
+/** Midnight does not exist on some days in some zones. */
+const NOON = 12;
+
+interface Props {
+    title: string;
+    day: Day;
+    onPick: (day: Day) => void;
+    onDismiss: () => void;
+}
+
+export function CalendarDialog({ title, day, onPick, onDismiss }: Props): ReactElement {
+    const { t, language } = useLocale();
+    return (
+        <Dialog title={title} onDismiss={onDismiss} actions={<Button label={t("common.cancel")} onPress={onDismiss} />}>
+            <View style={styles.calendar}>
+                <Calendar
+                    mode="single"
+                    locale={language}
+                    startWeekOnMonday={language === "vi"}
+                    startYear={LIMITS.firstYear}
+                    endYear={LIMITS.lastYear}
+                    date={localTime(day, NOON)}
+                    onChange={({ date }) => date && onPick(localDay(date))}
+                />
+            </View>
+        </Dialog>
+    );
+}
+
+const styles = StyleSheet.create({ calendar: { height: 410, marginHorizontal: -24 } });

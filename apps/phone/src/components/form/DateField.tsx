@@ -1,0 +1,52 @@
+import type { Day } from "@splitter/ledger";
+import { dayReader } from "@splitter/locale";
+import { memo, type ReactElement, useMemo, useState } from "react";
+import type { FieldValues, UseFormReturn } from "react-hook-form";
+import { Keyboard } from "react-native";
+import { IconAction } from "../basics/Button";
+import { useLocale } from "../context/locale";
+import { useToday } from "../context/today";
+import { CalendarDialog } from "./CalendarDialog";
+import { Field, type FieldProps } from "./Field";
+
+type Props<Values extends FieldValues> = Pick<FieldProps<Values>, "name" | "label" | "required" | "conflict"> & {
+    form: UseFormReturn<Values>;
+};
+
+function TypedOrPickedDate<Values extends FieldValues>({ form, ...props }: Props<Values>): ReactElement {
+    const locale = useLocale();
+    const today = useToday();
+    const reader = useMemo(() => dayReader(locale), [locale]);
+    const [shownDay, setShownDay] = useState<Day | null>(null);
+    function open(): void {
+        Keyboard.dismiss();
+        setShownDay(reader.read(form.getValues(props.name)).value ?? today);
+    }
+    function pick(day: Day): void {
+        form.setValue(props.name, reader.write(day) as never, { shouldDirty: true });
+        setShownDay(null);
+    }
+    return (
+        <>
+            <Field
+                {...props}
+                control={form.control}
+                kind="date"
+                reader={reader}
+                conflictAtOnce={Boolean(props.conflict)}
+                trailing={
+                    <IconAction
+                        icon="calendar"
+                        label={locale.t("calendar.pick", { label: props.label })}
+                        onPress={open}
+                    />
+                }
+            />
+            {shownDay && (
+                <CalendarDialog title={props.label} day={shownDay} onPick={pick} onDismiss={() => setShownDay(null)} />
+            )}
+        </>
+    );
+}
+
+export const DateField = memo(TypedOrPickedDate) as typeof TypedOrPickedDate;

@@ -1,0 +1,61 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardAwareScrollView } from "../../device/keyboard";
+import { Button } from "../basics/Button";
+import { Text } from "../basics/Text";
+import { useLocale } from "../context/locale";
+import { GUTTER } from "../context/theme";
+import { Screen } from "../Screen";
+import { SaveFailure } from "./SaveFailure";
+import type { Saving } from "./useSaving";
+
+/** Leaves room for the line under a field. */
+const ABOVE_KEYBOARD = 48;
+
+export function FormPage({ children }: PropsWithChildren): ReactElement {
+    return (
+        <KeyboardAwareScrollView
+            bottomOffset={ABOVE_KEYBOARD}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.page}
+        >
+            {children}
+        </KeyboardAwareScrollView>
+    );
+}
+
+export function FormHeading({ title }: { title: string }): ReactElement {
+    return (
+        <Text role="heading" aria-level={2} variant="label" tone="accent" style={styles.heading}>
+            {title}
+        </Text>
+    );
+}
+
+interface Props {
+    title: string;
+    saving: Saving;
+    /** In the bar, before Save. */
+    actions?: ReactNode;
+}
+
+export function FormScreen({ title, saving, actions, children }: PropsWithChildren<Props>): ReactElement {
+    const { t } = useLocale();
+    const bar = (
+        <>
+            {actions}
+            <Button label={t("common.save")} onPress={saving.submit} />
+        </>
+    );
+    return (
+        <Screen title={title} actions={bar}>
+            <SaveFailure saving={saving} />
+            <FormPage>{children}</FormPage>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    page: { padding: GUTTER, paddingBottom: 64 },
+    heading: { marginTop: 4, marginBottom: 8 },
+});

@@ -1,0 +1,65 @@
+import { yearOf } from "@splitter/ledger";
+import type { Locale } from "@splitter/locale";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { IconAction } from "../basics/Button";
+import { Chip } from "../basics/Chip";
+import { layout } from "../basics/layout";
+import { Segments } from "../basics/Segments";
+import { useLocale } from "../context/locale";
+import { useToday } from "../context/today";
+import { useQuestions } from "../overlay/Questions";
+
+export type SpendingMode = "monthly" | "yearly";
+
+export function yearLabel(year: number, today: string, { t }: Locale): string {
+    return year >= yearOf(today) ? t("calendar.soFar", { year }) : String(year);
+}
+
+export function ModeSwitch({
+    mode,
+    onChange,
+}: {
+    mode: SpendingMode;
+    onChange: (mode: SpendingMode) => void;
+}): ReactElement {
+    const { t } = useLocale();
+    const options = (["monthly", "yearly"] as const).map((value) => ({ value, label: t(`spending.${value}`) }));
+    return <Segments label={t("spending.view")} options={options} value={mode} onChange={onChange} />;
+}
+
+interface Props {
+    /** Oldest first. */
+    years: number[];
+    year: number;
+    onChange: (year: number) => void;
+}
+
+export function YearSelector({ years, year, onChange }: Props): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const today = useToday();
+    const { ask } = useQuestions();
+    const [earlier, later] = [years[years.indexOf(year) - 1], years[years.indexOf(year) + 1]];
+    async function choose(): Promise<void> {
+        const answers = years.map((value) => ({ value, label: String(value) })).reverse();
+        onChange((await ask({ title: t("calendar.year"), answers, form: { chosen: year } }))?.value ?? year);
+    }
+    return (
+        <View style={[layout.line, { justifyContent: "space-between" }]}>
+            <IconAction
+                icon="chevron-left"
+                label={t("calendar.previousYear")}
+                disabled={!earlier}
+                onPress={() => onChange(earlier ?? year)}
+            />
+            <Chip active chooses={t("calendar.year")} label={yearLabel(year, today, locale)} onPress={choose} />
+            <IconAction
+                icon="chevron-right"
+                label={t("calendar.nextYear")}
+                disabled={!later}
+                onPress={() => onChange(later ?? year)}
+            />
+        </View>
+    );
+}

@@ -1,0 +1,3 @@
+export async function hideInSwitcher(): Promise<void> {
+    // A browser has no lock, and so nothing to hide.
+}

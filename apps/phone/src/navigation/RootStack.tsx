@@ -1,0 +1,96 @@
+import {
+    DarkTheme,
+    DefaultTheme,
+    NavigationContainer,
+    StackActions,
+    useNavigationContainerRef,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { type ReactElement, useEffect, useMemo, useState } from "react";
+import { useTheme } from "react-native-paper";
+import { useLocale } from "../components/context/locale";
+import { OverlayHost } from "../components/overlay/Overlay";
+import { onNotificationTap } from "../device/notifications";
+import { BackupScreen } from "../screens/backup/BackupScreen";
+import { BillScreen } from "../screens/bill/BillScreen";
+import { BillFormScreen } from "../screens/billForm/BillFormScreen";
+import { CategoriesScreen } from "../screens/categories/CategoriesScreen";
+import { CategoryFormScreen } from "../screens/categories/CategoryFormScreen";
+import { HistoryScreen } from "../screens/history/HistoryScreen";
+import { HomeScreen } from "../screens/home/HomeScreen";
+import { HouseholdFormScreen } from "../screens/household/HouseholdFormScreen";
+import { MemberFormScreen } from "../screens/household/MemberFormScreen";
+import { MeterLogScreen } from "../screens/meterLog/MeterLogScreen";
+import { CrashGuard } from "../screens/recovery/CrashGuard";
+import { ReportScreen } from "../screens/report/ReportScreen";
+import { SettingsScreen } from "../screens/settings/SettingsScreen";
+import { StatementScreen } from "../screens/statement/StatementScreen";
+import { addresses } from "./addresses";
+import { FrozenWhenHidden } from "./FrozenWhenHidden";
+import { HouseholdTabs } from "./HouseholdTabs";
+import type { Routes } from "./routes";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+interface FrameProps {
+    children: ReactElement;
+    navigation: { canGoBack(): boolean; goBack(): void };
+}
+
+/** Each screen hosts its own sheets, so they are hidden and shown with it. */
+function frame({ children, navigation }: FrameProps): ReactElement {
+    return (
+        <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+            <FrozenWhenHidden>
+                <OverlayHost>{children}</OverlayHost>
+            </FrozenWhenHidden>
+        </CrashGuard>
+    );
+}
+
+export function RootStack(): ReactElement {
+    const { t } = useLocale();
+    const { dark, colors } = useTheme();
+    const container = useNavigationContainerRef<Routes>();
+    const [ready, setReady] = useState(false);
+    const theme = useMemo(() => {
+        const base = dark ? DarkTheme : DefaultTheme;
+        return { ...base, colors: { ...base.colors, background: colors.background } };
+    }, [dark, colors]);
+
+    // Pushed on top, so a half-filled form underneath is kept. With the lock on, this happens behind it.
+    useEffect(
+        () =>
+            ready
+                ? onNotificationTap((billId) => container.dispatch(StackActions.push("Bill", { billId })))
+                : undefined,
+        [ready, container]
+    );
+
+    return (
+        <NavigationContainer
+            ref={container}
+            onReady={() => setReady(true)}
+            linking={addresses}
+            theme={theme}
+            documentTitle={{ formatter: () => t("common.appName") }}
+        >
+            <Stack.Navigator screenLayout={frame} screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Home" component={HomeScreen} />
+                <Stack.Screen name="HouseholdForm" component={HouseholdFormScreen} />
+                <Stack.Screen name="Household" component={HouseholdTabs} />
+                <Stack.Screen name="MemberForm" component={MemberFormScreen} />
+                <Stack.Screen name="Statement" component={StatementScreen} />
+                <Stack.Screen name="BillForm" component={BillFormScreen} />
+                <Stack.Screen name="Bill" component={BillScreen} />
+                <Stack.Screen name="History" component={HistoryScreen} />
+                <Stack.Screen name="MeterLog" component={MeterLogScreen} />
+                <Stack.Screen name="Report" component={ReportScreen} />
+                <Stack.Screen name="Settings" component={SettingsScreen} />
+                <Stack.Screen name="Categories" component={CategoriesScreen} />
+                <Stack.Screen name="CategoryForm" component={CategoryFormScreen} />
+                <Stack.Screen name="Backup" component={BackupScreen} />
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}

@@ -1,0 +1,91 @@
+import { backedUpAt } from "@splitter/ledger";
+import { localDay } from "@splitter/locale";
+import {
+    changeSettings,
+    countBills,
+    exportBackup,
+    restoreBackup,
+    selectHouseholds,
+    selectMembers,
+    selectSettings,
+} from "@splitter/state";
+import type { BillCount } from "@splitter/storage";
+import { type ReactElement, useEffect, useState } from "react";
+import { View } from "react-native";
+import { Button } from "../../components/basics/Button";
+import { layout, ScrollPage } from "../../components/basics/layout";
+import { Notice } from "../../components/basics/Notice";
+import { Text } from "../../components/basics/Text";
+import { useLocale } from "../../components/context/locale";
+import { useLedger, useLedgerDispatch } from "../../components/context/store";
+import { useToast } from "../../components/overlay/Toast";
+import { Screen } from "../../components/Screen";
+import { shareBackup } from "../../device/files";
+import type { ScreenProps } from "../../navigation/routes";
+import { describeLastBackup } from "./lastBackup";
+import { type Restore, RestoreSection } from "./RestoreSection";
+
+export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const dispatch = useLedgerDispatch();
+    const toast = useToast();
+    const settings = useLedger(selectSettings);
+    const households = useLedger(selectHouseholds).length;
+    const members = useLedger(selectMembers).length;
+    const [stored, setStored] = useState<BillCount>();
+    const [status, setStatus] = useState<"idle" | "busy" | "failed">("idle");
+    useEffect(() => {
+        // Without the count, the table shows dashes for this device.
+        dispatch(countBills({})).then(setStored, () => undefined);
+    }, [dispatch]);
+
+    async function create(): Promise<void> {
+        setStatus("busy");
+        try {
+            const { createdAt, text } = await dispatch(exportBackup());
+            await shareBackup(`bill-splitter-backup-${localDay(new Date(createdAt))}.json`, text);
+            await dispatch(changeSettings(backedUpAt(createdAt)));
+            setStatus("idle");
+        } catch {
+            setStatus("failed");
+        }
+    }
+
+    const restore: Restore = async (backup, options) => {
+        const outcome = await dispatch(restoreBackup(backup, options));
+        if (!outcome.ok) return outcome;
+        navigation.popToTop();
+        toast.show({ text: (current) => current("backup.restored") });
+        return outcome;
+    };
+
+    const busy = status === "busy";
+    return (
+        <Screen title={t("backup.title")}>
+            <ScrollPage>
+                <View style={[layout.block, { paddingVertical: 16 }]}>
+                    <Text variant="title">{describeLastBackup(settings, locale)}</Text>
+                    <Text tone="muted">{t("backup.createText")}</Text>
+                    <Button
+                        look="filled"
+                        icon="export-variant"
+                        label={t("backup.create")}
+                        busy={busy}
+                        onPress={create}
+                    />
+                    {status === "failed" && <Notice kind="error" text={t("backup.createFailed")} />}
+                </View>
+                <RestoreSection
+                    restore={restore}
+                    device={stored && { households, members, ...stored }}
+                    backUpFirst={
+                        households > 0 && (
+                            <Button look="tonal" label={t("backup.backUpFirst")} busy={busy} onPress={create} />
+                        )
+                    }
+                />
+            </ScrollPage>
+        </Screen>
+    );
+}

@@ -1,0 +1,125 @@
+import { type Bill, dayCount, dueOnBill, monthOf, neighboursOf, seriesOf, yearEarlierBill } from "@splitter/ledger";
+import { joinFacts } from "@splitter/locale";
+import { deleteBill, payInFull, selectBills, selectHousehold } from "@splitter/state";
+import { type ReactElement, useDeferredValue } from "react";
+import { View } from "react-native";
+import { Button, IconAction } from "../../components/basics/Button";
+import { layout, ScrollPage } from "../../components/basics/layout";
+import { Text } from "../../components/basics/Text";
+import { useLocale } from "../../components/context/locale";
+import { useLedger, useNames } from "../../components/context/store";
+import { useToday } from "../../components/context/today";
+import { WithBill } from "../../components/Loading";
+import { useQuestions } from "../../components/overlay/Questions";
+import { Screen } from "../../components/Screen";
+import { useWrite } from "../../components/useWrite";
+import type { ScreenProps } from "../../navigation/routes";
+import { ReadingsCard } from "./ReadingsCard";
+import { Shares } from "./Shares";
+import { Summary } from "./Summary";
+import { Timeline } from "./Timeline";
+import { WhyItChanged } from "./WhyItChanged";
+
+type Props = Pick<ScreenProps<"Bill">, "navigation"> & { bill: Bill };
+
+function BillPage({ bill, navigation }: Props): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const today = useToday();
+    const { confirm } = useQuestions();
+    const { run } = useWrite();
+    const { id: billId, householdId } = bill;
+    const category = useNames().category(bill.categoryId);
+    const household = useLedger((state) => selectHousehold(state, householdId));
+    const series = seriesOf(
+        useLedger((state) => selectBills(state, householdId)),
+        bill.categoryId
+    );
+    const { previous, next } = neighboursOf(series, bill);
+    const unit = category?.unit ?? "";
+    // What lies below the first screenful is drawn after it, so that the page answers a tap at once.
+    const settled = useDeferredValue<Bill | null>(bill, null);
+
+    async function remove(): Promise<void> {
+        if (!(await confirm(t("bill.deleteQuestion", { amount: locale.money(bill.amountMinor) }), t("common.delete"))))
+            return;
+        navigation.goBack();
+        await run(deleteBill(billId), t("bill.deleted"));
+    }
+    const payAll = (): unknown =>
+        run(
+            payInFull(
+                billId,
+                bill.shares.map(({ id }) => id),
+                today
+            ),
+            t("bill.allPaid")
+        );
+    const stepTo = (other?: Bill) => (): void => navigation.setParams({ billId: other?.id ?? billId });
+    const actions = (
+        <>
+            <IconAction
+                icon="pencil-outline"
+                label={t("bill.edit")}
+                onPress={() => navigation.navigate("BillForm", { householdId, billId })}
+            />
+            <IconAction icon="delete-outline" tone="danger" label={t("bill.delete")} onPress={remove} />
+        </>
+    );
+
+    return (
+        <Screen
+            title={locale.categoryName(category)}
+            subtitle={joinFacts(locale.month(monthOf(bill.periodEnd)), household?.name)}
+            actions={actions}
+        >
+            <ScrollPage>
+                <View style={[layout.line, { padding: 4, gap: 0 }]}>
+                    <IconAction
+                        icon="chevron-left"
+                        label={t("bill.previous")}
+                        disabled={!previous}
+                        onPress={stepTo(previous)}
+                    />
+                    <Text variant="detail" tone="muted" style={[layout.fill, layout.centred]}>
+                        {joinFacts(locale.period(bill), t("common.days", { count: dayCount(bill) }))}
+                    </Text>
+                    <IconAction icon="chevron-right" label={t("bill.next")} disabled={!next} onPress={stepTo(next)} />
+                </View>
+                <Summary bill={bill} />
+                <View style={[layout.wrap, layout.inset, { paddingBottom: 16 }]}>
+                    {dueOnBill(bill) > 0 && <Button grows look="filled" label={t("bill.payAll")} onPress={payAll} />}
+                    {!category?.archived && (
+                        <Button
+                            grows
+                            look="tonal"
+                            label={t("bill.addNext")}
+                            onPress={() => navigation.navigate("BillForm", { householdId, afterBillId: billId })}
+                        />
+                    )}
+                </View>
+                <Shares bill={bill} />
+                {settled && (
+                    <>
+                        {bill.readings && <ReadingsCard bill={bill} readings={bill.readings} unit={unit} />}
+                        {previous && (
+                            <WhyItChanged
+                                bill={bill}
+                                previous={previous}
+                                yearEarlier={yearEarlierBill(series, bill)}
+                                unit={unit}
+                            />
+                        )}
+                        <Timeline bill={settled} />
+                    </>
+                )}
+            </ScrollPage>
+        </Screen>
+    );
+}
+
+export function BillScreen({ route, navigation }: ScreenProps<"Bill">): ReactElement {
+    return (
+        <WithBill billId={route.params.billId}>{(bill) => <BillPage bill={bill} navigation={navigation} />}</WithBill>
+    );
+}

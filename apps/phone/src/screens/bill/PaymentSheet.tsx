@@ -1,0 +1,81 @@
+import { type Bill, dueOnShare, type Payment, roomFor, type Share } from "@splitter/ledger";
+import { moneyReader } from "@splitter/locale";
+import { deletePayments, savePayment } from "@splitter/state";
+import { type ReactElement, useMemo, useState } from "react";
+import { IconAction } from "../../components/basics/Button";
+import { Section } from "../../components/basics/layout";
+import { Row } from "../../components/basics/Row";
+import { useLocale } from "../../components/context/locale";
+import { useNames } from "../../components/context/store";
+import { useToday } from "../../components/context/today";
+import { PaymentForm } from "../../components/ledger/PaymentForm";
+import { useWrite } from "../../components/useWrite";
+import { newId } from "../../device/identity";
+import { describePayment } from "./describePayment";
+
+interface Props {
+    bill: Bill;
+    share: Share;
+    onClose: () => void;
+}
+
+export function PaymentSheet({ bill, share, onClose }: Props): ReactElement {
+    const locale = useLocale();
+    const { t, money } = locale;
+    const today = useToday();
+    const name = useNames().member(share.memberId);
+    const { run } = useWrite();
+    const [newPaymentId] = useState(newId);
+    const [edited, setEdited] = useState<Payment | null>(null);
+    const amountReader = useMemo(() => moneyReader(locale), [locale]);
+    const id = edited?.id ?? newPaymentId;
+    const dueMinor = dueOnShare(share);
+
+    function rowOf(payment: Payment): ReactElement {
+        const amount = money(payment.amountMinor);
+        function remove(): void {
+            onClose();
+            void run(deletePayments([bill.id], [payment.id]), t("payment.deleted"));
+        }
+        const actions = (
+            <>
+                {!edited && (
+                    <IconAction
+                        icon="pencil-outline"
+                        label={t("payment.edit", { amount })}
+                        onPress={() => setEdited(payment)}
+                    />
+                )}
+                <IconAction
+                    icon="delete-outline"
+                    tone="danger"
+                    label={t("payment.delete", { amount })}
+                    onPress={remove}
+                />
+            </>
+        );
+        return <Row key={payment.id} title={amount} detail={describePayment(payment, locale)} actions={actions} />;
+    }
+
+    return (
+        <PaymentForm
+            key={id}
+            title={t(edited ? "payment.editTitle" : "payment.title", { name })}
+            standing={t("payment.standing", { share: money(share.shareMinor), due: money(dueMinor) })}
+            initial={edited ?? { amountMinor: dueMinor, paidOn: today, note: null }}
+            roomMinor={roomFor(share, id)}
+            amountReader={amountReader}
+            write={(terms) => savePayment({ id, billId: bill.id, shareId: share.id }, terms)}
+            doneText={({ amountMinor }) =>
+                edited ? t("payment.edited") : t("payment.made", { name, amount: money(amountMinor) })
+            }
+            onClose={onClose}
+        >
+            {() =>
+                share.payments.length > 0 && (
+                    <Section title={t("payment.earlier")}>{(edited ? [edited] : share.payments).map(rowOf)}</Section>
+                )
+            }
+        </PaymentForm>
+    );
+}

@@ -1,0 +1,96 @@
+import { type Bill, compareBills, dailyUse, dayCount, totalUse, unitCost } from "@splitter/ledger";
+import { DASH, type Locale } from "@splitter/locale";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { layout, Section } from "../../components/basics/layout";
+import { Row } from "../../components/basics/Row";
+import { Segments } from "../../components/basics/Segments";
+import { Text } from "../../components/basics/Text";
+import { useLocale } from "../../components/context/locale";
+
+const directionOf = (difference: number): "up" | "down" | "same" =>
+    difference > 0 ? "up" : difference < 0 ? "down" : "same";
+
+function describeDifference(minor: number, { t, money }: Locale): string {
+    return minor === 0 ? t("why.same") : t(minor > 0 ? "why.more" : "why.less", { amount: money(Math.abs(minor)) });
+}
+
+const remark = (text: string): ReactElement => (
+    <Text variant="caption" tone="muted" style={layout.inset}>
+        {text}
+    </Text>
+);
+
+function Causes({ older, newer, unit }: { older: Bill; newer: Bill; unit: string }): ReactElement {
+    const locale = useLocale();
+    const { t, quantity } = locale;
+    const { causes } = compareBills(older, newer);
+    const oldAndNew = (describe: (bill: Bill) => string): string => `${describe(older)} → ${describe(newer)}`;
+    const days = oldAndNew((bill) => t("common.days", { count: dayCount(bill) }));
+    const metered = Boolean(older.readings ?? newer.readings);
+
+    if (!causes) {
+        const use = oldAndNew(({ readings }) => (readings ? quantity(totalUse(readings), unit) : DASH));
+        return (
+            <>
+                <Row title={t("why.days.same")} detail={days} />
+                {metered && <Row title={t("readings.consumption")} detail={use} />}
+                {metered && remark(t("why.unknown"))}
+            </>
+        );
+    }
+    const parts = [
+        { cause: "days", minor: causes.daysMinor, detail: days },
+        {
+            cause: "use",
+            minor: causes.useMinor,
+            detail: oldAndNew((bill) => (bill.readings ? quantity(dailyUse(bill.readings, bill), unit) : DASH)),
+        },
+        { cause: "price", minor: causes.priceMinor, detail: oldAndNew((bill) => locale.unitCost(unitCost(bill))) },
+    ] as const;
+    return (
+        <>
+            {parts.map(({ cause, minor, detail }) => (
+                <Row
+                    key={cause}
+                    title={t(`why.${cause}.${directionOf(minor)}`)}
+                    detail={detail}
+                    amount={locale.signedMoney(minor)}
+                />
+            ))}
+            {remark(t("why.allIn"))}
+            {[older, newer].some((bill) => bill.readings?.estimated) && remark(t("why.estimate"))}
+        </>
+    );
+}
+
+interface Props {
+    bill: Bill;
+    previous: Bill;
+    yearEarlier: Bill | undefined;
+    unit: string;
+}
+
+export function WhyItChanged({ bill, previous, yearEarlier, unit }: Props): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const [against, setAgainst] = useState<"previous" | "lastYear">("previous");
+    const older = (against === "lastYear" && yearEarlier) || previous;
+    const options = (["previous", "lastYear"] as const).map((value) => ({ value, label: t(`why.${value}`) }));
+    return (
+        <Section title={t("why.title")}>
+            <View style={[layout.block, { paddingBottom: 4 }]}>
+                {yearEarlier && (
+                    <Segments label={t("why.title")} options={options} value={against} onChange={setAgainst} />
+                )}
+                <View>
+                    <Text variant="title">{describeDifference(bill.amountMinor - older.amountMinor, locale)}</Text>
+                    <Text variant="detail" tone="muted">
+                        {t("why.against", { amount: locale.money(older.amountMinor), period: locale.period(older) })}
+                    </Text>
+                </View>
+            </View>
+            <Causes older={older} newer={bill} unit={unit} />
+        </Section>
+    );
+}

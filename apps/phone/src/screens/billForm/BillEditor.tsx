@@ -1,0 +1,95 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { type Bill, type BillTerms, followerToCorrect } from "@splitter/ledger";
+import { addBill, editBill, type UndoableOutcome } from "@splitter/state";
+import { type ReactElement, useState } from "react";
+import { useLocale } from "../../components/context/locale";
+import { useLedgerDispatch } from "../../components/context/store";
+import { Field } from "../../components/form/Field";
+import { FormScreen } from "../../components/form/FormScreen";
+import { PickerField } from "../../components/form/PickerField";
+import { useLeaveGuard } from "../../components/form/useLeaveGuard";
+import { useSaving } from "../../components/form/useSaving";
+import { useQuestions } from "../../components/overlay/Questions";
+import { useWrite } from "../../components/useWrite";
+import { newId } from "../../device/identity";
+import { Notices } from "./Notices";
+import { PeriodSection } from "./PeriodSection";
+import { ReadingsSection } from "./ReadingsSection";
+import { SplitEditor } from "./SplitEditor";
+import { useBillForm } from "./useBillForm";
+import { type BillSetting, termsOf } from "./values";
+
+export function BillEditor({ setting }: { setting: BillSetting }): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const navigation = useNavigation();
+    const dispatch = useLedgerDispatch();
+    const { ask } = useQuestions();
+    const { announce } = useWrite();
+    const { household, categories, edited, preceding } = setting;
+    const [id] = useState(() => edited?.id ?? newId());
+    const billForm = useBillForm(setting);
+    const { form, readers, others } = billForm;
+
+    async function saveEdit(bill: Bill, terms: BillTerms): Promise<UndoableOutcome | undefined> {
+        const edit = { terms, seenUpdatedAt: bill.updatedAt };
+        const corrected = terms.categoryId === bill.categoryId ? terms.readings?.current : undefined;
+        const follower = corrected === undefined ? undefined : followerToCorrect(others, bill, corrected);
+        if (!follower) return dispatch(editBill(id, edit));
+        const answer = await ask({
+            title: t("readings.followTitle"),
+            text: t("readings.followQuestion", {
+                period: locale.period(follower),
+                old: locale.quantity(bill.readings?.current ?? 0),
+                corrected: locale.quantity(corrected ?? 0),
+            }),
+            answers: [
+                { value: undefined, label: t("readings.followNo") },
+                { value: follower.id, label: t("readings.followYes") },
+            ],
+        });
+        return answer && dispatch(editBill(id, edit, answer.value));
+    }
+
+    const leave = useLeaveGuard(form.formState.isDirty);
+    const saving = useSaving(
+        form,
+        (values) => {
+            const terms = termsOf(values, readers);
+            return edited ? saveEdit(edited, terms) : dispatch(addBill({ id, householdId: household.id }, terms));
+        },
+        (outcome) => {
+            // Back to the bill's page if the form came from one, and otherwise in the form's place.
+            leave(() => navigation.dispatch(StackActions.popTo("Bill", { billId: id })));
+            if (edited) announce(t("bill.edited"), outcome);
+        }
+    );
+
+    return (
+        <FormScreen title={t(edited ? "billForm.edit" : "billForm.new")} saving={saving}>
+            <PickerField
+                label={t("common.category")}
+                options={categories.map((category) => ({ value: category.id, label: locale.categoryName(category) }))}
+                value={form.getValues("categoryId")}
+                onChange={billForm.chooseCategory}
+            />
+            <Field
+                control={form.control}
+                name="amount"
+                kind="number"
+                label={t("common.amount")}
+                affix={locale.sign}
+                reader={readers.money}
+                required
+                autoFocus={Boolean(preceding)}
+            />
+            <Notices billForm={billForm} about="amount" />
+            <PeriodSection billForm={billForm} />
+            <Notices billForm={billForm} about="period" />
+            <ReadingsSection billForm={billForm} />
+            <Notices billForm={billForm} about="readings" />
+            <SplitEditor billForm={billForm} edited={edited} />
+            <Field control={form.control} name="note" kind="paragraph" label={t("common.note")} reader={readers.note} />
+        </FormScreen>
+    );
+}

@@ -1,0 +1,64 @@
+import { monthOf, periodRefusal, stepPeriod } from "@splitter/ledger";
+import { describeRefusal } from "@splitter/locale";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { IconAction } from "../../components/basics/Button";
+import { layout } from "../../components/basics/layout";
+import { Text } from "../../components/basics/Text";
+import { useLocale } from "../../components/context/locale";
+import { DateField } from "../../components/form/DateField";
+import { FieldPair } from "../../components/form/FieldPair";
+import { type BillForm, useValues } from "./useBillForm";
+import { datesOf, periodOf, periodTexts } from "./values";
+
+export function PeriodSection({ billForm }: { billForm: BillForm }): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const { form, readers, change } = billForm;
+    const values = useValues(billForm, ["periodStart", "periodEnd", "dueDate"]);
+    const dates = datesOf(values, readers);
+    const refusal = dates && periodRefusal(dates);
+    const period = periodOf(values, readers);
+
+    function step(direction: 1 | -1): void {
+        if (!period) return;
+        const { dueDate, ...texts } = periodTexts(stepPeriod(period, direction), readers);
+        // A due date that cannot be read stays as it was typed.
+        change({ ...texts, dueDate: dueDate || values.dueDate });
+    }
+
+    return (
+        <>
+            <View style={[layout.line, { marginTop: -8, marginBottom: 4 }]}>
+                <IconAction
+                    icon="chevron-left"
+                    label={t("billForm.previousPeriod")}
+                    disabled={!period}
+                    onPress={() => step(-1)}
+                />
+                <Text variant="label" tone="accent" aria-live="polite" style={[layout.fill, layout.centred]}>
+                    {period
+                        ? t("billForm.countsIn", { month: locale.month(monthOf(period.periodEnd)) })
+                        : t("billForm.period")}
+                </Text>
+                <IconAction
+                    icon="chevron-right"
+                    label={t("billForm.nextPeriod")}
+                    disabled={!period}
+                    onPress={() => step(1)}
+                />
+            </View>
+            <FieldPair>
+                <DateField form={form} name="periodStart" label={t("billForm.periodStart")} required />
+                <DateField
+                    form={form}
+                    name="periodEnd"
+                    label={t("billForm.periodEnd")}
+                    required
+                    conflict={refusal ? describeRefusal(refusal, locale) : undefined}
+                />
+            </FieldPair>
+            <DateField form={form} name="dueDate" label={t("billForm.dueDate")} />
+        </>
+    );
+}

@@ -1,0 +1,147 @@
+import { dailyUse, pairRefusal, totalUse } from "@splitter/ledger";
+import { type ReactElement, useMemo, useState } from "react";
+import { useFormState } from "react-hook-form";
+import { View } from "react-native";
+import { Button } from "../../components/basics/Button";
+import { CheckRow } from "../../components/basics/CheckRow";
+import { layout } from "../../components/basics/layout";
+import { Notice } from "../../components/basics/Notice";
+import { useLocale } from "../../components/context/locale";
+import { Field } from "../../components/form/Field";
+import { FieldPair } from "../../components/form/FieldPair";
+import { FormHeading } from "../../components/form/FormScreen";
+import { NO_READINGS, withFollower, withMeterChange } from "./meterEntry";
+import { type BillForm, useValues } from "./useBillForm";
+import { type BillValues, pairOf, periodOf, readingsOf } from "./values";
+
+const WATCHED = [
+    "metered",
+    "previous",
+    "current",
+    "estimated",
+    "replaced",
+    "oldPrevious",
+    "oldCurrent",
+    "periodStart",
+    "periodEnd",
+] as const;
+
+interface PairProps {
+    billForm: BillForm;
+    values: BillValues;
+    names: readonly ["previous", "current"] | readonly ["oldPrevious", "oldCurrent"];
+    onTyped: Partial<Record<keyof BillValues, (text: string) => void>>;
+}
+
+/** A reading that is lower only because it has fewer digits so far is still being typed. */
+function isBelowPrevious({ billForm, values, names }: Omit<PairProps, "onTyped">, finishedOnly: boolean): boolean {
+    const [previous, current] = [values[names[0]], values[names[1]]];
+    const pair = pairOf(previous, current, billForm.readers);
+    return Boolean(pair && pairRefusal(pair)) && (!finishedOnly || current.length >= previous.length);
+}
+
+function ReadingPairFields(props: PairProps): ReactElement {
+    const { t } = useLocale();
+    const { billForm, values, names, onTyped } = props;
+    const needed = values.replaced || names.some((name) => values[name].trim());
+    const order = isBelowPrevious(props, false) ? t("refusal.readingOrder") : undefined;
+    return (
+        <FieldPair>
+            {names.map((name, index) => {
+                const missing = needed && !values[name].trim() ? t("refusal.bothReadings") : undefined;
+                return (
+                    <Field
+                        key={name}
+                        control={billForm.form.control}
+                        name={name}
+                        kind="number"
+                        label={t(`readings.${name}`)}
+                        affix={billForm.unit}
+                        reader={billForm.readers.reading}
+                        conflict={missing ?? (index === 1 ? order : undefined)}
+                        conflictAtOnce={index === 1 && isBelowPrevious(props, true)}
+                        onTyped={onTyped[name]}
+                    />
+                );
+            })}
+        </FieldPair>
+    );
+}
+
+export function ReadingsSection({ billForm }: { billForm: BillForm }): ReactElement {
+    const { t, quantity } = useLocale();
+    const { form, readers, unit, change } = billForm;
+    const values = useValues(billForm, WATCHED);
+    const [unfolded, setUnfolded] = useState(values.estimated || values.replaced);
+    const currentWasLeft = useFormState({ control: form.control, name: "current" }).touchedFields.current;
+    const onTyped = useMemo(() => {
+        const follow = (patch: Partial<BillValues>): void => change(withFollower(form.getValues(), patch, readers));
+        return {
+            previous: (previous: string) =>
+                follow({ previous, ...(!form.getValues("replaced") && { openingIsPrefilled: false }) }),
+            current: () => follow({ useLeads: false }),
+            use: () => follow({ useLeads: true }),
+            oldPrevious: () => change({ openingIsPrefilled: false }),
+        };
+    }, [form, readers, change]);
+
+    if (!values.metered) {
+        return (
+            <View style={layout.wrap}>
+                <Button icon="counter" label={t("readings.add")} onPress={() => change({ metered: true })} />
+            </View>
+        );
+    }
+
+    const newMeter = { billForm, values, names: ["previous", "current"] as const, onTyped };
+    const stuck = !values.replaced && isBelowPrevious(newMeter, !currentWasLeft);
+    const readings = readingsOf(values, readers);
+    const period = periodOf(values, readers);
+    const use = readings && quantity(totalUse(readings), unit);
+    const summary =
+        readings &&
+        period &&
+        t("readings.summary", {
+            use: readings.oldMeter ? t("readings.bothMeters", { use }) : use,
+            daily: quantity(dailyUse(readings, period), unit),
+        });
+    const showsOptions = unfolded || stuck || values.replaced;
+
+    return (
+        <>
+            <FormHeading title={t(values.replaced ? "readings.oldMeter" : "readings.title")} />
+            {values.replaced && <ReadingPairFields {...newMeter} names={["oldPrevious", "oldCurrent"]} />}
+            {values.replaced && <FormHeading title={t("readings.newMeter")} />}
+            <ReadingPairFields {...newMeter} />
+            <Field
+                control={form.control}
+                name="use"
+                kind="number"
+                label={t("readings.consumption")}
+                affix={unit}
+                reader={readers.reading}
+                hint={summary ?? use ?? t("readings.consumptionHint")}
+                onTyped={onTyped.use}
+            />
+            {stuck && <Notice kind="caution" text={t("readings.waysOut")} />}
+            {showsOptions && (
+                <>
+                    <CheckRow
+                        label={t("readings.isReplaced")}
+                        checked={values.replaced}
+                        onChange={(replaced) => change(withMeterChange(form.getValues(), replaced, readers))}
+                    />
+                    <CheckRow
+                        label={t("readings.isEstimated")}
+                        checked={values.estimated}
+                        onChange={(estimated) => change({ estimated })}
+                    />
+                </>
+            )}
+            <View style={[layout.wrap, { gap: 0 }]}>
+                {!showsOptions && <Button label={t("readings.options")} onPress={() => setUnfolded(true)} />}
+                <Button label={t("readings.skip")} onPress={() => change(NO_READINGS)} />
+            </View>
+        </>
+    );
+}

@@ -1,0 +1,140 @@
+import { type Bill, overpaidRefusal, scaleToWhole, shareOf, type SplitMethod } from "@splitter/ledger";
+import { DASH } from "@splitter/locale";
+import { selectSplitPreview, splitSketched } from "@splitter/state";
+import { memo, type ReactElement, useLayoutEffect } from "react";
+import { useController } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../components/basics/Button";
+import { CheckRow } from "../../components/basics/CheckRow";
+import { layout } from "../../components/basics/layout";
+import { Notice } from "../../components/basics/Notice";
+import { Segments } from "../../components/basics/Segments";
+import { Text } from "../../components/basics/Text";
+import { useLocale } from "../../components/context/locale";
+import { useLedger, useLedgerDispatch, useNames } from "../../components/context/store";
+import { Field } from "../../components/form/Field";
+import { FormHeading } from "../../components/form/FormScreen";
+import { type BillForm, useValues } from "./useBillForm";
+import { splitOf } from "./values";
+
+const WATCHED = ["amount", "splitMethod", "split"] as const;
+const METHODS = ["equal", "percent", "fixed"] as const;
+
+interface RowProps {
+    billForm: BillForm;
+    index: number;
+    name: string;
+    method: SplitMethod;
+    /** The member's share, after their old one if an edit changes it. */
+    preview: string;
+}
+
+const SplitRow = memo(function SplitRow({
+    billForm: { form, readers },
+    index,
+    name,
+    method,
+    preview,
+}: RowProps): ReactElement {
+    const { t, sign } = useLocale();
+    const { field: included } = useController({ control: form.control, name: `split.${index}.included` });
+    return (
+        <View style={styles.row}>
+            <View style={layout.fill}>
+                <CheckRow label={name} checked={included.value} onChange={included.onChange}>
+                    <Text variant="label" tone={included.value ? "plain" : "muted"}>
+                        {preview}
+                    </Text>
+                </CheckRow>
+            </View>
+            {included.value && method !== "equal" && (
+                <View style={styles.weight}>
+                    <Field
+                        key={method}
+                        compact
+                        control={form.control}
+                        name={`split.${index}.${method}`}
+                        kind="number"
+                        label={t(`split.${method}Of`, { name })}
+                        affix={method === "percent" ? "%" : sign}
+                        reader={method === "percent" ? readers.percent : readers.share}
+                    />
+                </View>
+            )}
+        </View>
+    );
+});
+
+export function SplitEditor({ billForm, edited }: { billForm: BillForm; edited: Bill | undefined }): ReactElement {
+    const { t, money, percent } = useLocale();
+    const names = useNames();
+    const dispatch = useLedgerDispatch();
+    const { form, readers, change } = billForm;
+    const { splitMethod, split } = useValues(billForm, WATCHED);
+
+    useLayoutEffect(() => {
+        const sketch = (): void => void dispatch(splitSketched(splitOf(form.getValues(), readers)));
+        sketch();
+        return form.subscribe({ name: WATCHED, formState: { values: true }, callback: sketch });
+    }, [dispatch, form, readers]);
+    const { shares = [], refusal, totalWeight = 0 } = useLedger((state) => selectSplitPreview(state, edited)) ?? {};
+    const overpaid = edited && shares.length > 0 ? overpaidRefusal(edited, shares) : null;
+
+    function previewOf({ memberId, included }: (typeof split)[number]): string {
+        const share = shares.find((allotment) => allotment.memberId === memberId);
+        const now = included ? (share ? money(share.shareMinor) : DASH) : t("split.leftOut");
+        const old = edited && shareOf(edited, memberId)?.shareMinor;
+        return old === undefined || old === share?.shareMinor ? now : `${money(old)} → ${now}`;
+    }
+
+    function runningTotal(): string {
+        if (splitMethod === "percent" && refusal?.code !== "noMembers")
+            return t("split.total", { total: percent(totalWeight) });
+        if (refusal) return names.refusal(refusal);
+        return splitMethod === "fixed" && shares.length > 0 ? t("split.assigned") : "";
+    }
+
+    function scale(): void {
+        const { parts } = splitOf(form.getValues(), readers);
+        const scaled = scaleToWhole(parts.map(({ weight }) => weight));
+        parts.forEach(({ memberId }, at) => {
+            const index = split.findIndex((row) => row.memberId === memberId);
+            form.setValue(`split.${index}.percent`, readers.percent.write(scaled[at]), { shouldDirty: true });
+        });
+    }
+
+    return (
+        <View style={styles.editor}>
+            <FormHeading title={t("split.title")} />
+            <Segments
+                label={t("split.title")}
+                options={METHODS.map((value) => ({ value, label: t(`split.${value}`) }))}
+                value={splitMethod}
+                onChange={(method) => change({ splitMethod: method })}
+            />
+            {split.map((row, index) => (
+                <SplitRow
+                    key={row.memberId}
+                    billForm={billForm}
+                    index={index}
+                    name={names.member(row.memberId)}
+                    method={splitMethod}
+                    preview={previewOf(row)}
+                />
+            ))}
+            <View style={layout.spread}>
+                <Text variant="label" aria-live="polite" tone={refusal ? "danger" : "paid"} style={layout.shrink}>
+                    {runningTotal()}
+                </Text>
+                {refusal?.code === "percentTotal" && <Button label={t("split.scale")} onPress={scale} />}
+            </View>
+            {overpaid && <Notice kind="error" text={names.refusal(overpaid)} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    editor: { gap: 4, marginTop: 8, marginBottom: 16 },
+    row: { flexDirection: "row", alignItems: "center", gap: 8 },
+    weight: { width: "46%" },
+});

@@ -1,0 +1,64 @@
+import { type Bill, findById, lastReadingBy, seriesOf } from "@splitter/ledger";
+import { useCallback, useEffect, useMemo, useState } from "react";
+import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
+import { useLocale } from "../../components/context/locale";
+import { useToday } from "../../components/context/today";
+import { hasTypedReadings, NO_READINGS, withPrefill } from "./meterEntry";
+import { type BillSetting, type BillValues, initialValues, type Readers, readersFor } from "./values";
+
+export interface BillForm {
+    form: UseFormReturn<BillValues>;
+    readers: Readers;
+    unit: string;
+    /** The other bills of the chosen category, newest first. */
+    others: Bill[];
+    change(patch: Partial<BillValues>): void;
+    chooseCategory(categoryId: string): void;
+}
+
+/** The form and what its sections share. Each section watches its own fields, so a key redraws little. */
+export function useBillForm(setting: BillSetting): BillForm {
+    const { categories, bills, edited } = setting;
+    const locale = useLocale();
+    const today = useToday();
+    const [defaultValues] = useState(() => initialValues(setting, today, readersFor(locale, "")));
+    const form = useForm({ defaultValues });
+    const { control, getValues, setValue } = form;
+    const [categoryId, periodEndText, metered] = useWatch({ control, name: ["categoryId", "periodEnd", "metered"] });
+
+    const unit = findById(categories, categoryId)?.unit ?? "";
+    const readers = useMemo(() => readersFor(locale, unit), [locale, unit]);
+    const others = useMemo(
+        () => seriesOf(bills, categoryId).filter(({ id }) => id !== edited?.id),
+        [bills, categoryId, edited?.id]
+    );
+
+    const change: BillForm["change"] = useCallback(
+        (patch) => {
+            for (const [name, value] of Object.entries(patch) as [keyof BillValues, never][]) {
+                if (getValues(name) !== value) setValue(name, value, { shouldDirty: true });
+            }
+        },
+        [getValues, setValue]
+    );
+
+    const periodEnd = readers.day.read(periodEndText).value;
+    useEffect(() => {
+        if (periodEnd && metered) change(withPrefill(getValues(), lastReadingBy(others, periodEnd), readers));
+    }, [periodEnd, metered, others, readers, change, getValues]);
+
+    return useMemo(() => {
+        function chooseCategory(id: string): void {
+            const hasUnit = Boolean(findById(categories, id)?.unit);
+            const meter = edited || hasTypedReadings(getValues()) ? {} : { ...NO_READINGS, metered: hasUnit };
+            change({ ...meter, categoryId: id });
+        }
+        return { form, readers, unit, others, change, chooseCategory };
+    }, [form, readers, unit, others, change, categories, edited, getValues]);
+}
+
+/** Redraws only when one of the named fields changes. */
+export function useValues({ form }: BillForm, name: readonly (keyof BillValues)[]): BillValues {
+    useWatch({ control: form.control, name });
+    return form.getValues();
+}

@@ -1,0 +1,62 @@
+import type { Category } from "@splitter/ledger";
+import { joinFacts } from "@splitter/locale";
+import { archiveCategory, deleteCategory, selectCategories } from "@splitter/state";
+import type { ReactElement } from "react";
+import { AddButton } from "../../components/basics/AddButton";
+import { IconAction } from "../../components/basics/Button";
+import { EmptyState } from "../../components/basics/EmptyState";
+import { ScrollPage } from "../../components/basics/layout";
+import { Row } from "../../components/basics/Row";
+import { useLocale } from "../../components/context/locale";
+import { useLedger } from "../../components/context/store";
+import { CategoryBadge } from "../../components/ledger/Badges";
+import { useRecordMenu } from "../../components/ledger/useRecordMenu";
+import { Screen } from "../../components/Screen";
+import type { ScreenProps } from "../../navigation/routes";
+
+export function CategoriesScreen({ navigation }: ScreenProps<"Categories">): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const categories = useLedger(selectCategories);
+    const openMenu = useRecordMenu();
+
+    function rowOf(category: Category): ReactElement {
+        const { id, archived, unit } = category;
+        const name = locale.categoryName(category);
+        const edit = (): void => navigation.navigate("CategoryForm", { categoryId: id });
+        const manage = (): unknown =>
+            openMenu({
+                name,
+                archived,
+                usedBy: { categoryId: id },
+                deleteQuestion: t("category.deleteQuestion", { name }),
+                inUseText: t("refusal.categoryInUse"),
+                edit,
+                setArchived: (value) => archiveCategory(id, value),
+                remove: deleteCategory(id),
+            });
+        return (
+            <Row
+                key={id}
+                leading={<CategoryBadge category={category} />}
+                title={name}
+                detail={joinFacts(archived && t("common.archived"), unit || t("category.noUnit"))}
+                actions={<IconAction icon="dots-vertical" label={t("common.actions", { name })} onPress={manage} />}
+                onPress={edit}
+            />
+        );
+    }
+
+    return (
+        <Screen title={t("category.title")}>
+            <ScrollPage>
+                {categories.length > 0 ? (
+                    categories.map(rowOf)
+                ) : (
+                    <EmptyState icon="shape-outline" title={t("category.emptyText")} />
+                )}
+            </ScrollPage>
+            <AddButton label={t("category.add")} onPress={() => navigation.navigate("CategoryForm")} />
+        </Screen>
+    );
+}

@@ -1,0 +1,103 @@
+import { type Change, undoableIds } from "@splitter/ledger";
+import { describeChange, joinFacts } from "@splitter/locale";
+import { eraseDeleted, selectBills, selectChanges, undoChanges } from "@splitter/state";
+import { type ReactElement, useMemo } from "react";
+import { View } from "react-native";
+import { Divider } from "react-native-paper";
+import { Button } from "../../components/basics/Button";
+import { EmptyState } from "../../components/basics/EmptyState";
+import { layout } from "../../components/basics/layout";
+import { List } from "../../components/basics/List";
+import { Row } from "../../components/basics/Row";
+import { useLocale } from "../../components/context/locale";
+import { useLedger, useLedgerDispatch, useNames } from "../../components/context/store";
+import { useColors } from "../../components/context/theme";
+import { IconBadge } from "../../components/ledger/Badges";
+import { ChangeLines } from "../../components/ledger/ChangeLines";
+import { useOpenBill } from "../../components/ledger/useOpenBill";
+import { useQuestions } from "../../components/overlay/Questions";
+import { useToast } from "../../components/overlay/Toast";
+import { useWrite } from "../../components/useWrite";
+
+interface Item {
+    key: string;
+    change: Change;
+    canUndo: boolean;
+    billExists: boolean;
+}
+
+function ChangeRow({ item: { change, canUndo, billExists } }: { item: Item }): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const colors = useColors();
+    const dispatch = useLedgerDispatch();
+    const names = useNames();
+    const openBill = useOpenBill();
+    const toast = useToast();
+    const { ask, confirm } = useQuestions();
+    const { run } = useWrite();
+    const { title, subject, lines } = describeChange(change, locale);
+    const isDeletion = change.detail.kind.endsWith("Deleted");
+
+    async function undo(): Promise<void> {
+        const outcome = await dispatch(undoChanges([change]));
+        if (outcome.ok) toast.show({ text: t("common.undone") });
+        else
+            await ask({
+                title: t("change.cannot"),
+                text: names.refusal(outcome.refusal),
+                answers: [],
+                cancelLabel: t("common.close"),
+            });
+    }
+    async function erase(): Promise<void> {
+        if (await confirm(t("change.eraseQuestion"), t("change.erase"))) await run(eraseDeleted(change));
+    }
+
+    return (
+        <View role="group" aria-label={joinFacts(title, subject)}>
+            <Row
+                leading={
+                    <IconBadge
+                        icon={isDeletion ? "delete-outline" : "pencil-outline"}
+                        color={isDeletion ? colors.error : colors.primary}
+                    />
+                }
+                title={title}
+                detail={joinFacts(subject, locale.instant(change.at))}
+                onPress={billExists ? () => openBill(change.billId) : undefined}
+            >
+                <ChangeLines change={change} lines={lines} />
+            </Row>
+            {canUndo && (
+                <View style={[layout.wrap, { justifyContent: "flex-end", paddingRight: 4, marginTop: -8 }]}>
+                    {isDeletion && <Button look="danger" label={t("change.erase")} onPress={erase} />}
+                    <Button label={t(isDeletion ? "change.bringBack" : "change.revert")} onPress={undo} />
+                </View>
+            )}
+            <Divider />
+        </View>
+    );
+}
+
+const renderItem = ({ item }: { item: Item }): ReactElement => <ChangeRow item={item} />;
+
+export function ChangesView({ householdId }: { householdId: string | undefined }): ReactElement {
+    const { t } = useLocale();
+    const changes = useLedger((state) => selectChanges(state, householdId));
+    const bills = useLedger((state) => selectBills(state, householdId));
+    const items = useMemo(() => {
+        const undoable = undoableIds(changes);
+        const billIds = new Set(bills.map(({ id }) => id));
+        return changes
+            .map((change) => ({
+                key: change.id,
+                change,
+                canUndo: undoable.has(change.id),
+                billExists: billIds.has(change.billId),
+            }))
+            .reverse();
+    }, [changes, bills]);
+    const empty = <EmptyState icon="history" title={t("change.empty")} text={t("change.emptyText")} />;
+    return <List data={items} renderItem={renderItem} ListEmptyComponent={empty} />;
+}

@@ -1,0 +1,116 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import {
+    findById,
+    type HistoryEntry,
+    type MonthHeading as Heading,
+    queryHistory,
+    totalsOf,
+    withMonthHeadings,
+} from "@splitter/ledger";
+import { joinFacts } from "@splitter/locale";
+import { selectCategories, selectHistoryIndex, selectHouseholds, selectMembers } from "@splitter/state";
+import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef } from "react";
+import { EmptyState } from "../../components/basics/EmptyState";
+import { List } from "../../components/basics/List";
+import { useLocale } from "../../components/context/locale";
+import { useLedger } from "../../components/context/store";
+import { useToday } from "../../components/context/today";
+import { BillRow } from "../../components/ledger/BillRow";
+import { MonthHeading } from "../../components/ledger/MonthHeading";
+import type { Filter } from "./FilterChips";
+import { PaymentEntryRow } from "./PaymentEntryRow";
+import { TotalsBar } from "./TotalsBar";
+
+type Item = HistoryEntry | Heading;
+
+function ItemRow({ item, namesHousehold }: { item: Item; namesHousehold: boolean }): ReactElement {
+    const { t, money } = useLocale();
+    const households = useLedger(selectHouseholds);
+    if (item.kind === "month") {
+        const { billCount, billedMinor, paymentCount, paymentsMinor } = item.totals;
+        const totals = joinFacts(
+            billCount > 0 && t("history.billedSum", { amount: money(billedMinor) }),
+            paymentCount > 0 && t("history.paymentsSum", { amount: money(paymentsMinor) })
+        );
+        return <MonthHeading month={item.key} totals={totals} />;
+    }
+    const bill = item.kind === "bill" ? item.bill : item.parts[0]?.bill;
+    const householdName =
+        namesHousehold && households.length > 1 ? findById(households, bill?.householdId)?.name : undefined;
+    if (item.kind === "payment") return <PaymentEntryRow entry={item} householdName={householdName} />;
+    return (
+        <BillRow
+            bill={item.bill}
+            amountMinor={item.amountMinor}
+            dueMinor={item.dueMinor}
+            householdName={householdName}
+        />
+    );
+}
+
+interface Props {
+    filter: Filter;
+    text: string;
+    onClear: () => void;
+}
+
+export const EntriesView = memo(function EntriesView({ filter, text, onClear }: Props): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const today = useToday();
+    const { householdId, ...conditions } = filter;
+    const index = useLedger((state) => selectHistoryIndex(state, householdId));
+    const households = useLedger(selectHouseholds);
+    const members = useLedger(selectMembers);
+    const categories = useLedger(selectCategories);
+
+    const { items, totals } = useMemo(() => {
+        const translated = categories.map((category) => ({ id: category.id, name: locale.categoryName(category) }));
+        // A household's name is searched only where the rows show it.
+        const names = [
+            ...translated,
+            ...categories,
+            ...members,
+            ...(filter.householdId || households.length < 2 ? [] : households),
+        ];
+        const entries = queryHistory(
+            index,
+            { ...filter, text },
+            { names, today, currencyDecimals: locale.currencyDecimals }
+        );
+        const byAmount = filter.order === "largest" || filter.order === "smallest";
+        return { items: byAmount ? entries : withMonthHeadings(entries), totals: totalsOf(entries) };
+    }, [index, filter, text, households, members, categories, locale, today]);
+
+    // A new question is answered from the top. A write, or coming back from a bill, keeps the place.
+    const list = useRef<FlashListRef<Item>>(null);
+    const asked = useRef({ filter, text });
+    useEffect(() => {
+        if (asked.current.filter !== filter || asked.current.text !== text)
+            list.current?.scrollToOffset({ offset: 0, animated: false });
+        asked.current = { filter, text };
+    }, [filter, text]);
+
+    const renderItem = useCallback(
+        ({ item }: { item: Item }) => <ItemRow item={item} namesHousehold={!householdId} />,
+        [householdId]
+    );
+    const narrowed = text !== "" || Object.values(conditions).some(Boolean);
+    const empty = narrowed ? (
+        <EmptyState icon="magnify" title={t("history.noMatch")} text={t("history.noMatchText")} />
+    ) : (
+        <EmptyState icon="history" title={t("household.noBills")} text={t("history.emptyText")} />
+    );
+    return (
+        <>
+            <TotalsBar totals={totals} kind={filter.kind} onClear={narrowed ? onClear : undefined} />
+            <List<Item>
+                ref={list}
+                data={items}
+                renderItem={renderItem}
+                ListEmptyComponent={empty}
+                keyboardDismissMode="on-drag"
+            />
+        </>
+    );
+});

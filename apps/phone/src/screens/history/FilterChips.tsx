@@ -1,0 +1,102 @@
+import { findById, type HistoryFilter } from "@splitter/ledger";
+import { selectBilledCategories, selectHouseholds, selectMembersOf } from "@splitter/state";
+import { memo, type ReactElement } from "react";
+import { ChipRow } from "../../components/basics/Chip";
+import { useLocale } from "../../components/context/locale";
+import { useLedger } from "../../components/context/store";
+import { ChoiceChip } from "../../components/ledger/ChoiceChip";
+import { DateRangeChip } from "../../components/ledger/DateRange";
+import type { Answer } from "../../components/overlay/Questions";
+
+export type Filter = Omit<HistoryFilter, "text"> & { householdId?: string };
+
+interface Props {
+    filter: Filter;
+    onChange: (patch: Filter) => void;
+}
+
+const KINDS = ["bill", "payment"] as const;
+const STATUSES = ["open", "unpaid", "partial", "paid", "overdue"] as const;
+const ORDERS = ["oldest", "largest", "smallest"] as const;
+
+/** Nothing to choose with only one household. */
+export function HouseholdChip({ filter, onChange }: Props): ReactElement | null {
+    const { t } = useLocale();
+    const households = useLedger(selectHouseholds);
+    if (households.length < 2) return null;
+    return (
+        <ChoiceChip
+            name={t("common.household")}
+            options={households.map(({ id, name }) => ({ value: id, label: name }))}
+            value={filter.householdId}
+            onChange={(householdId) => onChange({ householdId, memberId: undefined, categoryId: undefined })}
+        />
+    );
+}
+
+export const FilterChips = memo(function FilterChips({ filter, onChange }: Props): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const households = useLedger(selectHouseholds);
+    const categories = useLedger((state) => selectBilledCategories(state, filter.householdId));
+    const members = useLedger((state) => selectMembersOf(state, filter.householdId));
+    const homeOf = (id: string): string | undefined =>
+        filter.householdId ? undefined : findById(households, id)?.name;
+
+    function chipFor<Key extends keyof Filter>(
+        key: Key,
+        name: string,
+        options: Answer<NonNullable<Filter[Key]>>[],
+        defaultLabel?: string
+    ): [unknown, ReactElement] {
+        const change = (value: Filter[Key] | undefined): void => onChange({ [key]: value });
+        return [
+            filter[key],
+            <ChoiceChip<Filter[Key]>
+                key={key}
+                name={name}
+                options={options}
+                value={filter[key]}
+                defaultLabel={defaultLabel}
+                onChange={change}
+            />,
+        ];
+    }
+    const chips: [unknown, ReactElement][] = [
+        [filter.householdId, <HouseholdChip key="household" filter={filter} onChange={onChange} />],
+        chipFor(
+            "kind",
+            t("history.kind"),
+            KINDS.map((value) => ({ value, label: t(`history.kinds.${value}`) }))
+        ),
+        chipFor(
+            "categoryId",
+            t("common.category"),
+            categories.map((category) => ({ value: category.id, label: locale.categoryName(category) }))
+        ),
+        chipFor(
+            "memberId",
+            t("common.member"),
+            members.map(({ id, name, householdId }) => ({ value: id, label: name, detail: homeOf(householdId) }))
+        ),
+        chipFor(
+            "status",
+            t("history.status"),
+            STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))
+        ),
+        [filter.from ?? filter.to, <DateRangeChip key="dates" range={filter} onChange={onChange} />],
+        chipFor(
+            "order",
+            t("history.order"),
+            ORDERS.map((value) => ({ value, label: t(`history.orders.${value}`) })),
+            t("history.orders.newest")
+        ),
+    ];
+    // Filters in use come first, where they cannot be missed.
+    const inUse = chips.filter(([value]) => value);
+    return (
+        <ChipRow rewindOn={inUse.length}>
+            {[...inUse, ...chips.filter(([value]) => !value)].map(([, chip]) => chip)}
+        </ChipRow>
+    );
+});

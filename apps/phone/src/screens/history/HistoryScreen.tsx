@@ -1,0 +1,76 @@
+import { selectHousehold } from "@splitter/state";
+import { type ReactElement, useCallback, useDeferredValue, useState } from "react";
+import { IconAction } from "../../components/basics/Button";
+import { ChipRow } from "../../components/basics/Chip";
+import { TabStrip } from "../../components/basics/Segments";
+import { useLocale } from "../../components/context/locale";
+import { useLedger } from "../../components/context/store";
+import { WithHistory } from "../../components/Loading";
+import { Screen } from "../../components/Screen";
+import type { ScreenProps } from "../../navigation/routes";
+import { ChangesView } from "./ChangesView";
+import { EntriesView } from "./EntriesView";
+import { type Filter, FilterChips, HouseholdChip } from "./FilterChips";
+import { MetersView } from "./MetersView";
+import { SearchBar } from "./SearchBar";
+import { SpendingView } from "./SpendingView";
+
+const VIEWS = ["entries", "spending", "meters", "changes"] as const;
+
+export function HistoryScreen({ route, navigation }: ScreenProps<"History">): ReactElement {
+    const { t } = useLocale();
+    const [view, setView] = useState<(typeof VIEWS)[number]>("entries");
+    const [filter, setFilter] = useState<Filter>(route.params ?? {});
+    const [text, setText] = useState<string | null>(null);
+    // The typed letter shows at once, and the list follows.
+    const soughtText = useDeferredValue(text ?? "");
+    const { householdId } = filter;
+    const household = useLedger((state) => selectHousehold(state, householdId));
+
+    const narrow = useCallback((patch: Filter) => setFilter((current) => ({ ...current, ...patch })), []);
+    const clear = useCallback(() => {
+        setFilter((current) => ({ householdId: current.householdId }));
+        setText((current) => current && "");
+    }, []);
+    function search(): void {
+        setView("entries");
+        setText("");
+    }
+
+    const actions = (
+        <>
+            <IconAction icon="magnify" label={t("history.search")} onPress={search} />
+            <IconAction
+                icon="file-document-outline"
+                label={t("report.title")}
+                onPress={() => navigation.navigate("Report", householdId ? { householdId } : undefined)}
+            />
+        </>
+    );
+    const bar = text === null ? undefined : <SearchBar text={text} onChange={setText} onClose={() => setText(null)} />;
+    return (
+        <Screen title={t("history.title")} subtitle={household?.name} actions={actions} bar={bar}>
+            {!bar && (
+                <TabStrip
+                    label={t("history.title")}
+                    options={VIEWS.map((value) => ({ value, label: t(`history.${value}`) }))}
+                    value={view}
+                    onChange={setView}
+                />
+            )}
+            {view === "entries" ? (
+                <FilterChips filter={filter} onChange={narrow} />
+            ) : (
+                <ChipRow>
+                    <HouseholdChip filter={filter} onChange={narrow} />
+                </ChipRow>
+            )}
+            <WithHistory householdId={householdId}>
+                {view === "entries" && <EntriesView filter={filter} text={soughtText} onClear={clear} />}
+                {view === "spending" && <SpendingView householdId={householdId} />}
+                {view === "meters" && <MetersView householdId={householdId} />}
+                {view === "changes" && <ChangesView householdId={householdId} />}
+            </WithHistory>
+        </Screen>
+    );
+}

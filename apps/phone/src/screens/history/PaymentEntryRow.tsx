@@ -1,0 +1,88 @@
+import { useRecyclingState } from "@shopify/flash-list";
+import { monthOf, type PaymentEntry, type PaymentPart } from "@splitter/ledger";
+import { joinFacts } from "@splitter/locale";
+import { deletePayments } from "@splitter/state";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Button } from "../../components/basics/Button";
+import { Icon } from "../../components/basics/Icon";
+import { layout } from "../../components/basics/layout";
+import { Row } from "../../components/basics/Row";
+import { Text } from "../../components/basics/Text";
+import { useLocale } from "../../components/context/locale";
+import { useNames } from "../../components/context/store";
+import { PaymentBadge } from "../../components/ledger/Badges";
+import { useOpenBill } from "../../components/ledger/useOpenBill";
+import { useWrite } from "../../components/useWrite";
+
+/** Lines a transfer's parts up with the text of its row. */
+const INDENT = 52;
+
+function TransferParts({ parts }: { parts: PaymentPart[] }): ReactElement {
+    const { t, money, period } = useLocale();
+    const names = useNames();
+    const openBill = useOpenBill();
+    const { run } = useWrite();
+    const remove = deletePayments(
+        parts.map(({ bill }) => bill.id),
+        parts.map(({ payment }) => payment.id)
+    );
+    return (
+        <View style={{ paddingLeft: INDENT }}>
+            {parts.map(({ bill, payment }) => (
+                <Row
+                    key={payment.id}
+                    title={names.categoryName(bill.categoryId)}
+                    detail={period(bill)}
+                    amount={money(payment.amountMinor)}
+                    onPress={() => openBill(bill.id)}
+                />
+            ))}
+            <View style={[layout.wrap, { paddingLeft: 4 }]}>
+                <Button look="danger" label={t("transfer.delete")} onPress={() => run(remove, t("transfer.deleted"))} />
+            </View>
+        </View>
+    );
+}
+
+export function PaymentEntryRow({
+    entry,
+    householdName,
+}: {
+    entry: PaymentEntry;
+    householdName?: string;
+}): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const names = useNames();
+    const openBill = useOpenBill();
+    const [unfolded, setUnfolded] = useRecyclingState(false, [entry.key]);
+    const { parts } = entry;
+    const { bill, payment } = parts[0]!;
+    const several = parts.length > 1;
+    const subject = several
+        ? t("transfer.row", { bills: t("common.bills", { count: parts.length }) })
+        : `${names.categoryName(bill.categoryId)}, ${locale.month(monthOf(bill.periodEnd))}`;
+    return (
+        <>
+            <Row
+                leading={<PaymentBadge />}
+                title={t("payment.by", { name: names.member(entry.memberId) })}
+                detail={joinFacts(householdName, subject, payment.note)}
+                amount={locale.money(entry.amountMinor)}
+                amountTone="paid"
+                status={
+                    <>
+                        <Text variant="caption" tone="muted">
+                            {locale.day(entry.day)}
+                        </Text>
+                        {several && <Icon name={unfolded ? "chevron-up" : "chevron-down"} size={18} />}
+                    </>
+                }
+                expanded={several ? unfolded : undefined}
+                onPress={() => (several ? setUnfolded(!unfolded) : openBill(bill.id))}
+            />
+            {several && unfolded && <TransferParts parts={parts} />}
+        </>
+    );
+}

@@ -1,0 +1,116 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import {
+    billedYears,
+    type DayRange,
+    monthsOfYear,
+    rangeOfMonths,
+    rangeOfYear,
+    reviewYear,
+    type SpendingBook,
+} from "@splitter/ledger";
+import { selectBilledCategories, selectSpendingBook } from "@splitter/state";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { EmptyState } from "../../components/basics/EmptyState";
+import { Figures } from "../../components/basics/Figures";
+import { layout, ScrollPage } from "../../components/basics/layout";
+import { Text } from "../../components/basics/Text";
+import { useLocale } from "../../components/context/locale";
+import { useLedger } from "../../components/context/store";
+import { useToday } from "../../components/context/today";
+import { ModeSwitch, type SpendingMode, yearLabel, YearSelector } from "../../components/ledger/PeriodChooser";
+import { type SpendingLine, SpendingTable } from "./SpendingTable";
+
+function YearFigures({ book, year }: { book: SpendingBook; year: number }): ReactElement {
+    const locale = useLocale();
+    const { t, money } = locale;
+    const review = reviewYear(book, year);
+    const months = Array.from(new Set([review.months[0], review.months.at(-1)]), (month = "") =>
+        locale.shortMonth(month)
+    ).join("–");
+    return (
+        <>
+            <Figures
+                figures={[
+                    { label: t("common.total"), value: money(review.currentMinor) },
+                    {
+                        label: t("spending.average"),
+                        value: money(review.averageMinor),
+                        note: t("spending.averageOver", { count: review.months.length }),
+                    },
+                    {
+                        label: t("spending.against", { months, year: year - 1 }),
+                        value: locale.change(review.change),
+                        note:
+                            review.change === null
+                                ? undefined
+                                : locale.signedMoney(review.currentMinor - review.previousMinor),
+                    },
+                ]}
+            />
+            {review.change !== null && review.billedNow !== review.billedBefore && (
+                <Text variant="caption" tone="caution">
+                    {t("spending.uneven", { now: review.billedNow, before: review.billedBefore })}
+                </Text>
+            )}
+        </>
+    );
+}
+
+export function SpendingView({ householdId }: { householdId: string | undefined }): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const today = useToday();
+    const navigation = useNavigation();
+    const book = useLedger((state) => selectSpendingBook(state, householdId));
+    const categories = useLedger((state) => selectBilledCategories(state, householdId));
+    const [mode, setMode] = useState<SpendingMode>("monthly");
+    const [chosenYear, setChosenYear] = useState(0);
+    const years = billedYears(book);
+    const year = years.includes(chosenYear) ? chosenYear : years.at(-1);
+    if (year === undefined)
+        return <EmptyState icon="table" title={t("household.noBills")} text={t("history.emptyText")} />;
+
+    const yearLine = (shown: number): SpendingLine => ({
+        label: String(shown),
+        fullLabel: yearLabel(shown, today, locale),
+        range: rangeOfYear(shown),
+        spending: book.years.get(shown),
+    });
+    const monthLines = monthsOfYear(year).map((month) => ({
+        label: locale.shortMonth(month),
+        fullLabel: locale.month(month),
+        range: rangeOfMonths(month, month),
+        spending: book.months.get(month),
+    }));
+    const monthly = mode === "monthly";
+    const lines = monthly ? [...monthLines, { ...yearLine(year), isTotal: true }] : years.map(yearLine).reverse();
+    // Pushed as a screen of its own, so that Back returns to this table.
+    const open = (range: DayRange, categoryId?: string): void =>
+        navigation.dispatch(
+            StackActions.push("History", {
+                kind: "bill",
+                ...range,
+                ...(householdId && { householdId }),
+                ...(categoryId && { categoryId }),
+            })
+        );
+
+    return (
+        <ScrollPage>
+            <View style={layout.block}>
+                <ModeSwitch mode={mode} onChange={setMode} />
+                {monthly && <YearSelector years={years} year={year} onChange={setChosenYear} />}
+                {monthly && <YearFigures book={book} year={year} />}
+                <Text variant="caption" tone="muted">
+                    {t("spending.inCurrency", { code: locale.currencyCode })}
+                </Text>
+            </View>
+            <SpendingTable
+                lines={lines}
+                categories={categories.filter(({ id }) => !monthly || book.years.get(year)?.byCategory.has(id))}
+                onOpen={open}
+            />
+        </ScrollPage>
+    );
+}

@@ -1,0 +1,52 @@
+import type { HistoryFilter, HistoryTotals } from "@splitter/ledger";
+import { joinFacts } from "@splitter/locale";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Divider } from "react-native-paper";
+import { Button } from "../../components/basics/Button";
+import { Figures } from "../../components/basics/Figures";
+import { layout } from "../../components/basics/layout";
+import { Text } from "../../components/basics/Text";
+import { useLocale } from "../../components/context/locale";
+
+interface Props {
+    totals: HistoryTotals;
+    kind: HistoryFilter["kind"];
+    /** Left out when there is nothing to clear. */
+    onClear?: () => void;
+}
+
+/** Billed, paid and due describe the matching bills. The matching payments have a sum of their own. */
+export function TotalsBar({ totals, kind, onClear }: Props): ReactElement {
+    const { t, money } = useLocale();
+    const counts = joinFacts(
+        kind !== "payment" && t("common.bills", { count: totals.billCount }),
+        kind !== "bill" && `${t("common.payments", { count: totals.paymentCount })} (${money(totals.paymentsMinor)})`
+    );
+    return (
+        <View role="group" aria-label={t("history.totals")}>
+            <View style={[layout.inset, { paddingTop: 4, paddingBottom: 8, gap: 4 }]}>
+                {kind !== "payment" && (
+                    <Figures
+                        figures={[
+                            { label: t("history.billed"), value: money(totals.billedMinor) },
+                            { label: t("common.paid"), value: money(totals.paidMinor) },
+                            { label: t("common.stillDue"), value: money(totals.dueMinor) },
+                        ]}
+                    />
+                )}
+                <View style={layout.line}>
+                    <Text variant="detail" tone="muted" aria-live="polite" style={layout.fill}>
+                        {counts}
+                    </Text>
+                    {onClear && (
+                        <View style={{ marginVertical: -12, marginRight: -12 }}>
+                            <Button label={t("common.clear")} onPress={onClear} />
+                        </View>
+                    )}
+                </View>
+            </View>
+            <Divider />
+        </View>
+    );
+}

@@ -1,0 +1,116 @@
+import { useNavigation } from "@react-navigation/native";
+import { arrearsOf, dueOnBill } from "@splitter/ledger";
+import { selectBilledCategories, selectMembersOf, selectMonths, selectUnpaidBills } from "@splitter/state";
+import { type ReactElement, useMemo, useState } from "react";
+import { View } from "react-native";
+import { AddButton } from "../../components/basics/AddButton";
+import { Button } from "../../components/basics/Button";
+import { Chip, ChipRow } from "../../components/basics/Chip";
+import { EmptyState } from "../../components/basics/EmptyState";
+import { Figures } from "../../components/basics/Figures";
+import { layout, ScrollPage } from "../../components/basics/layout";
+import { List } from "../../components/basics/List";
+import { Tappable } from "../../components/basics/Tappable";
+import { useLocale } from "../../components/context/locale";
+import { useLedger } from "../../components/context/store";
+import { TAB_BAR_HEIGHT } from "../../components/context/theme";
+import { useToday } from "../../components/context/today";
+import { BillRow } from "../../components/ledger/BillRow";
+import { MonthHeading } from "../../components/ledger/MonthHeading";
+import { type BillListItem, billListItems } from "./billListItems";
+import { NoMembers } from "./NoMembers";
+
+function ItemRow({ item }: { item: BillListItem }): ReactElement {
+    const { money, period } = useLocale();
+    if (item.kind === "month") {
+        return (
+            <MonthHeading
+                month={item.key}
+                totals={money(item.totalMinor)}
+                dates={item.sharedPeriod ? period(item.sharedPeriod) : undefined}
+            />
+        );
+    }
+    const { bill, showsPeriod } = item;
+    return <BillRow bill={bill} amountMinor={bill.amountMinor} dueMinor={dueOnBill(bill)} showsPeriod={showsPeriod} />;
+}
+
+const renderItem = ({ item }: { item: BillListItem }): ReactElement => <ItemRow item={item} />;
+
+function Arrears({ householdId }: { householdId: string }): ReactElement {
+    const { t, money } = useLocale();
+    const navigation = useNavigation();
+    const unpaid = useLedger((state) => selectUnpaidBills(state, householdId));
+    const { unpaidMinor, overdueMinor } = arrearsOf(unpaid, useToday());
+    const figures = [
+        { label: t("status.unpaid"), value: unpaidMinor, status: "open", tone: "plain" },
+        {
+            label: t("status.overdue"),
+            value: overdueMinor,
+            status: "overdue",
+            tone: overdueMinor > 0 ? "danger" : "plain",
+        },
+    ] as const;
+    return (
+        <View style={[layout.wrap, { gap: 0 }]}>
+            {figures.map(({ label, value, status, tone }) => (
+                <Tappable
+                    key={status}
+                    style={[layout.block, { flexGrow: 1 }]}
+                    onPress={() => navigation.navigate("History", { householdId, kind: "bill", status })}
+                >
+                    <Figures large figures={[{ label, value: money(value), tone }]} />
+                </Tappable>
+            ))}
+        </View>
+    );
+}
+
+export function BillsTab({ householdId }: { householdId: string }): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const navigation = useNavigation();
+    const months = useLedger((state) => selectMonths(state, householdId));
+    const categories = useLedger((state) => selectBilledCategories(state, householdId));
+    const hasMembers = useLedger((state) => selectMembersOf(state, householdId).length > 0);
+    const [chosenId, setChosenId] = useState<string>();
+    // The chosen category's last bill may have been deleted since.
+    const categoryId = categories.find(({ id }) => id === chosenId)?.id;
+    const items = useMemo(() => billListItems(months, categoryId), [months, categoryId]);
+    const add = (): void => navigation.navigate("BillForm", { householdId, ...(categoryId && { categoryId }) });
+
+    const header = (
+        <>
+            <Arrears householdId={householdId} />
+            <View role="radiogroup" aria-label={t("common.category")}>
+                <ChipRow>
+                    <Chip label={t("common.all")} active={!categoryId} onPress={() => setChosenId(undefined)} />
+                    {categories.map((category) => (
+                        <Chip
+                            key={category.id}
+                            label={locale.categoryName(category)}
+                            active={category.id === categoryId}
+                            onPress={() => setChosenId(category.id)}
+                        />
+                    ))}
+                </ChipRow>
+            </View>
+        </>
+    );
+    const noBills = (
+        <EmptyState icon="receipt-text-plus-outline" title={t("household.noBills")} text={t("household.noBillsText")}>
+            <Button look="filled" label={t("billForm.addFirst")} onPress={add} />
+            <Button label={t("member.addAnother")} onPress={() => navigation.navigate("MemberForm", { householdId })} />
+        </EmptyState>
+    );
+    return (
+        <>
+            {months.length > 0 ? (
+                <List data={items} renderItem={renderItem} ListHeaderComponent={header} />
+            ) : (
+                <ScrollPage>{hasMembers ? noBills : <NoMembers householdId={householdId} />}</ScrollPage>
+            )}
+            <AddButton label={t("billForm.add")} above={TAB_BAR_HEIGHT} onPress={add} />
+        </>
+    );
+}

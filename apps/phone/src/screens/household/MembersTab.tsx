@@ -1,0 +1,94 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Member } from "@splitter/ledger";
+import { joinFacts } from "@splitter/locale";
+import { archiveMember, deleteMember, selectMembersOf, selectOpenBalances } from "@splitter/state";
+import { type ReactElement, useState } from "react";
+import { AddButton } from "../../components/basics/AddButton";
+import { Button, IconAction } from "../../components/basics/Button";
+import { ScrollPage } from "../../components/basics/layout";
+import { Row } from "../../components/basics/Row";
+import { Text } from "../../components/basics/Text";
+import { useLocale } from "../../components/context/locale";
+import { useLedger } from "../../components/context/store";
+import { TAB_BAR_HEIGHT } from "../../components/context/theme";
+import { MemberBadge } from "../../components/ledger/Badges";
+import { SettleSheet } from "../../components/ledger/SettleSheet";
+import { useRecordMenu } from "../../components/ledger/useRecordMenu";
+import { NoMembers } from "./NoMembers";
+
+function useMemberMenu(): (member: Member) => Promise<void> {
+    const { t } = useLocale();
+    const navigation = useNavigation();
+    const openMenu = useRecordMenu();
+    return ({ id, householdId, name, archived }) =>
+        openMenu({
+            name,
+            archived,
+            usedBy: { memberId: id },
+            deleteQuestion: t("member.deleteQuestion", { name }),
+            inUseText: t("refusal.memberInUse"),
+            edit: () => navigation.navigate("MemberForm", { householdId, memberId: id }),
+            setArchived: (value) => archiveMember(id, value),
+            remove: deleteMember(id),
+        });
+}
+
+export function MembersTab({ householdId }: { householdId: string }): ReactElement {
+    const { t, money, percent } = useLocale();
+    const navigation = useNavigation();
+    const openMenu = useMemberMenu();
+    const members = useLedger((state) => selectMembersOf(state, householdId));
+    const balances = useLedger((state) => selectOpenBalances(state, householdId));
+    const [settling, setSettling] = useState<Member | null>(null);
+
+    function rowOf(member: Member): ReactElement {
+        const { id, name } = member;
+        const dueMinor = balances.get(id)?.dueMinor ?? 0;
+        const actions = (
+            <>
+                {dueMinor > 0 && (
+                    <Button
+                        label={t("transfer.settle")}
+                        fullLabel={t("transfer.settleFor", { name })}
+                        onPress={() => setSettling(member)}
+                    />
+                )}
+                <IconAction
+                    icon="dots-vertical"
+                    label={t("common.actions", { name })}
+                    onPress={() => openMenu(member)}
+                />
+            </>
+        );
+        return (
+            <Row
+                key={id}
+                leading={<MemberBadge name={name} />}
+                title={name}
+                detail={joinFacts(
+                    member.archived && t("common.archived"),
+                    member.defaultWeight > 0 && percent(member.defaultWeight),
+                    member.note
+                )}
+                actions={actions}
+                onPress={() => navigation.navigate("Statement", { memberId: id })}
+            >
+                <Text variant="label" tone={dueMinor > 0 ? "plain" : "paid"}>
+                    {dueMinor > 0 ? t("member.owes", { amount: money(dueMinor) }) : t("member.settled")}
+                </Text>
+            </Row>
+        );
+    }
+
+    return (
+        <>
+            <ScrollPage>{members.length > 0 ? members.map(rowOf) : <NoMembers householdId={householdId} />}</ScrollPage>
+            <AddButton
+                label={t("member.add")}
+                above={TAB_BAR_HEIGHT}
+                onPress={() => navigation.navigate("MemberForm", { householdId })}
+            />
+            {settling && <SettleSheet member={settling} onClose={() => setSettling(null)} />}
+        </>
+    );
+}

@@ -1,0 +1,50 @@
+import { type PropsWithChildren, type ReactElement, useEffect } from "react";
+import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { Button } from "../../components/basics/Button";
+import { EmptyState } from "../../components/basics/EmptyState";
+import { layout } from "../../components/basics/layout";
+import { CoveredContext } from "../../components/context/covered";
+import { useLocale } from "../../components/context/locale";
+import { useLedger } from "../../components/context/store";
+import { useColors } from "../../components/context/theme";
+import { Backstage, HardwareBack } from "../../components/overlay/Overlay";
+import { hideInSwitcher } from "../../device/switcherPrivacy";
+import { useLock } from "./useLock";
+
+/** The app stays mounted behind the lock, so that unlocking returns to a half-filled form just as it was. */
+export function LockGate({ children }: PropsWithChildren): ReactElement {
+    const { t } = useLocale();
+    const colors = useColors();
+    const enabled = useLedger((state) => state.settings.faceLock);
+    const { locked, covered, unlock } = useLock(enabled);
+    useEffect(() => {
+        // If the system refuses, the cover below still hides the app when it leaves the front.
+        hideInSwitcher(enabled).catch(() => undefined);
+    }, [enabled]);
+    useEffect(() => {
+        if (locked) Keyboard.dismiss();
+    }, [locked]);
+
+    return (
+        <CoveredContext value={covered}>
+            <View collapsable={false} style={[layout.fill, covered && styles.unseen]}>
+                <Backstage hidden={covered}>{children}</Backstage>
+            </View>
+            {covered && (
+                <View style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.background }]}>
+                    {locked && (
+                        <EmptyState icon="lock-outline" title={t("lock.title")}>
+                            <Button look="filled" icon="face-recognition" label={t("lock.unlock")} onPress={unlock} />
+                            <HardwareBack onPress={BackHandler.exitApp} />
+                        </EmptyState>
+                    )}
+                </View>
+            )}
+        </CoveredContext>
+    );
+}
+
+const styles = StyleSheet.create({
+    unseen: { opacity: 0 },
+    cover: { justifyContent: "center" },
+});

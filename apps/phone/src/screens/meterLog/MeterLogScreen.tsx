@@ -1,0 +1,141 @@
+import {
+    type Category,
+    meterLogOf,
+    type MeterLogLine,
+    READING_DECIMALS,
+    seriesOf,
+    totalUse,
+    unitCost,
+} from "@splitter/ledger";
+import { DASH, describeReadings, joinFacts } from "@splitter/locale";
+import { selectBills, selectCategory, selectHousehold } from "@splitter/state";
+import { type ReactElement, useCallback, useMemo } from "react";
+import { View } from "react-native";
+import { EmptyState } from "../../components/basics/EmptyState";
+import { Heading, layout } from "../../components/basics/layout";
+import { List } from "../../components/basics/List";
+import { Row } from "../../components/basics/Row";
+import { Text } from "../../components/basics/Text";
+import { columnCentre } from "../../components/charts/ChartFrame";
+import { LineChart } from "../../components/charts/LineChart";
+import { useLocale } from "../../components/context/locale";
+import { useLedger } from "../../components/context/store";
+import { useOpenBill } from "../../components/ledger/useOpenBill";
+import { NotFound, WithHistory } from "../../components/Loading";
+import { Screen } from "../../components/Screen";
+import type { ScreenProps } from "../../navigation/routes";
+
+const CHARTED_BILLS = 24;
+/** A few days between bills are marked in the list, but are no missing period. */
+const SLIGHT_GAP_DAYS = 14;
+
+function DailyUseChart({ lines, category }: { lines: MeterLogLine[]; category: Category }): ReactElement {
+    const locale = useLocale();
+    const recent = lines.slice(0, CHARTED_BILLS).reverse();
+    const title = locale.t("meter.chart", { count: recent.length });
+    // Days that no bill covers take a column of their own, which breaks the line.
+    const columns = recent.flatMap((line, index) =>
+        index > 0 && line.gapDays > SLIGHT_GAP_DAYS ? [null, line] : [line]
+    );
+    const points = columns.map((line, index) => ({
+        at: columnCentre(index, columns.length),
+        value: line?.dailyUse ?? null,
+        hollow: line?.bill.readings?.estimated,
+    }));
+    const spoken = recent.map(
+        ({ bill, dailyUse }) =>
+            `${locale.day(bill.periodEnd)}: ${dailyUse === null ? DASH : locale.quantity(dailyUse, category.unit)}`
+    );
+    return (
+        <>
+            <Heading title={joinFacts(title, category.unit)} />
+            <View style={layout.block}>
+                <LineChart
+                    height={140}
+                    points={points}
+                    color={category.color}
+                    decimals={READING_DECIMALS}
+                    labels={[recent[0], recent.at(-1)].map((line, at) => ({
+                        at,
+                        text: line ? locale.day(line.bill.periodEnd) : "",
+                    }))}
+                    summary={[title, ...spoken].join(". ")}
+                />
+            </View>
+        </>
+    );
+}
+
+function LogRow({
+    line: { bill, dailyUse, gapDays, jumpedFrom },
+    unit,
+}: {
+    line: MeterLogLine;
+    unit: string;
+}): ReactElement {
+    const locale = useLocale();
+    const { t, quantity } = locale;
+    const openBill = useOpenBill();
+    const { readings } = bill;
+    const rates = t("meter.rates", {
+        daily: quantity(dailyUse ?? 0, unit),
+        cost: locale.unitCost(unitCost(bill)),
+        unit: unit || t("readings.unit"),
+    });
+    const marks = joinFacts(
+        readings?.estimated && t("readings.estimated"),
+        readings?.oldMeter && t("meter.replaced"),
+        gapDays > 0 && t("meter.gap", { count: gapDays }),
+        jumpedFrom !== null && t("meter.jump", { reading: quantity(jumpedFrom) })
+    );
+    return (
+        <Row
+            title={locale.period(bill)}
+            detail={readings ? `${describeReadings(readings, locale)}\n${rates}` : t("readings.none")}
+            amount={readings ? quantity(totalUse(readings), unit) : DASH}
+            status={
+                <Text variant="caption" tone="muted">
+                    {locale.money(bill.amountMinor)}
+                </Text>
+            }
+            onPress={() => openBill(bill.id)}
+        >
+            {marks ? (
+                <Text variant="detail" tone="caution">
+                    {marks}
+                </Text>
+            ) : null}
+        </Row>
+    );
+}
+
+export function MeterLogScreen({ route }: ScreenProps<"MeterLog">): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const { householdId, categoryId } = route.params;
+    const household = useLedger((state) => selectHousehold(state, householdId));
+    const category = useLedger((state) => selectCategory(state, categoryId));
+    const bills = useLedger((state) => selectBills(state, householdId));
+    const lines = useMemo(
+        () => meterLogOf(seriesOf(bills, categoryId)).map((line) => ({ ...line, key: line.bill.id })),
+        [bills, categoryId]
+    );
+    const unit = category?.unit ?? "";
+    const renderItem = useCallback(({ item }: { item: MeterLogLine }) => <LogRow line={item} unit={unit} />, [unit]);
+    if (!household || !category) return <NotFound />;
+    return (
+        <Screen title={t("meter.title")} subtitle={joinFacts(locale.categoryName(category), household.name)}>
+            <WithHistory householdId={householdId}>
+                {lines.some(({ bill }) => bill.readings) ? (
+                    <List
+                        data={lines}
+                        renderItem={renderItem}
+                        ListHeaderComponent={<DailyUseChart lines={lines} category={category} />}
+                    />
+                ) : (
+                    <EmptyState icon="counter" title={t("meter.empty")} text={t("meter.emptyText")} />
+                )}
+            </WithHistory>
+        </Screen>
+    );
+}

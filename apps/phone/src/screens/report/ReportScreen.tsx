@@ -1,0 +1,97 @@
+import { findById, type Household, rangeOfYear, yearOf } from "@splitter/ledger";
+import { billsToReport, householdReport } from "@splitter/report";
+import { selectBilledCategories, selectBills, selectHouseholds, selectMembersOf } from "@splitter/state";
+import { type ReactElement, useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { View } from "react-native";
+import { Button } from "../../components/basics/Button";
+import { CheckRow } from "../../components/basics/CheckRow";
+import { EmptyState } from "../../components/basics/EmptyState";
+import { Notice } from "../../components/basics/Notice";
+import { Text } from "../../components/basics/Text";
+import { useLocale } from "../../components/context/locale";
+import { useLedger } from "../../components/context/store";
+import { useToday } from "../../components/context/today";
+import { FormHeading, FormPage } from "../../components/form/FormScreen";
+import { PickerField } from "../../components/form/PickerField";
+import { RangeFields, type RangeTexts, readRange, writeRange } from "../../components/ledger/DateRange";
+import { usePdfSharing } from "../../components/ledger/usePdfSharing";
+import { WithHistory } from "../../components/Loading";
+import { Screen } from "../../components/Screen";
+import type { ScreenProps } from "../../navigation/routes";
+
+function ReportOptions({ household }: { household: Household }): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const today = useToday();
+    const pdf = usePdfSharing();
+    const all = useLedger((state) => selectBills(state, household.id));
+    const categories = useLedger((state) => selectBilledCategories(state, household.id));
+    const members = useLedger((state) => selectMembersOf(state, household.id));
+    const [leftOut, setLeftOut] = useState<string[]>([]);
+    const form = useForm({ defaultValues: writeRange(rangeOfYear(yearOf(all[0]?.periodEnd ?? today)), locale) });
+
+    const range = readRange(useWatch({ control: form.control }) as RangeTexts, locale);
+    const includedIds = categories.map(({ id }) => id).filter((id) => !leftOut.includes(id));
+    const bills = billsToReport(all, range, includedIds);
+    const generate = form.handleSubmit(() =>
+        pdf.share(householdReport({ household, members, categories, bills, range, today }, locale))
+    );
+    return (
+        <>
+            <RangeFields form={form} />
+            {categories.length > 0 && <FormHeading title={t("report.categories")} />}
+            {categories.map(({ id, ...category }) => (
+                <CheckRow
+                    key={id}
+                    label={locale.categoryName(category)}
+                    checked={includedIds.includes(id)}
+                    onChange={(checked) =>
+                        setLeftOut(checked ? leftOut.filter((other) => other !== id) : [...leftOut, id])
+                    }
+                />
+            ))}
+            <View style={{ gap: 12, marginTop: 12 }}>
+                {bills.length > 0 ? (
+                    <Text tone="muted">{t("common.bills", { count: bills.length })}</Text>
+                ) : (
+                    <Notice kind="caution" text={t("report.empty")} />
+                )}
+                <Button
+                    look="filled"
+                    icon="file-document-outline"
+                    label={t("report.generate")}
+                    disabled={bills.length === 0}
+                    busy={pdf.busy}
+                    onPress={generate}
+                />
+            </View>
+        </>
+    );
+}
+
+export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
+    const { t } = useLocale();
+    const households = useLedger(selectHouseholds);
+    const [chosenId, setChosenId] = useState(route.params?.householdId);
+    const household = findById(households, chosenId) ?? households[0];
+    return (
+        <Screen title={t("report.title")}>
+            {household ? (
+                <FormPage>
+                    <PickerField
+                        label={t("common.household")}
+                        options={households.map(({ id, name }) => ({ value: id, label: name }))}
+                        value={household.id}
+                        onChange={setChosenId}
+                    />
+                    <WithHistory householdId={household.id}>
+                        <ReportOptions household={household} />
+                    </WithHistory>
+                </FormPage>
+            ) : (
+                <EmptyState icon="file-document-outline" title={t("household.noBills")} text={t("home.emptyTitle")} />
+            )}
+        </Screen>
+    );
+}

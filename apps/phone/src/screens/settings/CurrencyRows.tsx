@@ -1,0 +1,131 @@
+import { type Currency, LIMITS } from "@splitter/ledger";
+import { createLocale, currencyLabel, currencyOf, findCurrencies } from "@splitter/locale";
+import { changeSettings, findSampleAmount } from "@splitter/state";
+import { type ReactElement, useMemo, useState } from "react";
+import { Divider, TextInput } from "react-native-paper";
+import { Button } from "../../components/basics/Button";
+import { Row } from "../../components/basics/Row";
+import { Text } from "../../components/basics/Text";
+import { useLocale } from "../../components/context/locale";
+import { useLedgerDispatch } from "../../components/context/store";
+import { PickerField } from "../../components/form/PickerField";
+import { Dialog } from "../../components/overlay/Dialog";
+import { type Answer, useQuestions } from "../../components/overlay/Questions";
+import { useWrite } from "../../components/useWrite";
+
+const USUAL_DECIMALS = [0, 2, 3];
+/** Shown when there is no bill to take an amount from. */
+const EXAMPLE_MINOR = 125_000;
+
+function CurrencyChooser({ onChoose }: { onChoose: (code: string) => void }): ReactElement {
+    const { t, language, currencyCode } = useLocale();
+    const [text, setText] = useState("");
+    const [picked, setPicked] = useState(currencyCode);
+    const codes = useMemo(() => findCurrencies(text), [text]);
+    const code = codes.includes(picked) ? picked : codes[0];
+    function search(typed: string): void {
+        setText(typed);
+        setPicked("");
+    }
+    return (
+        <>
+            <TextInput
+                label={t("settings.findCurrency")}
+                aria-label={t("settings.findCurrency")}
+                value={text}
+                onChangeText={search}
+                maxLength={LIMITS.search}
+                autoCorrect={false}
+            />
+            {code ? (
+                <PickerField
+                    label={t("settings.currency")}
+                    options={codes.map((value) => ({ value, label: currencyLabel(value, language) }))}
+                    value={code}
+                    onChange={setPicked}
+                />
+            ) : (
+                <Text tone="muted">{t("settings.noCurrency")}</Text>
+            )}
+            <Text variant="detail" tone="muted">
+                {t("settings.relabels")}
+            </Text>
+            <Button look="filled" label={t("common.apply")} disabled={!code} onPress={() => code && onChoose(code)} />
+        </>
+    );
+}
+
+export function CurrencyRows(): ReactElement {
+    const locale = useLocale();
+    const { t, language, currencyCode, currencyDecimals } = locale;
+    const dispatch = useLedgerDispatch();
+    const { ask } = useQuestions();
+    const { run } = useWrite();
+    const [choosing, setChoosing] = useState(false);
+    // If the bills cannot be read there may still be some, so the question is asked with an example.
+    const sampleAmount = (): Promise<number | null> => dispatch(findSampleAmount()).catch(() => EXAMPLE_MINOR);
+
+    function answerFor(currency: Currency, minor: number, label: (amount: string) => string): Answer<Currency> {
+        const { money } = createLocale(language, currency);
+        return {
+            value: currency,
+            label: label(money(minor)),
+            detail: t("settings.billLimit", { amount: money(LIMITS.amountMinor) }),
+        };
+    }
+    async function askWhich(minor: number, answers: Answer<Currency>[], chosen?: Currency): Promise<void> {
+        const answer = await ask<Currency | undefined>({
+            title: t("settings.decimalsQuestion", { amount: locale.money(minor) }),
+            answers,
+            form: { chosen },
+        });
+        if (answer?.value) await run(changeSettings(answer.value));
+    }
+
+    /** Stored amounts are never rewritten, so other decimals change how they read. There is no right guess. */
+    async function chooseCurrency(code: string): Promise<void> {
+        setChoosing(false);
+        if (code === currencyCode) return;
+        const own = currencyOf(code);
+        const minor = own.currencyDecimals === currencyDecimals ? null : await sampleAmount();
+        if (minor === null) await run(changeSettings(own));
+        else {
+            await askWhich(minor, [
+                answerFor({ currencyCode: code, currencyDecimals }, minor, (amount) =>
+                    t("settings.keepFigures", { amount })
+                ),
+                answerFor(own, minor, (amount) => t("settings.ownDecimals", { amount })),
+            ]);
+        }
+    }
+
+    async function chooseDecimals(): Promise<void> {
+        const minor = (await sampleAmount()) ?? EXAMPLE_MINOR;
+        const answers = Array.from(new Set([...USUAL_DECIMALS, currencyDecimals]), (decimals) =>
+            answerFor({ currencyCode, currencyDecimals: decimals }, minor, String)
+        );
+        await askWhich(minor, answers, answers.find(({ value }) => value.currencyDecimals === currencyDecimals)?.value);
+    }
+
+    const close = (): void => setChoosing(false);
+    return (
+        <>
+            <Row
+                title={t("settings.currency")}
+                detail={currencyLabel(currencyCode, language)}
+                onPress={() => setChoosing(true)}
+            />
+            <Divider />
+            <Row title={t("settings.decimals")} detail={String(currencyDecimals)} onPress={chooseDecimals} />
+            {choosing && (
+                <Dialog
+                    title={t("settings.currency")}
+                    onDismiss={close}
+                    actions={<Button label={t("common.cancel")} onPress={close} />}
+                >
+                    <CurrencyChooser onChoose={chooseCurrency} />
+                </Dialog>
+            )}
+        </>
+    );
+}

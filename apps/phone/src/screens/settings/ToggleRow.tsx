@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Switch } from "react-native-paper";
+import { layout } from "../../components/basics/layout";
+import { Tappable } from "../../components/basics/Tappable";
+import { Text } from "../../components/basics/Text";
+import { GUTTER } from "../../components/context/theme";
+import { Backstage } from "../../components/overlay/Overlay";
+
+interface Props {
+    title: string;
+    detail: string;
+    value: boolean;
+    disabled: boolean;
+    onChange: (value: boolean) => void;
+}
+
+/** The whole row is the switch. When it is disabled, the detail says why and stays readable. */
+export function ToggleRow({ title, detail, value, disabled, onChange }: Props): ReactElement {
+    return (
+        <Tappable
+            role="switch"
+            aria-checked={value}
+            disabled={disabled}
+            staysOpaque
+            onPress={() => onChange(!value)}
+            style={styles.row}
+        >
+            <View style={layout.fill}>
+                <Text tone={disabled ? "muted" : "plain"}>{title}</Text>
+                <Text variant="detail" tone="muted">
+                    {detail}
+                </Text>
+            </View>
+            <Backstage hidden fills={false}>
+                <Switch value={value} disabled={disabled} />
+            </Backstage>
+        </Tappable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", alignItems: "center", gap: 12, paddingHorizontal: GUTTER, paddingVertical: 10 },
+});

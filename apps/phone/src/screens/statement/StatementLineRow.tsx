@@ -1,0 +1,42 @@
+import { isPaidAhead, monthOf, type StatementLine } from "@splitter/ledger";
+import { describeBalance, joinFacts } from "@splitter/locale";
+import type { ReactElement } from "react";
+import { Row } from "../../components/basics/Row";
+import { Text } from "../../components/basics/Text";
+import { useLocale } from "../../components/context/locale";
+import { useNames } from "../../components/context/store";
+import { CategoryBadge, PaymentBadge } from "../../components/ledger/Badges";
+import { useOpenBill } from "../../components/ledger/useOpenBill";
+
+export function StatementLineRow({ line }: { line: StatementLine }): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const openBill = useOpenBill();
+    const { bill, payment, amountMinor, balanceMinor } = line;
+    const category = useNames().category(bill.categoryId);
+    const subject = `${locale.categoryName(category)}, ${locale.month(monthOf(bill.periodEnd))}`;
+    const balance = describeBalance(balanceMinor, locale);
+    return (
+        <Row
+            leading={payment ? <PaymentBadge /> : <CategoryBadge category={category} />}
+            title={
+                payment
+                    ? t(isPaidAhead(line) ? "statement.paidAhead" : "statement.payment")
+                    : locale.categoryName(category)
+            }
+            detail={joinFacts(
+                locale.day(line.day),
+                payment ? subject : t("history.shareOf", { amount: locale.money(bill.amountMinor) }),
+                payment?.note
+            )}
+            amount={locale.signedMoney(payment ? -amountMinor : amountMinor)}
+            amountTone={payment ? "paid" : "plain"}
+            status={
+                <Text variant="caption" tone="muted">
+                    {balanceMinor < 0 ? balance : t("statement.balanceOf", { amount: balance })}
+                </Text>
+            }
+            onPress={() => openBill(bill.id)}
+        />
+    );
+}

@@ -1,0 +1,157 @@
+import {
+    type DayRange,
+    type Member,
+    openSharesOf,
+    type Statement,
+    type StatementLine,
+    statementOf,
+    totalDue,
+} from "@splitter/ledger";
+import { describeBalance, joinFacts } from "@splitter/locale";
+import { statementReport } from "@splitter/report";
+import {
+    selectBills,
+    selectCategories,
+    selectHistoryIsRead,
+    selectHousehold,
+    selectMember,
+    selectUnpaidBills,
+} from "@splitter/state";
+import { type ReactElement, useMemo, useState } from "react";
+import { View } from "react-native";
+import { Divider } from "react-native-paper";
+import { Button, IconAction } from "../../components/basics/Button";
+import { Figures } from "../../components/basics/Figures";
+import { Heading, layout } from "../../components/basics/layout";
+import { List } from "../../components/basics/List";
+import { Text } from "../../components/basics/Text";
+import { useLocale } from "../../components/context/locale";
+import { useLedger } from "../../components/context/store";
+import { useToday } from "../../components/context/today";
+import { DateRangeChip } from "../../components/ledger/DateRange";
+import { SettleSheet } from "../../components/ledger/SettleSheet";
+import { usePdfSharing } from "../../components/ledger/usePdfSharing";
+import { NotFound, WithHistory } from "../../components/Loading";
+import { Screen } from "../../components/Screen";
+import type { ScreenProps } from "../../navigation/routes";
+import { BalanceChart } from "./BalanceChart";
+import { StatementLineRow } from "./StatementLineRow";
+import { UnpaidShares } from "./UnpaidShares";
+
+const renderItem = ({ item }: { item: StatementLine }): ReactElement => <StatementLineRow line={item} />;
+
+interface OverviewProps {
+    member: Member;
+    statement: Statement;
+    range: DayRange;
+    onRangeChange: (range: DayRange) => void;
+}
+
+function Overview({ member, statement, range, onRangeChange }: OverviewProps): ReactElement {
+    const locale = useLocale();
+    const { t, money } = locale;
+    const open = openSharesOf(
+        useLedger((state) => selectUnpaidBills(state, member.householdId)),
+        member.id
+    );
+    const [settling, setSettling] = useState(false);
+    const ranged = Boolean(range.from ?? range.to);
+    const about = joinFacts(member.archived && t("common.archived"), member.note);
+    return (
+        <>
+            <View style={layout.block}>
+                {about ? <Text tone="muted">{about}</Text> : null}
+                <View style={layout.spread}>
+                    <Figures
+                        large
+                        figures={[
+                            {
+                                label: t("common.stillDue"),
+                                value: money(totalDue(open)),
+                                tone: open.length > 0 ? "plain" : "paid",
+                            },
+                        ]}
+                    />
+                    {open.length > 0 && (
+                        <Button look="filled" label={t("transfer.settle")} onPress={() => setSettling(true)} />
+                    )}
+                </View>
+                <View style={layout.wrap}>
+                    <DateRangeChip range={range} onChange={onRangeChange} />
+                </View>
+                <Figures
+                    figures={[
+                        ranged && {
+                            label: t("statement.opening"),
+                            value: describeBalance(statement.openingMinor, locale),
+                        },
+                        { label: t("statement.charged"), value: money(statement.chargedMinor) },
+                        { label: t("common.paid"), value: money(statement.paidMinor) },
+                        ranged && {
+                            label: t("statement.closing"),
+                            value: describeBalance(statement.closingMinor, locale),
+                        },
+                    ]}
+                />
+            </View>
+            {open.length > 0 && <UnpaidShares member={member} open={open} />}
+            <BalanceChart statement={statement} />
+            <Divider />
+            <Heading title={t("statement.lines")} />
+            {statement.lines.length === 0 && (
+                <Text tone="muted" style={layout.inset}>
+                    {t("statement.empty")}
+                </Text>
+            )}
+            {settling && <SettleSheet member={member} onClose={() => setSettling(false)} />}
+        </>
+    );
+}
+
+export function StatementScreen({ route, navigation }: ScreenProps<"Statement">): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const today = useToday();
+    const pdf = usePdfSharing();
+    const { memberId } = route.params;
+    const member = useLedger((state) => selectMember(state, memberId));
+    const household = useLedger((state) => selectHousehold(state, member?.householdId));
+    const isRead = useLedger((state) => selectHistoryIsRead(state, household?.id));
+    const bills = useLedger((state) => selectBills(state, household?.id));
+    const categories = useLedger(selectCategories);
+    const [range, setRange] = useState<DayRange>({});
+    const statement = useMemo(() => statementOf(bills, memberId, range), [bills, memberId, range]);
+    const newestFirst = useMemo(() => [...statement.lines].reverse(), [statement]);
+    if (!member || !household) return <NotFound />;
+
+    const send = (): unknown =>
+        pdf.share(statementReport({ household, member, categories, bills, range, today }, locale));
+    const actions = (
+        <>
+            <IconAction
+                icon="file-send-outline"
+                label={t("statement.send")}
+                disabled={!isRead || pdf.busy}
+                onPress={send}
+            />
+            <IconAction
+                icon="pencil-outline"
+                label={t("member.edit")}
+                onPress={() => navigation.navigate("MemberForm", { householdId: household.id, memberId })}
+            />
+        </>
+    );
+    return (
+        <Screen title={member.name} subtitle={joinFacts(t("statement.title"), household.name)} actions={actions}>
+            <WithHistory householdId={household.id}>
+                <List
+                    data={newestFirst}
+                    renderItem={renderItem}
+                    ListHeaderComponent={
+                        <Overview member={member} statement={statement} range={range} onRangeChange={setRange} />
+                    }
+                />
+            </WithHistory>
+        </Screen>
+    );
+}

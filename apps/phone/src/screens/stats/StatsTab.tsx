@@ -1,0 +1,116 @@
+import {
+    billedYears,
+    type Category,
+    monthlyTrend,
+    percentOf,
+    type Spending,
+    type SpendingBook,
+    yearlyTrend,
+} from "@splitter/ledger";
+import { selectBilledCategories, selectSpendingBook } from "@splitter/state";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { EmptyState } from "../../components/basics/EmptyState";
+import { Figures } from "../../components/basics/Figures";
+import { layout, ScrollPage, Section } from "../../components/basics/layout";
+import { ProgressBar } from "../../components/basics/ProgressBar";
+import { Row } from "../../components/basics/Row";
+import { Text } from "../../components/basics/Text";
+import { useLocale } from "../../components/context/locale";
+import { useLedger } from "../../components/context/store";
+import { useToday } from "../../components/context/today";
+import { CategoryBadge } from "../../components/ledger/Badges";
+import { ModeSwitch, type SpendingMode, yearLabel, YearSelector } from "../../components/ledger/PeriodChooser";
+import { columnsOf } from "./columns";
+import { ConsumptionChart } from "./ConsumptionChart";
+import { SpendingChart } from "./SpendingChart";
+
+function TrendFigure({ book, mode, year }: { book: SpendingBook; mode: SpendingMode; year: number }): ReactElement {
+    const locale = useLocale();
+    const { t, money } = locale;
+    const today = useToday();
+    const ofMonth = mode === "monthly" ? monthlyTrend(book, year) : null;
+    const trend = ofMonth ?? yearlyTrend(book, year);
+    const [now, before] = ofMonth
+        ? [ofMonth.month, ofMonth.before].map(locale.month)
+        : [year, year - 1].map((shown) => yearLabel(shown, today, locale));
+    const note = t("stats.versus", {
+        current: `${now} (${money(trend.currentMinor)})`,
+        previous: `${before} (${money(trend.previousMinor)})`,
+    });
+    return <Figures large figures={[{ label: t("stats.trend"), value: locale.change(trend.change), note }]} />;
+}
+
+function Comparison({
+    title,
+    spending,
+    categories,
+}: {
+    title: string;
+    spending: Spending;
+    categories: Category[];
+}): ReactElement {
+    const locale = useLocale();
+    const rows = categories
+        .map((category) => ({ category, minor: spending.byCategory.get(category.id)?.spentMinor ?? 0 }))
+        .filter(({ minor }) => minor > 0)
+        .sort((left, right) => right.minor - left.minor);
+    return (
+        <Section title={title} aside={<Text variant="label">{locale.money(spending.spentMinor)}</Text>}>
+            {rows.map(({ category, minor }) => (
+                <Row
+                    key={category.id}
+                    leading={<CategoryBadge category={category} />}
+                    title={locale.categoryName(category)}
+                    amount={locale.money(minor)}
+                    status={
+                        <Text variant="caption" tone="muted">
+                            {locale.percent(percentOf(minor, spending.spentMinor) ?? 0)}
+                        </Text>
+                    }
+                >
+                    <View style={{ width: 96, marginTop: 4 }}>
+                        <ProgressBar
+                            label={locale.categoryName(category)}
+                            fraction={minor / spending.spentMinor}
+                            color={category.color}
+                        />
+                    </View>
+                </Row>
+            ))}
+        </Section>
+    );
+}
+
+export function StatsTab({ householdId }: { householdId: string }): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const today = useToday();
+    const book = useLedger((state) => selectSpendingBook(state, householdId));
+    const billed = useLedger((state) => selectBilledCategories(state, householdId));
+    const [mode, setMode] = useState<SpendingMode>("monthly");
+    const [chosenYear, setChosenYear] = useState(0);
+    const years = billedYears(book);
+    const year = years.includes(chosenYear) ? chosenYear : (years.at(-1) ?? 0);
+    const spending = book.years.get(year);
+    if (!spending) return <EmptyState icon="chart-bar" title={t("household.noBills")} text={t("stats.emptyText")} />;
+
+    const columns = columnsOf(book, mode, year, today, locale);
+    const categories = billed.filter(({ id }) => columns.some((column) => column.spending?.byCategory.has(id)));
+    return (
+        <ScrollPage>
+            <View style={layout.block}>
+                <ModeSwitch mode={mode} onChange={setMode} />
+                <YearSelector years={years} year={year} onChange={setChosenYear} />
+                <TrendFigure book={book} mode={mode} year={year} />
+            </View>
+            <SpendingChart columns={columns} categories={categories} />
+            <Comparison
+                title={t("stats.comparison", { year: yearLabel(year, today, locale) })}
+                spending={spending}
+                categories={categories}
+            />
+            <ConsumptionChart columns={columns} categories={categories} />
+        </ScrollPage>
+    );
+}
