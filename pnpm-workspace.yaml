@@ -10,6 +10,7 @@ catalog:
     esbuild: ^0.27.0
     fast-check: ^4.3.0
     i18next: ^26.2.0
+    tsx: ^4.20.0
     typescript: ~6.0.3
     vitest: ^4.1.6
     zod: ^4.4.3

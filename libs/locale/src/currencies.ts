@@ -1,6 +1,7 @@
 import { type Currency, foldText } from "@splitter/ledger";
-import english from "cldr-numbers-full/main/en/currencies.json";
-import vietnamese from "cldr-numbers-full/main/vi/currencies.json";
+import english from "cldr-numbers-full/main/en/currencies.json" with { type: "json" };
+import vietnamese from "cldr-numbers-full/main/vi/currencies.json" with { type: "json" };
+import byRegion from "country-to-currency";
 import { data as iso4217 } from "currency-codes";
 import type { Language } from "./translator";
 
@@ -26,6 +27,11 @@ const DECIMALS = new Map(
 export function currencyOf(code: string | null | undefined): Currency {
     const currencyDecimals = DECIMALS.get(code ?? "");
     return code && currencyDecimals !== undefined ? { currencyCode: code, currencyDecimals } : currencyOf("USD");
+}
+
+/** A phone names its region's currency. A browser names only the region. */
+export function deviceCurrency(device: { currencyCode: string | null; regionCode: string | null }): Currency {
+    return currencyOf(device.currencyCode ?? byRegion[device.regionCode as keyof typeof byRegion]);
 }
 
 export const hasOwnDecimals = ({ currencyCode, currencyDecimals }: Currency): boolean =>

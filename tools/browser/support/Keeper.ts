@@ -40,12 +40,12 @@ export class Keeper {
         return this.control(name, role).first().click();
     }
 
-    async fill(fields: Record<string, string>): Promise<void> {
+    async enter(fields: Record<string, string>): Promise<void> {
         for (const [label, text] of Object.entries(fields)) await this.field(label).fill(text);
     }
 
     async save(fields: Record<string, string> = {}): Promise<void> {
-        await this.fill(fields);
+        await this.enter(fields);
         await this.tap(this.t("common.save"));
     }
 
@@ -97,6 +97,13 @@ export class Keeper {
         await this.tap(this.t("backup.replace"));
         this.language = language;
         await this.text(this.t("backup.restored")).waitFor();
+    }
+
+    /** Restores the records, then goes straight to an address. */
+    async startAt(address: string, snapshot: Snapshot): Promise<void> {
+        const { language } = snapshot.settings;
+        await this.restore(snapshot, language === "system" ? this.language : language);
+        await this.page.goto(address);
     }
 
     /** From the Backup screen. */

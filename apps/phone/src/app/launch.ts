@@ -1,5 +1,5 @@
 import { type Backup, type Currency, type Outcome, refuse } from "@splitter/ledger";
-import { currencyOf } from "@splitter/locale";
+import { deviceCurrency } from "@splitter/locale";
 import { createLedgerStore, type LedgerStore, openLedger, restoreBackup, type RestoreOptions } from "@splitter/state";
 import { NewerDatabaseError, openRepository, type SqlDriver } from "@splitter/storage";
 import { getLocales } from "expo-localization";
@@ -10,7 +10,7 @@ import type { LaunchProblem } from "../screens/recovery/RecoveryScreen";
 
 export type Launch = { store: LedgerStore; close(): Promise<void> } | { problem: LaunchProblem };
 
-export const regionCurrency = (): Currency => currencyOf(getLocales()[0]?.currencyCode);
+export const regionCurrency = (): Currency => deviceCurrency(getLocales()[0]);
 
 /** A database that cannot be opened is closed again and left exactly as it is. */
 export async function launch(): Promise<Launch> {

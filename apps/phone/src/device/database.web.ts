@@ -20,7 +20,10 @@ export async function openDatabase(): Promise<SqlDriver> {
     await (claim ??= claimForThisTab());
     // Without this, a browser short of space may clear the site's data. Some browsers ask the user, so it is not awaited.
     void navigator.storage.persist();
-    return openSqlite(localStorage.getItem(NAME_KEY) ?? DATABASE_NAME);
+    return openSqlite(localStorage.getItem(NAME_KEY) ?? DATABASE_NAME).catch((error: unknown) => {
+        // A page that was closed in the middle of a long write holds on to the file for a moment longer.
+        throw /access ?handle|no ?modification/i.test(String(error)) ? new OpenElsewhereError() : error;
+    });
 }
 
 /** Files in the browser's SQLite cannot be renamed, so the app moves on to a new name and leaves the old file be. */

@@ -8,8 +8,9 @@ import { Tappable } from "../components/basics/Tappable";
 import { Text } from "../components/basics/Text";
 import { useLocale } from "../components/context/locale";
 import { useLedger } from "../components/context/store";
-import { TAB_BAR_HEIGHT, useColors } from "../components/context/theme";
+import { useColors } from "../components/context/theme";
 import { NotFound, WithHistory } from "../components/Loading";
+import { useSnackbarClearance } from "../components/overlay/Toast";
 import { Screen } from "../components/Screen";
 import { BillsTab } from "../screens/household/BillsTab";
 import { MembersTab } from "../screens/household/MembersTab";
@@ -17,6 +18,7 @@ import { StatsTab } from "../screens/stats/StatsTab";
 import { FrozenWhenHidden } from "./FrozenWhenHidden";
 import type { HouseholdTabs as TabRoutes, ScreenProps } from "./routes";
 
+const TAB_BAR_HEIGHT = 68;
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const TABS = {
@@ -28,6 +30,7 @@ const TABS = {
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
     const { t } = useLocale();
     const colors = useColors();
+    useSnackbarClearance(TAB_BAR_HEIGHT);
     return (
         <View role="tablist" style={[styles.bar, { backgroundColor: colors.raised, paddingBottom: insets.bottom }]}>
             {state.routes.map(({ key, name }, index) => {

@@ -27,10 +27,13 @@ function optional<Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z.ZodN
 
 const percent = decimal(percentField, PERCENT_DECIMALS);
 const reading = decimal(readingField, READING_DECIMALS);
-const instant = z.iso.datetime({ offset: true }).overwrite((text) => {
-    const time = new Date(text);
-    return Number.isNaN(time.getTime()) ? text : time.toISOString();
-});
+const instant = z.iso
+    .datetime({ offset: true })
+    .overwrite((text) => {
+        const time = new Date(text);
+        return Number.isNaN(time.getTime()) ? text : time.toISOString();
+    })
+    .check(z.iso.datetime());
 const timestamps = { createdAt: instant, updatedAt: instant };
 
 export const headerRow = z.object({ createdAt: instant });

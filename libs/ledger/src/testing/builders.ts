@@ -1,6 +1,8 @@
-import { allot } from "../bills/split";
+import type { BillTerms } from "../bills/billRules";
+import { allot, partsOf } from "../bills/split";
+import { rangeOfMonths } from "../calendar/days";
 import type { Stamp } from "../core/outcome";
-import type { Bill, Directory, Household, Member, Payment, Readings, Snapshot } from "../core/records";
+import type { Bill, Directory, Household, Member, Month, Payment, Readings, Snapshot } from "../core/records";
 import { seedCategories } from "../directory/categories";
 import { defaultSettings } from "../preferences/settings";
 
@@ -88,4 +90,22 @@ export function billOf({ between = directory.members, paid = [], ...fields }: Bi
 export function snapshotOf(bills: Bill[] = [], rest: Partial<Snapshot> = {}): Snapshot {
     const settings = defaultSettings({ currencyCode: "USD", currencyDecimals: 2 });
     return { ...directory, bills, changes: [], settings, ...rest };
+}
+
+/** A bill for one calendar month. */
+export function billIn(month: Month, recipe: BillRecipe = {}): Bill {
+    const { from: periodStart, to: periodEnd } = rangeOfMonths(month, month);
+    return billOf({ periodStart, periodEnd, ...recipe });
+}
+
+/** The terms that would save this bill unchanged, with the given changes. */
+export function termsOf(bill: Bill, changes: Partial<BillTerms> = {}): BillTerms {
+    return { ...bill, parts: partsOf(bill), ...changes };
+}
+
+export function inVietnam(snapshot: Snapshot): Snapshot {
+    return {
+        ...snapshot,
+        settings: { ...snapshot.settings, language: "vi", currencyCode: "VND", currencyDecimals: 0 },
+    };
 }

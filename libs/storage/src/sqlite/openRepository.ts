@@ -9,6 +9,8 @@ export async function openRepository(database: SqlDriver): Promise<Repository> {
     await database.query("PRAGMA foreign_keys = ON");
     // What the keeper erases for good should not linger in free pages.
     await database.query("PRAGMA secure_delete = ON");
+    // Up to 64 MB, taken only as needed. With the default 2 MB, a restore writes the same index pages over and over.
+    await database.query("PRAGMA cache_size = -64000");
     const connection = connect(database);
     await migrate(connection);
     const { read, transact } = connection;

@@ -5,21 +5,23 @@ import type { SqlDriver } from "./connection";
 
 // SQLite builds each record as JSON. One string crosses to JavaScript far faster than the rows of three tables.
 
+// The parts nest as JSONB: as text, some SQLite versions would quote what a subquery returns.
+
 const FLAGS = new Set(["archived", "builtIn", "estimated", "faceLock", "remindersOn"]);
 const JSON_COLUMNS = new Set(["context", "detail"]);
 
 function valueOf(column: string): string {
-    if (FLAGS.has(column)) return `json(iif(${column}, 'true', 'false'))`;
-    return JSON_COLUMNS.has(column) ? `json(${column})` : column;
+    if (FLAGS.has(column)) return `jsonb(iif(${column}, 'true', 'false'))`;
+    return JSON_COLUMNS.has(column) ? `jsonb(${column})` : column;
 }
 
 function objectOf(columns: readonly string[], nested: Record<string, string> = {}): string {
     const entries = [...columns.map((column) => [column, valueOf(column)]), ...Object.entries(nested)];
-    return `json_object(${entries.map(([key, value]) => `'${key}', ${value}`).join(", ")})`;
+    return `jsonb_object(${entries.map(([key, value]) => `'${key}', ${value}`).join(", ")})`;
 }
 
 const listOf = (item: string, source: string): string =>
-    `(SELECT json_group_array(${item} ORDER BY position) FROM ${source})`;
+    `jsonb((SELECT jsonb_group_array(${item} ORDER BY position) FROM ${source}))`;
 const pairOf = (previous: string, current: string, rest: Record<string, string> = {}): string =>
     `iif(${previous} IS NULL, NULL, ${objectOf([], { previous, current, ...rest })})`;
 
@@ -60,7 +62,7 @@ function whereOf<Query extends object>(conditions: Record<keyof Query, string>, 
 }
 
 async function selectJson<Item>(driver: SqlDriver, item: string, rest = "", parameters?: string[]): Promise<Item[]> {
-    const rows = await driver.query<{ item: string }>(`SELECT ${item} AS item ${rest}`, parameters);
+    const rows = await driver.query<{ item: string }>(`SELECT json(${item}) AS item ${rest}`, parameters);
     return rows.map((row) => JSON.parse(row.item) as Item);
 }
 

@@ -1,2 +1,3 @@
 export { createMemoryRepository } from "./memoryRepository";
 export { openNodeDriver } from "./nodeDriver";
+export { damageIn, withFaults } from "./faults";

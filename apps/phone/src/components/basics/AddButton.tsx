@@ -1,8 +1,7 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { type ReactElement, useCallback } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { GUTTER, useColors } from "../context/theme";
-import { useToast } from "../overlay/Toast";
+import { useSnackbarClearance } from "../overlay/Toast";
 import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";
 
@@ -11,14 +10,11 @@ const SIZE = 56;
 interface Props {
     label: string;
     onPress: () => void;
-    /** The height of a tab bar under it. */
-    above?: number;
 }
 
-export function AddButton({ label, onPress, above = 0 }: Props): ReactElement {
+export function AddButton({ label, onPress }: Props): ReactElement {
     const colors = useColors();
-    const { keepClear } = useToast();
-    useFocusEffect(useCallback(() => keepClear(above + SIZE + GUTTER), [keepClear, above]));
+    useSnackbarClearance(SIZE + GUTTER);
     return (
         <Tappable
             aria-label={label}

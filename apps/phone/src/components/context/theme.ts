@@ -5,7 +5,6 @@ export const MEDIUM_FONT = "Roboto_500Medium";
 
 export const GUTTER = 16;
 export const TOUCH_TARGET = 48;
-export const TAB_BAR_HEIGHT = 68;
 /** In a wider window the app is centred at this width. */
 export const APP_WIDTH = 520;
 

@@ -99,7 +99,7 @@ export const Field = memo(LedgerField) as typeof LedgerField;
 
 const styles = StyleSheet.create({
     compact: { height: 48 },
-    help: { minHeight: 22, paddingHorizontal: 16, paddingVertical: 3 },
+    help: { minHeight: 26, paddingHorizontal: 16, paddingTop: 3, paddingBottom: 7 },
     choices: { paddingBottom: 12 },
     trailing: { position: "absolute", top: 4, right: 0 },
     besideControl: { paddingRight: 40 },

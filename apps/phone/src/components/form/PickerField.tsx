@@ -76,7 +76,7 @@ export function PickerField({ label, options, value, onChange }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-    spacing: { marginBottom: 22 },
+    spacing: { marginBottom: 26 },
     field: {
         flexDirection: "row",
         alignItems: "center",
@@ -89,5 +89,13 @@ const styles = StyleSheet.create({
         borderBottomWidth: StyleSheet.hairlineWidth,
     },
     // Not quite zero, at which Android's screen reader would skip it.
-    unseen: { position: "absolute", top: 0, left: 0, width: "100%", height: "100%", opacity: 0.01, fontSize: 16 },
+    unseen: {
+        position: "absolute",
+        top: 0,
+        left: 0,
+        width: "100%",
+        height: "100%",
+        opacity: Platform.OS === "android" ? 0.01 : 0,
+        fontSize: 16,
+    },
 });

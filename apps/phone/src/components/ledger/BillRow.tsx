@@ -33,13 +33,13 @@ export function BillRow({ bill, amountMinor, dueMinor, showsPeriod = true, house
     const tone = toneOf(bill, dueMinor, today);
     const status = statusOf(amountMinor, dueMinor);
     const word = amountMinor === 0 ? t("status.nothingDue") : t(`status.${tone === "danger" ? "overdue" : status}`);
+    const isWhole = amountMinor === bill.amountMinor;
     const detail = joinFacts(
         householdName,
         showsPeriod && locale.period(bill),
-        amountMinor === bill.amountMinor
-            ? bill.readings && locale.quantity(totalUse(bill.readings), category?.unit)
-            : t("history.shareOf", { amount: money(bill.amountMinor) })
+        isWhole && bill.readings && locale.quantity(totalUse(bill.readings), category?.unit)
     );
+    const remark = joinFacts(!isWhole && t("history.shareOf", { amount: money(bill.amountMinor) }), bill.note);
     return (
         <Row
             leading={<CategoryBadge category={category} />}
@@ -53,9 +53,9 @@ export function BillRow({ bill, amountMinor, dueMinor, showsPeriod = true, house
             }
             onPress={() => openBill(bill.id)}
         >
-            {bill.note ? (
+            {remark ? (
                 <Text variant="detail" tone="muted" numberOfLines={1}>
-                    {bill.note}
+                    {remark}
                 </Text>
             ) : null}
         </Row>

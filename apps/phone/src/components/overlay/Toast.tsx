@@ -1,5 +1,16 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { sumOf } from "@splitter/ledger";
 import type { Locale } from "@splitter/locale";
-import { createContext, type PropsWithChildren, type ReactElement, use, useEffect, useMemo, useState } from "react";
+import {
+    createContext,
+    type PropsWithChildren,
+    type ReactElement,
+    use,
+    useCallback,
+    useEffect,
+    useMemo,
+    useState,
+} from "react";
 import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "../basics/layout";
@@ -26,6 +37,12 @@ interface Toast {
 const ToastContext = createContext<Toast | null>(null);
 
 export const useToast = (): Toast => use(ToastContext)!;
+
+/** For a control at the bottom of the screen, which the snackbar must not cover. */
+export function useSnackbarClearance(height: number): void {
+    const { keepClear } = useToast();
+    useFocusEffect(useCallback(() => keepClear(height), [keepClear, height]));
+}
 
 /** Paper's snackbar neither restarts its timer for a new message nor gives its action a 48 dp target. */
 function Snackbar({ message, lift, onDone }: { message: Message; lift: number; onDone: () => void }): ReactElement {
@@ -84,7 +101,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     return (
         <ToastContext value={toast}>
             {children}
-            {message && <Snackbar message={message} lift={lifts.at(-1)?.height ?? 0} onDone={toast.hide} />}
+            {message && <Snackbar message={message} lift={sumOf(lifts, ({ height }) => height)} onDone={toast.hide} />}
         </ToastContext>
     );
 }

@@ -3,7 +3,7 @@ import { describeShareStatus, joinFacts } from "@splitter/locale";
 import { payInFull } from "@splitter/state";
 import { memo, type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { IconAction } from "../../components/basics/Button";
+import { Button } from "../../components/basics/Button";
 import { Icon } from "../../components/basics/Icon";
 import { Section } from "../../components/basics/layout";
 import { Row } from "../../components/basics/Row";
@@ -33,12 +33,7 @@ const ShareRow = memo(function ShareRow({ billId, share, onOpen }: RowProps): Re
         run(payInFull(billId, [share.id], today), t("payment.made", { name, amount: money(dueMinor) }));
     const action =
         dueMinor > 0 ? (
-            <IconAction
-                icon="check-circle-outline"
-                tone="accent"
-                label={t("bill.payInFullFor", { name })}
-                onPress={pay}
-            />
+            <Button label={t("bill.pay")} fullLabel={t("bill.payInFullFor", { name })} onPress={pay} />
         ) : (
             <View style={{ width: TOUCH_TARGET, alignItems: "center" }}>
                 <Icon name="check-circle" tone="paid" />

@@ -58,14 +58,15 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">): Re
                     onChange={setView}
                 />
             )}
-            {view === "entries" ? (
-                <FilterChips filter={filter} onChange={narrow} />
-            ) : (
-                <ChipRow>
-                    <HouseholdChip filter={filter} onChange={narrow} />
-                </ChipRow>
-            )}
             <WithHistory householdId={householdId}>
+                {view === "entries" ? (
+                    <FilterChips filter={filter} onChange={narrow} />
+                ) : (
+                    <ChipRow>
+                        <HouseholdChip filter={filter} onChange={narrow} />
+                    </ChipRow>
+                )}
+
                 {view === "entries" && <EntriesView filter={filter} text={soughtText} onClear={clear} />}
                 {view === "spending" && <SpendingView householdId={householdId} />}
                 {view === "meters" && <MetersView householdId={householdId} />}

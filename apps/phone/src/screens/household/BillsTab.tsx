@@ -13,7 +13,6 @@ import { List } from "../../components/basics/List";
 import { Tappable } from "../../components/basics/Tappable";
 import { useLocale } from "../../components/context/locale";
 import { useLedger } from "../../components/context/store";
-import { TAB_BAR_HEIGHT } from "../../components/context/theme";
 import { useToday } from "../../components/context/today";
 import { BillRow } from "../../components/ledger/BillRow";
 import { MonthHeading } from "../../components/ledger/MonthHeading";
@@ -110,7 +109,7 @@ export function BillsTab({ householdId }: { householdId: string }): ReactElement
             ) : (
                 <ScrollPage>{hasMembers ? noBills : <NoMembers householdId={householdId} />}</ScrollPage>
             )}
-            <AddButton label={t("billForm.add")} above={TAB_BAR_HEIGHT} onPress={add} />
+            <AddButton label={t("billForm.add")} onPress={add} />
         </>
     );
 }

@@ -10,7 +10,6 @@ import { Row } from "../../components/basics/Row";
 import { Text } from "../../components/basics/Text";
 import { useLocale } from "../../components/context/locale";
 import { useLedger } from "../../components/context/store";
-import { TAB_BAR_HEIGHT } from "../../components/context/theme";
 import { MemberBadge } from "../../components/ledger/Badges";
 import { SettleSheet } from "../../components/ledger/SettleSheet";
 import { useRecordMenu } from "../../components/ledger/useRecordMenu";
@@ -85,7 +84,7 @@ export function MembersTab({ householdId }: { householdId: string }): ReactEleme
             <ScrollPage>{members.length > 0 ? members.map(rowOf) : <NoMembers householdId={householdId} />}</ScrollPage>
             <AddButton
                 label={t("member.add")}
-                above={TAB_BAR_HEIGHT}
+
                 onPress={() => navigation.navigate("MemberForm", { householdId })}
             />
             {settling && <SettleSheet member={settling} onClose={() => setSettling(null)} />}

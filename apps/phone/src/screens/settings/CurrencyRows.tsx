@@ -17,7 +17,13 @@ const USUAL_DECIMALS = [0, 2, 3];
 /** Shown when there is no bill to take an amount from. */
 const EXAMPLE_MINOR = 125_000;
 
-function CurrencyChooser({ onChoose }: { onChoose: (code: string) => void }): ReactElement {
+function CurrencyDialog({
+    onChoose,
+    onDismiss,
+}: {
+    onChoose: (code: string) => void;
+    onDismiss: () => void;
+}): ReactElement {
     const { t, language, currencyCode } = useLocale();
     const [text, setText] = useState("");
     const [picked, setPicked] = useState(currencyCode);
@@ -27,8 +33,14 @@ function CurrencyChooser({ onChoose }: { onChoose: (code: string) => void }): Re
         setText(typed);
         setPicked("");
     }
-    return (
+    const actions = (
         <>
+            <Button label={t("common.cancel")} onPress={onDismiss} />
+            <Button label={t("common.apply")} disabled={!code} onPress={() => code && onChoose(code)} />
+        </>
+    );
+    return (
+        <Dialog title={t("settings.currency")} onDismiss={onDismiss} actions={actions}>
             <TextInput
                 label={t("settings.findCurrency")}
                 aria-label={t("settings.findCurrency")}
@@ -50,8 +62,7 @@ function CurrencyChooser({ onChoose }: { onChoose: (code: string) => void }): Re
             <Text variant="detail" tone="muted">
                 {t("settings.relabels")}
             </Text>
-            <Button look="filled" label={t("common.apply")} disabled={!code} onPress={() => code && onChoose(code)} />
-        </>
+        </Dialog>
     );
 }
 
@@ -107,7 +118,6 @@ export function CurrencyRows(): ReactElement {
         await askWhich(minor, answers, answers.find(({ value }) => value.currencyDecimals === currencyDecimals)?.value);
     }
 
-    const close = (): void => setChoosing(false);
     return (
         <>
             <Row
@@ -117,15 +127,7 @@ export function CurrencyRows(): ReactElement {
             />
             <Divider />
             <Row title={t("settings.decimals")} detail={String(currencyDecimals)} onPress={chooseDecimals} />
-            {choosing && (
-                <Dialog
-                    title={t("settings.currency")}
-                    onDismiss={close}
-                    actions={<Button label={t("common.cancel")} onPress={close} />}
-                >
-                    <CurrencyChooser onChoose={chooseCurrency} />
-                </Dialog>
-            )}
+            {choosing && <CurrencyDialog onChoose={chooseCurrency} onDismiss={() => setChoosing(false)} />}
         </>
     );
 }

@@ -1,0 +1,73 @@
+import { mkdirSync } from "node:fs";
+import { basename, join } from "node:path";
+import { openNodeDriver, withFaults } from "@splitter/storage/testing";
+import { Platform } from "react-native";
+import { cachedFile, File } from "./fileSystem";
+import { phone } from "./phone";
+
+// The smaller Expo modules. Each fails in the ways that its native code does.
+
+export const sqlite = {
+    get defaultDatabaseDirectory() {
+        return join(phone.root, "SQLite");
+    },
+    async openDatabaseAsync(name) {
+        mkdirSync(sqlite.defaultDatabaseDirectory, { recursive: true });
+        const driver = withFaults(openNodeDriver(join(sqlite.defaultDatabaseDirectory, name)));
+        phone.drivers.push(driver);
+        return { getAllAsync: driver.query, isInTransactionAsync: driver.inTransaction, closeAsync: driver.close };
+    },
+};
+
+export const authentication = {
+    SecurityLevel: { NONE: 0 },
+    isEnrolledAsync: async () => phone.securityLevel > 1,
+    getEnrolledLevelAsync: async () => phone.securityLevel,
+    async authenticateAsync(options) {
+        if (phone.securityLevel === 0) return { success: false, error: "passcode_not_set" };
+        if (phone.securityLevel === 1 && options.disableDeviceFallback)
+            return { success: false, error: "not_enrolled" };
+        if (phone.prompts.length > 0) return { success: false, error: "app_cancel" };
+        return new Promise((resolve, reject) => phone.prompts.push({ resolve, reject }));
+    },
+};
+
+const onlyOn = (platform, hidden) => async () => {
+    if (Platform.OS !== platform) throw new Error(`Not for ${Platform.OS}`);
+    phone.hiddenInSwitcher = hidden;
+};
+export const screenCapture = {
+    enableAppSwitcherProtectionAsync: onlyOn("ios", true),
+    disableAppSwitcherProtectionAsync: onlyOn("ios", false),
+    preventScreenCaptureAsync: onlyOn("android", true),
+    allowScreenCaptureAsync: onlyOn("android", false),
+};
+
+let sheetIsOpen = false;
+export const sharing = {
+    async shareAsync(uri, { mimeType }) {
+        if (sheetIsOpen || phone.shareFails) throw new Error("Another share request is being processed now.");
+        sheetIsOpen = true;
+        const file = new File(uri);
+        phone.shared.push({ name: basename(file.path), mimeType, text: await file.text() });
+        await new Promise((resolve) => setTimeout(resolve, 5));
+        sheetIsOpen = false;
+    },
+};
+
+/** The "PDF" holds the HTML, so that a test can read what was printed. */
+export const print = {
+    printToFileAsync: async ({ html }) => ({ uri: cachedFile("Print", `${Math.random()}.pdf`, html).uri }),
+};
+
+export const documentPicker = {
+    async getDocumentAsync({ type }) {
+        // Android labels JSON as a byte stream, and greys it out in a picker that asks for JSON.
+        if (phone.pickedText === null || type !== "*/*") return { canceled: true, assets: null };
+        return { canceled: false, assets: [{ uri: cachedFile("DocumentPicker", "picked", phone.pickedText).uri }] };
+    },
+};
+
+export const localization = { getLocales: () => [phone.locale], useLocales: () => [phone.locale] };
+export const linking = { openSettings: async () => phone.settingsOpened++ };
+export const noCloudBackup = Platform.OS === "ios" ? { exclude: (path) => phone.excludedFromCloud.push(path) } : null;

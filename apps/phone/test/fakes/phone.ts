@@ -1,0 +1,32 @@
+import { mkdtempSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+/** The state of the pretend phone, which the fakes of the Expo modules share and the tests set and read. */
+export const phone = {} as ReturnType<typeof newPhone>;
+
+function newPhone() {
+    return {
+        root: mkdtempSync(join(tmpdir(), "phone ")),
+        locale: { languageCode: "en", currencyCode: "USD" },
+        /** 0 is nothing, 1 a passcode, 3 biometrics. */
+        securityLevel: 3,
+        /** Prompts that wait for an answer. */
+        prompts: [],
+        hiddenInSwitcher: false,
+        permission: { granted: false, canAskAgain: true },
+        grantsPermission: true,
+        channels: new Set(),
+        scheduled: new Map(),
+        lastResponse: null,
+        tapListeners: new Set(),
+        settingsOpened: 0,
+        shared: [],
+        shareFails: false,
+        pickedText: null,
+        excludedFromCloud: [],
+        drivers: [],
+    };
+}
+
+export const resetPhone = () => Object.assign(phone, newPhone());

@@ -1,0 +1,143 @@
+import { arrearsOf, queryHistory, readBackup, statementOf, totalsOf } from "@splitter/ledger";
+import { billIn, directory, flat, nextId, snapshotOf, termsOf } from "@splitter/ledger/testing";
+import { openRepository, readSnapshot } from "@splitter/storage";
+import { openNodeDriver } from "@splitter/storage/testing";
+import * as fc from "fast-check";
+import { expect, it } from "vitest";
+import * as app from ".";
+import { openStore, shownBy } from "./testing/openStore";
+
+const TODAY = "2025-06-01";
+const { members, categories } = directory;
+const nth = (items, number) => items[number % items.length];
+const monthAt = (number) => nth(["2024-11", "2024-12", "2025-01", "2025-02"], number);
+const paying = (amountMinor, number) => ({ amountMinor, paidOn: `${monthAt(number)}-15`, note: null });
+
+function termsFrom(amountMinor, number) {
+    const between = members.filter((_, index) => ((number % 7) + 1) & (1 << index));
+    return termsOf(billIn(monthAt(number), { amountMinor, between, categoryId: nth(categories, number >> 3).id }));
+}
+
+/** Each gives a write from what is stored and two random numbers, or nothing if it has nothing to act on. */
+const STEPS = {
+    add: (_, amount, number) => app.addBill({ id: nextId(), householdId: flat.id }, termsFrom(amount * 3, number)),
+    edit: ({ bill }, amount, number) =>
+        bill && app.editBill(bill.id, { terms: termsFrom(amount * 4, number >> 2), seenUpdatedAt: bill.updatedAt }),
+    pay: ({ bill }, amount, number) =>
+        bill &&
+        app.savePayment(
+            { id: nextId(), billId: bill.id, shareId: nth(bill.shares, number).id },
+            paying(amount, number)
+        ),
+    payAll: ({ bill }) =>
+        bill &&
+        app.payInFull(
+            bill.id,
+            bill.shares.map(({ id }) => id),
+            TODAY
+        ),
+    settle: (_, amount, number) =>
+        app.settle({ transferId: nextId(), memberId: nth(members, number).id }, paying(amount, number)),
+    editPayment: ({ paid }, amount, number) => paid && app.savePayment(paid, paying(amount, number)),
+    deletePayment: ({ paid }) => paid && app.deletePayments([paid.billId], [paid.id]),
+    deleteBill: ({ bill }) => bill && app.deleteBill(bill.id),
+    undoChange: ({ change }) => change && app.undoChanges([change]),
+    undoLast: ({ undo }) => undo,
+    erase: ({ change }) => change && app.eraseDeleted(change),
+};
+
+async function expectAgreement(state, driver) {
+    const total = async (sql, ...parameters) =>
+        (await driver.query(`SELECT coalesce((${sql}), 0) AS total`, parameters))[0].total;
+    const billed = await total("SELECT sum(amountMinor) FROM bills");
+    const paid = await total("SELECT sum(amountMinor) FROM payments");
+    expect(await total("SELECT sum(shareMinor) FROM shares")).toBe(billed);
+    expect(
+        await total(
+            "SELECT count(*) FROM shares WHERE shareMinor < (SELECT sum(amountMinor) FROM payments WHERE shareId = shares.id)"
+        )
+    ).toBe(0);
+
+    const history = (filter) =>
+        totalsOf(
+            queryHistory(app.selectHistoryIndex(state, flat.id), filter, {
+                names: [],
+                today: TODAY,
+                currencyDecimals: 2,
+            })
+        );
+    expect(arrearsOf(app.selectUnpaidBills(state, flat.id), TODAY).unpaidMinor).toBe(billed - paid);
+    expect(history({})).toMatchObject({
+        billedMinor: billed,
+        paidMinor: paid,
+        paymentsMinor: paid,
+        dueMinor: billed - paid,
+    });
+
+    for (const { id } of members) {
+        const chargedMinor = await total("SELECT sum(shareMinor) FROM shares WHERE memberId = ?", id);
+        const paidMinor = await total(
+            "SELECT sum(amountMinor) FROM payments JOIN shares ON shareId = shares.id WHERE memberId = ?",
+            id
+        );
+        const dueMinor = chargedMinor - paidMinor;
+        expect(statementOf(app.selectBills(state, flat.id), id)).toMatchObject({
+            chargedMinor,
+            paidMinor,
+            closingMinor: dueMinor,
+        });
+        expect(history({ memberId: id })).toMatchObject({
+            billedMinor: chargedMinor,
+            paymentsMinor: paidMinor,
+            dueMinor,
+        });
+        expect(app.selectOpenBalances(state, flat.id).get(id)?.dueMinor ?? 0).toBe(dueMinor);
+    }
+
+    const cells = await driver.query(
+        "SELECT substr(periodEnd, 1, 7) || categoryId AS cell, sum(amountMinor) AS spent FROM bills GROUP BY 1"
+    );
+    const table = [...app.selectSpendingBook(state, flat.id).months].flatMap(([month, { byCategory }]) =>
+        [...byCategory].map(([id, { spentMinor }]) => [month + id, spentMinor])
+    );
+    expect(Object.fromEntries(table)).toEqual(Object.fromEntries(cells.map(({ cell, spent }) => [cell, spent])));
+}
+
+it("keeps home, History, the statements, the spending table and the database in agreement", async () => {
+    const steps = fc.array(
+        fc.tuple(fc.constantFrom("add", "pay", ...Object.keys(STEPS)), fc.integer({ min: 1, max: 5000 }), fc.nat(9999)),
+        { minLength: 20, maxLength: 40 }
+    );
+    const succeeded = new Set();
+    const property = fc.asyncProperty(steps, async (sequence) => {
+        const driver = openNodeDriver();
+        const repository = await openRepository(driver);
+        await repository.replaceAll(snapshotOf());
+        const store = await openStore(repository);
+        let undo;
+        for (const [name, amount, number] of sequence) {
+            const { bills, changes } = await readSnapshot(repository);
+            const payments = bills.flatMap((bill) =>
+                bill.shares.flatMap((share) =>
+                    share.payments.map(({ id }) => ({ id, billId: bill.id, shareId: share.id }))
+                )
+            );
+            const write = STEPS[name](
+                { bill: nth(bills, number), paid: nth(payments, number), change: nth(changes, number), undo },
+                amount,
+                number
+            );
+            const outcome = write && (await store.dispatch(write));
+            expect(outcome?.refusal?.code).not.toBe("storageFailed");
+            if (outcome?.ok) succeeded.add(name);
+            undo = outcome?.undo;
+            await expectAgreement(store.getState(), driver);
+        }
+        expect(await shownBy(store)).toEqual(await shownBy(await openStore(repository)));
+        const { settings: _settings, ...records } = await readSnapshot(repository);
+        expect(readBackup((await store.dispatch(app.exportBackup())).text).backup.snapshot).toMatchObject(records);
+        await driver.close();
+    });
+    await fc.assert(property, { seed: 13, numRuns: 80 });
+    expect(succeeded).toEqual(new Set(Object.keys(STEPS)));
+});

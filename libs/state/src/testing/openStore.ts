@@ -1,0 +1,38 @@
+import type { Snapshot } from "@splitter/ledger";
+import { nextId } from "@splitter/ledger/testing";
+import type { Repository } from "@splitter/storage";
+import {
+    selectBills,
+    selectCategories,
+    selectChanges,
+    selectHouseholdIds,
+    selectHouseholds,
+    selectMembers,
+} from "../selectors";
+import { createLedgerStore, type LedgerStore, type Services } from "../store";
+import { loadHistories, openLedger } from "../thunks/loading";
+
+/** A store that has launched and read every history. Its clock moves on a second with each write. */
+export async function openStore(repository: Repository, services: Partial<Services> = {}): Promise<LedgerStore> {
+    let time = Date.parse("2025-06-01T00:00:00Z");
+    const now = (): string => new Date((time += 1000)).toISOString();
+    const store = createLedgerStore({ repository, now, newId: nextId, ...services });
+    await store.dispatch(openLedger({ currencyCode: "USD", currencyDecimals: 2 }));
+    await store.dispatch(loadHistories(selectHouseholdIds(store.getState())));
+    return store;
+}
+
+/** Everything that a screen could show from this store. */
+export async function shownBy(store: LedgerStore): Promise<Snapshot & { unpaid: object }> {
+    await store.dispatch(loadHistories(selectHouseholdIds(store.getState())));
+    const state = store.getState();
+    return {
+        settings: state.settings,
+        households: selectHouseholds(state),
+        members: selectMembers(state),
+        categories: selectCategories(state),
+        bills: selectBills(state),
+        changes: selectChanges(state),
+        unpaid: Object.fromEntries(state.bills.unpaid.map((bill) => [bill.id, bill])),
+    };
+}

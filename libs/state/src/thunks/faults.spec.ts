@@ -1,0 +1,150 @@
+import { copyFileSync, mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { planBillDeletion } from "@splitter/ledger";
+import {
+    ana,
+    billIn,
+    CREATED,
+    directory,
+    flat,
+    idOf,
+    readingsOf,
+    seededHistory,
+    snapshotOf,
+    stamp,
+    termsOf,
+} from "@splitter/ledger/testing";
+import { openRepository, readSnapshot } from "@splitter/storage";
+import { damageIn, openNodeDriver, withFaults } from "@splitter/storage/testing";
+import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import {
+    addBill,
+    changeSettings,
+    deleteBill,
+    deleteHousehold,
+    deletePayments,
+    editBill,
+    eraseDeleted,
+    payInFull,
+    restoreBackup,
+    saveMember,
+    savePayment,
+    settle,
+    undoChanges,
+} from "..";
+import { openStore, shownBy } from "../testing/openStore";
+
+const january = billIn("2025-01", { readings: readingsOf(400, 500), paid: [1500, 4000] });
+const february = billIn("2025-02", { readings: readingsOf(500, 600) });
+const [deletion] = planBillDeletion(billIn("2024-12", { paid: [100] }), directory, stamp).writes.changes;
+const old = snapshotOf([january, february], { changes: [deletion] });
+const [share] = january.shares;
+const note = "🙂".repeat(500);
+const payment = { amountMinor: 2500, paidOn: "2025-03-01", note };
+const correction = {
+    terms: termsOf(january, { amountMinor: 15_000, readings: readingsOf(400, 510), note }),
+    seenUpdatedAt: CREATED,
+};
+
+const WRITES = {
+    "a new bill": addBill({ id: idOf(50), householdId: flat.id }, termsOf(february, { note })),
+    "an edit of two bills": editBill(january.id, correction, february.id),
+    "a payment": savePayment({ id: idOf(51), billId: january.id, shareId: share.id }, payment),
+    "an edit of a payment": savePayment({ id: share.payments[0].id, billId: january.id, shareId: share.id }, payment),
+    "paying everyone": payInFull(
+        february.id,
+        february.shares.map(({ id }) => id),
+        "2025-03-01"
+    ),
+    "a transfer": settle({ transferId: idOf(52), memberId: ana.id }, { ...payment, amountMinor: 5000 }),
+    "deleting a bill": deleteBill(january.id),
+    "deleting a payment": deletePayments([january.id], [share.payments[0].id]),
+    "an undo": undoChanges([deletion]),
+    "erasing for good": eraseDeleted(deletion),
+    "a new member": saveMember({ id: idOf(53), householdId: flat.id }, { name: "Dee", note, defaultWeight: 0 }),
+    "a setting": changeSettings({ theme: "dark" }),
+    "deleting a household": deleteHousehold(flat.id),
+    "a restore": restoreBackup({ snapshot: seededHistory({ seed: 1, bills: 20 }) }, { confirmLock: async () => false }),
+};
+
+const folder = mkdtempSync(join(tmpdir(), "ledger-"));
+const [template, path] = ["template.db", "ledger.db"].map((name) => join(folder, name));
+
+beforeAll(async () => {
+    const driver = openNodeDriver(template);
+    // Small pages, so that most writes need new ones and a full disk stops them.
+    await driver.query("PRAGMA page_size = 512");
+    await (await openRepository(driver)).replaceAll(old);
+    await driver.close();
+});
+afterAll(() => rmSync(folder, { recursive: true }));
+
+/** Runs the write on a fresh copy under a fault, then reopens the file and checks it against the store. */
+async function attempt(write, injure, afterwards = async () => undefined) {
+    copyFileSync(template, path);
+    const driver = withFaults(openNodeDriver(path));
+    let lastId = 5000;
+    const store = await openStore(await openRepository(driver), { newId: () => idOf(++lastId) });
+    await injure(driver);
+    const outcome = await store.dispatch(write);
+    driver.fails = () => false;
+    await afterwards(store);
+    const shown = await shownBy(store);
+    await driver.close();
+
+    const reopened = openNodeDriver(path);
+    const repository = await openRepository(reopened);
+    expect(await damageIn(reopened)).toEqual([]);
+    expect(await shownBy(await openStore(repository))).toEqual(shown);
+    const stored = await readSnapshot(repository);
+    await reopened.close();
+    return { outcome, stored };
+}
+
+const FAILED = { ok: false, refusal: { code: "storageFailed" } };
+
+describe.each(Object.entries(WRITES))("%s", (_, write) => {
+    let statements = 0;
+    let written;
+    beforeAll(async () => {
+        written = (await attempt(write, (driver) => (driver.fails = () => ++statements < 0))).stored;
+    });
+
+    it.each([
+        ["that statement alone", (count, failing) => count === failing],
+        ["every later one, the rollback too", (count, failing) => count >= failing],
+    ])("changes nothing when each statement fails in turn: %s", async (_kind, fails) => {
+        expect(written).not.toEqual(old);
+        for (let failing = 0; failing < statements; failing++) {
+            let count = 0;
+            const injure = (driver) => (driver.fails = () => fails(count++, failing));
+            expect(await attempt(write, injure)).toEqual({ outcome: FAILED, stored: old });
+        }
+    });
+
+    it("succeeds when tried again after both its commit and its rollback failed", async () => {
+        const injure = (driver) => (driver.fails = (sql) => sql === "COMMIT" || sql === "ROLLBACK");
+        const { stored } = await attempt(write, injure, async (store) =>
+            expect((await store.dispatch(write)).ok).toBe(true)
+        );
+        const shapeOf = ({ bills, members, changes }) => [
+            bills.map((bill) => bill.shares.map(({ payments }) => payments.length)),
+            members.length,
+            changes.length,
+        ];
+        expect(shapeOf(stored)).toEqual(shapeOf(written));
+    });
+
+    it("is wholly old or wholly new as the disk has less or more room", async () => {
+        for (let spare = 0, done = false; !done; spare = spare * 2 + 1) {
+            const { outcome, stored } = await attempt(write, async (driver) => {
+                const [{ page_count: pages }] = await driver.query("PRAGMA page_count");
+                await driver.query(`PRAGMA max_page_count = ${pages + spare}`);
+            });
+
+            expect(stored).toEqual(outcome.ok ? written : old);
+            done = outcome.ok;
+        }
+    });
+});

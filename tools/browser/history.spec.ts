@@ -1,0 +1,220 @@
+import {
+    ana,
+    ben,
+    billIn,
+    chi,
+    flat,
+    idOf,
+    inVietnam,
+    readingsOf,
+    seededHistory,
+    snapshotOf,
+    WATER,
+} from "@splitter/ledger/testing";
+import { expect, test } from "./support/fixtures";
+import { printedPages } from "./support/pdf";
+
+const cottage = { ...flat, id: idOf(2), name: "Cottage" };
+const dee = { ...ana, id: idOf(14), householdId: cottage.id, name: "Dee" };
+const inTransfer = { paidOn: "2025-03-05", transferId: idOf(8) };
+const january = billIn("2025-01", {
+    amountMinor: 24_090,
+    note: "Tiền Điện",
+    dueDate: "2025-02-10",
+    readings: readingsOf(0, 310),
+    paid: [inTransfer, 1000],
+});
+const february = billIn("2025-02", { categoryId: WATER, amountMinor: 3000, paid: [inTransfer] });
+const lastYear = billIn("2024-01", { amountMinor: 18_000, paid: [6000, 6000, 6000] });
+const away = billIn("2025-02", { householdId: cottage.id, between: [dee], amountMinor: 500 });
+const records = snapshotOf([lastYear, january, february, away], {
+    households: [flat, cottage],
+    members: [ana, ben, { ...chi, archived: true }, dee],
+});
+const OF_FLAT = `/history?householdId=${flat.id}`;
+
+const totals = (keeper) => keeper.group(keeper.t("history.totals"));
+/** The list recycles its rows, so their order on the screen is not their order in the page. */
+const rowsInView = (page) =>
+    page
+        .getByRole("button", { name: /\$/ })
+        .evaluateAll((rows) =>
+            rows
+                .sort((left, right) => left.getBoundingClientRect().y - right.getBoundingClientRect().y)
+                .map((row) => /\$[\d.]+/.exec(row.textContent)[0])
+        );
+
+test("filters narrow the rows and their totals", async ({ keeper, page }) => {
+    await keeper.startAt("/history", records);
+    await expect(totals(keeper)).toHaveText("Billed$455.90Paid$280.30Still due$175.604 bills · 5 payments ($280.30)");
+    await keeper.choose("Household", "Flat 3B");
+    await expect(keeper.text("Billed $240.90 · Payments $10.00")).toBeVisible();
+    await keeper.choose("Member", "Ben");
+    await expect(totals(keeper)).toContainText("Billed$150.30Paid$70.00Still due$80.303 bills · 2 payments ($70.00)");
+    await keeper.choose("Status", "Overdue");
+    await expect(totals(keeper)).toContainText("Billed$80.30Paid$10.00Still due$70.301 bill");
+    await keeper.tap("Clear");
+
+    await keeper.choose("Kind", "Bills");
+    await keeper.choose("Sort", "Smallest first");
+    await expect.poll(() => rowsInView(page)).toEqual(["$30.00", "$180.00", "$240.90"]);
+    await keeper.tap("Dates");
+    await keeper.enter({ From: "1 Jan 2025" });
+    await keeper.tap("Apply");
+    await keeper.choose("Category", "Electricity");
+    await expect.poll(() => rowsInView(page)).toEqual(["$240.90"]);
+});
+
+test("a transfer is one row that opens to its parts, and can be deleted as one", async ({ keeper }) => {
+    await keeper.startAt(OF_FLAT, records);
+    await keeper.tap(/^Ana paid Transfer for 2 bills \$90\.30/);
+    await keeper.tap(/^Water .*\$10\.00$/);
+    await expect(keeper.control(/^Ana .*Part of a transfer/)).toBeVisible();
+    await keeper.back();
+    await keeper.tap("Delete these payments");
+    await expect(totals(keeper)).toContainText("4 payments ($190.00)");
+    await keeper.tap("Undo");
+    await expect(totals(keeper)).toContainText("5 payments ($280.30)");
+});
+
+test("search finds notes, names, categories and amounts, whatever the case or accents", async ({ keeper, page }) => {
+    await keeper.startAt(`${OF_FLAT}&kind=bill`, records);
+    await keeper.tap("Search");
+    const field = keeper.control("Search", "searchbox");
+    await expect(field).toBeFocused();
+    for (const [text, found] of [
+        ["dien", ["$240.90"]],
+        ["water", ["$30.00"]],
+        ["ĐIỆN", ["$240.90"]],
+        ["dee", []],
+        ["240,90", ["$240.90"]],
+        ["180.00", ["$180.00"]],
+    ]) {
+        await field.fill(text);
+        await expect.poll(() => rowsInView(page)).toEqual(found);
+    }
+});
+
+test("search knows a built-in category by its Vietnamese name", async ({ keeper }) => {
+    await keeper.startAt(OF_FLAT, inVietnam(records));
+    await keeper.tap("Tìm kiếm");
+    await keeper.control("Tìm kiếm", "searchbox").fill("nuoc");
+    await expect(totals(keeper)).toContainText(/Tổng hóa đơn3\.000\s₫.*1 hóa đơn · 1 lần trả/);
+});
+
+test("a long history draws few rows, and Back returns to the same place and filters", async ({ keeper, page }) => {
+    await keeper.startAt("/history", seededHistory({ seed: 1, bills: 400, lastMonth: "2025-02" }));
+    await keeper.choose("Category", "Water");
+    await page.mouse.move(200, 600);
+    await page.mouse.wheel(0, 6000);
+    const row = keeper.control(/^Water 1 Apr – 30 Apr 2024/);
+    await row.scrollIntoViewIfNeeded();
+    expect((await rowsInView(page)).length).toBeLessThan(60);
+    const place = await row.boundingBox();
+    await row.click();
+    await expect(keeper.text("1 Apr – 30 Apr 2024 · 30 days")).toBeVisible();
+    await page.goBack();
+    await expect(keeper.control("Category: Water")).toBeVisible();
+    await expect.poll(() => row.boundingBox()).toEqual(place);
+});
+
+test("spending shows a year by month and category, and all years, and each figure opens its bills", async ({
+    keeper,
+}) => {
+    await keeper.startAt(OF_FLAT, records);
+    await keeper.tap("Spending", "tab");
+    await expect(keeper.group("Monthly average: $135.45: Over 2 months")).toBeVisible();
+    await expect(keeper.group("Against Jan–Feb 2024: +50.5%: +$90.90")).toBeVisible();
+    await keeper.tap("Water, February 2025: $30.00");
+    await expect(totals(keeper)).toContainText("Billed$30.00Paid$10.00Still due$20.001 bill");
+    await keeper.back();
+    await keeper.tap("Yearly", "radio");
+    await expect(keeper.control("Total, 2025 so far: $270.90")).toBeVisible();
+    await keeper.tap("Electricity, 2024: $180.00");
+    await expect(totals(keeper)).toContainText("Billed$180.00");
+});
+
+test("the Bills tab heads its months, filters by category and says what is unpaid and overdue", async ({
+    keeper,
+    page,
+}) => {
+    await keeper.startAt(`/households/${flat.id}/bills`, records);
+    await expect(keeper.group("Unpaid: $170.60")).toBeVisible();
+    await expect(keeper.text("1 Feb – 28 Feb 2025")).toBeVisible();
+    await keeper.tap("Water", "radio");
+    await expect(page.getByRole("heading", { level: 2 })).toHaveText(["February 2025"]);
+    await keeper.tap(/^Overdue: \$150\.60/);
+    await expect(totals(keeper)).toContainText("Still due$150.601 bill");
+});
+
+test("a statement gives the running balance, a range's opening and closing, and a PDF", async ({ keeper, page }) => {
+    await keeper.startAt(`/households/${flat.id}/members`, records);
+    await expect(keeper.control(/^Chi Archived.*Owes \$90\.30/)).toBeVisible();
+    await keeper.tap(/^Ben .*Owes \$80\.30/);
+    await expect(keeper.group("Charged: $150.30")).toBeVisible();
+    await expect(keeper.group("Unpaid shares")).toContainText(/Electricity.*\$70\.30 due.*Water/s);
+    await expect(keeper.control("Balance over time. Highest $80.30, latest $80.30", "img")).toBeVisible();
+    await expect(keeper.control(/^Payment 31 Jan 2025 .*−\$10\.00 Balance \$70\.30/)).toBeAttached();
+    await keeper.tap("Dates");
+    await keeper.enter({ From: "1 Feb 2025", To: "28 Feb 2025" });
+    await keeper.tap("Apply");
+    await expect(keeper.group("Opening balance: $70.30")).toBeVisible();
+    await expect(keeper.group("Closing balance: $80.30")).toBeVisible();
+    const [text] = await printedPages(page, await keeper.printedBy("Send statement as PDF"));
+    expect(text).toMatch(/^Ben .*Opening balance \$70\.30.*Closing balance \$10\.00 \$0\.00 \$80\.30/);
+    await keeper.tap("Settle");
+    await keeper.save();
+    await expect(keeper.group("Still due: $0.00")).toBeVisible();
+});
+
+test("money paid before a period ends reads as paid ahead", async ({ keeper }) => {
+    await keeper.startAt(`/members/${ana.id}`, snapshotOf([billIn("2025-03", { paid: [{ paidOn: "2025-03-02" }] })]));
+    await expect(keeper.control(/^Paid ahead 2 Mar 2025 .*\$40\.00 paid ahead/)).toBeVisible();
+});
+
+test("a meter's log marks estimates, meter changes, gaps and jumps", async ({ keeper }) => {
+    const april = billIn("2025-04", {
+        readings: readingsOf(0, 20, { estimated: true, oldMeter: { previous: 320_000, current: 360_000 } }),
+    });
+    await keeper.startAt(OF_FLAT, snapshotOf([january, april]));
+    await keeper.tap("Meters", "tab");
+    await keeper.tap(/^Electricity/);
+    await keeper.tap(
+        /2\skWh a day · \$2\.00 per kWh Estimated · Meter changed · Gap of 59 days before · Doesn't continue from 310 60\skWh/
+    );
+    await keeper.tap("Meter log");
+    await expect(keeper.control(/^Use per day, last 2 bills\. 31 Jan 2025: 10\skWh/, "img")).toBeVisible();
+});
+
+test("changes can be reverted, brought back or erased, and say why when they cannot", async ({ keeper, page }) => {
+    await keeper.startAt(`/bills/${february.id}`, records);
+    await keeper.tap("Edit bill");
+    await keeper.save({ Amount: "45" });
+    await keeper.tap(/^Ana/);
+    await keeper.tap("Delete payment of $10.00");
+    await keeper.tap("Delete bill");
+    await keeper.tap("Delete");
+    await expect(keeper.control(/^Flat 3B .*\$150\.60 Unpaid/)).toBeVisible();
+
+    await page.goto("/settings/backup");
+    await keeper.pickFile((await keeper.downloadBackup()).contents);
+    await keeper.tap("Replace all data");
+    await keeper.tap("History");
+    await keeper.tap("Changes", "tab");
+    const act = (change, action) =>
+        keeper
+            .group(new RegExp(`^${change} ·`))
+            .getByRole("button", { name: action })
+            .click();
+    await expect(keeper.group(/^Bill edited/)).toContainText("Amount $30.00 → $45.00");
+    await act("Payment from Ana deleted", "Bring back");
+    await expect(keeper.text("Its bill has been deleted. Bring the bill back first.")).toBeVisible();
+    await keeper.tap("Close");
+    await act("Bill deleted", "Bring back");
+    await act("Bill edited", "Revert");
+    await act("Payment from Ana deleted", "Erase for good");
+    await page.getByRole("dialog").getByRole("button", { name: "Erase for good" }).click();
+    await expect(keeper.group(/^Payment from Ana deleted/)).toHaveCount(0);
+    await keeper.tap(/^Bill edited .*Undone/);
+    await expect(keeper.group("Still due: $30.00")).toBeVisible();
+});
