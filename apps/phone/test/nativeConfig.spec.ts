@@ -24,7 +24,9 @@ function linkedAndroidFolders() {
 
 function permissionsOf({ android }) {
     const declared = android.manifest.manifest["uses-permission"].map(({ $ }) => $);
-    const blocked = declared.filter((entry) => entry["tools:node"] === "remove").map((entry) => entry["android:name"]);
+    const blocked = new Set(
+        declared.filter((entry) => entry["tools:node"] === "remove").map((entry) => entry["android:name"])
+    );
     const merged = linkedAndroidFolders()
         .map((folder) => join(folder, "src/main/AndroidManifest.xml"))
         .filter((path) => existsSync(path))
@@ -34,7 +36,7 @@ function permissionsOf({ android }) {
             )
         );
     const all = new Set([...declared.map((entry) => entry["android:name"]), ...merged]);
-    return [...all].filter((name) => !blocked.includes(name)).map((name) => name.replace("android.permission.", ""));
+    return [...all].filter((name) => !blocked.has(name)).map((name) => name.replace("android.permission.", ""));
 }
 
 describe("a release build", () => {

@@ -1,6 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { balancesByMember, indexHistory, spendingBookOf } from "@splitter/ledger";
+import { balancesByMember, indexHistory, seriesOf, spendingBookOf } from "@splitter/ledger";
 import { selectBills, selectCategories, selectUnpaidBills } from "./selectors";
+import type { LedgerState } from "./store";
 
 // Each is computed when a visible screen first asks for it after a write.
 
@@ -13,3 +14,8 @@ export const selectBilledCategories = createSelector([selectCategories, selectBi
     const billed = new Set(bills.map((bill) => bill.categoryId));
     return categories.filter(({ id }) => billed.has(id));
 });
+
+export const selectSeries = createSelector(
+    [selectBills, (_: LedgerState, _householdId: string, categoryId: string) => categoryId],
+    seriesOf
+);

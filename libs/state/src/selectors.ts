@@ -8,6 +8,7 @@ import {
     type Category,
     type Change,
     compareText,
+    type Directory,
     findById,
     type Household,
     type Member,
@@ -30,6 +31,12 @@ export const selectMembers = memberTable.getSelectors((state: LedgerState) => st
 export const selectCategories = categoryTable.getSelectors(
     (state: LedgerState) => state.directory.categories
 ).selectAll;
+
+export const selectDirectory = (state: LedgerState): Directory => ({
+    households: selectHouseholds(state),
+    members: selectMembers(state),
+    categories: selectCategories(state),
+});
 
 // Ids can come from the address bar, so they are looked up in lists, where "constructor" finds nothing.
 export const selectHousehold = (state: LedgerState, id?: string): Household | undefined =>

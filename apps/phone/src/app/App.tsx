@@ -9,6 +9,7 @@ import { type ReactElement, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
+import { NamesProvider } from "../components/context/names";
 import { useLedger } from "../components/context/store";
 import { MEDIUM_FONT, REGULAR_FONT } from "../components/context/theme";
 import { OverlayHost } from "../components/overlay/Overlay";
@@ -33,16 +34,18 @@ function OpenApp(): ReactElement {
     return (
         <Presentation {...useLedger(selectSettings)}>
             <CrashGuard>
-                <Reminders />
-                <LockGate>
-                    <ToastProvider>
-                        <OverlayHost>
-                            <QuestionsProvider>
-                                <RootStack />
-                            </QuestionsProvider>
-                        </OverlayHost>
-                    </ToastProvider>
-                </LockGate>
+                <NamesProvider>
+                    <Reminders />
+                    <LockGate>
+                        <ToastProvider>
+                            <OverlayHost>
+                                <QuestionsProvider>
+                                    <RootStack />
+                                </QuestionsProvider>
+                            </OverlayHost>
+                        </ToastProvider>
+                    </LockGate>
+                </NamesProvider>
             </CrashGuard>
         </Presentation>
     );

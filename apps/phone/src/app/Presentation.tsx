@@ -8,7 +8,7 @@ import { StyleSheet, useColorScheme, View } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { Icon, type IconName } from "../components/basics/Icon";
 import { LocaleContext } from "../components/context/locale";
-import { APP_WIDTH, darkTheme, lightTheme } from "../components/context/theme";
+import { APP_WIDTH, ColorsContext, darkTheme, lightTheme } from "../components/context/theme";
 import { TodayProvider } from "../components/context/today";
 import { applySystemLook } from "../device/systemLook";
 
@@ -42,17 +42,19 @@ export function Presentation({ children, ...settings }: PropsWithChildren<Props>
 
     return (
         <LocaleContext value={locale}>
-            <TodayProvider>
-                <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-                    <StatusBar style={dark ? "light" : "dark"} />
-                    <View
-                        role="main"
-                        style={[styles.column, { backgroundColor: background, outlineColor: outlineVariant }]}
-                    >
-                        {children}
-                    </View>
-                </PaperProvider>
-            </TodayProvider>
+            <ColorsContext value={theme.colors}>
+                <TodayProvider>
+                    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+                        <StatusBar style={dark ? "light" : "dark"} />
+                        <View
+                            role="main"
+                            style={[styles.column, { backgroundColor: background, outlineColor: outlineVariant }]}
+                        >
+                            {children}
+                        </View>
+                    </PaperProvider>
+                </TodayProvider>
+            </ColorsContext>
         </LocaleContext>
     );
 }

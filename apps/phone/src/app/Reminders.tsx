@@ -1,9 +1,10 @@
-import { dueOnBill, findById, REMINDER_HOUR, wantedReminders } from "@splitter/ledger";
+import { dueOnBill, REMINDER_HOUR, wantedReminders } from "@splitter/ledger";
 import { localDay, localTime } from "@splitter/locale";
-import { selectHouseholds, selectSettings, selectUnpaidBills } from "@splitter/state";
+import { selectSettings, selectUnpaidBills } from "@splitter/state";
 import { useEffect } from "react";
 import { useLocale } from "../components/context/locale";
-import { useLedger, useNames } from "../components/context/store";
+import { useNames } from "../components/context/names";
+import { useLedger } from "../components/context/store";
 import { nowAndOnForeground } from "../device/foreground";
 import { alignNotifications } from "../device/notifications";
 
@@ -12,7 +13,7 @@ export function Reminders(): null {
     const locale = useLocale();
     const names = useNames();
     const bills = useLedger(selectUnpaidBills);
-    const households = useLedger(selectHouseholds);
+
     const { remindersOn, remindDaysBefore, faceLock } = useLedger(selectSettings);
 
     useEffect(() => {
@@ -27,7 +28,7 @@ export function Reminders(): null {
             const planned = wanted.map(({ bill, dueDate, remindOn }) => {
                 const facts = {
                     category: names.categoryName(bill.categoryId),
-                    household: findById(households, bill.householdId)?.name,
+                    household: names.household(bill.householdId),
                     amount: locale.money(dueOnBill(bill)),
                     day: locale.day(dueDate),
                 };
@@ -41,6 +42,6 @@ export function Reminders(): null {
             // If the system refuses, the next change or return to the foreground tries again.
             alignNotifications(planned, t("reminder.channel")).catch(() => undefined);
         });
-    }, [bills, households, names, locale, remindersOn, remindDaysBefore, faceLock]);
+    }, [bills, names, locale, remindersOn, remindDaysBefore, faceLock]);
     return null;
 }

@@ -1,7 +1,8 @@
 import type { Thunk, UndoableOutcome } from "@splitter/state";
 import { useMemo } from "react";
 import { useLocale } from "./context/locale";
-import { useLedgerDispatch, useNames } from "./context/store";
+import { useNames } from "./context/names";
+import { useLedgerDispatch } from "./context/store";
 import { useToast } from "./overlay/Toast";
 
 interface Writer {

@@ -1,4 +1,5 @@
 import type * as z from "zod";
+import { readingPair } from "../bills/readings";
 import { startMonthOn } from "../calendar/periods";
 import { refusalOf } from "../core/fields";
 import type { Household, Instant, ReadingPair, Snapshot } from "../core/records";
@@ -38,8 +39,8 @@ function toHousehold(row: z.output<typeof rows.householdRow>): Household {
 function toBillRow(row: z.output<typeof rows.billRow>, index: number): BillRow {
     const { prevReading, currReading, estimated, oldMeterPrevReading, oldMeterCurrReading, ...bill } = row;
     const pairOf = (previous: number | null, current: number | null, needed: boolean): ReadingPair | null => {
-        if (previous !== null && current !== null) return { previous, current };
-        if (previous === current && !needed) return null;
+        const pair = readingPair(previous, current);
+        if (pair || (previous === current && !needed)) return pair;
         const refusal = { code: "bothReadings" } as const;
         throw new InvalidBackup({ code: "badRow", table: "bills", row: index + 1, field: "", refusal });
     };

@@ -7,6 +7,10 @@ import type { Bill, Period, ReadingPair, Readings } from "../core/records";
 /** A unit price has this many more decimals than the currency. */
 export const UNIT_COST_EXTRA_DECIMALS = 2;
 
+/** Null unless both readings are there. Zero is a reading. */
+export const readingPair = (previous: number | null, current: number | null): ReadingPair | null =>
+    previous !== null && current !== null ? { previous, current } : null;
+
 export const consumptionOf = (pair: ReadingPair): number => pair.current - pair.previous;
 
 /** Counts the old meter's last stretch too. */

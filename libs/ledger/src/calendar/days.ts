@@ -16,18 +16,16 @@ export const toMonth = (year: number, month: number): Month =>
 export const toDay = (year: number, month: number, day: number): Day =>
     `${toMonth(year, month)}-${String(day).padStart(2, "0")}`;
 
-// In UTC every day has 24 hours, whatever the device's zone.
-const toDateTime = (day: Day): DateTime => DateTime.utc(yearOf(day), monthNumberOf(day), dayNumberOf(day));
+// Days are worked out in UTC, where each has 24 hours. Naming a locale saves luxon from asking the system for one.
 
 export function shiftDay(day: Day, by: { months?: number; days?: number }): Day {
-    const shifted = toDateTime(day).plus(by);
+    const shifted = DateTime.utc(yearOf(day), monthNumberOf(day), dayNumberOf(day), { locale: "en-US" }).plus(by);
     return toDay(shifted.year, shifted.month, shifted.day);
 }
 
 export const shiftMonth = (month: Month, months: number): Month => monthOf(shiftDay(`${month}-01`, { months }));
 
-export const daysBetween = (from: Day, to: Day): number =>
-    (toDateTime(to).toMillis() - toDateTime(from).toMillis()) / 86_400_000;
+export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / 86_400_000;
 
 /** Both ends count. */
 export const dayCount = (period: Period): number => daysBetween(period.periodStart, period.periodEnd) + 1;

@@ -21,31 +21,26 @@ import {
     type Stamp,
     type Writes,
 } from "@splitter/ledger";
-import type { BillQuery, Repository } from "@splitter/storage";
+import type { BillQuery } from "@splitter/storage";
 import type { Thunk } from "../store";
-import { write } from "./write";
+import { type Turn, write } from "./write";
 
 /** `undo` takes back what was just written, if anything was. */
 export type UndoableOutcome = Outcome & { undo?: Thunk<Outcome> };
 
-type BillsPlan = (
-    bills: Bill[],
-    directory: Directory,
-    stamp: Stamp,
-    repository: Repository
-) => Outcome | Promise<Outcome>;
+type BillsPlan = (bills: Bill[], turn: Turn) => Outcome | Promise<Outcome>;
 
 export const undoChanges = (changes: readonly { id: string; billId: string }[]): Thunk<Outcome> =>
-    write(async (repository, stamp) => {
+    write(async ({ repository, directory, stamp }) => {
         const billIds = changes.map(({ billId }) => billId);
         const log = await repository.readChanges({ billIds });
         const bills = await repository.readBills({ ids: billIds });
         const changeIds = changes.map(({ id }) => id);
-        return planUndo(changeIds, log, bills, await repository.readDirectory(), stamp);
+        return planUndo(changeIds, log, bills, directory, stamp);
     });
 
 export const eraseDeleted = ({ id, billId }: { id: string; billId: string }): Thunk<Outcome> =>
-    write(async (repository) => planErasure(id, await repository.readChanges({ billIds: [billId] })));
+    write(async ({ repository }) => planErasure(id, await repository.readChanges({ billIds: [billId] })));
 
 const paymentIdsOf = (bills: readonly Bill[]): string[] =>
     bills.flatMap((bill) => bill.shares.flatMap((share) => share.payments.map(({ id }) => id)));
@@ -56,16 +51,16 @@ function undoOf(before: readonly Bill[], { bills = [], changes }: Writes): Thunk
     const added = paymentIdsOf(bills).filter((id) => !known.has(id));
     if (added.length === 0) return undefined;
     const ids = bills.map(({ id }) => id);
-    return write(async (repository) => planPaymentWithdrawal(await repository.readBills({ ids }), added));
+    return write(async ({ repository }) => planPaymentWithdrawal(await repository.readBills({ ids }), added));
 }
 
 function writeBills(query: BillQuery, plan: BillsPlan): Thunk<UndoableOutcome> {
     return async (dispatch) => {
         let before: Bill[] = [];
         const outcome = await dispatch(
-            write(async (repository, stamp) => {
-                before = await repository.readBills(query);
-                return plan(before, await repository.readDirectory(), stamp, repository);
+            write(async (turn) => {
+                before = await turn.repository.readBills(query);
+                return plan(before, turn);
             })
         );
         return outcome.ok ? { ...outcome, undo: undoOf(before, outcome.writes) } : outcome;
@@ -76,7 +71,7 @@ function writeBill(
     id: string,
     plan: (bill: Bill, directory: Directory, stamp: Stamp) => Outcome
 ): Thunk<UndoableOutcome> {
-    return writeBills({ ids: [id] }, ([bill], directory, stamp) =>
+    return writeBills({ ids: [id] }, ([bill], { directory, stamp }) =>
         bill ? plan(bill, directory, stamp) : refuse({ code: "billGone" })
     );
 }
@@ -84,12 +79,12 @@ function writeBill(
 // New bills, payments and transfers get their ids when their forms open, so saving twice writes once.
 
 export const addBill = (identity: Pick<Bill, "id" | "householdId">, terms: BillTerms): Thunk<UndoableOutcome> =>
-    writeBills({ ids: [identity.id] }, ([stored], directory, stamp) =>
+    writeBills({ ids: [identity.id] }, ([stored], { directory, stamp }) =>
         stored ? accept({}) : planNewBill(identity, terms, directory, stamp)
     );
 
 export const editBill = (id: string, edit: BillEdit, followerId?: string): Thunk<UndoableOutcome> =>
-    writeBills({ ids: [id] }, async ([bill], directory, stamp, repository) => {
+    writeBills({ ids: [id] }, async ([bill], { directory, stamp, repository }) => {
         const [follower] = followerId ? await repository.readBills({ ids: [followerId] }) : [];
         return bill ? planBillEdit(bill, edit, follower, directory, stamp) : refuse({ code: "billGone" });
     });
@@ -106,13 +101,15 @@ export const payInFull = (billId: string, shareIds: readonly string[], paidOn: D
     writeBill(billId, (bill, _, stamp) => planFullPayment(bill, shareIds, paidOn, stamp));
 
 export const deletePayments = (billIds: readonly string[], paymentIds: readonly string[]): Thunk<UndoableOutcome> =>
-    writeBills({ ids: billIds }, (bills, directory, stamp) => planPaymentDeletion(bills, paymentIds, directory, stamp));
+    writeBills({ ids: billIds }, (bills, { directory, stamp }) =>
+        planPaymentDeletion(bills, paymentIds, directory, stamp)
+    );
 
 export const settle = (
     identity: { transferId: string; memberId: string },
     terms: PaymentTerms
 ): Thunk<UndoableOutcome> =>
-    writeBills({ notFullyPaid: true }, async (unpaid, _, stamp, repository) => {
+    writeBills({ notFullyPaid: true }, async (unpaid, { stamp, repository }) => {
         const written = await repository.countBills({ transferId: identity.transferId });
         return written.bills > 0 ? accept({}) : planTransfer(identity, terms, unpaid, stamp);
     });

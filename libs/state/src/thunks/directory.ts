@@ -19,27 +19,27 @@ import type { Thunk } from "../store";
 import { write } from "./write";
 
 export const saveHousehold = (id: string, terms: HouseholdTerms): Thunk<Outcome> =>
-    write(async (repository, stamp) => planHousehold(id, terms, await repository.readDirectory(), stamp));
+    write(({ directory, stamp }) => planHousehold(id, terms, directory, stamp));
 
 export const deleteHousehold = (id: string): Thunk<Outcome> => write(() => accept({ deleted: { households: [id] } }));
 
 export const saveMember = (member: Pick<Member, "id" | "householdId">, terms: MemberTerms): Thunk<Outcome> =>
-    write(async (repository, stamp) => planMember(member, terms, await repository.readDirectory(), stamp));
+    write(({ directory, stamp }) => planMember(member, terms, directory, stamp));
 
 export const archiveMember = (id: string, archived: boolean): Thunk<Outcome> =>
-    write(async (repository) => planMemberArchiving(id, archived, await repository.readDirectory()));
+    write(({ directory }) => planMemberArchiving(id, archived, directory));
 
 export const deleteMember = (id: string): Thunk<Outcome> =>
-    write(async (repository) => planMemberDeletion(id, (await repository.countBills({ memberId: id })).bills));
+    write(async ({ repository }) => planMemberDeletion(id, (await repository.countBills({ memberId: id })).bills));
 
 export const saveCategory = (id: string, terms: CategoryTerms): Thunk<Outcome> =>
-    write(async (repository) => planCategory(id, terms, await repository.readDirectory()));
+    write(({ directory }) => planCategory(id, terms, directory));
 
 export const archiveCategory = (id: string, archived: boolean): Thunk<Outcome> =>
-    write(async (repository) => planCategoryArchiving(id, archived, await repository.readDirectory()));
+    write(({ directory }) => planCategoryArchiving(id, archived, directory));
 
 export const deleteCategory = (id: string): Thunk<Outcome> =>
-    write(async (repository) => planCategoryDeletion(id, (await repository.countBills({ categoryId: id })).bills));
+    write(async ({ repository }) => planCategoryDeletion(id, (await repository.countBills({ categoryId: id })).bills));
 
 export const changeSettings = (patch: Partial<Settings>): Thunk<Outcome> =>
-    write((_repository, _stamp, settings) => planSettings(settings, patch));
+    write(({ settings }) => planSettings(settings, patch));

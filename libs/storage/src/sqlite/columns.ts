@@ -1,3 +1,5 @@
+import { type BillRow, readingPair, type Readings } from "@splitter/ledger";
+
 const names = (list: string): string[] => list.split(/\s+/);
 
 /** The stored columns of each table, parents first. They bear the names of the records' fields. */
@@ -15,3 +17,30 @@ export const COLUMNS = {
 };
 
 export type Table = keyof typeof COLUMNS;
+
+interface ReadingColumns {
+    prevReading: number | null;
+    currReading: number | null;
+    estimated: number;
+    oldMeterPrevReading: number | null;
+    oldMeterCurrReading: number | null;
+}
+
+export type StoredBill = Omit<BillRow, "readings"> & ReadingColumns;
+
+export function toStoredBill({ readings, ...bill }: BillRow): StoredBill {
+    return {
+        ...bill,
+        prevReading: readings?.previous ?? null,
+        currReading: readings?.current ?? null,
+        estimated: readings?.estimated ? 1 : 0,
+        oldMeterPrevReading: readings?.oldMeter?.previous ?? null,
+        oldMeterCurrReading: readings?.oldMeter?.current ?? null,
+    };
+}
+
+export function fromReadingColumns(row: ReadingColumns): Readings | null {
+    const pair = readingPair(row.prevReading, row.currReading);
+    const oldMeter = readingPair(row.oldMeterPrevReading, row.oldMeterCurrReading);
+    return pair && { ...pair, estimated: row.estimated === 1, oldMeter };
+}

@@ -1,7 +1,8 @@
 import type { Repository } from "../repository";
 import { connect, type SqlDriver } from "./connection";
 import { migrate } from "./migrations";
-import { countBills, readBills, readChanges, readDirectory, readSettings } from "./reading";
+import { readChanges, readDirectory, readSettings } from "./reading";
+import { countBills, readBills } from "./readingBills";
 import { applyWrites, replaceAll } from "./writing";
 
 /** Rejects, leaving the file as it is, if it cannot be read or comes from a newer version. */

@@ -1,5 +1,5 @@
-import { type Bill, type BillRow, type Snapshot, toTables, type Writes } from "@splitter/ledger";
-import { COLUMNS, type Table } from "./columns";
+import { type Bill, type Snapshot, toTables, type Writes } from "@splitter/ledger";
+import { COLUMNS, type Table, toStoredBill } from "./columns";
 import type { SqlDriver } from "./connection";
 
 const BILLS_PER_BATCH = 250;
@@ -28,22 +28,11 @@ async function deleteWhere(driver: SqlDriver, table: Table, column: string, ids:
     ]);
 }
 
-function withReadingColumns({ readings, ...bill }: BillRow): object {
-    return {
-        ...bill,
-        prevReading: readings?.previous,
-        currReading: readings?.current,
-        estimated: readings?.estimated ?? false,
-        oldMeterPrevReading: readings?.oldMeter?.previous,
-        oldMeterCurrReading: readings?.oldMeter?.current,
-    };
-}
-
 /** A bill's shares and payments are written anew under their own ids, which also rewrites each stored status. */
 async function writeBills(driver: SqlDriver, whole: readonly Bill[]): Promise<void> {
     const { bills, shares, payments } = toTables(whole);
     const billIds = bills.map(({ id }) => id);
-    await upsert(driver, "bills", bills.map(withReadingColumns));
+    await upsert(driver, "bills", bills.map(toStoredBill));
     await deleteWhere(driver, "shares", "billId", billIds);
     await insert(driver, "shares", shares);
     await insert(driver, "payments", payments);

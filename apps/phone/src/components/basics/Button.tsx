@@ -4,7 +4,7 @@ import { ActivityIndicator } from "react-native-paper";
 import { useColors } from "../context/theme";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
-import { Text, type Tone, useTone } from "./Text";
+import { Text, type Tone } from "./Text";
 
 interface Props {
     label: string;
@@ -25,7 +25,7 @@ const TONES = { text: "accent", tonal: "plain", filled: "onAccent", danger: "dan
 export function Button({ label, onPress, look = "text", icon, fullLabel, disabled, busy, grows }: Props): ReactElement {
     const colors = useColors();
     const tone = TONES[look];
-    const color = useTone(tone);
+
     const fill = { filled: colors.primary, tonal: colors.secondaryContainer, text: null, danger: null }[look];
     return (
         <Tappable
@@ -40,7 +40,11 @@ export function Button({ label, onPress, look = "text", icon, fullLabel, disable
             ]}
         >
             {busy ? (
-                <ActivityIndicator aria-hidden size={18} color={color} />
+                <ActivityIndicator
+                    aria-hidden
+                    size={18}
+                    color={look === "filled" ? colors.onPrimary : colors.primary}
+                />
             ) : (
                 icon && <Icon name={icon} size={18} tone={tone} />
             )}

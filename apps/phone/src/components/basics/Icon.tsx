@@ -1,6 +1,7 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ReactElement } from "react";
-import { type Tone, useTone } from "./Text";
+import { type StyleProp, StyleSheet, Text, type TextStyle } from "react-native";
+import { type Tone, useToneStyle } from "./Text";
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -11,10 +12,27 @@ interface Props {
     size?: number;
     tone?: Tone;
     color?: string;
+    style?: StyleProp<TextStyle>;
 }
 
-/** Always decoration: its glyph would otherwise be read out as part of a control's name. */
-export function Icon({ name, size = 24, tone = "muted", color }: Props): ReactElement {
-    const toneColor = useTone(tone);
-    return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color ?? toneColor} />;
+/**
+ * Always decoration: its glyph would otherwise be read out as part of a control's name. The font is loaded at launch,
+ * so one Text does the work of the icon set's three nested components.
+ */
+export function Icon({ name, size = 24, tone = "muted", color, style }: Props): ReactElement {
+    const own = (color !== undefined || size !== 24) && { fontSize: size, ...(color && { color }) };
+    return (
+        <Text
+            aria-hidden
+            allowFontScaling={false}
+            selectable={false}
+            style={[styles.icon, useToneStyle(tone), own, style]}
+        >
+            {String.fromCodePoint(MaterialCommunityIcons.glyphMap[name] as number)}
+        </Text>
+    );
 }
+
+const styles = StyleSheet.create({
+    icon: { fontFamily: MaterialCommunityIcons.getFontFamily(), fontSize: 24 },
+});

@@ -13,6 +13,9 @@ const kindOf = ({ kind }: Item): string => kind ?? "row";
 // By default the list holds on to its first visible row, which would hide a row added above it.
 const UNANCHORED = { disabled: true };
 
+/** About one row beyond each edge. Every further one is drawn again on each key in Search. */
+const DRAW_DISTANCE = 80;
+
 /** Draws only the rows in view. */
 export function List<Row extends Item>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }): ReactElement {
     return (
@@ -20,6 +23,7 @@ export function List<Row extends Item>(props: FlashListProps<Row> & { ref?: Ref<
             keyExtractor={keyOf}
             getItemType={kindOf}
             maintainVisibleContentPosition={UNANCHORED}
+            drawDistance={DRAW_DISTANCE}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={layout.clearOfButton}
             {...props}

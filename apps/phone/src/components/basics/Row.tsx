@@ -28,25 +28,24 @@ export function Row(props: RowProps): ReactElement {
         <>
             {leading}
             {/* The figures drop to a line of their own when large text leaves the words too little room. */}
-            <View style={styles.columns}>
-                <View style={styles.words}>
-                    <Text>{title}</Text>
-                    {detail ? (
-                        <Text variant="detail" tone="muted">
-                            {detail}
-                        </Text>
-                    ) : null}
-                    {children}
-                </View>
-                {amount || status ? (
-                    <View style={styles.figures}>
-                        <Text variant="title" tone={amountTone}>
-                            {amount}
-                        </Text>
-                        {status}
-                    </View>
+
+            <View style={styles.words}>
+                <Text>{title}</Text>
+                {detail ? (
+                    <Text variant="detail" tone="muted">
+                        {detail}
+                    </Text>
                 ) : null}
+                {children}
             </View>
+            {amount || status ? (
+                <View style={styles.figures}>
+                    <Text variant="title" tone={amountTone}>
+                        {amount}
+                    </Text>
+                    {status}
+                </View>
+            ) : null}
         </>
     );
     const style = [styles.row, props.roomy && styles.roomy, actions ? styles.besideActions : null];
@@ -67,9 +66,16 @@ export function Row(props: RowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: "row", alignItems: "center", gap: 12, paddingHorizontal: GUTTER, paddingVertical: 10 },
+    row: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        columnGap: 12,
+        paddingHorizontal: GUTTER,
+        paddingVertical: 10,
+    },
     roomy: { paddingVertical: 18 },
-    columns: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+
     words: { flexGrow: 1, flexShrink: 1, flexBasis: 96, minWidth: 0 },
     figures: { alignItems: "flex-end", marginLeft: "auto", maxWidth: "100%" },
     withActions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
-import { MEDIUM_FONT, REGULAR_FONT, useColors } from "../context/theme";
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from "react-native";
+import { darkTheme, lightTheme, MEDIUM_FONT, REGULAR_FONT, useColors } from "../context/theme";
 
 const TONES = {
     plain: "onSurface",
@@ -13,7 +13,17 @@ const TONES = {
 } as const;
 export type Tone = keyof typeof TONES;
 
-export const useTone = (tone: Tone): string => useColors()[TONES[tone]];
+// Made once for each theme: a style object made during a render has to be processed on every render.
+const toneStyles = new Map(
+    [lightTheme, darkTheme].map(({ colors }) => [
+        colors,
+        StyleSheet.create(
+            Object.fromEntries(Object.entries(TONES).map(([tone, key]) => [tone, { color: colors[key] }]))
+        ),
+    ])
+);
+
+export const useToneStyle = (tone: Tone): TextStyle | undefined => toneStyles.get(useColors())?.[tone];
 
 const variants = StyleSheet.create({
     display: { fontFamily: REGULAR_FONT, fontSize: 32, lineHeight: 40 },
@@ -31,5 +41,5 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = "body", tone = "plain", style, ...props }: Props): ReactElement {
-    return <NativeText {...props} style={[variants[variant], { color: useTone(tone) }, style]} />;
+    return <NativeText {...props} style={[variants[variant], useToneStyle(tone), style]} />;
 }

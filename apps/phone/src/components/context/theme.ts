@@ -1,4 +1,5 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } from "react-native-paper";
+import { createContext, use } from "react";
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
 
 export const REGULAR_FONT = "Roboto_400Regular";
 export const MEDIUM_FONT = "Roboto_500Medium";
@@ -92,4 +93,6 @@ function themeOf(base: MD3Theme, palette: typeof LIGHT): AppTheme {
 export const lightTheme = themeOf(MD3LightTheme, LIGHT);
 export const darkTheme = themeOf(MD3DarkTheme, DARK);
 
-export const useColors = (): AppTheme["colors"] => useTheme<AppTheme>().colors;
+export const ColorsContext = createContext(lightTheme.colors);
+
+export const useColors = (): AppTheme["colors"] => use(ColorsContext);

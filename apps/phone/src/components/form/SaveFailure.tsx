@@ -4,7 +4,7 @@ import { Button } from "../basics/Button";
 import { layout } from "../basics/layout";
 import { Notice } from "../basics/Notice";
 import { useLocale } from "../context/locale";
-import { useNames } from "../context/store";
+import { useNames } from "../context/names";
 import type { Saving } from "./useSaving";
 
 export function SaveFailure({ saving: { refusal, submit } }: { saving: Saving }): ReactElement | null {

@@ -1,19 +1,15 @@
 import type { Category } from "@splitter/ledger";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Icon, type IconName, isIconName } from "../basics/Icon";
 import { Text } from "../basics/Text";
 import { useColors } from "../context/theme";
 
-const TINT = 0.18;
+/** A hex colour of three or six digits, at about a fifth of its strength. */
+const tintOf = (color: string): string => color + (color.length === 4 ? "3" : "2E");
 
 export function IconBadge({ icon, color }: { icon: IconName; color: string }): ReactElement {
-    return (
-        <View style={styles.badge}>
-            <View style={[StyleSheet.absoluteFill, { backgroundColor: color, opacity: TINT }]} />
-            <Icon name={icon} size={22} color={color} />
-        </View>
-    );
+    return <Icon name={icon} size={22} color={color} style={[styles.badge, { backgroundColor: tintOf(color) }]} />;
 }
 
 /** A backup may name an icon that this version does not have. */
@@ -30,11 +26,14 @@ export function PaymentBadge(): ReactElement {
 export function MemberBadge({ name }: { name: string }): ReactElement {
     const colors = useColors();
     return (
-        <View aria-hidden style={[styles.badge, { backgroundColor: colors.secondaryContainer }]}>
-            <Text variant="title" allowFontScaling={false}>
-                {Array.from(name)[0]?.toUpperCase()}
-            </Text>
-        </View>
+        <Text
+            aria-hidden
+            variant="title"
+            allowFontScaling={false}
+            style={[styles.badge, { backgroundColor: colors.secondaryContainer }]}
+        >
+            {Array.from(name)[0]?.toUpperCase()}
+        </Text>
     );
 }
 
@@ -44,7 +43,7 @@ const styles = StyleSheet.create({
         height: 40,
         borderRadius: 20,
         overflow: "hidden",
-        alignItems: "center",
-        justifyContent: "center",
+        lineHeight: 40,
+        textAlign: "center",
     },
 });

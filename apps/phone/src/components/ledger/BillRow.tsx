@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { Row } from "../basics/Row";
 import { Text, type Tone } from "../basics/Text";
 import { useLocale } from "../context/locale";
-import { useNames } from "../context/store";
+import { useNames } from "../context/names";
 import { useToday } from "../context/today";
 import { CategoryBadge } from "./Badges";
 import { useOpenBill } from "./useOpenBill";

@@ -7,7 +7,7 @@ import {
     useEffectEvent,
     useState,
 } from "react";
-import { BackHandler, Platform, Pressable, StyleSheet, View } from "react-native";
+import { BackHandler, Platform, Pressable, StyleSheet, View, type ViewStyle } from "react-native";
 import { Portal } from "react-native-paper";
 import { KeyboardAvoidingView } from "../../device/keyboard";
 import { layout } from "../basics/layout";
@@ -17,20 +17,15 @@ import { useColors } from "../context/theme";
 
 const CountOverlay = createContext<(update: (count: number) => number) => void>(() => undefined);
 
-/** Keeps what it holds from screen readers, touches and the tab key while something else is in front. */
+/** Keeps what it holds from screen readers and the tab key while something else is in front. */
 export function Backstage({
     hidden,
-    fills = true,
+    style = layout.fill,
     children,
-}: PropsWithChildren<{ hidden: boolean; fills?: boolean }>): ReactElement {
+}: PropsWithChildren<{ hidden: boolean; style?: ViewStyle }>): ReactElement {
     const inert = Platform.OS === "web" && { inert: hidden };
     return (
-        <View
-            {...inert}
-            aria-hidden={hidden}
-            collapsable={false}
-            style={[fills && layout.fill, hidden && styles.untouchable]}
-        >
+        <View {...inert} aria-hidden={hidden} collapsable={false} style={style}>
             {children}
         </View>
     );
@@ -97,6 +92,5 @@ export function HardwareBack({ onPress }: { onPress: () => void }): null {
 }
 
 const styles = StyleSheet.create({
-    untouchable: { pointerEvents: "none" },
     stage: { flex: 1, pointerEvents: "box-none" },
 });

@@ -1,13 +1,14 @@
-import { type Bill, dayCount, dueOnBill, monthOf, neighboursOf, seriesOf, yearEarlierBill } from "@splitter/ledger";
+import { type Bill, dayCount, dueOnBill, monthOf, neighboursOf, yearEarlierBill } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
-import { deleteBill, payInFull, selectBills, selectHousehold } from "@splitter/state";
-import { type ReactElement, useDeferredValue } from "react";
+import { deleteBill, payInFull, selectSeries } from "@splitter/state";
+import { type ReactElement, type ReactNode, useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 import { Button, IconAction } from "../../components/basics/Button";
 import { layout, ScrollPage } from "../../components/basics/layout";
 import { Text } from "../../components/basics/Text";
 import { useLocale } from "../../components/context/locale";
-import { useLedger, useNames } from "../../components/context/store";
+import { useNames } from "../../components/context/names";
+import { useLedger } from "../../components/context/store";
 import { useToday } from "../../components/context/today";
 import { WithBill } from "../../components/Loading";
 import { useQuestions } from "../../components/overlay/Questions";
@@ -22,6 +23,20 @@ import { WhyItChanged } from "./WhyItChanged";
 
 type Props = Pick<ScreenProps<"Bill">, "navigation"> & { bill: Bill };
 
+function Background({ bill, series }: { bill: Bill; series: Bill[] }): ReactElement {
+    const unit = useNames().category(bill.categoryId)?.unit ?? "";
+    const { previous } = neighboursOf(series, bill);
+    return (
+        <>
+            {bill.readings && <ReadingsCard bill={bill} readings={bill.readings} unit={unit} />}
+            {previous && (
+                <WhyItChanged bill={bill} previous={previous} yearEarlier={yearEarlierBill(series, bill)} unit={unit} />
+            )}
+            <Timeline bill={bill} />
+        </>
+    );
+}
+
 function BillPage({ bill, navigation }: Props): ReactElement {
     const locale = useLocale();
     const { t } = locale;
@@ -29,16 +44,16 @@ function BillPage({ bill, navigation }: Props): ReactElement {
     const { confirm } = useQuestions();
     const { run } = useWrite();
     const { id: billId, householdId } = bill;
-    const category = useNames().category(bill.categoryId);
-    const household = useLedger((state) => selectHousehold(state, householdId));
-    const series = seriesOf(
-        useLedger((state) => selectBills(state, householdId)),
-        bill.categoryId
-    );
+    const names = useNames();
+    const category = names.category(bill.categoryId);
+    const series = useLedger((state) => selectSeries(state, householdId, bill.categoryId));
     const { previous, next } = neighboursOf(series, bill);
-    const unit = category?.unit ?? "";
+
     // What lies below the first screenful is drawn after it, so that the page answers a tap at once.
-    const settled = useDeferredValue<Bill | null>(bill, null);
+    const background = useDeferredValue<ReactNode>(
+        useMemo(() => <Background bill={bill} series={series} />, [bill, series]),
+        null
+    );
 
     async function remove(): Promise<void> {
         if (!(await confirm(t("bill.deleteQuestion", { amount: locale.money(bill.amountMinor) }), t("common.delete"))))
@@ -70,7 +85,7 @@ function BillPage({ bill, navigation }: Props): ReactElement {
     return (
         <Screen
             title={locale.categoryName(category)}
-            subtitle={joinFacts(locale.month(monthOf(bill.periodEnd)), household?.name)}
+            subtitle={joinFacts(locale.month(monthOf(bill.periodEnd)), names.household(householdId))}
             actions={actions}
         >
             <ScrollPage>
@@ -99,20 +114,7 @@ function BillPage({ bill, navigation }: Props): ReactElement {
                     )}
                 </View>
                 <Shares bill={bill} />
-                {settled && (
-                    <>
-                        {bill.readings && <ReadingsCard bill={bill} readings={bill.readings} unit={unit} />}
-                        {previous && (
-                            <WhyItChanged
-                                bill={bill}
-                                previous={previous}
-                                yearEarlier={yearEarlierBill(series, bill)}
-                                unit={unit}
-                            />
-                        )}
-                        <Timeline bill={settled} />
-                    </>
-                )}
+                {background}
             </ScrollPage>
         </Screen>
     );

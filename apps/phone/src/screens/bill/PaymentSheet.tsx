@@ -6,7 +6,7 @@ import { IconAction } from "../../components/basics/Button";
 import { Section } from "../../components/basics/layout";
 import { Row } from "../../components/basics/Row";
 import { useLocale } from "../../components/context/locale";
-import { useNames } from "../../components/context/store";
+import { useNames } from "../../components/context/names";
 import { useToday } from "../../components/context/today";
 import { PaymentForm } from "../../components/ledger/PaymentForm";
 import { useWrite } from "../../components/useWrite";

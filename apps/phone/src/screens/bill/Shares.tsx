@@ -1,6 +1,7 @@
 import { type Bill, dueOnShare, findById, type Share, shareStatus } from "@splitter/ledger";
 import { describeShareStatus, joinFacts } from "@splitter/locale";
 import { payInFull } from "@splitter/state";
+import { dequal } from "dequal/lite";
 import { memo, type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/basics/Button";
@@ -9,7 +10,7 @@ import { Section } from "../../components/basics/layout";
 import { Row } from "../../components/basics/Row";
 import { Text } from "../../components/basics/Text";
 import { useLocale } from "../../components/context/locale";
-import { useNames } from "../../components/context/store";
+import { useNames } from "../../components/context/names";
 import { TOUCH_TARGET } from "../../components/context/theme";
 import { useToday } from "../../components/context/today";
 import { useWrite } from "../../components/useWrite";
@@ -67,7 +68,8 @@ const ShareRow = memo(function ShareRow({ billId, share, onOpen }: RowProps): Re
             ))}
         </Row>
     );
-});
+    // A write replaces the whole bill, so the rows that it left alone are told apart by value.
+}, dequal);
 
 export function Shares({ bill }: { bill: Bill }): ReactElement {
     const { t } = useLocale();

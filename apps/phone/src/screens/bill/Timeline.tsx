@@ -1,12 +1,13 @@
 import { type Bill, type TimelineEvent, timelineOf } from "@splitter/ledger";
 import { describeChange, localDay } from "@splitter/locale";
 import { selectChanges } from "@splitter/state";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { layout, Section } from "../../components/basics/layout";
 import { Text } from "../../components/basics/Text";
 import { useLocale } from "../../components/context/locale";
-import { useLedger, useNames } from "../../components/context/store";
+import { useNames } from "../../components/context/names";
+import { useLedger } from "../../components/context/store";
 import { GUTTER, useColors } from "../../components/context/theme";
 import { ChangeLines } from "../../components/ledger/ChangeLines";
 
@@ -34,7 +35,7 @@ function EventWords({ event }: { event: TimelineEvent }): ReactElement {
     );
 }
 
-export const Timeline = memo(function Timeline({ bill }: { bill: Bill }): ReactElement {
+export function Timeline({ bill }: { bill: Bill }): ReactElement {
     const locale = useLocale();
     const colors = useColors();
     const changes = useLedger((state) => selectChanges(state, bill.householdId));
@@ -60,7 +61,7 @@ export const Timeline = memo(function Timeline({ bill }: { bill: Bill }): ReactE
             ))}
         </Section>
     );
-});
+}
 
 const styles = StyleSheet.create({
     event: { flexDirection: "row", gap: 12, paddingHorizontal: GUTTER },

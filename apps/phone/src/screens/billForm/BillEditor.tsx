@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { type Bill, type BillTerms, followerToCorrect } from "@splitter/ledger";
 import { addBill, editBill, type UndoableOutcome } from "@splitter/state";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { useLocale } from "../../components/context/locale";
 import { useLedgerDispatch } from "../../components/context/store";
 import { Field } from "../../components/form/Field";
@@ -30,6 +30,8 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
     const [id] = useState(() => edited?.id ?? newId());
     const billForm = useBillForm(setting);
     const { form, readers, others } = billForm;
+    // The lower half is drawn after the upper, so that the form opens sooner.
+    const settled = useDeferredValue(true, false);
 
     async function saveEdit(bill: Bill, terms: BillTerms): Promise<UndoableOutcome | undefined> {
         const edit = { terms, seenUpdatedAt: bill.updatedAt };
@@ -88,8 +90,16 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
             <Notices billForm={billForm} about="period" />
             <ReadingsSection billForm={billForm} />
             <Notices billForm={billForm} about="readings" />
-            <SplitEditor billForm={billForm} edited={edited} />
-            <Field control={form.control} name="note" kind="paragraph" label={t("common.note")} reader={readers.note} />
+            {settled && <SplitEditor billForm={billForm} edited={edited} />}
+            {settled && (
+                <Field
+                    control={form.control}
+                    name="note"
+                    kind="paragraph"
+                    label={t("common.note")}
+                    reader={readers.note}
+                />
+            )}
         </FormScreen>
     );
 }

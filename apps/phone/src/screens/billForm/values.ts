@@ -14,6 +14,7 @@ import {
     type Period,
     periodRefusal,
     type ReadingPair,
+    readingPair,
     type Readings,
     readingsRefusal,
     seriesOf,
@@ -153,8 +154,7 @@ export function periodOf(values: BillValues, readers: Readers): DuePeriod | null
 }
 
 export function pairOf(previousText: string, currentText: string, { reading }: Readers): ReadingPair | null {
-    const [previous, current] = [reading.read(previousText).value, reading.read(currentText).value];
-    return previous !== null && current !== null ? { previous, current } : null;
+    return readingPair(reading.read(previousText).value, reading.read(currentText).value);
 }
 
 /** Null when there are none, or while they are incomplete or out of order. */

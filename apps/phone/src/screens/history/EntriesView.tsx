@@ -1,6 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import {
-    findById,
     type HistoryEntry,
     type MonthHeading as Heading,
     queryHistory,
@@ -13,6 +12,7 @@ import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef } from
 import { EmptyState } from "../../components/basics/EmptyState";
 import { List } from "../../components/basics/List";
 import { useLocale } from "../../components/context/locale";
+import { useNames } from "../../components/context/names";
 import { useLedger } from "../../components/context/store";
 import { useToday } from "../../components/context/today";
 import { BillRow } from "../../components/ledger/BillRow";
@@ -25,7 +25,7 @@ type Item = HistoryEntry | Heading;
 
 function ItemRow({ item, namesHousehold }: { item: Item; namesHousehold: boolean }): ReactElement {
     const { t, money } = useLocale();
-    const households = useLedger(selectHouseholds);
+    const names = useNames();
     if (item.kind === "month") {
         const { billCount, billedMinor, paymentCount, paymentsMinor } = item.totals;
         const totals = joinFacts(
@@ -35,8 +35,7 @@ function ItemRow({ item, namesHousehold }: { item: Item; namesHousehold: boolean
         return <MonthHeading month={item.key} totals={totals} />;
     }
     const bill = item.kind === "bill" ? item.bill : item.parts[0]?.bill;
-    const householdName =
-        namesHousehold && households.length > 1 ? findById(households, bill?.householdId)?.name : undefined;
+    const householdName = namesHousehold ? names.household(bill?.householdId) : undefined;
     if (item.kind === "payment") return <PaymentEntryRow entry={item} householdName={householdName} />;
     return (
         <BillRow
@@ -64,15 +63,12 @@ export const EntriesView = memo(function EntriesView({ filter, text, onClear }: 
     const members = useLedger(selectMembers);
     const categories = useLedger(selectCategories);
 
+    const namesHousehold = !householdId && households.length > 1;
+
     const { items, totals } = useMemo(() => {
         const translated = categories.map((category) => ({ id: category.id, name: locale.categoryName(category) }));
         // A household's name is searched only where the rows show it.
-        const names = [
-            ...translated,
-            ...categories,
-            ...members,
-            ...(filter.householdId || households.length < 2 ? [] : households),
-        ];
+        const names = [...translated, ...categories, ...members, ...(namesHousehold ? households : [])];
         const entries = queryHistory(
             index,
             { ...filter, text },
@@ -80,7 +76,7 @@ export const EntriesView = memo(function EntriesView({ filter, text, onClear }: 
         );
         const byAmount = filter.order === "largest" || filter.order === "smallest";
         return { items: byAmount ? entries : withMonthHeadings(entries), totals: totalsOf(entries) };
-    }, [index, filter, text, households, members, categories, locale, today]);
+    }, [index, filter, text, namesHousehold, households, members, categories, locale, today]);
 
     // A new question is answered from the top. A write, or coming back from a bill, keeps the place.
     const list = useRef<FlashListRef<Item>>(null);
@@ -92,8 +88,8 @@ export const EntriesView = memo(function EntriesView({ filter, text, onClear }: 
     }, [filter, text]);
 
     const renderItem = useCallback(
-        ({ item }: { item: Item }) => <ItemRow item={item} namesHousehold={!householdId} />,
-        [householdId]
+        ({ item }: { item: Item }) => <ItemRow item={item} namesHousehold={namesHousehold} />,
+        [namesHousehold]
     );
     const narrowed = text !== "" || Object.values(conditions).some(Boolean);
     const empty = narrowed ? (

@@ -1,8 +1,9 @@
-import { findById, type HistoryFilter } from "@splitter/ledger";
+import type { HistoryFilter } from "@splitter/ledger";
 import { selectBilledCategories, selectHouseholds, selectMembersOf } from "@splitter/state";
 import { memo, type ReactElement } from "react";
 import { ChipRow } from "../../components/basics/Chip";
 import { useLocale } from "../../components/context/locale";
+import { useNames } from "../../components/context/names";
 import { useLedger } from "../../components/context/store";
 import { ChoiceChip } from "../../components/ledger/ChoiceChip";
 import { DateRangeChip } from "../../components/ledger/DateRange";
@@ -37,11 +38,10 @@ export function HouseholdChip({ filter, onChange }: Props): ReactElement | null 
 export const FilterChips = memo(function FilterChips({ filter, onChange }: Props): ReactElement {
     const locale = useLocale();
     const { t } = locale;
-    const households = useLedger(selectHouseholds);
+    const names = useNames();
     const categories = useLedger((state) => selectBilledCategories(state, filter.householdId));
     const members = useLedger((state) => selectMembersOf(state, filter.householdId));
-    const homeOf = (id: string): string | undefined =>
-        filter.householdId ? undefined : findById(households, id)?.name;
+    const homeOf = (id: string): string | undefined => (filter.householdId ? undefined : names.household(id));
 
     function chipFor<Key extends keyof Filter>(
         key: Key,

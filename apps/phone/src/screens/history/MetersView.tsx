@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { findById, groupBy } from "@splitter/ledger";
+import { groupBy } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
-import { selectBills, selectHouseholds } from "@splitter/state";
+import { selectBills } from "@splitter/state";
 import type { ReactElement } from "react";
 import { EmptyState } from "../../components/basics/EmptyState";
 import { ScrollPage } from "../../components/basics/layout";
 import { Row } from "../../components/basics/Row";
 import { Text } from "../../components/basics/Text";
 import { useLocale } from "../../components/context/locale";
-import { useLedger, useNames } from "../../components/context/store";
+import { useNames } from "../../components/context/names";
+import { useLedger } from "../../components/context/store";
 import { CategoryBadge } from "../../components/ledger/Badges";
 
 export function MetersView({ householdId: shownId }: { householdId: string | undefined }): ReactElement {
@@ -16,7 +17,7 @@ export function MetersView({ householdId: shownId }: { householdId: string | und
     const { t } = locale;
     const navigation = useNavigation();
     const names = useNames();
-    const households = useLedger(selectHouseholds);
+
     const metered = useLedger((state) => selectBills(state, shownId)).filter((bill) => bill.readings);
     const meters = Array.from(groupBy(metered, (bill) => bill.householdId + bill.categoryId));
     if (meters.length === 0) return <EmptyState icon="counter" title={t("meter.empty")} text={t("meter.emptyText")} />;
@@ -30,10 +31,7 @@ export function MetersView({ householdId: shownId }: { householdId: string | und
                         key={key}
                         leading={<CategoryBadge category={category} />}
                         title={locale.categoryName(category)}
-                        detail={joinFacts(
-                            findById(households, householdId)?.name,
-                            t("common.bills", { count: bills.length })
-                        )}
+                        detail={joinFacts(names.household(householdId), t("common.bills", { count: bills.length }))}
                         amount={locale.quantity(readings?.current ?? 0, category?.unit)}
                         status={
                             <Text variant="caption" tone="muted">

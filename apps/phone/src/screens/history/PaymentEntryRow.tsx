@@ -10,7 +10,7 @@ import { layout } from "../../components/basics/layout";
 import { Row } from "../../components/basics/Row";
 import { Text } from "../../components/basics/Text";
 import { useLocale } from "../../components/context/locale";
-import { useNames } from "../../components/context/store";
+import { useNames } from "../../components/context/names";
 import { PaymentBadge } from "../../components/ledger/Badges";
 import { useOpenBill } from "../../components/ledger/useOpenBill";
 import { useWrite } from "../../components/useWrite";

@@ -1,11 +1,11 @@
-import { selectHouseholds } from "@splitter/state";
+import { loadHistories, selectHouseholds } from "@splitter/state";
 import type { ReactElement } from "react";
 import { AddButton } from "../../components/basics/AddButton";
 import { Button, IconAction } from "../../components/basics/Button";
 import { EmptyState } from "../../components/basics/EmptyState";
 import { ScrollPage } from "../../components/basics/layout";
 import { useLocale } from "../../components/context/locale";
-import { useLedger } from "../../components/context/store";
+import { useLedger, useLedgerDispatch } from "../../components/context/store";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/routes";
 import { BackupNudge } from "./BackupNudge";
@@ -13,11 +13,22 @@ import { HouseholdCard } from "./HouseholdCard";
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
     const { t } = useLocale();
+    const dispatch = useLedgerDispatch();
     const households = useLedger(selectHouseholds);
     const create = (): void => navigation.navigate("HouseholdForm");
+    // Started with the tap, so that the database works while the next screen is drawn. That screen reports a failure.
+    const startReading = (ids: string[]): void => void dispatch(loadHistories(ids)).catch(() => undefined);
+    function openHistory(): void {
+        startReading(households.map(({ id }) => id));
+        navigation.navigate("History");
+    }
+    function openHousehold(householdId: string): void {
+        startReading([householdId]);
+        navigation.navigate("Household", { householdId, screen: "Bills" });
+    }
     const actions = (
         <>
-            <IconAction icon="history" label={t("history.title")} onPress={() => navigation.navigate("History")} />
+            <IconAction icon="history" label={t("history.title")} onPress={openHistory} />
             <IconAction
                 icon="cog-outline"
                 label={t("settings.title")}
@@ -40,7 +51,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
                     <HouseholdCard
                         key={household.id}
                         household={household}
-                        onPress={() => navigation.navigate("Household", { householdId: household.id, screen: "Bills" })}
+                        onPress={() => openHousehold(household.id)}
                     />
                 ))}
             </ScrollPage>

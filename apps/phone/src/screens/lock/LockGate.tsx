@@ -27,9 +27,9 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
 
     return (
         <CoveredContext value={covered}>
-            <View collapsable={false} style={[layout.fill, covered && styles.unseen]}>
-                <Backstage hidden={covered}>{children}</Backstage>
-            </View>
+            <Backstage hidden={covered} style={covered ? styles.unseen : layout.fill}>
+                {children}
+            </Backstage>
             {covered && (
                 <View style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.background }]}>
                     {locked && (
@@ -45,6 +45,6 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    unseen: { opacity: 0 },
+    unseen: { flex: 1, opacity: 0, pointerEvents: "none" },
     cover: { justifyContent: "center" },
 });

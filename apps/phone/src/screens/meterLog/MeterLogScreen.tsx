@@ -1,14 +1,6 @@
-import {
-    type Category,
-    meterLogOf,
-    type MeterLogLine,
-    READING_DECIMALS,
-    seriesOf,
-    totalUse,
-    unitCost,
-} from "@splitter/ledger";
+import { type Category, meterLogOf, type MeterLogLine, READING_DECIMALS, totalUse, unitCost } from "@splitter/ledger";
 import { DASH, describeReadings, joinFacts } from "@splitter/locale";
-import { selectBills, selectCategory, selectHousehold } from "@splitter/state";
+import { selectCategory, selectHousehold, selectSeries } from "@splitter/state";
 import { type ReactElement, useCallback, useMemo } from "react";
 import { View } from "react-native";
 import { EmptyState } from "../../components/basics/EmptyState";
@@ -115,11 +107,8 @@ export function MeterLogScreen({ route }: ScreenProps<"MeterLog">): ReactElement
     const { householdId, categoryId } = route.params;
     const household = useLedger((state) => selectHousehold(state, householdId));
     const category = useLedger((state) => selectCategory(state, categoryId));
-    const bills = useLedger((state) => selectBills(state, householdId));
-    const lines = useMemo(
-        () => meterLogOf(seriesOf(bills, categoryId)).map((line) => ({ ...line, key: line.bill.id })),
-        [bills, categoryId]
-    );
+    const series = useLedger((state) => selectSeries(state, householdId, categoryId));
+    const lines = useMemo(() => meterLogOf(series).map((line) => ({ ...line, key: line.bill.id })), [series]);
     const unit = category?.unit ?? "";
     const renderItem = useCallback(({ item }: { item: MeterLogLine }) => <LogRow line={item} unit={unit} />, [unit]);
     if (!household || !category) return <NotFound />;

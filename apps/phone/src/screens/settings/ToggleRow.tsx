@@ -32,7 +32,7 @@ export function ToggleRow({ title, detail, value, disabled, onChange }: Props): 
                     {detail}
                 </Text>
             </View>
-            <Backstage hidden fills={false}>
+            <Backstage hidden style={styles.picture}>
                 <Switch value={value} disabled={disabled} />
             </Backstage>
         </Tappable>
@@ -41,4 +41,5 @@ export function ToggleRow({ title, detail, value, disabled, onChange }: Props): 
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", alignItems: "center", gap: 12, paddingHorizontal: GUTTER, paddingVertical: 10 },
+    picture: { pointerEvents: "none" },
 });

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { Row } from "../../components/basics/Row";
 import { Text } from "../../components/basics/Text";
 import { useLocale } from "../../components/context/locale";
-import { useNames } from "../../components/context/store";
+import { useNames } from "../../components/context/names";
 import { CategoryBadge, PaymentBadge } from "../../components/ledger/Badges";
 import { useOpenBill } from "../../components/ledger/useOpenBill";
 
