@@ -41,6 +41,8 @@ test("a bill's page says where it stands, what was used and why it changed", asy
     await keeper.tap("Last year", "radio");
     await expect(why).toContainText(/\$40\.90 more.*only when both bills show some consumption/);
     await expect(why).not.toContainText("cost per unit");
+    await keeper.tap("Previous bill");
+    await expect(why).toContainText("No bill covers the 301 days before this period.");
 });
 
 test("it says the same in Vietnamese", async ({ keeper }) => {

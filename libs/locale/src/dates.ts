@@ -25,6 +25,8 @@ export interface DateWriter {
     day(day: Day): string;
     period(period: Period): string;
     month(month: Month): string;
+    /** For the middle of a sentence, where Vietnamese has no capital. */
+    monthInText(month: Month): string;
     /** Without its year, for a table or chart that states the year. */
     shortMonth(month: Month): string;
     instant(instant: Instant): string;
@@ -46,6 +48,7 @@ export function createDateWriter(language: Language): DateWriter {
             return `${start} – ${writeDay(periodEnd)}`;
         },
         month: (month) => t("calendar.month", { month: nameOf(month), year: yearOf(month) }),
+        monthInText: (month) => t("calendar.monthInText", { month: nameOf(month), year: yearOf(month) }),
         shortMonth: (month) => t("calendar.shortMonth", { month: nameOf(month).slice(0, 3) }),
         instant: (instant) => {
             const time = new Date(instant);

@@ -61,7 +61,8 @@ async function expectAgreement(state, driver) {
     const history = (filter) =>
         totalsOf(
             queryHistory(app.selectHistoryIndex(state, flat.id), filter, {
-                names: [],
+                members,
+                subjects: [],
                 today: TODAY,
                 currencyDecimals: 2,
             })

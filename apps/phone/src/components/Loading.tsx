@@ -9,12 +9,12 @@ import {
 } from "@splitter/state";
 import type { Bill } from "@splitter/ledger";
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, StyleSheet } from "react-native";
 import { Button } from "./basics/Button";
 import { EmptyState } from "./basics/EmptyState";
 import { useLocale } from "./context/locale";
 import { useLedger, useLedgerDispatch } from "./context/store";
+import { useColors } from "./context/theme";
 import { Screen } from "./Screen";
 
 export function NotFound(): ReactElement {
@@ -36,12 +36,21 @@ export function NotFound(): ReactElement {
 /** Runs the read while it is mounted, and offers another try if it fails. */
 function Reading({ read, onDone }: { read: Thunk<void>; onDone?: () => void }): ReactElement {
     const { t } = useLocale();
+    const colors = useColors();
     const dispatch = useLedgerDispatch();
     const [failed, setFailed] = useState(false);
     useEffect(() => {
         if (!failed) dispatch(read).then(onDone, () => setFailed(true));
     }, [dispatch, read, onDone, failed]);
-    if (!failed) return <ActivityIndicator aria-label={t("common.loading")} style={styles.spinner} />;
+    if (!failed)
+        return (
+            <ActivityIndicator
+                size="large"
+                color={colors.primary}
+                aria-label={t("common.loading")}
+                style={styles.spinner}
+            />
+        );
     return (
         <EmptyState icon="alert-circle-outline" title={t("common.readFailed")}>
             <Button look="tonal" label={t("common.retry")} onPress={() => setFailed(false)} />

@@ -1,13 +1,13 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Appbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconAction } from "./basics/Button";
 import { layout } from "./basics/layout";
 import { Text } from "./basics/Text";
 import { useLocale } from "./context/locale";
-import { useColors } from "./context/theme";
+import { TOUCH_TARGET, useColors } from "./context/theme";
 
 interface Props {
     title: string;
@@ -20,12 +20,17 @@ interface Props {
 }
 
 const BAR_TEXT_SCALE = 1.3;
+/** A title that would not fit between the buttons in the large size is set smaller, on up to two lines. */
+const LARGE_LETTER_WIDTH = 12;
 
 export function Screen({ title, subtitle, actions, bar, hasTabBar, children }: PropsWithChildren<Props>): ReactElement {
     const { t } = useLocale();
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const navigation = useNavigation();
+    const { width, fontScale } = useWindowDimensions();
+    const isLarge =
+        !subtitle && title.length * fontScale * LARGE_LETTER_WIDTH < width - (hasTabBar ? 4 : 2.5) * TOUCH_TARGET;
     const isHome = useRoute().name === "Home";
     return (
         <View
@@ -41,8 +46,8 @@ export function Screen({ title, subtitle, actions, bar, hasTabBar, children }: P
                             <Text
                                 role="heading"
                                 aria-level={1}
-                                variant={subtitle || title.length > 16 ? "title" : "headline"}
-                                numberOfLines={subtitle ? 1 : 2}
+                                variant={isLarge ? "headline" : "title"}
+                                numberOfLines={isLarge || subtitle ? 1 : 2}
                                 maxFontSizeMultiplier={BAR_TEXT_SCALE}
                             >
                                 {title}

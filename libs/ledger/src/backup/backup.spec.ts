@@ -65,6 +65,7 @@ describe("a backup", () => {
             altered((file) => Object.assign(file.shares[2], { status: "paid" }) && (file.bills[0].consumption = 9)),
         ],
         ["a float's noise in a reading", text.replace("441.763", "441.76300000000003")],
+        ["times with a space and a bare offset", text.replaceAll(CREATED, "2024-12-31 16:00:00-0800")],
         ["times with an offset", text.replaceAll(CREATED, "2025-01-01T07:00:00+07:00")],
     ])("reads the same with %s", (_, variant) => {
         expect(readBackup(variant).backup.snapshot).toEqual(restored(snapshot));
@@ -116,6 +117,11 @@ describe("a file that is no backup", () => {
             "an impossible date",
             altered((file) => (file.bills[0].periodEnd = "2025-02-30")),
             badRow("bills", "impossibleDate"),
+        ],
+        [
+            "a date written another way",
+            altered((file) => (file.bills[0].periodEnd = "31/01/2025")),
+            badRow("bills", "dateShape"),
         ],
         ["an overpayment", altered((file) => (file.payments[0].amountMinor += 1)), badRow("bills", "overpaid")],
         [

@@ -27,8 +27,11 @@ function optional<Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z.ZodN
 
 const percent = decimal(percentField, PERCENT_DECIMALS);
 const reading = decimal(readingField, READING_DECIMALS);
-const instant = z.iso
-    .datetime({ offset: true })
+// ISO 8601 also allows a space for the T and an offset without its colon.
+const instant = z
+    .string()
+    .overwrite((text) => text.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
+    .check(z.iso.datetime({ offset: true }))
     .overwrite((text) => {
         const time = new Date(text);
         return Number.isNaN(time.getTime()) ? text : time.toISOString();

@@ -2,22 +2,26 @@ import { LIMITS } from "../core/limits";
 import { InvalidBackup } from "./faults";
 import { BACKUP_FORMAT } from "./format";
 
-const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Array.from('"\\[]{}', (mark) =>
+const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Array.from('"\\,[]{}', (mark) =>
     mark.charCodeAt(0)
 );
-/** The shortest real row is longer than this, so a file with more containers for its size is no backup. */
-const CHARACTERS_PER_CONTAINER = 20;
-const FREE_CONTAINERS = 1000;
 
-/** JSON.parse would take gigabytes over a file of nothing but brackets, so they are counted first. */
+// A real backup has one object in about 200 characters and one value in about 30. These allow far more than that.
+const CHARACTERS_PER_CONTAINER = 30;
+const CHARACTERS_PER_VALUE = 10;
+const FREE_OF_EACH = 10_000;
+
+/** JSON.parse would take gigabytes over a file of nothing but brackets or commas, so they are counted first. */
 function nestsTooMuch(text: string): boolean {
     let depth = 0;
-    let containersLeft = FREE_CONTAINERS + text.length / CHARACTERS_PER_CONTAINER;
+    let containersLeft = FREE_OF_EACH + text.length / CHARACTERS_PER_CONTAINER;
+    let valuesLeft = FREE_OF_EACH + text.length / CHARACTERS_PER_VALUE;
     let inString = false;
     for (let at = 0; at < text.length; at++) {
         const code = text.charCodeAt(at);
         if (code === QUOTE) inString = !inString;
         else if (inString) at += code === BACKSLASH ? 1 : 0;
+        else if (code === COMMA && --valuesLeft < 0) return true;
         else if (code === CLOSE_LIST || code === CLOSE_OBJECT) depth--;
         else if (code === OPEN_LIST || code === OPEN_OBJECT) {
             if (++depth > LIMITS.backupDepth || --containersLeft < 0) return true;

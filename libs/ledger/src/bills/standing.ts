@@ -2,9 +2,10 @@ import { sumOf } from "../core/arithmetic";
 import type { Bill, Day, PaymentStatus, Share } from "../core/records";
 
 export function paidOnShare(share: Share): number {
-    // Not sumOf: this runs once for every share of a history, and the callback costs more than the sum.
+    // A plain loop: this runs for every share of a history, and a callback or an iterator costs more than the sum.
     let paid = 0;
-    for (const payment of share.payments) paid += payment.amountMinor;
+    const { payments } = share;
+    for (let at = 0; at < payments.length; at++) paid += payments[at]!.amountMinor;
     return paid;
 }
 

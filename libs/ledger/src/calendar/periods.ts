@@ -46,6 +46,9 @@ export function stepPeriod(period: DuePeriod, direction: 1 | -1): DuePeriod {
     return { periodStart, periodEnd, dueDate };
 }
 
+/** A few days between two bills are usual. More than this, and a whole period is probably missing. */
+export const SLIGHT_GAP_DAYS = 14;
+
 /** The days that neither period covers. */
 export function gapBetween(earlier: Period, later: Period): number {
     return Math.max(0, daysBetween(earlier.periodEnd, later.periodStart) - 1);

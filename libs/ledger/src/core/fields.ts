@@ -66,6 +66,7 @@ export const transferAmountField = z.number().check(obeys((value) => (value > 0 
 
 export const dayField = z.string().check(
     obeys((day) => {
+        if (!/^\d{4}-\d\d-\d\d$/.test(day)) return { code: "dateShape" };
         if (!z.regexes.date.test(day)) return { code: "impossibleDate" };
         const year = Number(day.slice(0, 4));
         return year < LIMITS.firstYear || year > LIMITS.lastYear ? { code: "yearOutOfRange" } : null;

@@ -15,6 +15,7 @@ export type Refusal =
               | "amountTooLarge"
               | "readingTooLarge"
               | "percentTooLarge"
+              | "dateShape"
               | "impossibleDate"
               | "yearOutOfRange"
               | "periodOrder"

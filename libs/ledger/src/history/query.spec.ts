@@ -17,7 +17,12 @@ const water = billIn("2025-02", {
 });
 const march = billIn("2025-03", { amountMinor: 600, between: [ben, chi], dueDate: "2025-04-20" });
 const index = indexHistory([power, water, march]);
-const context = { today: "2025-04-01", currencyDecimals: 2, names: [ana, ben, chi, { id: ELECTRICITY, name: "Điện" }] };
+const context = {
+    today: "2025-04-01",
+    currencyDecimals: 2,
+    members: [ana, ben, chi],
+    subjects: [{ id: ELECTRICITY, name: "Điện" }],
+};
 
 const query = (filter, rest = {}) => queryHistory(index, filter, { ...context, ...rest });
 const found = (filter, rest?) => query(filter, rest).map((entry) => `${entry.kind} ${entry.amountMinor}`);

@@ -2,9 +2,15 @@ import { foldText } from "../core/text";
 import type { Bill } from "../core/records";
 import type { HistoryEntry } from "./entries";
 
+interface Named {
+    id: string;
+    name: string;
+}
+
 export interface SearchContext {
-    /** Every name that a household, member or category goes by, with its id. */
-    names: readonly { id: string; name: string }[];
+    members: readonly Named[];
+    /** Categories and households, once for each name that they go by. */
+    subjects: readonly Named[];
     currencyDecimals: number;
 }
 
@@ -36,19 +42,23 @@ const hasAmount = (entry: HistoryEntry, test: AmountTest): boolean =>
     test(entry.amountMinor) ||
     (entry.kind === "bill" ? test(entry.bill.amountMinor) : entry.parts.some((part) => test(part.payment.amountMinor)));
 
-function wordTest(word: string, { names, currencyDecimals }: SearchContext): (entry: HistoryEntry) => boolean {
-    const named = new Set(names.filter(({ name }) => foldText(name).includes(word)).map(({ id }) => id));
-    const isAmount = amountTest(word, currencyDecimals);
-    const namesBill = (bill: Bill): boolean => named.has(bill.categoryId) || named.has(bill.householdId);
-    const hasName = (entry: HistoryEntry): boolean =>
+function wordTest(word: string, context: SearchContext): (entry: HistoryEntry) => boolean {
+    const idsIn = (named: readonly Named[]): Set<string> =>
+        new Set(named.filter(({ name }) => foldText(name).includes(word)).map(({ id }) => id));
+    const [members, subjects] = [idsIn(context.members), idsIn(context.subjects)];
+    const isAmount = amountTest(word, context.currencyDecimals);
+    const isSubject = (bill: Bill): boolean => subjects.has(bill.categoryId) || subjects.has(bill.householdId);
+    const hasSubject = (entry: HistoryEntry): boolean =>
+        entry.kind === "bill" ? isSubject(entry.bill) : entry.parts.some((part) => isSubject(part.bill));
+    const hasMember = (entry: HistoryEntry): boolean =>
         entry.kind === "bill"
-            ? namesBill(entry.bill) || entry.bill.shares.some((share) => named.has(share.memberId))
-            : named.has(entry.memberId) || entry.parts.some((part) => namesBill(part.bill));
-
+            ? entry.bill.shares.some((share) => members.has(share.memberId))
+            : members.has(entry.memberId);
     return (entry) =>
-        entry.words.includes(word) ||
+        (subjects.size > 0 && hasSubject(entry)) ||
+        (members.size > 0 && hasMember(entry)) ||
         (isAmount !== null && hasAmount(entry, isAmount)) ||
-        (named.size > 0 && hasName(entry));
+        entry.words.includes(word);
 }
 
 /** Each word must be found in a note, a name, a category or an amount. Null when there is nothing to look for. */

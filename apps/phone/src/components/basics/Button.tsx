@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, StyleSheet } from "react-native";
 import { useColors } from "../context/theme";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
@@ -40,11 +39,7 @@ export function Button({ label, onPress, look = "text", icon, fullLabel, disable
             ]}
         >
             {busy ? (
-                <ActivityIndicator
-                    aria-hidden
-                    size={18}
-                    color={look === "filled" ? colors.onPrimary : colors.primary}
-                />
+                <ActivityIndicator aria-hidden color={look === "filled" ? colors.onPrimary : colors.primary} />
             ) : (
                 icon && <Icon name={icon} size={18} tone={tone} />
             )}

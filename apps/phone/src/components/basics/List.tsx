@@ -16,6 +16,9 @@ const UNANCHORED = { disabled: true };
 /** About one row beyond each edge. Every further one is drawn again on each key in Search. */
 const DRAW_DISTANCE = 80;
 
+/** By default the first screenful is drawn and measured two rows at a time. */
+const FIRST_DRAW = { initialDrawBatchSize: 6 };
+
 /** Draws only the rows in view. */
 export function List<Row extends Item>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }): ReactElement {
     return (
@@ -24,6 +27,7 @@ export function List<Row extends Item>(props: FlashListProps<Row> & { ref?: Ref<
             getItemType={kindOf}
             maintainVisibleContentPosition={UNANCHORED}
             drawDistance={DRAW_DISTANCE}
+            overrideProps={FIRST_DRAW}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={layout.clearOfButton}
             {...props}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 import { GUTTER } from "../context/theme";
 import { Tappable } from "./Tappable";
 import { Text, type Tone } from "./Text";
@@ -18,7 +18,6 @@ export interface RowProps {
     actions?: ReactNode;
     onPress?: () => void;
     expanded?: boolean;
-    roomy?: boolean;
 }
 
 /** Icon on the left, name over muted detail, amount on the right over its status. */
@@ -48,7 +47,7 @@ export function Row(props: RowProps): ReactElement {
             ) : null}
         </>
     );
-    const style = [styles.row, props.roomy && styles.roomy, actions ? styles.besideActions : null];
+    const style = [styles.row, actions ? styles.besideActions : null];
     const main = onPress ? (
         <Tappable onPress={onPress} aria-expanded={expanded} style={style}>
             {content}
@@ -74,11 +73,10 @@ const styles = StyleSheet.create({
         paddingHorizontal: GUTTER,
         paddingVertical: 10,
     },
-    roomy: { paddingVertical: 18 },
 
-    words: { flexGrow: 1, flexShrink: 1, flexBasis: 96, minWidth: 0 },
+    words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 * PixelRatio.getFontScale(), minWidth: 0 },
     figures: { alignItems: "flex-end", marginLeft: "auto", maxWidth: "100%" },
     withActions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
-    besideActions: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingRight: 4 },
+    besideActions: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * PixelRatio.getFontScale(), paddingRight: 4 },
     actions: { flexDirection: "row", alignItems: "center", marginLeft: "auto", paddingRight: 4 },
 });

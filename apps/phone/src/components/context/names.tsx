@@ -1,4 +1,4 @@
-import { type Category, findById, type Refusal } from "@splitter/ledger";
+import { type Bill, type Category, findById, monthOf, type Refusal } from "@splitter/ledger";
 import { describeRefusal } from "@splitter/locale";
 import { selectCategories, selectHouseholds, selectMembers } from "@splitter/state";
 import { createContext, type PropsWithChildren, type ReactElement, use, useMemo } from "react";
@@ -10,6 +10,8 @@ export interface Names {
     member(id: string): string;
     category(id: string): Category | undefined;
     categoryName(id: string): string;
+    /** Its category and month. */
+    bill(bill: Bill): string;
     refusal(refusal: Refusal): string;
 }
 
@@ -23,11 +25,14 @@ export function NamesProvider({ children }: PropsWithChildren): ReactElement {
     const categories = useLedger(selectCategories);
     const names = useMemo<Names>(() => {
         const member = (id: string): string => findById(members, id)?.name ?? "";
+        const categoryName = (id: string): string => locale.categoryName(findById(categories, id));
         return {
             household: (id) => findById(households, id)?.name ?? "",
             member,
             category: (id) => findById(categories, id),
-            categoryName: (id) => locale.categoryName(findById(categories, id)),
+            categoryName,
+            bill: ({ categoryId, periodEnd }) =>
+                `${categoryName(categoryId)}, ${locale.monthInText(monthOf(periodEnd))}`,
             refusal: (refusal) => describeRefusal(refusal, locale, member),
         };
     }, [locale, households, members, categories]);

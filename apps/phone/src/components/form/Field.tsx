@@ -1,7 +1,7 @@
 import type { FieldReader } from "@splitter/locale";
 import { memo, type ReactElement, type ReactNode, useId } from "react";
 import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { TextInput } from "react-native-paper";
 import { Button } from "../basics/Button";
 import { layout } from "../basics/layout";
@@ -29,6 +29,9 @@ export interface FieldProps<Values extends FieldValues> {
     /** A control inside the field's right edge. */
     trailing?: ReactNode;
 }
+
+/** On a phone a multiline field does this by itself. */
+const GROWS_WITH_TEXT = Platform.select<object>({ web: { fieldSizing: "content" } });
 
 function LedgerField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
     const { control, name, label, reader, kind = "text", affix, required, conflict, hint, compact } = props;
@@ -71,7 +74,10 @@ function LedgerField<Values extends FieldValues>(props: FieldProps<Values>): Rea
                 autoFocus={props.autoFocus}
                 right={affix ? <TextInput.Affix text={affix} /> : undefined}
                 style={compact && styles.compact}
-                contentStyle={props.trailing ? styles.besideControl : undefined}
+                contentStyle={[
+                    Boolean(props.trailing) && styles.besideControl,
+                    kind === "paragraph" && GROWS_WITH_TEXT,
+                ]}
             />
             {props.trailing ? <View style={styles.trailing}>{props.trailing}</View> : null}
             <Text

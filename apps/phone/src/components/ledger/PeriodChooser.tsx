@@ -1,6 +1,6 @@
-import { yearOf } from "@splitter/ledger";
+import { billedYears, type SpendingBook, yearOf } from "@splitter/ledger";
 import type { Locale } from "@splitter/locale";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { IconAction } from "../basics/Button";
 import { Chip } from "../basics/Chip";
@@ -16,26 +16,30 @@ export function yearLabel(year: number, today: string, { t }: Locale): string {
     return year >= yearOf(today) ? t("calendar.soFar", { year }) : String(year);
 }
 
-export function ModeSwitch({
-    mode,
-    onChange,
-}: {
+interface PeriodChoice {
     mode: SpendingMode;
-    onChange: (mode: SpendingMode) => void;
-}): ReactElement {
+    setMode: (mode: SpendingMode) => void;
+    /** Those with bills, oldest first. */
+    years: number[];
+    /** The latest until another is chosen, and 0 when there are no bills. */
+    year: number;
+    setYear: (year: number) => void;
+}
+
+export function usePeriodChoice(book: SpendingBook): PeriodChoice {
+    const [mode, setMode] = useState<SpendingMode>("monthly");
+    const [chosen, setYear] = useState(0);
+    const years = billedYears(book);
+    return { mode, setMode, years, year: years.includes(chosen) ? chosen : (years.at(-1) ?? 0), setYear };
+}
+
+export function ModeSwitch({ mode, setMode }: PeriodChoice): ReactElement {
     const { t } = useLocale();
     const options = (["monthly", "yearly"] as const).map((value) => ({ value, label: t(`spending.${value}`) }));
-    return <Segments label={t("spending.view")} options={options} value={mode} onChange={onChange} />;
+    return <Segments label={t("spending.view")} options={options} value={mode} onChange={setMode} />;
 }
 
-interface Props {
-    /** Oldest first. */
-    years: number[];
-    year: number;
-    onChange: (year: number) => void;
-}
-
-export function YearSelector({ years, year, onChange }: Props): ReactElement {
+export function YearSelector({ years, year, setYear }: PeriodChoice): ReactElement {
     const locale = useLocale();
     const { t } = locale;
     const today = useToday();
@@ -43,7 +47,7 @@ export function YearSelector({ years, year, onChange }: Props): ReactElement {
     const [earlier, later] = [years[years.indexOf(year) - 1], years[years.indexOf(year) + 1]];
     async function choose(): Promise<void> {
         const answers = years.map((value) => ({ value, label: String(value) })).reverse();
-        onChange((await ask({ title: t("calendar.year"), answers, form: { chosen: year } }))?.value ?? year);
+        setYear((await ask({ title: t("calendar.year"), answers, form: { chosen: year } }))?.value ?? year);
     }
     return (
         <View style={[layout.line, { justifyContent: "space-between" }]}>
@@ -51,14 +55,14 @@ export function YearSelector({ years, year, onChange }: Props): ReactElement {
                 icon="chevron-left"
                 label={t("calendar.previousYear")}
                 disabled={!earlier}
-                onPress={() => onChange(earlier ?? year)}
+                onPress={() => setYear(earlier ?? year)}
             />
             <Chip active chooses={t("calendar.year")} label={yearLabel(year, today, locale)} onPress={choose} />
             <IconAction
                 icon="chevron-right"
                 label={t("calendar.nextYear")}
                 disabled={!later}
-                onPress={() => onChange(later ?? year)}
+                onPress={() => setYear(later ?? year)}
             />
         </View>
     );

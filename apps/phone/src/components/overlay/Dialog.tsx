@@ -25,7 +25,7 @@ export function Dialog({ title, onDismiss, actions, children }: PropsWithChildre
                 role="dialog"
                 aria-modal
                 aria-label={title}
-                style={[styles.dialog, margins, { backgroundColor: colors.raised }]}
+                style={[styles.dialog, margins, { backgroundColor: colors.dialog }]}
             >
                 <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.dialogBody}>
                     <Text role="heading" aria-level={2} variant="title">
@@ -46,7 +46,7 @@ export function Sheet({ title, onDismiss, actions, children }: PropsWithChildren
     const { t } = useLocale();
     const colors = useColors();
     const insets = useSafeAreaInsets();
-    const frame = { marginTop: insets.top + GUTTER, paddingBottom: insets.bottom, backgroundColor: colors.background };
+    const frame = { marginTop: insets.top + GUTTER, paddingBottom: insets.bottom, backgroundColor: colors.dialog };
     return (
         <Overlay placement="flex-end" onDismiss={onDismiss}>
             <Animated.View

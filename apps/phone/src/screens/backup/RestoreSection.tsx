@@ -9,6 +9,7 @@ import { Notice } from "../../components/basics/Notice";
 import { ProgressBar } from "../../components/basics/ProgressBar";
 import { Text } from "../../components/basics/Text";
 import { useLocale } from "../../components/context/locale";
+import { nextPaint } from "../../components/nextPaint";
 import { Dialog } from "../../components/overlay/Dialog";
 import { pickTextFile } from "../../device/files";
 import { checkOwner, hasBiometrics } from "../../device/ownerCheck";
@@ -22,9 +23,6 @@ interface Props {
     device?: Contents;
     backUpFirst?: ReactNode;
 }
-
-/** Lets the screen show that it is busy before the checking takes the thread. */
-const nextPaint = (): Promise<void> => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 export function RestoreSection({ restore, device, backUpFirst }: Props): ReactElement {
     const locale = useLocale();

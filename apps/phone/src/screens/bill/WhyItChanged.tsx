@@ -1,4 +1,13 @@
-import { type Bill, compareBills, dailyUse, dayCount, totalUse, unitCost } from "@splitter/ledger";
+import {
+    type Bill,
+    compareBills,
+    dailyUse,
+    dayCount,
+    gapBetween,
+    SLIGHT_GAP_DAYS,
+    totalUse,
+    unitCost,
+} from "@splitter/ledger";
 import { DASH, type Locale } from "@splitter/locale";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
@@ -76,6 +85,7 @@ export function WhyItChanged({ bill, previous, yearEarlier, unit }: Props): Reac
     const { t } = locale;
     const [against, setAgainst] = useState<"previous" | "lastYear">("previous");
     const older = (against === "lastYear" && yearEarlier) || previous;
+    const gapDays = older === previous ? gapBetween(previous, bill) : 0;
     const options = (["previous", "lastYear"] as const).map((value) => ({ value, label: t(`why.${value}`) }));
     return (
         <Section title={t("why.title")}>
@@ -88,6 +98,11 @@ export function WhyItChanged({ bill, previous, yearEarlier, unit }: Props): Reac
                     <Text variant="detail" tone="muted">
                         {t("why.against", { amount: locale.money(older.amountMinor), period: locale.period(older) })}
                     </Text>
+                    {gapDays > SLIGHT_GAP_DAYS && (
+                        <Text variant="detail" tone="caution">
+                            {t("notice.gapBefore", { count: gapDays })}
+                        </Text>
+                    )}
                 </View>
             </View>
             <Causes older={older} newer={bill} unit={unit} />

@@ -38,7 +38,7 @@ export function PeriodSection({ billForm }: { billForm: BillForm }): ReactElemen
                 />
                 <Text variant="label" tone="accent" aria-live="polite" style={[layout.fill, layout.centred]}>
                     {period
-                        ? t("billForm.countsIn", { month: locale.month(monthOf(period.periodEnd)) })
+                        ? t("billForm.countsIn", { month: locale.monthInText(monthOf(period.periodEnd)) })
                         : t("billForm.period")}
                 </Text>
                 <IconAction

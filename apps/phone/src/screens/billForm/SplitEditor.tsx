@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type Bill, overpaidRefusal, scaleToWhole, shareOf, type SplitMethod } from "@splitter/ledger";
 import { DASH } from "@splitter/locale";
 import { selectSplitPreview, splitSketched } from "@splitter/state";
@@ -73,11 +74,14 @@ export function SplitEditor({ billForm, edited }: { billForm: BillForm; edited: 
     const { form, readers, change } = billForm;
     const { splitMethod, split } = useValues(billForm, WATCHED);
 
+    // The store holds one preview, and a reminder can lead to a second form on top of this one.
+    const isFocused = useIsFocused();
     useLayoutEffect(() => {
+        if (!isFocused) return undefined;
         const sketch = (): void => void dispatch(splitSketched(splitOf(form.getValues(), readers)));
         sketch();
         return form.subscribe({ name: WATCHED, formState: { values: true }, callback: sketch });
-    }, [dispatch, form, readers]);
+    }, [dispatch, form, readers, isFocused]);
     const { shares = [], refusal, totalWeight = 0 } = useLedger((state) => selectSplitPreview(state, edited)) ?? {};
     const overpaid = edited && shares.length > 0 ? overpaidRefusal(edited, shares) : null;
 

@@ -49,6 +49,7 @@ export function useBillForm(setting: BillSetting): BillForm {
 
     return useMemo(() => {
         function chooseCategory(id: string): void {
+            if (id === getValues("categoryId")) return;
             const hasUnit = Boolean(findById(categories, id)?.unit);
             const meter = edited || hasTypedReadings(getValues()) ? {} : { ...NO_READINGS, metered: hasUnit };
             change({ ...meter, categoryId: id });

@@ -68,11 +68,11 @@ export const EntriesView = memo(function EntriesView({ filter, text, onClear }: 
     const { items, totals } = useMemo(() => {
         const translated = categories.map((category) => ({ id: category.id, name: locale.categoryName(category) }));
         // A household's name is searched only where the rows show it.
-        const names = [...translated, ...categories, ...members, ...(namesHousehold ? households : [])];
+        const subjects = [...translated, ...categories, ...(namesHousehold ? households : [])];
         const entries = queryHistory(
             index,
             { ...filter, text },
-            { names, today, currencyDecimals: locale.currencyDecimals }
+            { members, subjects, today, currencyDecimals: locale.currencyDecimals }
         );
         const byAmount = filter.order === "largest" || filter.order === "smallest";
         return { items: byAmount ? entries : withMonthHeadings(entries), totals: totalsOf(entries) };

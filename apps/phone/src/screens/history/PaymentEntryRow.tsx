@@ -1,5 +1,5 @@
 import { useRecyclingState } from "@shopify/flash-list";
-import { monthOf, type PaymentEntry, type PaymentPart } from "@splitter/ledger";
+import type { PaymentEntry, PaymentPart } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
 import { deletePayments } from "@splitter/state";
 import type { ReactElement } from "react";
@@ -62,7 +62,7 @@ export function PaymentEntryRow({
     const several = parts.length > 1;
     const subject = several
         ? t("transfer.row", { bills: t("common.bills", { count: parts.length }) })
-        : `${names.categoryName(bill.categoryId)}, ${locale.month(monthOf(bill.periodEnd))}`;
+        : names.bill(bill);
     return (
         <>
             <Row

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import {
-    billedYears,
     type DayRange,
     monthsOfYear,
     rangeOfMonths,
@@ -9,7 +8,7 @@ import {
     type SpendingBook,
 } from "@splitter/ledger";
 import { selectBilledCategories, selectSpendingBook } from "@splitter/state";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { EmptyState } from "../../components/basics/EmptyState";
 import { Figures } from "../../components/basics/Figures";
@@ -18,7 +17,7 @@ import { Text } from "../../components/basics/Text";
 import { useLocale } from "../../components/context/locale";
 import { useLedger } from "../../components/context/store";
 import { useToday } from "../../components/context/today";
-import { ModeSwitch, type SpendingMode, yearLabel, YearSelector } from "../../components/ledger/PeriodChooser";
+import { ModeSwitch, usePeriodChoice, yearLabel, YearSelector } from "../../components/ledger/PeriodChooser";
 import { type SpendingLine, SpendingTable } from "./SpendingTable";
 
 function YearFigures({ book, year }: { book: SpendingBook; year: number }): ReactElement {
@@ -64,11 +63,9 @@ export function SpendingView({ householdId }: { householdId: string | undefined 
     const navigation = useNavigation();
     const book = useLedger((state) => selectSpendingBook(state, householdId));
     const categories = useLedger((state) => selectBilledCategories(state, householdId));
-    const [mode, setMode] = useState<SpendingMode>("monthly");
-    const [chosenYear, setChosenYear] = useState(0);
-    const years = billedYears(book);
-    const year = years.includes(chosenYear) ? chosenYear : years.at(-1);
-    if (year === undefined)
+    const choice = usePeriodChoice(book);
+    const { mode, year, years } = choice;
+    if (years.length === 0)
         return <EmptyState icon="table" title={t("household.noBills")} text={t("history.emptyText")} />;
 
     const yearLine = (shown: number): SpendingLine => ({
@@ -99,8 +96,8 @@ export function SpendingView({ householdId }: { householdId: string | undefined 
     return (
         <ScrollPage>
             <View style={layout.block}>
-                <ModeSwitch mode={mode} onChange={setMode} />
-                {monthly && <YearSelector years={years} year={year} onChange={setChosenYear} />}
+                <ModeSwitch {...choice} />
+                {monthly && <YearSelector {...choice} />}
                 {monthly && <YearFigures book={book} year={year} />}
                 <Text variant="caption" tone="muted">
                     {t("spending.inCurrency", { code: locale.currencyCode })}

@@ -2,7 +2,8 @@ import { arrearsOf, type Household } from "@splitter/ledger";
 import { selectMembersOf, selectUnpaidBills } from "@splitter/state";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Row } from "../../components/basics/Row";
+import { layout } from "../../components/basics/layout";
+import { Tappable } from "../../components/basics/Tappable";
 import { Text } from "../../components/basics/Text";
 import { useLocale } from "../../components/context/locale";
 import { useLedger } from "../../components/context/store";
@@ -17,30 +18,34 @@ export function HouseholdCard({ household, onPress }: { household: Household; on
     const unpaid = useLedger((state) => selectUnpaidBills(state, household.id));
     const { unpaidMinor, overdueMinor } = arrearsOf(unpaid, useToday());
     return (
-        <View style={[styles.card, { backgroundColor: colors.surfaceVariant }]}>
-            <Row
-                roomy
-                leading={<IconBadge icon="home" color={colors.primary} />}
-                title={household.name}
-                detail={t("common.members", { count: members.filter((member) => !member.archived).length })}
-                amount={money(unpaidMinor)}
-                status={
-                    <Text variant="caption" tone={unpaidMinor > 0 ? "muted" : "paid"}>
+        <Tappable onPress={onPress} style={[styles.card, { backgroundColor: colors.surfaceVariant }]}>
+            <View style={[layout.line, { gap: 12 }]}>
+                <IconBadge icon="home" color={colors.primary} />
+                <View style={layout.fill}>
+                    <Text variant="title">{household.name}</Text>
+                    <Text variant="detail" tone="muted">
+                        {t("common.members", { count: members.filter((member) => !member.archived).length })}
+                    </Text>
+                </View>
+            </View>
+            <View style={[layout.spread, styles.standing]}>
+                <View style={layout.shrink}>
+                    <Text variant="headline">{money(unpaidMinor)}</Text>
+                    <Text variant="detail" tone={unpaidMinor > 0 ? "muted" : "paid"}>
                         {t(unpaidMinor > 0 ? "status.unpaid" : "home.nothingUnpaid")}
                     </Text>
-                }
-                onPress={onPress}
-            >
+                </View>
                 {overdueMinor > 0 && (
-                    <Text variant="detail" tone="danger">
+                    <Text variant="label" tone="danger" style={layout.shrink}>
                         {t("home.overdue", { amount: money(overdueMinor) })}
                     </Text>
                 )}
-            </Row>
-        </View>
+            </View>
+        </Tappable>
     );
 }
 
 const styles = StyleSheet.create({
-    card: { marginHorizontal: GUTTER, marginTop: 12, borderRadius: 12, overflow: "hidden" },
+    card: { marginHorizontal: GUTTER, marginTop: GUTTER, padding: GUTTER, gap: 12, borderRadius: 12 },
+    standing: { alignItems: "flex-end" },
 });

@@ -1,4 +1,12 @@
-import { type Category, meterLogOf, type MeterLogLine, READING_DECIMALS, totalUse, unitCost } from "@splitter/ledger";
+import {
+    type Category,
+    meterLogOf,
+    type MeterLogLine,
+    READING_DECIMALS,
+    SLIGHT_GAP_DAYS,
+    totalUse,
+    unitCost,
+} from "@splitter/ledger";
 import { DASH, describeReadings, joinFacts } from "@splitter/locale";
 import { selectCategory, selectHousehold, selectSeries } from "@splitter/state";
 import { type ReactElement, useCallback, useMemo } from "react";
@@ -18,8 +26,6 @@ import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/routes";
 
 const CHARTED_BILLS = 24;
-/** A few days between bills are marked in the list, but are no missing period. */
-const SLIGHT_GAP_DAYS = 14;
 
 function DailyUseChart({ lines, category }: { lines: MeterLogLine[]; category: Category }): ReactElement {
     const locale = useLocale();

@@ -35,7 +35,7 @@ function ReportOptions({ household }: { household: Household }): ReactElement {
     const includedIds = categories.map(({ id }) => id).filter((id) => !leftOut.includes(id));
     const bills = billsToReport(all, range, includedIds);
     const generate = form.handleSubmit(() =>
-        pdf.share(householdReport({ household, members, categories, bills, range, today }, locale))
+        pdf.share(() => householdReport({ household, members, categories, bills, range, today }, locale))
     );
     return (
         <>

@@ -33,7 +33,7 @@ export function ToggleRow({ title, detail, value, disabled, onChange }: Props): 
                 </Text>
             </View>
             <Backstage hidden style={styles.picture}>
-                <Switch value={value} disabled={disabled} />
+                <Switch value={value} style={disabled && styles.faint} />
             </Backstage>
         </Tappable>
     );
@@ -41,5 +41,6 @@ export function ToggleRow({ title, detail, value, disabled, onChange }: Props): 
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", alignItems: "center", gap: 12, paddingHorizontal: GUTTER, paddingVertical: 10 },
+    faint: { opacity: 0.4 },
     picture: { pointerEvents: "none" },
 });

@@ -1,4 +1,4 @@
-import { daysBetween, type Statement } from "@splitter/ledger";
+import { type DayRange, daysBetween, shiftDay, type Statement } from "@splitter/ledger";
 import { describeBalance } from "@splitter/locale";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
@@ -8,13 +8,26 @@ import { useLocale } from "../../components/context/locale";
 
 /** Leaves room to see the last step. */
 const LAST_STEP_AT = 0.97;
+/** Unless a range says where to start. Many years of steps would merge into a blot. */
+const USUAL_MONTHS = 18;
 
-export const BalanceChart = memo(function BalanceChart({ statement }: { statement: Statement }): ReactElement | null {
+export const BalanceChart = memo(function BalanceChart({
+    statement,
+    range,
+}: {
+    statement: Statement;
+    range: DayRange;
+}): ReactElement | null {
     const locale = useLocale();
     const { t } = locale;
-    const { lines, openingMinor, closingMinor } = statement;
-    const [first, last] = [lines[0]?.day, lines.at(-1)?.day];
-    if (!first || !last || first === last) return null;
+    const { closingMinor } = statement;
+    const last = statement.lines.at(-1)?.day;
+    if (!last) return null;
+    const since = range.from ?? shiftDay(last, { months: -USUAL_MONTHS });
+    const lines = statement.lines.filter(({ day }) => day >= since);
+    const openingMinor = statement.lines.at(-lines.length - 1)?.balanceMinor ?? statement.openingMinor;
+    const first = lines[0]?.day ?? last;
+    if (first === last) return null;
 
     const span = daysBetween(first, last);
     const dayEnds = lines.filter((line, index) => line.day !== lines[index + 1]?.day);

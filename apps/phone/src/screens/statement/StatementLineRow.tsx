@@ -1,4 +1,4 @@
-import { isPaidAhead, monthOf, type StatementLine } from "@splitter/ledger";
+import { isPaidAhead, type StatementLine } from "@splitter/ledger";
 import { describeBalance, joinFacts } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { Row } from "../../components/basics/Row";
@@ -13,8 +13,8 @@ export function StatementLineRow({ line }: { line: StatementLine }): ReactElemen
     const { t } = locale;
     const openBill = useOpenBill();
     const { bill, payment, amountMinor, balanceMinor } = line;
-    const category = useNames().category(bill.categoryId);
-    const subject = `${locale.categoryName(category)}, ${locale.month(monthOf(bill.periodEnd))}`;
+    const names = useNames();
+    const category = names.category(bill.categoryId);
     const balance = describeBalance(balanceMinor, locale);
     return (
         <Row
@@ -26,7 +26,7 @@ export function StatementLineRow({ line }: { line: StatementLine }): ReactElemen
             }
             detail={joinFacts(
                 locale.day(line.day),
-                payment ? subject : t("history.shareOf", { amount: locale.money(bill.amountMinor) }),
+                payment ? names.bill(bill) : t("history.shareOf", { amount: locale.money(bill.amountMinor) }),
                 payment?.note
             )}
             amount={locale.signedMoney(payment ? -amountMinor : amountMinor)}

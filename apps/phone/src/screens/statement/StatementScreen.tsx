@@ -95,7 +95,7 @@ function Overview({ member, statement, range, onRangeChange }: OverviewProps): R
                 />
             </View>
             {open.length > 0 && <UnpaidShares member={member} open={open} />}
-            <BalanceChart statement={statement} />
+            <BalanceChart statement={statement} range={range} />
             <Divider />
             <Heading title={t("statement.lines")} />
             {statement.lines.length === 0 && (
@@ -125,7 +125,7 @@ export function StatementScreen({ route, navigation }: ScreenProps<"Statement">)
     if (!member || !household) return <NotFound />;
 
     const send = (): unknown =>
-        pdf.share(statementReport({ household, member, categories, bills, range, today }, locale));
+        pdf.share(() => statementReport({ household, member, categories, bills, range, today }, locale));
     const actions = (
         <>
             <IconAction

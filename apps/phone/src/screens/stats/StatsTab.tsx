@@ -1,5 +1,4 @@
 import {
-    billedYears,
     type Category,
     monthlyTrend,
     percentOf,
@@ -8,7 +7,7 @@ import {
     yearlyTrend,
 } from "@splitter/ledger";
 import { selectBilledCategories, selectSpendingBook } from "@splitter/state";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { EmptyState } from "../../components/basics/EmptyState";
 import { Figures } from "../../components/basics/Figures";
@@ -20,7 +19,13 @@ import { useLocale } from "../../components/context/locale";
 import { useLedger } from "../../components/context/store";
 import { useToday } from "../../components/context/today";
 import { CategoryBadge } from "../../components/ledger/Badges";
-import { ModeSwitch, type SpendingMode, yearLabel, YearSelector } from "../../components/ledger/PeriodChooser";
+import {
+    ModeSwitch,
+    type SpendingMode,
+    usePeriodChoice,
+    yearLabel,
+    YearSelector,
+} from "../../components/ledger/PeriodChooser";
 import { columnsOf } from "./columns";
 import { ConsumptionChart } from "./ConsumptionChart";
 import { SpendingChart } from "./SpendingChart";
@@ -32,7 +37,7 @@ function TrendFigure({ book, mode, year }: { book: SpendingBook; mode: SpendingM
     const ofMonth = mode === "monthly" ? monthlyTrend(book, year) : null;
     const trend = ofMonth ?? yearlyTrend(book, year);
     const [now, before] = ofMonth
-        ? [ofMonth.month, ofMonth.before].map(locale.month)
+        ? [locale.month(ofMonth.month), locale.monthInText(ofMonth.before)]
         : [year, year - 1].map((shown) => yearLabel(shown, today, locale));
     const note = t("stats.versus", {
         current: `${now} (${money(trend.currentMinor)})`,
@@ -88,10 +93,8 @@ export function StatsTab({ householdId }: { householdId: string }): ReactElement
     const today = useToday();
     const book = useLedger((state) => selectSpendingBook(state, householdId));
     const billed = useLedger((state) => selectBilledCategories(state, householdId));
-    const [mode, setMode] = useState<SpendingMode>("monthly");
-    const [chosenYear, setChosenYear] = useState(0);
-    const years = billedYears(book);
-    const year = years.includes(chosenYear) ? chosenYear : (years.at(-1) ?? 0);
+    const choice = usePeriodChoice(book);
+    const { mode, year } = choice;
     const spending = book.years.get(year);
     if (!spending) return <EmptyState icon="chart-bar" title={t("household.noBills")} text={t("stats.emptyText")} />;
 
@@ -100,8 +103,8 @@ export function StatsTab({ householdId }: { householdId: string }): ReactElement
     return (
         <ScrollPage>
             <View style={layout.block}>
-                <ModeSwitch mode={mode} onChange={setMode} />
-                <YearSelector years={years} year={year} onChange={setChosenYear} />
+                <ModeSwitch {...choice} />
+                <YearSelector {...choice} />
                 <TrendFigure book={book} mode={mode} year={year} />
             </View>
             <SpendingChart columns={columns} categories={categories} />
