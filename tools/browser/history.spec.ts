@@ -106,8 +106,11 @@ test("a long history draws few rows, and Back returns to the same place and filt
     await keeper.startAt("/history", seededHistory({ seed: 1, bills: 400, lastMonth: "2025-02" }));
     await keeper.choose("Category", "Water");
     await page.mouse.move(200, 600);
-    await page.mouse.wheel(0, 6000);
     const row = keeper.control(/^Water 1 Apr – 30 Apr 2024/);
+    await expect(async () => {
+        await page.mouse.wheel(0, 300);
+        await expect(row).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [0] });
     await row.scrollIntoViewIfNeeded();
     expect((await rowsInView(page)).length).toBeLessThan(60);
     const place = await row.boundingBox();

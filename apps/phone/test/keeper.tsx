@@ -54,11 +54,15 @@ export async function relaunch() {
 
 export const stored = async () => readSnapshot(await openRepository(phone.drivers.at(-1)));
 
-export async function tap(name, role = "button") {
+export async function tap(name, role = "button", times = 1) {
     const target = await control(name, role);
-    await act(async () => void fireEvent.press(target));
+    await act(async () => {
+        for (let count = 0; count < times; count++) fireEvent.press(target);
+    });
     await settle();
 }
+
+export const doubleTap = (name) => tap(name, "button", 2);
 
 export async function fill(fields) {
     for (const [label, text] of Object.entries(fields)) fireEvent.changeText(await field(label), text);

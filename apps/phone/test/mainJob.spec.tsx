@@ -1,9 +1,9 @@
 import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import { billIn, snapshotOf } from "@splitter/ledger/testing";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { phone } from "./fakes/phone";
-import { control, eventually, field, fill, find, launch, pick, relaunch, save, settle, stored, tap } from "./keeper";
+import { control, doubleTap, eventually, field, fill, find, launch, pick, relaunch, save, stored, tap } from "./keeper";
 
 const cachedFiles = () =>
     readdirSync(join(phone.root, "cache"), { recursive: true }).filter((name) => name.includes("/"));
@@ -74,9 +74,7 @@ test("a failed save keeps what was typed and offers a retry, and a double tap wr
     expect((await stored()).bills).toEqual([]);
 
     phone.drivers.at(-1).fails = () => false;
-    const retry = await control("Try again");
-    fireEvent.press(retry);
-    fireEvent.press(retry);
+    await doubleTap("Try again");
     await control("Mark everyone paid");
     expect((await stored()).bills).toHaveLength(1);
 });
@@ -108,10 +106,7 @@ test("9. PDF report: the share sheet opens with a well-named file of the bills, 
     expect(await find("The PDF couldn't be made. Try again.")).toBeOnTheScreen();
 
     phone.shareFails = false;
-    const generate = await control("Generate PDF");
-    fireEvent.press(generate);
-    fireEvent.press(generate);
-    await settle();
+    await doubleTap("Generate PDF");
     await eventually(() => expect(screen.getByRole("button", { name: "Generate PDF" })).toBeEnabled());
     expect(phone.shared).toMatchObject([
         { name: "report-flat-3b-2025-01-01-2025-12-31.pdf", mimeType: "application/pdf" },

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { LedgerState } from "@splitter/state";
 import { type PropsWithChildren, type ReactElement, useState } from "react";
 import { Provider, useStore } from "react-redux";
+import { UnseenWhenHidden } from "./hiding";
 
 type Store = ReturnType<typeof useStore<LedgerState>>;
 
@@ -30,5 +31,9 @@ export function FrozenWhenHidden({ children }: PropsWithChildren): ReactElement 
     const store = useStore<LedgerState>();
     const navigation = useNavigation();
     const [paused] = useState(() => pausedUnlessFocused(store, navigation));
-    return <Provider store={paused}>{children}</Provider>;
+    return (
+        <Provider store={paused}>
+            <UnseenWhenHidden>{children}</UnseenWhenHidden>
+        </Provider>
+    );
 }

@@ -27,6 +27,7 @@ import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { StatementScreen } from "../screens/statement/StatementScreen";
 import { addresses } from "./addresses";
 import { FrozenWhenHidden } from "./FrozenWhenHidden";
+import { STACK_OPTIONS } from "./hiding";
 import { HouseholdTabs } from "./HouseholdTabs";
 import type { Routes } from "./routes";
 
@@ -40,11 +41,11 @@ interface FrameProps {
 /** Each screen hosts its own sheets, so they are hidden and shown with it. */
 function frame({ children, navigation }: FrameProps): ReactElement {
     return (
-        <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-            <FrozenWhenHidden>
+        <FrozenWhenHidden>
+            <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
                 <OverlayHost>{children}</OverlayHost>
-            </FrozenWhenHidden>
-        </CrashGuard>
+            </CrashGuard>
+        </FrozenWhenHidden>
     );
 }
 
@@ -75,7 +76,7 @@ export function RootStack(): ReactElement {
             theme={theme}
             documentTitle={{ formatter: () => t("common.appName") }}
         >
-            <Stack.Navigator screenLayout={frame} screenOptions={{ headerShown: false }}>
+            <Stack.Navigator screenLayout={frame} screenOptions={STACK_OPTIONS}>
                 <Stack.Screen name="Home" component={HomeScreen} />
                 <Stack.Screen name="HouseholdForm" component={HouseholdFormScreen} />
                 <Stack.Screen name="Household" component={HouseholdTabs} />

@@ -13,7 +13,7 @@ export interface OpenShare {
     dueMinor: number;
 }
 
-export const transferTermsSchema = paymentTermsSchema.extend({ amountMinor: transferAmountField });
+const transferTermsSchema = paymentTermsSchema.extend({ amountMinor: transferAmountField });
 
 /** A member's unpaid shares, earliest due first. A bill without a due date counts as due at its period's end. */
 export function openSharesOf(bills: readonly Bill[], memberId: string): OpenShare[] {

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactElement, Ref } from "react";
+import { type ReactElement, type Ref, useLayoutEffect, useRef } from "react";
+import { View, type ViewProps } from "react-native";
 import { layout } from "./layout";
 
 interface Item {
@@ -19,10 +20,21 @@ const DRAW_DISTANCE = 80;
 /** By default the first screenful is drawn and measured two rows at a time. */
 const FIRST_DRAW = { initialDrawBatchSize: 6 };
 
+/** FlashList throws if a measurement arrives for a row that a shorter list has since moved or dropped. */
+function Cell({ onLayout, index: _index, ...props }: ViewProps & { index: number }): ReactElement {
+    const latest = useRef(onLayout);
+    useLayoutEffect(() => {
+        latest.current = onLayout;
+        return () => (latest.current = undefined);
+    }, [onLayout]);
+    return <View {...props} onLayout={(event) => latest.current?.(event)} />;
+}
+
 /** Draws only the rows in view. */
 export function List<Row extends Item>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }): ReactElement {
     return (
         <FlashList
+            CellRendererComponent={Cell}
             keyExtractor={keyOf}
             getItemType={kindOf}
             maintainVisibleContentPosition={UNANCHORED}

@@ -1,5 +1,5 @@
 import { selectHousehold } from "@splitter/state";
-import { type ReactElement, useCallback, useDeferredValue, useState } from "react";
+import { type ReactElement, useCallback, useEffect, useState } from "react";
 import { IconAction } from "../../components/basics/Button";
 import { ChipRow } from "../../components/basics/Chip";
 import { TabStrip } from "../../components/basics/Segments";
@@ -22,8 +22,13 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">): Re
     const [view, setView] = useState<(typeof VIEWS)[number]>("entries");
     const [filter, setFilter] = useState<Filter>(route.params ?? {});
     const [text, setText] = useState<string | null>(null);
-    // The typed letter shows at once, and the list follows.
-    const soughtText = useDeferredValue(text ?? "");
+    // The typed letter shows at once, and the list follows. Not useDeferredValue: FlashList changes its own state
+    // while it renders, so it must not be interrupted.
+    const [soughtText, setSoughtText] = useState("");
+    useEffect(() => {
+        const timer = setTimeout(() => setSoughtText(text ?? ""));
+        return () => clearTimeout(timer);
+    }, [text]);
     const { householdId } = filter;
     const household = useLedger((state) => selectHousehold(state, householdId));
 
