@@ -73,7 +73,9 @@ test("paying a share, paying everyone, and editing or deleting a payment each of
     await expectUndoable("$240.90");
 
     await keeper.tap(/^Ana/);
+    await keeper.enter({ "Note (optional)": "half typed" });
     await keeper.tap("Edit payment of $30.00");
+    await keeper.tap("Discard");
     await keeper.save({ Amount: "80.31" });
     await expect(keeper.text("That is more than the $80.30 still due")).toBeVisible();
     await keeper.save({ Amount: "35" });

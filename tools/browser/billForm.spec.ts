@@ -24,9 +24,9 @@ test("the next bill takes three taps and two typed numbers", async ({ keeper, pa
     const taps = await countTaps(page, async () => {
         await keeper.tap("Add next bill");
         await expect(keeper.field("Amount")).toBeFocused();
-        await page.keyboard.type("90,5");
+        await keeper.enter({ Amount: "90,5" });
         await keeper.tap("Current reading", "textbox");
-        await page.keyboard.type("640");
+        await keeper.enter({ "Current reading": "640" });
         await keeper.save();
         await expect(keeper.text("1 Feb – 28 Feb 2025 · 28 days")).toBeVisible();
     });

@@ -57,6 +57,7 @@ test("a currency brings its decimals, and with bills it asks", async ({ keeper, 
     await chooseCurrency(keeper, "vnd");
     await expect(keeper.control(/^Use the currency's decimals: 10,000\s₫/, "radio")).toBeVisible();
     await keeper.tap(/^Keep the figures: 100\.00\s₫ A bill can be at most 1,000,000\.00\s₫/, "radio");
+    await expect(keeper.control(/^Currency VND/)).toBeVisible();
     await expect(keeper.control("Decimal places 2")).toBeVisible();
     await keeper.choose(/^Decimal places/, /^10,000\s₫/);
     await keeper.back();

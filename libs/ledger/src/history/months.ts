@@ -30,11 +30,14 @@ export function applyToMonths(
     staleIds: ReadonlySet<string>
 ): BillMonth[] {
     const targets = new Set(written.map((bill) => monthOf(bill.periodEnd)));
+    const isStale = ({ id }: Bill): boolean => staleIds.has(id);
+    // Usually each bill stays in its month, and the other months need not be searched for it.
+    const allStay = billsIn(months.filter(({ month }) => targets.has(month))).filter(isStale).length === staleIds.size;
     const untouched: BillMonth[] = [];
     const regrouped = [...written];
     for (const month of months) {
-        if (targets.has(month.month) || month.bills.some(({ id }) => staleIds.has(id))) {
-            regrouped.push(...month.bills.filter(({ id }) => !staleIds.has(id)));
+        if (targets.has(month.month) || (!allStay && month.bills.some(isStale))) {
+            regrouped.push(...month.bills.filter((bill) => !isStale(bill)));
         } else untouched.push(month);
     }
     return [...untouched, ...groupByMonth(regrouped)].sort(latestMonthFirst);

@@ -1,5 +1,5 @@
 import type { FieldReader } from "@splitter/locale";
-import { memo, type ReactElement, type ReactNode, useId } from "react";
+import { type ComponentProps, memo, type ReactElement, type ReactNode, useCallback, useId } from "react";
 import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
 import { Platform, StyleSheet, View } from "react-native";
 import { TextInput } from "react-native-paper";
@@ -33,6 +33,14 @@ export interface FieldProps<Values extends FieldValues> {
 /** On a phone a multiline field does this by itself. */
 const GROWS_WITH_TEXT = Platform.select<object>({ web: { fieldSizing: "content" } });
 
+// Paper's input is the dearest part of a form, and most changes to a form's state leave it as it was.
+const Input = memo(function Input({
+    affix,
+    ...props
+}: ComponentProps<typeof TextInput> & { affix?: string }): ReactElement {
+    return <TextInput {...props} right={affix ? <TextInput.Affix text={affix} /> : undefined} />;
+});
+
 function LedgerField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
     const { control, name, label, reader, kind = "text", affix, required, conflict, hint, compact } = props;
     const { t } = useLocale();
@@ -48,14 +56,18 @@ function LedgerField<Values extends FieldValues>(props: FieldProps<Values>): Rea
     const shown = fieldState.invalid || props.conflictAtOnce || choices || (fieldState.isTouched && text !== "");
     const error = shown ? problemWith(text) : undefined;
     const help = error ?? hint ?? (echo && echo !== text.trim() && !compact ? `= ${echo}` : "");
-    function type(typed: string): void {
-        onChange(typed);
-        props.onTyped?.(typed);
-    }
+    const { onTyped } = props;
+    const type = useCallback(
+        (typed: string) => {
+            onChange(typed);
+            onTyped?.(typed);
+        },
+        [onChange, onTyped]
+    );
 
     return (
         <View>
-            <TextInput
+            <Input
                 ref={ref}
                 value={text}
                 onChangeText={type}
@@ -72,12 +84,11 @@ function LedgerField<Values extends FieldValues>(props: FieldProps<Values>): Rea
                 autoCorrect={kind === "paragraph"}
                 autoComplete="off"
                 autoFocus={props.autoFocus}
-                right={affix ? <TextInput.Affix text={affix} /> : undefined}
+                affix={affix}
                 style={compact && styles.compact}
-                contentStyle={[
-                    Boolean(props.trailing) && styles.besideControl,
-                    kind === "paragraph" && GROWS_WITH_TEXT,
-                ]}
+                contentStyle={
+                    kind === "paragraph" ? GROWS_WITH_TEXT : props.trailing ? styles.besideControl : undefined
+                }
             />
             {props.trailing ? <View style={styles.trailing}>{props.trailing}</View> : null}
             <Text

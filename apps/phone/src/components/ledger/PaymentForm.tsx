@@ -29,8 +29,8 @@ interface Props {
     write: (terms: PaymentTerms) => Thunk<UndoableOutcome>;
     doneText: (terms: PaymentTerms) => string;
     onClose: () => void;
-    /** Under the fields. It gets the amount, if that can be saved. */
-    children: (amountMinor: number | null) => ReactNode;
+    /** Under the fields. It gets the amount, if that can be saved, and a way to leave that asks before losing text. */
+    children: (amountMinor: number | null, leave: (go: () => void) => Promise<void>) => ReactNode;
 }
 
 /** The sheet for a payment, an edit of one, or a transfer. */
@@ -71,14 +71,14 @@ export function PaymentForm(props: Props): ReactElement {
             announce(props.doneText(outcome.terms), outcome);
         }
     );
-    async function dismiss(): Promise<void> {
-        if (!isDirty || (await askToDiscard())) onClose();
+    async function leave(go: () => void): Promise<void> {
+        if (!isDirty || (await askToDiscard())) go();
     }
 
     return (
         <Sheet
             title={props.title}
-            onDismiss={dismiss}
+            onDismiss={() => leave(onClose)}
             actions={<Button look="filled" label={t("common.save")} onPress={saving.submit} />}
         >
             <SaveFailure saving={saving} />
@@ -100,7 +100,7 @@ export function PaymentForm(props: Props): ReactElement {
                 <DateField form={form} name="paidOn" label={t("common.date")} required />
                 <Field control={form.control} name="note" label={t("common.note")} reader={notes} />
             </View>
-            {props.children(refusal ? null : amountMinor)}
+            {props.children(refusal ? null : amountMinor, leave)}
         </Sheet>
     );
 }

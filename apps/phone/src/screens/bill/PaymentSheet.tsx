@@ -31,7 +31,7 @@ export function PaymentSheet({ bill, share, onClose }: Props): ReactElement {
     const id = edited?.id ?? newPaymentId;
     const dueMinor = dueOnShare(share);
 
-    function rowOf(payment: Payment): ReactElement {
+    function rowOf(payment: Payment, leave: (go: () => void) => unknown): ReactElement {
         const amount = money(payment.amountMinor);
         function remove(): void {
             onClose();
@@ -43,14 +43,14 @@ export function PaymentSheet({ bill, share, onClose }: Props): ReactElement {
                     <IconAction
                         icon="pencil-outline"
                         label={t("payment.edit", { amount })}
-                        onPress={() => setEdited(payment)}
+                        onPress={() => leave(() => setEdited(payment))}
                     />
                 )}
                 <IconAction
                     icon="delete-outline"
                     tone="danger"
                     label={t("payment.delete", { amount })}
-                    onPress={remove}
+                    onPress={() => leave(remove)}
                 />
             </>
         );
@@ -71,9 +71,11 @@ export function PaymentSheet({ bill, share, onClose }: Props): ReactElement {
             }
             onClose={onClose}
         >
-            {() =>
+            {(_, leave) =>
                 share.payments.length > 0 && (
-                    <Section title={t("payment.earlier")}>{(edited ? [edited] : share.payments).map(rowOf)}</Section>
+                    <Section title={t("payment.earlier")}>
+                        {(edited ? [edited] : share.payments).map((payment) => rowOf(payment, leave))}
+                    </Section>
                 )
             }
         </PaymentForm>
