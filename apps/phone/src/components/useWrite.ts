@@ -9,7 +9,7 @@ interface Writer {
     /** Says what was done, with Undo where it can be taken back. */
     announce(text: string, outcome: UndoableOutcome): void;
     /** For a write that has no form. A refusal goes to the snackbar, with a retry if the storage failed. */
-    run(write: Thunk<UndoableOutcome>, doneText?: string): Promise<boolean>;
+    run(write: Thunk<UndoableOutcome>, doneText?: string): Promise<void>;
 }
 
 export function useWrite(): Writer {
@@ -31,7 +31,6 @@ export function useWrite(): Writer {
                 const action = outcome.refusal.code === "storageFailed" ? retry : undefined;
                 toast.show({ text: names.refusal(outcome.refusal), action });
             } else if (doneText) announce(doneText, outcome);
-            return outcome.ok;
         };
         return { announce, run };
     }, [t, dispatch, names, toast]);

@@ -1,14 +1,7 @@
 import type { Snapshot } from "@splitter/ledger";
 import { nextId } from "@splitter/ledger/testing";
 import type { Repository } from "@splitter/storage";
-import {
-    selectBills,
-    selectCategories,
-    selectChanges,
-    selectHouseholdIds,
-    selectHouseholds,
-    selectMembers,
-} from "../selectors";
+import { selectBills, selectChanges, selectDirectory, selectHouseholdIds } from "../selectors";
 import { createLedgerStore, type LedgerStore, type Services } from "../store";
 import { loadHistories, openLedger } from "../thunks/loading";
 
@@ -28,9 +21,7 @@ export async function shownBy(store: LedgerStore): Promise<Snapshot & { unpaid: 
     const state = store.getState();
     return {
         settings: state.settings,
-        households: selectHouseholds(state),
-        members: selectMembers(state),
-        categories: selectCategories(state),
+        ...selectDirectory(state),
         bills: selectBills(state),
         changes: selectChanges(state),
         unpaid: Object.fromEntries(state.bills.unpaid.map((bill) => [bill.id, bill])),

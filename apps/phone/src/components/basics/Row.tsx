@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import { GUTTER } from "../context/theme";
+import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text, type Tone } from "./Text";
 
@@ -13,10 +14,12 @@ export interface RowProps {
     amount?: string;
     amountTone?: Tone;
     /** Under the amount. */
-    status?: ReactNode;
+    status?: string;
+    statusTone?: Tone;
     /** Controls of their own, beside the part that `onPress` covers. */
     actions?: ReactNode;
     onPress?: () => void;
+    /** Given for a row that folds open, which then shows a chevron. */
     expanded?: boolean;
 }
 
@@ -42,7 +45,12 @@ export function Row(props: RowProps): ReactElement {
                     <Text variant="title" tone={amountTone}>
                         {amount}
                     </Text>
-                    {status}
+                    {status ? (
+                        <Text variant="caption" tone={props.statusTone ?? "muted"} style={styles.status}>
+                            {status}
+                        </Text>
+                    ) : null}
+                    {expanded !== undefined && <Icon name={expanded ? "chevron-up" : "chevron-down"} size={18} />}
                 </View>
             ) : null}
         </>
@@ -76,6 +84,7 @@ const styles = StyleSheet.create({
 
     words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 * PixelRatio.getFontScale(), minWidth: 0 },
     figures: { alignItems: "flex-end", marginLeft: "auto", maxWidth: "100%" },
+    status: { textAlign: "right" },
     withActions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
     besideActions: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * PixelRatio.getFontScale(), paddingRight: 4 },
     actions: { flexDirection: "row", alignItems: "center", marginLeft: "auto", paddingRight: 4 },

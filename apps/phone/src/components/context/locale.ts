@@ -1,6 +1,6 @@
-import { currencyOf, createLocale, type Locale } from "@splitter/locale";
+import type { Locale } from "@splitter/locale";
 import { createContext, use } from "react";
 
-export const LocaleContext = createContext<Locale>(createLocale("en", currencyOf("USD")));
+export const LocaleContext = createContext<Locale | null>(null);
 
-export const useLocale = (): Locale => use(LocaleContext);
+export const useLocale = (): Locale => use(LocaleContext)!;

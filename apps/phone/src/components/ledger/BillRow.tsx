@@ -46,11 +46,8 @@ export function BillRow({ bill, amountMinor, dueMinor, showsPeriod = true, house
             title={locale.categoryName(category)}
             detail={detail}
             amount={money(amountMinor)}
-            status={
-                <Text variant="caption" tone={tone} style={{ textAlign: "right" }}>
-                    {status === "partial" ? `${word}\n${t("status.due", { amount: money(dueMinor) })}` : word}
-                </Text>
-            }
+            status={status === "partial" ? `${word}\n${t("status.due", { amount: money(dueMinor) })}` : word}
+            statusTone={tone}
             onPress={() => openBill(bill.id)}
         >
             {remark ? (

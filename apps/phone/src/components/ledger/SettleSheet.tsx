@@ -50,12 +50,11 @@ export function SettleSheet({ member, onClose }: { member: Member; onClose: () =
                             detail={locale.period(bill)}
                             amount={money(paysMinor)}
                             status={
-                                <Text variant="caption" tone={paysMinor === dueMinor ? "paid" : "muted"}>
-                                    {paysMinor === dueMinor
-                                        ? t("transfer.clears")
-                                        : t("transfer.leaves", { amount: money(dueMinor - paysMinor) })}
-                                </Text>
+                                paysMinor === dueMinor
+                                    ? t("transfer.clears")
+                                    : t("transfer.leaves", { amount: money(dueMinor - paysMinor) })
                             }
+                            statusTone={paysMinor === dueMinor ? "paid" : "muted"}
                         />
                     ))}
                     {open.length > MOST_ROWS && (

@@ -53,11 +53,8 @@ const ShareRow = memo(function ShareRow({ billId, share, onOpen }: RowProps): Re
                     : null
             }
             amount={money(share.shareMinor)}
-            status={
-                <Text variant="caption" tone={dueMinor === 0 ? "paid" : "muted"}>
-                    {describeShareStatus(share, locale)}
-                </Text>
-            }
+            status={describeShareStatus(share, locale)}
+            statusTone={dueMinor === 0 ? "paid" : "muted"}
             actions={action}
             onPress={() => onOpen(share.id)}
         >

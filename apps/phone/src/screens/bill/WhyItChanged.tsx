@@ -1,6 +1,7 @@
 import {
     type Bill,
     compareBills,
+    type Comparison,
     dailyUse,
     dayCount,
     gapBetween,
@@ -30,10 +31,20 @@ const remark = (text: string): ReactElement => (
     </Text>
 );
 
-function Causes({ older, newer, unit }: { older: Bill; newer: Bill; unit: string }): ReactElement {
+function Causes({
+    older,
+    newer,
+    causes,
+    unit,
+}: {
+    older: Bill;
+    newer: Bill;
+    causes: Comparison["causes"];
+    unit: string;
+}): ReactElement {
     const locale = useLocale();
     const { t, quantity } = locale;
-    const { causes } = compareBills(older, newer);
+
     const oldAndNew = (describe: (bill: Bill) => string): string => `${describe(older)} → ${describe(newer)}`;
     const days = oldAndNew((bill) => t("common.days", { count: dayCount(bill) }));
     const metered = Boolean(older.readings ?? newer.readings);
@@ -85,6 +96,7 @@ export function WhyItChanged({ bill, previous, yearEarlier, unit }: Props): Reac
     const { t } = locale;
     const [against, setAgainst] = useState<"previous" | "lastYear">("previous");
     const older = (against === "lastYear" && yearEarlier) || previous;
+    const { differenceMinor, causes } = compareBills(older, bill);
     const gapDays = older === previous ? gapBetween(previous, bill) : 0;
     const options = (["previous", "lastYear"] as const).map((value) => ({ value, label: t(`why.${value}`) }));
     return (
@@ -94,7 +106,7 @@ export function WhyItChanged({ bill, previous, yearEarlier, unit }: Props): Reac
                     <Segments label={t("why.title")} options={options} value={against} onChange={setAgainst} />
                 )}
                 <View>
-                    <Text variant="title">{describeDifference(bill.amountMinor - older.amountMinor, locale)}</Text>
+                    <Text variant="title">{describeDifference(differenceMinor, locale)}</Text>
                     <Text variant="detail" tone="muted">
                         {t("why.against", { amount: locale.money(older.amountMinor), period: locale.period(older) })}
                     </Text>
@@ -105,7 +117,7 @@ export function WhyItChanged({ bill, previous, yearEarlier, unit }: Props): Reac
                     )}
                 </View>
             </View>
-            <Causes older={older} newer={bill} unit={unit} />
+            <Causes older={older} newer={bill} causes={causes} unit={unit} />
         </Section>
     );
 }

@@ -1,35 +1,32 @@
-import { noticesFor } from "@splitter/ledger";
+import { type Notice as Caution, noticesFor } from "@splitter/ledger";
 import { describeNotice } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Notice } from "../../components/basics/Notice";
 import { useLocale } from "../../components/context/locale";
 import { type BillForm, useValues } from "./useBillForm";
-import { periodOf, readingsOf } from "./values";
+import { type BillValues, periodOf, readingsOf } from "./values";
 
-const WATCHED = [
-    "amount",
-    "periodStart",
-    "periodEnd",
-    "metered",
-    "previous",
-    "current",
-    "replaced",
-    "oldPrevious",
-    "oldCurrent",
-] as const;
+const DATES = ["periodStart", "periodEnd"] as const;
 
-/** Each notice stands under the fields that it is about, where it is in view while they are typed. */
-const CODES = {
-    amount: ["highAmount"],
-    period: ["repeats", "overlaps", "gapBefore", "gapAfter"],
-    readings: ["readingJump", "highUse"],
+/** Each group stands under the fields that it is about, and is worked out again only when those change. */
+const GROUPS: Record<
+    "amount" | "period" | "readings",
+    { fields: readonly (keyof BillValues)[]; codes: Caution["code"][] }
+> = {
+    amount: { fields: [...DATES, "amount"], codes: ["highAmount"] },
+    period: { fields: DATES, codes: ["repeats", "overlaps", "gapBefore", "gapAfter"] },
+    readings: {
+        fields: [...DATES, "metered", "previous", "current", "replaced", "oldPrevious", "oldCurrent"],
+        codes: ["readingJump", "highUse"],
+    },
 };
 
-export function Notices({ billForm, about }: { billForm: BillForm; about: keyof typeof CODES }): ReactElement | null {
+export function Notices({ billForm, about }: { billForm: BillForm; about: keyof typeof GROUPS }): ReactElement | null {
     const locale = useLocale();
     const { readers, others, unit } = billForm;
-    const values = useValues(billForm, WATCHED);
+    const { fields, codes } = GROUPS[about];
+    const values = useValues(billForm, fields);
     const period = periodOf(values, readers);
     if (!period) return null;
     const sketch = {
@@ -37,7 +34,7 @@ export function Notices({ billForm, about }: { billForm: BillForm; about: keyof 
         amountMinor: readers.money.read(values.amount).value,
         readings: readingsOf(values, readers),
     };
-    const notices = noticesFor(sketch, others).filter(({ code }) => CODES[about].includes(code));
+    const notices = noticesFor(sketch, others).filter(({ code }) => codes.includes(code));
     if (notices.length === 0) return null;
     return (
         <View style={{ gap: 8, marginBottom: 16 }}>

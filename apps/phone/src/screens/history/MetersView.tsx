@@ -6,7 +6,6 @@ import type { ReactElement } from "react";
 import { EmptyState } from "../../components/basics/EmptyState";
 import { ScrollPage } from "../../components/basics/layout";
 import { Row } from "../../components/basics/Row";
-import { Text } from "../../components/basics/Text";
 import { useLocale } from "../../components/context/locale";
 import { useNames } from "../../components/context/names";
 import { useLedger } from "../../components/context/store";
@@ -33,11 +32,7 @@ export function MetersView({ householdId: shownId }: { householdId: string | und
                         title={locale.categoryName(category)}
                         detail={joinFacts(names.household(householdId), t("common.bills", { count: bills.length }))}
                         amount={locale.quantity(readings?.current ?? 0, category?.unit)}
-                        status={
-                            <Text variant="caption" tone="muted">
-                                {locale.day(periodEnd)}
-                            </Text>
-                        }
+                        status={locale.day(periodEnd)}
                         onPress={() => navigation.navigate("MeterLog", { householdId, categoryId })}
                     />
                 );

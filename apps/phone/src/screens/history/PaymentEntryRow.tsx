@@ -5,10 +5,8 @@ import { deletePayments } from "@splitter/state";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/basics/Button";
-import { Icon } from "../../components/basics/Icon";
 import { layout } from "../../components/basics/layout";
 import { Row } from "../../components/basics/Row";
-import { Text } from "../../components/basics/Text";
 import { useLocale } from "../../components/context/locale";
 import { useNames } from "../../components/context/names";
 import { PaymentBadge } from "../../components/ledger/Badges";
@@ -71,14 +69,7 @@ export function PaymentEntryRow({
                 detail={joinFacts(householdName, subject, payment.note)}
                 amount={locale.money(entry.amountMinor)}
                 amountTone="paid"
-                status={
-                    <>
-                        <Text variant="caption" tone="muted">
-                            {locale.day(entry.day)}
-                        </Text>
-                        {several && <Icon name={unfolded ? "chevron-up" : "chevron-down"} size={18} />}
-                    </>
-                }
+                status={locale.day(entry.day)}
                 expanded={several ? unfolded : undefined}
                 onPress={() => (several ? setUnfolded(!unfolded) : openBill(bill.id))}
             />

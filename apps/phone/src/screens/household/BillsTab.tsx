@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { arrearsOf, dueOnBill } from "@splitter/ledger";
+import { arrearsOf, dueOnBill, findById } from "@splitter/ledger";
 import { selectBilledCategories, selectMembersOf, selectMonths, selectUnpaidBills } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
 import { View } from "react-native";
@@ -74,7 +74,7 @@ export function BillsTab({ householdId }: { householdId: string }): ReactElement
     const hasMembers = useLedger((state) => selectMembersOf(state, householdId).length > 0);
     const [chosenId, setChosenId] = useState<string>();
     // The chosen category's last bill may have been deleted since.
-    const categoryId = categories.find(({ id }) => id === chosenId)?.id;
+    const categoryId = findById(categories, chosenId)?.id;
     const items = useMemo(() => billListItems(months, categoryId), [months, categoryId]);
     const add = (): void => navigation.navigate("BillForm", { householdId, ...(categoryId && { categoryId }) });
 

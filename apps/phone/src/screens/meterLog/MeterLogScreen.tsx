@@ -91,11 +91,7 @@ function LogRow({
             title={locale.period(bill)}
             detail={readings ? `${describeReadings(readings, locale)}\n${rates}` : t("readings.none")}
             amount={readings ? quantity(totalUse(readings), unit) : DASH}
-            status={
-                <Text variant="caption" tone="muted">
-                    {locale.money(bill.amountMinor)}
-                </Text>
-            }
+            status={locale.money(bill.amountMinor)}
             onPress={() => openBill(bill.id)}
         >
             {marks ? (

@@ -2,7 +2,6 @@ import { isPaidAhead, type StatementLine } from "@splitter/ledger";
 import { describeBalance, joinFacts } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { Row } from "../../components/basics/Row";
-import { Text } from "../../components/basics/Text";
 import { useLocale } from "../../components/context/locale";
 import { useNames } from "../../components/context/names";
 import { CategoryBadge, PaymentBadge } from "../../components/ledger/Badges";
@@ -31,11 +30,7 @@ export function StatementLineRow({ line }: { line: StatementLine }): ReactElemen
             )}
             amount={locale.signedMoney(payment ? -amountMinor : amountMinor)}
             amountTone={payment ? "paid" : "plain"}
-            status={
-                <Text variant="caption" tone="muted">
-                    {balanceMinor < 0 ? balance : t("statement.balanceOf", { amount: balance })}
-                </Text>
-            }
+            status={balanceMinor < 0 ? balance : t("statement.balanceOf", { amount: balance })}
             onPress={() => openBill(bill.id)}
         />
     );

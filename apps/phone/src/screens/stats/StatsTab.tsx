@@ -68,11 +68,7 @@ function Comparison({
                     leading={<CategoryBadge category={category} />}
                     title={locale.categoryName(category)}
                     amount={locale.money(minor)}
-                    status={
-                        <Text variant="caption" tone="muted">
-                            {locale.percent(percentOf(minor, spending.spentMinor) ?? 0)}
-                        </Text>
-                    }
+                    status={locale.percent(percentOf(minor, spending.spentMinor) ?? 0)}
                 >
                     <View style={{ width: 96, marginTop: 4 }}>
                         <ProgressBar
