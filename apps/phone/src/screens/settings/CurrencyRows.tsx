@@ -84,13 +84,17 @@ export function CurrencyRows(): ReactElement {
             detail: t("settings.billLimit", { amount: money(LIMITS.amountMinor) }),
         };
     }
-    async function askWhich(minor: number, answers: Answer<Currency>[], chosen?: Currency): Promise<void> {
+    async function askWhich(
+        minor: number,
+        answers: Answer<Currency>[],
+        chosen?: Currency
+    ): Promise<Currency | undefined> {
         const answer = await ask<Currency | undefined>({
             title: t("settings.decimalsQuestion", { amount: locale.money(minor) }),
             answers,
             form: { chosen },
         });
-        if (answer?.value) await run(changeSettings(answer.value));
+        return answer?.value;
     }
 
     /** Stored amounts are never rewritten, so other decimals change how they read. There is no right guess. */
@@ -99,15 +103,16 @@ export function CurrencyRows(): ReactElement {
         if (code === currencyCode) return;
         const own = currencyOf(code);
         const minor = own.currencyDecimals === currencyDecimals ? null : await sampleAmount();
-        if (minor === null) await run(changeSettings(own));
-        else {
-            await askWhich(minor, [
-                answerFor({ currencyCode: code, currencyDecimals }, minor, (amount) =>
-                    t("settings.keepFigures", { amount })
-                ),
-                answerFor(own, minor, (amount) => t("settings.ownDecimals", { amount })),
-            ]);
-        }
+        const currency =
+            minor === null
+                ? own
+                : await askWhich(minor, [
+                      answerFor({ currencyCode: code, currencyDecimals }, minor, (amount) =>
+                          t("settings.keepFigures", { amount })
+                      ),
+                      answerFor(own, minor, (amount) => t("settings.ownDecimals", { amount })),
+                  ]);
+        if (currency) await run(changeSettings(currency));
     }
 
     async function chooseDecimals(): Promise<void> {
@@ -115,7 +120,10 @@ export function CurrencyRows(): ReactElement {
         const answers = Array.from(new Set([...USUAL_DECIMALS, currencyDecimals]), (decimals) =>
             answerFor({ currencyCode, currencyDecimals: decimals }, minor, String)
         );
-        await askWhich(minor, answers, answers.find(({ value }) => value.currencyDecimals === currencyDecimals)?.value);
+        const present = answers.find(({ value }) => value.currencyDecimals === currencyDecimals)?.value;
+        const chosen = await askWhich(minor, answers, present);
+        // Only the decimals: a change of currency may still have been on its way when this question opened.
+        if (chosen) await run(changeSettings({ currencyDecimals: chosen.currencyDecimals }));
     }
 
     return (
