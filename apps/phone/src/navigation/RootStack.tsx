@@ -8,8 +8,8 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useEffect, useMemo, useState } from "react";
 import { useTheme } from "react-native-paper";
-import { useLocale } from "../components/context/locale";
-import { OverlayHost } from "../components/overlay/Overlay";
+import { useLocale } from "../hooks/locale";
+import { OverlayHost } from "../components/ui/Overlay";
 import { onNotificationTap } from "../device/notifications";
 import { BackupScreen } from "../screens/backup/BackupScreen";
 import { BillScreen } from "../screens/bill/BillScreen";

@@ -6,10 +6,10 @@ import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from "r
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useColorScheme, View } from "react-native";
 import { PaperProvider } from "react-native-paper";
-import { Icon, type IconName } from "../components/basics/Icon";
-import { LocaleContext } from "../components/context/locale";
-import { APP_WIDTH, ColorsContext, darkTheme, lightTheme } from "../components/context/theme";
-import { TodayProvider } from "../components/context/today";
+import { Icon, type IconName } from "../components/ui/Icon";
+import { LocaleContext } from "../hooks/locale";
+import { APP_WIDTH, ColorsContext, darkTheme, lightTheme } from "../theme";
+import { TodayProvider } from "../hooks/today";
 import { applySystemLook } from "../device/systemLook";
 
 const PAPER_SETTINGS = {

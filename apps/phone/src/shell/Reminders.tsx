@@ -2,9 +2,9 @@ import { dueOnBill, REMINDER_HOUR, wantedReminders } from "@splitter/ledger";
 import { localDay, localTime } from "@splitter/locale";
 import { selectSettings, selectUnpaidBills } from "@splitter/state";
 import { useEffect } from "react";
-import { useLocale } from "../components/context/locale";
-import { useNames } from "../components/context/names";
-import { useLedger } from "../components/context/store";
+import { useLocale } from "../hooks/locale";
+import { useNames } from "../hooks/names";
+import { useLedger } from "../hooks/store";
 import { nowAndOnForeground } from "../device/foreground";
 import { alignNotifications } from "../device/notifications";
 

@@ -1,6 +1,6 @@
 import { billRefusal } from "../bills/billRules";
-import type { Bill, Change, Directory } from "../core/records";
-import type { BillRow, PaymentRow, ShareRow } from "../core/tables";
+import type { Bill, Change, Directory } from "../records";
+import type { BillRow, PaymentRow, ShareRow } from "../records/tables";
 import { type BackupTable, InvalidBackup } from "./faults";
 
 interface FileTables extends Directory {

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { billFieldsSchema } from "../bills/billRules";
-import { dayField, idField, percentField, readingField, shareField, textUpTo } from "../core/fields";
+import { dayField, idField, percentField, readingField, shareField, textUpTo } from "../records/fields";
 import { LIMITS, PERCENT_DECIMALS, READING_DECIMALS } from "../core/limits";
 import { categoryTermsSchema } from "../directory/categories";
 import { householdTermsSchema } from "../directory/households";

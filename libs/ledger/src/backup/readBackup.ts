@@ -1,9 +1,9 @@
 import type * as z from "zod";
 import { readingPair } from "../bills/readings";
 import { startMonthOn } from "../calendar/periods";
-import { refusalOf } from "../core/fields";
-import type { Household, Instant, ReadingPair, Snapshot } from "../core/records";
-import { type BillRow, fromTables } from "../core/tables";
+import { refusalOf } from "../records/fields";
+import type { Household, Instant, ReadingPair, Snapshot } from "../records";
+import { type BillRow, fromTables } from "../records/tables";
 import { backedUpAt } from "../preferences/settings";
 import { checkBills, checkReferences } from "./consistency";
 import { type BackupFault, type BackupTable, InvalidBackup, type RowPlace } from "./faults";

@@ -1,8 +1,8 @@
 import * as z from "zod";
 import { consumptionOf } from "../bills/readings";
 import { PERCENT_DECIMALS, READING_DECIMALS } from "../core/limits";
-import type { Instant, Snapshot } from "../core/records";
-import { type BillRow, toTables } from "../core/tables";
+import type { Instant, Snapshot } from "../records";
+import { type BillRow, toTables } from "../records/tables";
 import { BACKUP_FORMAT, changeRow, memberRow, settingsRow } from "./format";
 
 const inUnits = (thousandths: number): number => thousandths / 10 ** READING_DECIMALS;

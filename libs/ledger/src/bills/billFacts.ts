@@ -1,6 +1,6 @@
 import { findById } from "../core/lists";
 import { accept, type Outcome, type Refusal, refuse, type Stamp } from "../core/outcome";
-import type { Bill, BillFacts, Directory } from "../core/records";
+import type { Bill, BillFacts, Directory } from "../records";
 import { billRefusal } from "./billRules";
 import { allotmentsOf, overpaidRefusal } from "./split";
 import { shareOf } from "./standing";

@@ -1,8 +1,8 @@
 import { differenceOf, recordChange } from "../changes/record";
-import { whenValid } from "../core/fields";
+import { whenValid } from "../records/fields";
 import { findById } from "../core/lists";
 import { accept, type Outcome, type Refusal, refuse, type Stamp } from "../core/outcome";
-import type { Bill, BillFacts, Directory, Instant } from "../core/records";
+import type { Bill, BillFacts, Directory, Instant } from "../records";
 import { factsOf, planStoring, withFacts } from "./billFacts";
 import { type BillTerms, billTermsSchema } from "./billRules";
 import { withOpeningReading } from "./readings";

@@ -1,8 +1,8 @@
 import * as z from "zod";
 import { sumOf } from "../core/arithmetic";
-import { amountField, dayField, idField, noteField, readingField, shareField } from "../core/fields";
+import { amountField, dayField, idField, noteField, readingField, shareField } from "../records/fields";
 import type { Refusal } from "../core/outcome";
-import type { Bill, BillFields, Period } from "../core/records";
+import type { Bill, BillFields, Period } from "../records";
 import { readingsRefusal } from "./readings";
 import { overpaidRefusal, type SplitPart } from "./split";
 

@@ -1,6 +1,6 @@
 import { dayCount } from "../calendar/days";
 import { scaleRounded } from "../core/arithmetic";
-import type { Bill } from "../core/records";
+import type { Bill } from "../records";
 import { totalUse } from "./readings";
 
 export interface Comparison {

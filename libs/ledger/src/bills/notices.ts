@@ -1,5 +1,5 @@
 import { gapBetween } from "../calendar/periods";
-import type { Bill, Period, Readings } from "../core/records";
+import type { Bill, Period, Readings } from "../records";
 import { dailyUse, openingReading } from "./readings";
 import { lastReadingBy } from "./series";
 

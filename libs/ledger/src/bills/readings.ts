@@ -2,7 +2,7 @@ import { dayCount } from "../calendar/days";
 import { scaleRounded } from "../core/arithmetic";
 import { READING_DECIMALS } from "../core/limits";
 import type { Refusal } from "../core/outcome";
-import type { Bill, Period, ReadingPair, Readings } from "../core/records";
+import type { Bill, Period, ReadingPair, Readings } from "../records";
 
 /** A unit price has this many more decimals than the currency. */
 export const UNIT_COST_EXTRA_DECIMALS = 2;

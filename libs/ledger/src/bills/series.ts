@@ -1,5 +1,5 @@
 import { daysBetween, monthOf, shiftDay } from "../calendar/days";
-import type { Bill, Day } from "../core/records";
+import type { Bill, Day } from "../records";
 import { compareText } from "../core/text";
 import { openingReading, readingsRefusal, withOpeningReading } from "./readings";
 

@@ -1,7 +1,7 @@
 import { scaleDown, sumOf } from "../core/arithmetic";
 import { WHOLE_PERCENT } from "../core/limits";
 import type { Overpayment, Refusal } from "../core/outcome";
-import type { Allotment, Bill, SplitMethod } from "../core/records";
+import type { Allotment, Bill, SplitMethod } from "../records";
 import { paidOnShare } from "./standing";
 
 export interface SplitPart {

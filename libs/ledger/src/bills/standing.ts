@@ -1,5 +1,5 @@
 import { sumOf } from "../core/arithmetic";
-import type { Bill, Day, PaymentStatus, Share } from "../core/records";
+import type { Bill, Day, PaymentStatus, Share } from "../records";
 
 export function paidOnShare(share: Share): number {
     // A plain loop: this runs for every share of a history, and a callback or an iterator costs more than the sum.

@@ -1,4 +1,4 @@
-import type { Bill, Change, Day, Instant, Payment } from "../core/records";
+import type { Bill, Change, Day, Instant, Payment } from "../records";
 import { compareText } from "../core/text";
 
 export type TimelineEvent = { key: string; day: Day } & (

@@ -1,5 +1,5 @@
 import { DateTime } from "luxon";
-import type { Day, Month, Period } from "../core/records";
+import type { Day, Month, Period } from "../records";
 
 export interface DayRange {
     from?: Day | null;

@@ -1,4 +1,4 @@
-import type { Day, Household, Period } from "../core/records";
+import type { Day, Household, Period } from "../records";
 import { dayCount, dayNumberOf, daysBetween, monthNumberOf, shiftDay, toDay, yearOf } from "./days";
 
 type Cycle = Pick<Household, "cycleStartDay" | "cycleLength" | "cycleStartMonth">;

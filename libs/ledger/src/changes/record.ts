@@ -1,7 +1,7 @@
 import { dequal } from "dequal/lite";
 import { findById } from "../core/lists";
 import type { Stamp } from "../core/outcome";
-import type { Bill, Change, ChangeDetail, Directory } from "../core/records";
+import type { Bill, Change, ChangeDetail, Directory } from "../records";
 
 /** The old and new values of only those fields that differ, or null if none does. */
 export function differenceOf<Fields extends object>(

@@ -2,7 +2,7 @@ import { factsOf, planStoring, withFacts } from "../bills/billFacts";
 import { shareOf } from "../bills/standing";
 import { findById, withItem } from "../core/lists";
 import { accept, type Outcome, refuse, type Stamp } from "../core/outcome";
-import type { Bill, Change, Directory, Payment } from "../core/records";
+import type { Bill, Change, Directory, Payment } from "../records";
 import { fitRefusal, withPayment } from "../payments/paymentPlans";
 
 function editedThing({ billId, detail }: Change): string | null {

@@ -1,4 +1,4 @@
-import type { Bill, Category, Change, Household, Instant, Member, Settings } from "./records";
+import type { Bill, Category, Change, Household, Instant, Member, Settings } from "../records";
 
 export interface Overpayment {
     memberId: string;

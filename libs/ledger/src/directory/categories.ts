@@ -1,9 +1,9 @@
 import * as z from "zod";
-import { requiredText, textUpTo, whenValid } from "../core/fields";
+import { requiredText, textUpTo, whenValid } from "../records/fields";
 import { LIMITS } from "../core/limits";
 import { findById } from "../core/lists";
 import { accept, type Outcome, refuse } from "../core/outcome";
-import type { Category, Directory } from "../core/records";
+import type { Category, Directory } from "../records";
 
 export const categoryTermsSchema = z.object({
     name: requiredText(LIMITS.categoryName),

@@ -1,9 +1,9 @@
 import * as z from "zod";
-import { optionalText, requiredText, whenValid, wholeNumber } from "../core/fields";
+import { optionalText, requiredText, whenValid, wholeNumber } from "../records/fields";
 import { LIMITS } from "../core/limits";
 import { findById } from "../core/lists";
 import { accept, type Outcome, type Stamp } from "../core/outcome";
-import type { Directory } from "../core/records";
+import type { Directory } from "../records";
 
 export const householdTermsSchema = z.object({
     name: requiredText(LIMITS.householdName),

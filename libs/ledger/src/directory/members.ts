@@ -1,9 +1,9 @@
 import * as z from "zod";
-import { noteField, percentField, requiredText, whenValid } from "../core/fields";
+import { noteField, percentField, requiredText, whenValid } from "../records/fields";
 import { LIMITS } from "../core/limits";
 import { findById } from "../core/lists";
 import { accept, type Outcome, refuse, type Stamp } from "../core/outcome";
-import type { Directory, Member } from "../core/records";
+import type { Directory, Member } from "../records";
 
 export const memberTermsSchema = z.object({
     name: requiredText(LIMITS.memberName),

@@ -1,5 +1,5 @@
 import { dueOnBill, isOverdue, paidOnShare } from "../bills/standing";
-import type { Bill, Day } from "../core/records";
+import type { Bill, Day } from "../records";
 
 export interface Balance {
     chargedMinor: number;

@@ -1,7 +1,7 @@
 import { newestFirst } from "../bills/series";
 import { dueOnBill } from "../bills/standing";
 import { groupBy } from "../core/lists";
-import type { Bill, Day, Payment, Share } from "../core/records";
+import type { Bill, Day, Payment, Share } from "../records";
 import { compareText, foldText } from "../core/text";
 
 interface EntryBase {

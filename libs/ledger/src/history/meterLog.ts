@@ -1,6 +1,6 @@
 import { dailyUse, openingReading } from "../bills/readings";
 import { gapBetween } from "../calendar/periods";
-import type { Bill } from "../core/records";
+import type { Bill } from "../records";
 
 export interface MeterLogLine {
     bill: Bill;

@@ -1,7 +1,7 @@
 import { newestFirst } from "../bills/series";
 import { monthOf } from "../calendar/days";
 import { groupBy } from "../core/lists";
-import type { Bill, Month } from "../core/records";
+import type { Bill, Month } from "../records";
 import { compareText } from "../core/text";
 
 /** A bill belongs to the month in which its period ends. Months and their bills are newest first. */

@@ -1,7 +1,7 @@
 import { dueOnBill, dueOnShare, isOverdue, shareOf, statusOf } from "../bills/standing";
 import { type DayRange, inRange, monthOf } from "../calendar/days";
 import { sumOf } from "../core/arithmetic";
-import type { Bill, Day, Month, PaymentStatus } from "../core/records";
+import type { Bill, Day, Month, PaymentStatus } from "../records";
 import { compareText } from "../core/text";
 import type { BillEntry, HistoryEntry, HistoryIndex, PaymentEntry, PaymentPart } from "./entries";
 import { type SearchContext, searchTest } from "./search";

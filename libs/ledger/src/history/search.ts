@@ -1,5 +1,5 @@
 import { foldText } from "../core/text";
-import type { Bill } from "../core/records";
+import type { Bill } from "../records";
 import type { HistoryEntry } from "./entries";
 
 interface Named {

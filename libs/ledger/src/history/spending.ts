@@ -3,7 +3,7 @@ import { monthNumberOf, monthOf, shiftMonth, toMonth, yearOf } from "../calendar
 import { scaleRounded, sumOf } from "../core/arithmetic";
 import { WHOLE_PERCENT } from "../core/limits";
 import { groupBy } from "../core/lists";
-import type { Bill, Month } from "../core/records";
+import type { Bill, Month } from "../records";
 
 export interface CategorySpending {
     spentMinor: number;

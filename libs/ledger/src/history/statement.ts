@@ -1,6 +1,6 @@
 import { shareOf } from "../bills/standing";
 import type { DayRange } from "../calendar/days";
-import type { Bill, Day, Payment } from "../core/records";
+import type { Bill, Day, Payment } from "../records";
 import { compareText } from "../core/text";
 
 export interface StatementLine {

@@ -1,10 +1,10 @@
 import * as z from "zod";
 import { dueOnShare } from "../bills/standing";
 import { differenceOf, recordChange } from "../changes/record";
-import { amountField, dayField, noteField, whenValid } from "../core/fields";
+import { amountField, dayField, noteField, whenValid } from "../records/fields";
 import { findById, withItem } from "../core/lists";
 import { accept, type Outcome, type Refusal, refuse, type Stamp } from "../core/outcome";
-import type { Bill, Day, Directory, Payment, PaymentTerms, Share } from "../core/records";
+import type { Bill, Day, Directory, Payment, PaymentTerms, Share } from "../records";
 
 export const paymentTermsSchema = z.object({ amountMinor: amountField, paidOn: dayField, note: noteField });
 

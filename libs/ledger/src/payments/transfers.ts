@@ -1,9 +1,9 @@
 import { newestFirst } from "../bills/series";
 import { dueOnShare, shareOf } from "../bills/standing";
 import { sumOf } from "../core/arithmetic";
-import { transferAmountField, whenValid } from "../core/fields";
+import { transferAmountField, whenValid } from "../records/fields";
 import { accept, type Outcome, refuse, type Stamp } from "../core/outcome";
-import type { Bill, PaymentTerms, Share } from "../core/records";
+import type { Bill, PaymentTerms, Share } from "../records";
 import { compareText } from "../core/text";
 import { overDueRefusal, paymentTermsSchema, withPayment } from "./paymentPlans";
 

@@ -1,6 +1,6 @@
 import { dueOnBill } from "../bills/standing";
 import { shiftDay } from "../calendar/days";
-import type { Bill, Day, Settings } from "../core/records";
+import type { Bill, Day, Settings } from "../records";
 import { compareText } from "../core/text";
 
 export const REMINDER_HOUR = 9;

@@ -1,8 +1,8 @@
 import * as z from "zod";
-import { whenValid, wholeNumber } from "../core/fields";
+import { whenValid, wholeNumber } from "../records/fields";
 import { LIMITS } from "../core/limits";
 import { accept, type Outcome } from "../core/outcome";
-import type { Instant, Settings } from "../core/records";
+import type { Instant, Settings } from "../records";
 
 const NUDGE_AFTER_MS = 60 * 86_400_000;
 

@@ -2,7 +2,7 @@ import type { BillTerms } from "../bills/billRules";
 import { allot, partsOf } from "../bills/split";
 import { rangeOfMonths } from "../calendar/days";
 import type { Stamp } from "../core/outcome";
-import type { Bill, Directory, Household, Member, Month, Payment, Readings, Snapshot } from "../core/records";
+import type { Bill, Directory, Household, Member, Month, Payment, Readings, Snapshot } from "../records";
 import { seedCategories } from "../directory/categories";
 import { defaultSettings } from "../preferences/settings";
 

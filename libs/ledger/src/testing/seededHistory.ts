@@ -2,7 +2,7 @@ import { unsafeUniformIntDistribution, xoroshiro128plus } from "pure-rand";
 import { allot, scaleToWhole, spread } from "../bills/split";
 import { rangeOfMonths, shiftDay, shiftMonth } from "../calendar/days";
 import { scaleRounded } from "../core/arithmetic";
-import type { Bill, Category, Member, Month, Payment, Snapshot, SplitMethod } from "../core/records";
+import type { Bill, Category, Member, Month, Payment, Snapshot, SplitMethod } from "../records";
 import { seedCategories } from "../directory/categories";
 import { ana, flat, snapshotOf } from "./builders";
 

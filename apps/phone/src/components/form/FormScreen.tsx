@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "../../device/keyboard";
-import { Button } from "../basics/Button";
-import { Text } from "../basics/Text";
-import { useLocale } from "../context/locale";
-import { GUTTER } from "../context/theme";
-import { Screen } from "../Screen";
+import { Button } from "../ui/Button";
+import { Text } from "../ui/Text";
+import { useLocale } from "../../hooks/locale";
+import { GUTTER } from "../../theme";
+import { Screen } from "../ui/Screen";
 import { SaveFailure } from "./SaveFailure";
 import type { Saving } from "./useSaving";
 

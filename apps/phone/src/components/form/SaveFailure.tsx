@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Button } from "../basics/Button";
-import { layout } from "../basics/layout";
-import { Notice } from "../basics/Notice";
-import { useLocale } from "../context/locale";
-import { useNames } from "../context/names";
+import { Button } from "../ui/Button";
+import { layout } from "../ui/layout";
+import { Notice } from "../ui/Notice";
+import { useLocale } from "../../hooks/locale";
+import { useNames } from "../../hooks/names";
 import type { Saving } from "./useSaving";
 
 export function SaveFailure({ saving: { refusal, submit } }: { saving: Saving }): ReactElement | null {

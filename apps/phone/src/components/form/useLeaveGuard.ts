@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { askBeforeExit } from "../../device/pageExit";
-import { useLocale } from "../context/locale";
-import { useQuestions } from "../overlay/Questions";
+import { useLocale } from "../../hooks/locale";
+import { useQuestions } from "../ui/Questions";
 
 export function useDiscardQuestion(): () => Promise<boolean> {
     const { t } = useLocale();

@@ -2,15 +2,15 @@ import { type Bill, dueOnBill } from "@splitter/ledger";
 import { describeDeadline } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Figures } from "../../components/basics/Figures";
-import { Icon } from "../../components/basics/Icon";
-import { layout } from "../../components/basics/layout";
-import { ProgressBar } from "../../components/basics/ProgressBar";
-import { Text } from "../../components/basics/Text";
-import { useLocale } from "../../components/context/locale";
-import { useColors } from "../../components/context/theme";
-import { useToday } from "../../components/context/today";
-import { toneOf } from "../../components/ledger/BillRow";
+import { Figures } from "../../components/ui/Figures";
+import { Icon } from "../../components/ui/Icon";
+import { layout } from "../../components/ui/layout";
+import { ProgressBar } from "../../components/ui/ProgressBar";
+import { Text } from "../../components/ui/Text";
+import { useLocale } from "../../hooks/locale";
+import { useColors } from "../../theme";
+import { useToday } from "../../hooks/today";
+import { toneOf } from "../../components/bills/BillRow";
 
 export function Summary({ bill }: { bill: Bill }): ReactElement {
     const locale = useLocale();

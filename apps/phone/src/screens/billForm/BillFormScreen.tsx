@@ -1,12 +1,12 @@
 import { findById } from "@splitter/ledger";
 import { selectBills, selectCategories, selectHistoryIsRead, selectHousehold, selectMembersOf } from "@splitter/state";
 import { type ReactElement, useMemo } from "react";
-import { Button } from "../../components/basics/Button";
-import { EmptyState } from "../../components/basics/EmptyState";
-import { useLocale } from "../../components/context/locale";
-import { useLedger } from "../../components/context/store";
-import { NotFound, WithHistory } from "../../components/Loading";
-import { Screen } from "../../components/Screen";
+import { Button } from "../../components/ui/Button";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { useLocale } from "../../hooks/locale";
+import { useLedger } from "../../hooks/store";
+import { NotFound, WithHistory } from "../../components/bills/Loading";
+import { Screen } from "../../components/ui/Screen";
 import type { ScreenProps } from "../../navigation/routes";
 import { NoMembers } from "../household/NoMembers";
 import { BillEditor } from "./BillEditor";

@@ -2,16 +2,16 @@ import type { Category } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
 import { archiveCategory, deleteCategory, selectCategories } from "@splitter/state";
 import type { ReactElement } from "react";
-import { AddButton } from "../../components/basics/AddButton";
-import { IconAction } from "../../components/basics/Button";
-import { EmptyState } from "../../components/basics/EmptyState";
-import { ScrollPage } from "../../components/basics/layout";
-import { Row } from "../../components/basics/Row";
-import { useLocale } from "../../components/context/locale";
-import { useLedger } from "../../components/context/store";
-import { CategoryBadge } from "../../components/ledger/Badges";
-import { useRecordMenu } from "../../components/ledger/useRecordMenu";
-import { Screen } from "../../components/Screen";
+import { AddButton } from "../../components/ui/AddButton";
+import { IconAction } from "../../components/ui/Button";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { ScrollPage } from "../../components/ui/layout";
+import { Row } from "../../components/ui/Row";
+import { useLocale } from "../../hooks/locale";
+import { useLedger } from "../../hooks/store";
+import { CategoryBadge } from "../../components/bills/Badges";
+import { useRecordMenu } from "../../hooks/useRecordMenu";
+import { Screen } from "../../components/ui/Screen";
 import type { ScreenProps } from "../../navigation/routes";
 
 export function CategoriesScreen({ navigation }: ScreenProps<"Categories">): ReactElement {

@@ -1,13 +1,13 @@
 import type { HistoryFilter } from "@splitter/ledger";
 import { selectBilledCategories, selectHouseholds, selectMembersOf } from "@splitter/state";
 import { memo, type ReactElement } from "react";
-import { ChipRow } from "../../components/basics/Chip";
-import { useLocale } from "../../components/context/locale";
-import { useNames } from "../../components/context/names";
-import { useLedger } from "../../components/context/store";
-import { ChoiceChip } from "../../components/ledger/ChoiceChip";
-import { DateRangeChip } from "../../components/ledger/DateRange";
-import type { Answer } from "../../components/overlay/Questions";
+import { ChipRow } from "../../components/ui/Chip";
+import { useLocale } from "../../hooks/locale";
+import { useNames } from "../../hooks/names";
+import { useLedger } from "../../hooks/store";
+import { ChoiceChip } from "../../components/ui/ChoiceChip";
+import { DateRangeChip } from "../../components/form/DateRange";
+import type { Answer } from "../../components/ui/Questions";
 
 export type Filter = Omit<HistoryFilter, "text"> & { householdId?: string };
 

@@ -3,13 +3,13 @@ import { groupBy } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
 import { selectBills } from "@splitter/state";
 import type { ReactElement } from "react";
-import { EmptyState } from "../../components/basics/EmptyState";
-import { ScrollPage } from "../../components/basics/layout";
-import { Row } from "../../components/basics/Row";
-import { useLocale } from "../../components/context/locale";
-import { useNames } from "../../components/context/names";
-import { useLedger } from "../../components/context/store";
-import { CategoryBadge } from "../../components/ledger/Badges";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { ScrollPage } from "../../components/ui/layout";
+import { Row } from "../../components/ui/Row";
+import { useLocale } from "../../hooks/locale";
+import { useNames } from "../../hooks/names";
+import { useLedger } from "../../hooks/store";
+import { CategoryBadge } from "../../components/bills/Badges";
 
 export function MetersView({ householdId: shownId }: { householdId: string | undefined }): ReactElement {
     const locale = useLocale();

@@ -3,11 +3,11 @@ import { joinFacts } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Divider } from "react-native-paper";
-import { Button } from "../../components/basics/Button";
-import { Figures } from "../../components/basics/Figures";
-import { layout } from "../../components/basics/layout";
-import { Text } from "../../components/basics/Text";
-import { useLocale } from "../../components/context/locale";
+import { Button } from "../../components/ui/Button";
+import { Figures } from "../../components/ui/Figures";
+import { layout } from "../../components/ui/layout";
+import { Text } from "../../components/ui/Text";
+import { useLocale } from "../../hooks/locale";
 
 interface Props {
     totals: HistoryTotals;

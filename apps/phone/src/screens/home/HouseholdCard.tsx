@@ -2,14 +2,14 @@ import { arrearsOf, type Household } from "@splitter/ledger";
 import { selectMembersOf, selectUnpaidBills } from "@splitter/state";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { layout } from "../../components/basics/layout";
-import { Tappable } from "../../components/basics/Tappable";
-import { Text } from "../../components/basics/Text";
-import { useLocale } from "../../components/context/locale";
-import { useLedger } from "../../components/context/store";
-import { GUTTER, useColors } from "../../components/context/theme";
-import { useToday } from "../../components/context/today";
-import { IconBadge } from "../../components/ledger/Badges";
+import { layout } from "../../components/ui/layout";
+import { Tappable } from "../../components/ui/Tappable";
+import { Text } from "../../components/ui/Text";
+import { useLocale } from "../../hooks/locale";
+import { useLedger } from "../../hooks/store";
+import { GUTTER, useColors } from "../../theme";
+import { useToday } from "../../hooks/today";
+import { IconBadge } from "../../components/bills/Badges";
 
 export function HouseholdCard({ household, onPress }: { household: Household; onPress: () => void }): ReactElement {
     const { t, money } = useLocale();

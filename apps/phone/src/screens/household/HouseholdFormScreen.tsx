@@ -4,18 +4,18 @@ import { deleteHousehold, saveHousehold, selectHousehold } from "@splitter/state
 import { type ReactElement, useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { IconAction } from "../../components/basics/Button";
-import { Segments } from "../../components/basics/Segments";
-import { Text } from "../../components/basics/Text";
-import { useLocale } from "../../components/context/locale";
-import { useLedger, useLedgerDispatch } from "../../components/context/store";
-import { useToday } from "../../components/context/today";
+import { IconAction } from "../../components/ui/Button";
+import { Segments } from "../../components/ui/Segments";
+import { Text } from "../../components/ui/Text";
+import { useLocale } from "../../hooks/locale";
+import { useLedger, useLedgerDispatch } from "../../hooks/store";
+import { useToday } from "../../hooks/today";
 import { Field } from "../../components/form/Field";
 import { FormScreen } from "../../components/form/FormScreen";
 import { useLeaveGuard } from "../../components/form/useLeaveGuard";
 import { useSaving } from "../../components/form/useSaving";
-import { useQuestions } from "../../components/overlay/Questions";
-import { useWrite } from "../../components/useWrite";
+import { useQuestions } from "../../components/ui/Questions";
+import { useWrite } from "../../hooks/useWrite";
 import { newId } from "../../device/identity";
 import type { ScreenProps } from "../../navigation/routes";
 

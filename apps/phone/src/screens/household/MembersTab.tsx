@@ -3,16 +3,16 @@ import type { Member } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
 import { archiveMember, deleteMember, selectMembersOf, selectOpenBalances } from "@splitter/state";
 import { type ReactElement, useState } from "react";
-import { AddButton } from "../../components/basics/AddButton";
-import { Button, IconAction } from "../../components/basics/Button";
-import { ScrollPage } from "../../components/basics/layout";
-import { Row } from "../../components/basics/Row";
-import { Text } from "../../components/basics/Text";
-import { useLocale } from "../../components/context/locale";
-import { useLedger } from "../../components/context/store";
-import { MemberBadge } from "../../components/ledger/Badges";
-import { SettleSheet } from "../../components/ledger/SettleSheet";
-import { useRecordMenu } from "../../components/ledger/useRecordMenu";
+import { AddButton } from "../../components/ui/AddButton";
+import { Button, IconAction } from "../../components/ui/Button";
+import { ScrollPage } from "../../components/ui/layout";
+import { Row } from "../../components/ui/Row";
+import { Text } from "../../components/ui/Text";
+import { useLocale } from "../../hooks/locale";
+import { useLedger } from "../../hooks/store";
+import { MemberBadge } from "../../components/bills/Badges";
+import { SettleSheet } from "../../components/payments/SettleSheet";
+import { useRecordMenu } from "../../hooks/useRecordMenu";
 import { NoMembers } from "./NoMembers";
 
 function useMemberMenu(): (member: Member) => Promise<void> {

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Button } from "../../components/basics/Button";
-import { EmptyState } from "../../components/basics/EmptyState";
-import { useLocale } from "../../components/context/locale";
+import { Button } from "../../components/ui/Button";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { useLocale } from "../../hooks/locale";
 
 export function NoMembers({ householdId }: { householdId: string }): ReactElement {
     const { t } = useLocale();

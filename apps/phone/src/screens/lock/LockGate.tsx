@@ -1,13 +1,13 @@
 import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
-import { Button } from "../../components/basics/Button";
-import { EmptyState } from "../../components/basics/EmptyState";
-import { layout } from "../../components/basics/layout";
-import { CoveredContext } from "../../components/context/covered";
-import { useLocale } from "../../components/context/locale";
-import { useLedger } from "../../components/context/store";
-import { useColors } from "../../components/context/theme";
-import { Backstage, HardwareBack } from "../../components/overlay/Overlay";
+import { Button } from "../../components/ui/Button";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { layout } from "../../components/ui/layout";
+import { CoveredContext } from "../../hooks/covered";
+import { useLocale } from "../../hooks/locale";
+import { useLedger } from "../../hooks/store";
+import { useColors } from "../../theme";
+import { Backstage, HardwareBack } from "../../components/ui/Overlay";
 import { hideInSwitcher } from "../../device/switcherPrivacy";
 import { useLock } from "./useLock";
 

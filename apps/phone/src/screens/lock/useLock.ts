@@ -1,7 +1,7 @@
 import { locksOnReturn } from "@splitter/ledger";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { AppState } from "react-native";
-import { useLocale } from "../../components/context/locale";
+import { useLocale } from "../../hooks/locale";
 import { checkOwner } from "../../device/ownerCheck";
 
 interface Lock {

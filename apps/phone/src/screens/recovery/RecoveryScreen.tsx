@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { Button } from "../../components/basics/Button";
-import { EmptyState } from "../../components/basics/EmptyState";
-import { layout, ScrollPage } from "../../components/basics/layout";
-import { useLocale } from "../../components/context/locale";
-import { OverlayHost } from "../../components/overlay/Overlay";
+import { Button } from "../../components/ui/Button";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { layout, ScrollPage } from "../../components/ui/layout";
+import { useLocale } from "../../hooks/locale";
+import { OverlayHost } from "../../components/ui/Overlay";
 import { type Restore, RestoreSection } from "../backup/RestoreSection";
 
 export type LaunchProblem = "unreadable" | "newer" | "elsewhere";

@@ -4,20 +4,20 @@ import { selectBilledCategories, selectBills, selectHouseholds, selectMembersOf 
 import { type ReactElement, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { Button } from "../../components/basics/Button";
-import { CheckRow } from "../../components/basics/CheckRow";
-import { EmptyState } from "../../components/basics/EmptyState";
-import { Notice } from "../../components/basics/Notice";
-import { Text } from "../../components/basics/Text";
-import { useLocale } from "../../components/context/locale";
-import { useLedger } from "../../components/context/store";
-import { useToday } from "../../components/context/today";
+import { Button } from "../../components/ui/Button";
+import { CheckRow } from "../../components/ui/CheckRow";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { Notice } from "../../components/ui/Notice";
+import { Text } from "../../components/ui/Text";
+import { useLocale } from "../../hooks/locale";
+import { useLedger } from "../../hooks/store";
+import { useToday } from "../../hooks/today";
 import { FormHeading, FormPage } from "../../components/form/FormScreen";
 import { PickerField } from "../../components/form/PickerField";
-import { RangeFields, type RangeTexts, readRange, writeRange } from "../../components/ledger/DateRange";
-import { usePdfSharing } from "../../components/ledger/usePdfSharing";
-import { WithHistory } from "../../components/Loading";
-import { Screen } from "../../components/Screen";
+import { RangeFields, type RangeTexts, readRange, writeRange } from "../../components/form/DateRange";
+import { usePdfSharing } from "../../hooks/usePdfSharing";
+import { WithHistory } from "../../components/bills/Loading";
+import { Screen } from "../../components/ui/Screen";
 import type { ScreenProps } from "../../navigation/routes";
 
 function ReportOptions({ household }: { household: Household }): ReactElement {

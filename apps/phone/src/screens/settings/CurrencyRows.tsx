@@ -3,15 +3,15 @@ import { createLocale, currencyLabel, currencyOf, findCurrencies } from "@splitt
 import { changeSettings, findSampleAmount } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
 import { Divider, TextInput } from "react-native-paper";
-import { Button } from "../../components/basics/Button";
-import { Row } from "../../components/basics/Row";
-import { Text } from "../../components/basics/Text";
-import { useLocale } from "../../components/context/locale";
-import { useLedgerDispatch } from "../../components/context/store";
+import { Button } from "../../components/ui/Button";
+import { Row } from "../../components/ui/Row";
+import { Text } from "../../components/ui/Text";
+import { useLocale } from "../../hooks/locale";
+import { useLedgerDispatch } from "../../hooks/store";
 import { PickerField } from "../../components/form/PickerField";
-import { Dialog } from "../../components/overlay/Dialog";
-import { type Answer, useQuestions } from "../../components/overlay/Questions";
-import { useWrite } from "../../components/useWrite";
+import { Dialog } from "../../components/ui/Dialog";
+import { type Answer, useQuestions } from "../../components/ui/Questions";
+import { useWrite } from "../../hooks/useWrite";
 
 const USUAL_DECIMALS = [0, 2, 3];
 /** Shown when there is no bill to take an amount from. */

@@ -2,12 +2,12 @@ import { LIMITS } from "@splitter/ledger";
 import { changeSettings, selectSettings } from "@splitter/state";
 import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
-import { Button } from "../../components/basics/Button";
-import { layout } from "../../components/basics/layout";
-import { useLocale } from "../../components/context/locale";
-import { useLedger } from "../../components/context/store";
+import { Button } from "../../components/ui/Button";
+import { layout } from "../../components/ui/layout";
+import { useLocale } from "../../hooks/locale";
+import { useLedger } from "../../hooks/store";
 import { PickerField } from "../../components/form/PickerField";
-import { useWrite } from "../../components/useWrite";
+import { useWrite } from "../../hooks/useWrite";
 import { nowAndOnForeground } from "../../device/foreground";
 import {
     askForNotifications,

@@ -1,11 +1,11 @@
 import { isPaidAhead, type StatementLine } from "@splitter/ledger";
 import { describeBalance, joinFacts } from "@splitter/locale";
 import type { ReactElement } from "react";
-import { Row } from "../../components/basics/Row";
-import { useLocale } from "../../components/context/locale";
-import { useNames } from "../../components/context/names";
-import { CategoryBadge, PaymentBadge } from "../../components/ledger/Badges";
-import { useOpenBill } from "../../components/ledger/useOpenBill";
+import { Row } from "../../components/ui/Row";
+import { useLocale } from "../../hooks/locale";
+import { useNames } from "../../hooks/names";
+import { CategoryBadge, PaymentBadge } from "../../components/bills/Badges";
+import { useOpenBill } from "../../hooks/useOpenBill";
 
 export function StatementLineRow({ line }: { line: StatementLine }): ReactElement {
     const locale = useLocale();

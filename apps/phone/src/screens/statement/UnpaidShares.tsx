@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Member, OpenShare } from "@splitter/ledger";
 import type { ReactElement } from "react";
-import { Button } from "../../components/basics/Button";
-import { Section } from "../../components/basics/layout";
-import { useLocale } from "../../components/context/locale";
-import { BillRow } from "../../components/ledger/BillRow";
+import { Button } from "../../components/ui/Button";
+import { Section } from "../../components/ui/layout";
+import { useLocale } from "../../hooks/locale";
+import { BillRow } from "../../components/bills/BillRow";
 
 const MOST_ROWS = 6;
 

@@ -1,0 +1,60 @@
+import { type Bill, isOverdue, statusOf, totalUse } from "@splitter/ledger";
+import { joinFacts } from "@splitter/locale";
+import type { ReactElement } from "react";
+import { Row } from "../ui/Row";
+import { Text, type Tone } from "../ui/Text";
+import { useLocale } from "../../hooks/locale";
+import { useNames } from "../../hooks/names";
+import { useToday } from "../../hooks/today";
+import { CategoryBadge } from "./Badges";
+import { useOpenBill } from "../../hooks/useOpenBill";
+
+export function toneOf(bill: Bill, dueMinor: number, today: string): Tone {
+    if (dueMinor === 0) return "paid";
+    return isOverdue(bill, dueMinor, today) ? "danger" : "muted";
+}
+
+interface Props {
+    bill: Bill;
+    /** The whole bill's figures, or one member's. */
+    amountMinor: number;
+    dueMinor: number;
+    /** Left out where a heading gives the dates. */
+    showsPeriod?: boolean;
+    householdName?: string;
+}
+
+export function BillRow({ bill, amountMinor, dueMinor, showsPeriod = true, householdName }: Props): ReactElement {
+    const locale = useLocale();
+    const { t, money } = locale;
+    const today = useToday();
+    const openBill = useOpenBill();
+    const category = useNames().category(bill.categoryId);
+    const tone = toneOf(bill, dueMinor, today);
+    const status = statusOf(amountMinor, dueMinor);
+    const word = amountMinor === 0 ? t("status.nothingDue") : t(`status.${tone === "danger" ? "overdue" : status}`);
+    const isWhole = amountMinor === bill.amountMinor;
+    const detail = joinFacts(
+        householdName,
+        showsPeriod && locale.period(bill),
+        isWhole && bill.readings && locale.quantity(totalUse(bill.readings), category?.unit)
+    );
+    const remark = joinFacts(!isWhole && t("history.shareOf", { amount: money(bill.amountMinor) }), bill.note);
+    return (
+        <Row
+            leading={<CategoryBadge category={category} />}
+            title={locale.categoryName(category)}
+            detail={detail}
+            amount={money(amountMinor)}
+            status={status === "partial" ? `${word}\n${t("status.due", { amount: money(dueMinor) })}` : word}
+            statusTone={tone}
+            onPress={() => openBill(bill.id)}
+        >
+            {remark ? (
+                <Text variant="detail" tone="muted" numberOfLines={1}>
+                    {remark}
+                </Text>
+            ) : null}
+        </Row>
+    );
+}

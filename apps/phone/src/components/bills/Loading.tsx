@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import {
+    loadHistories,
+    loadHistoryOfBill,
+    selectBill,
+    selectHistoryIsRead,
+    selectHouseholdIds,
+    type Thunk,
+} from "@splitter/state";
+import type { Bill } from "@splitter/ledger";
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { Button } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
+import { useLocale } from "../../hooks/locale";
+import { useLedger, useLedgerDispatch } from "../../hooks/store";
+import { useColors } from "../../theme";
+import { Screen } from "../ui/Screen";
+
+export function NotFound(): ReactElement {
+    const { t } = useLocale();
+    const navigation = useNavigation();
+    return (
+        <Screen title={t("common.appName")}>
+            <EmptyState icon="file-question-outline" title={t("common.notFound")}>
+                <Button
+                    look="tonal"
+                    label={t("common.home")}
+                    onPress={() => navigation.navigate("Home", undefined, { pop: true })}
+                />
+            </EmptyState>
+        </Screen>
+    );
+}
+
+/** Runs the read while it is mounted, and offers another try if it fails. */
+function Reading({ read, onDone }: { read: Thunk<void>; onDone?: () => void }): ReactElement {
+    const { t } = useLocale();
+    const colors = useColors();
+    const dispatch = useLedgerDispatch();
+    const [failed, setFailed] = useState(false);
+    useEffect(() => {
+        if (!failed) dispatch(read).then(onDone, () => setFailed(true));
+    }, [dispatch, read, onDone, failed]);
+    if (!failed)
+        return (
+            <ActivityIndicator
+                size="large"
+                color={colors.primary}
+                aria-label={t("common.loading")}
+                style={styles.spinner}
+            />
+        );
+    return (
+        <EmptyState icon="alert-circle-outline" title={t("common.readFailed")}>
+            <Button look="tonal" label={t("common.retry")} onPress={() => setFailed(false)} />
+        </EmptyState>
+    );
+}
+
+/** Shows its children once the household's history, or every household's, has been read. */
+export function WithHistory({ householdId, children }: { householdId?: string; children: ReactNode }): ReactNode {
+    const isRead = useLedger((state) => selectHistoryIsRead(state, householdId));
+    const ids = useLedger((state) => selectHouseholdIds(state, householdId));
+    const read = useMemo(() => loadHistories(ids), [ids]);
+    return isRead ? children : <Reading read={read} />;
+}
+
+/** A whole screen about one bill, shown once that bill and its household's history have been read. */
+export function WithBill({ billId, children }: { billId: string; children: (bill: Bill) => ReactNode }): ReactNode {
+    const { t } = useLocale();
+    const bill = useLedger((state) => selectBill(state, billId));
+    const [soughtId, setSoughtId] = useState<string>();
+    const reading = useMemo(() => ({ read: loadHistoryOfBill(billId), onDone: () => setSoughtId(billId) }), [billId]);
+    if (bill) return children(bill);
+    if (soughtId === billId) return <NotFound />;
+    return (
+        <Screen title={t("bill.title")}>
+            <Reading {...reading} />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({ spinner: { marginTop: 64 } });

@@ -1,0 +1,71 @@
+import { type PropsWithChildren, type ReactElement, useEffect, useRef } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { GUTTER, useColors } from "../../theme";
+import { Icon } from "./Icon";
+import { Tappable } from "./Tappable";
+import { Text } from "./Text";
+
+interface Props {
+    label: string;
+    active: boolean;
+    onPress: () => void;
+    /** What the chip chooses, if it opens a list. Without this it is one choice among its neighbours. */
+    chooses?: string;
+}
+
+export function Chip({ label, active, onPress, chooses }: Props): ReactElement {
+    const colors = useColors();
+    const fill = active ? colors.secondaryContainer : "transparent";
+    return (
+        <Tappable
+            role={chooses ? "button" : "radio"}
+            aria-checked={chooses ? undefined : active}
+            aria-label={chooses && chooses !== label ? `${chooses}: ${label}` : label}
+            onPress={onPress}
+            style={styles.target}
+        >
+            <View style={[styles.chip, { backgroundColor: fill, borderColor: active ? fill : colors.outline }]}>
+                {active && !chooses ? <Icon name="check" size={18} tone="plain" /> : null}
+                <Text variant="label" tone={active ? "plain" : "muted"}>
+                    {label}
+                </Text>
+                {chooses ? <Icon name="menu-down" size={18} /> : null}
+            </View>
+        </Tappable>
+    );
+}
+
+/** Scrolls back to its start whenever `rewindOn` changes. */
+export function ChipRow({ rewindOn, children }: PropsWithChildren<{ rewindOn?: number }>): ReactElement {
+    const row = useRef<ScrollView>(null);
+    useEffect(() => {
+        if (rewindOn) row.current?.scrollTo({ x: 0, animated: false });
+    }, [rewindOn]);
+    return (
+        <ScrollView
+            ref={row}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.row}
+            contentContainerStyle={styles.chips}
+        >
+            {children}
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    target: { justifyContent: "center", borderRadius: 8 },
+    chip: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: 4,
+        minHeight: 32,
+        paddingHorizontal: 10,
+        borderWidth: 1,
+        borderRadius: 8,
+    },
+    row: { flexGrow: 0, flexShrink: 0 },
+    chips: { gap: 8, paddingHorizontal: GUTTER },
+});

@@ -1,0 +1,96 @@
+import {
+    createContext,
+    type PropsWithChildren,
+    type ReactElement,
+    use,
+    useEffect,
+    useEffectEvent,
+    useState,
+} from "react";
+import { BackHandler, Platform, Pressable, StyleSheet, View, type ViewStyle } from "react-native";
+import { Portal } from "react-native-paper";
+import { KeyboardAvoidingView } from "../../device/keyboard";
+import { layout } from "./layout";
+import { useColors } from "../../theme";
+
+// Dialogs are drawn inside the app's own tree. A native modal would stay on top of the lock screen.
+
+const CountOverlay = createContext<(update: (count: number) => number) => void>(() => undefined);
+
+/** Keeps what it holds from screen readers and the tab key while something else is in front. */
+export function Backstage({
+    hidden,
+    style = layout.fill,
+    children,
+}: PropsWithChildren<{ hidden: boolean; style?: ViewStyle }>): ReactElement {
+    const inert = Platform.OS === "web" && { inert: hidden };
+    return (
+        <View {...inert} aria-hidden={hidden} collapsable={false} style={style}>
+            {children}
+        </View>
+    );
+}
+
+export function OverlayHost({ children }: PropsWithChildren): ReactElement {
+    const [count, setCount] = useState(0);
+    return (
+        <CountOverlay value={setCount}>
+            <Portal.Host>
+                <Backstage hidden={count > 0}>{children}</Backstage>
+            </Portal.Host>
+        </CountOverlay>
+    );
+}
+
+interface Props {
+    placement: "center" | "flex-end";
+    onDismiss: () => void;
+}
+
+/** Shown for as long as it is mounted. */
+export function Overlay({ placement, onDismiss, children }: PropsWithChildren<Props>): ReactElement {
+    const colors = useColors();
+    const count = use(CountOverlay);
+    useEffect(() => {
+        count((open) => open + 1);
+        return () => count((open) => open - 1);
+    }, [count]);
+    return (
+        <Portal>
+            <OverlayHost>
+                <HardwareBack onPress={onDismiss} />
+                <Pressable
+                    aria-hidden
+                    tabIndex={-1}
+                    onPress={onDismiss}
+                    style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+                />
+                <KeyboardAvoidingView
+                    behavior="padding"
+                    onAccessibilityEscape={onDismiss}
+                    style={[styles.stage, { justifyContent: placement }]}
+                >
+                    {children}
+                </KeyboardAvoidingView>
+            </OverlayHost>
+        </Portal>
+    );
+}
+
+/** Takes Android's back button. Of several, the one mounted last gets it. */
+export function HardwareBack({ onPress }: { onPress: () => void }): null {
+    const press = useEffectEvent(onPress);
+    useEffect(() => {
+        if (Platform.OS !== "android") return undefined;
+        const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+            press();
+            return true;
+        });
+        return () => subscription.remove();
+    }, []);
+    return null;
+}
+
+const styles = StyleSheet.create({
+    stage: { flex: 1, pointerEvents: "box-none" },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useColors } from "../../theme";
+
+interface Props {
+    label: string;
+    /** From 0 to 1. */
+    fraction: number;
+    color?: string;
+}
+
+export function ProgressBar({ label, fraction, color }: Props): ReactElement {
+    const colors = useColors();
+    const percent = Math.floor(fraction * 100);
+    return (
+        <View
+            accessible
+            role="progressbar"
+            aria-label={label}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={percent}
+            style={[styles.track, { backgroundColor: colors.outlineVariant }]}
+        >
+            <View style={{ flex: 1, width: `${fraction * 100}%`, backgroundColor: color ?? colors.primary }} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ track: { height: 6, borderRadius: 3, overflow: "hidden" } });

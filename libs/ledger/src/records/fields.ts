@@ -1,0 +1,74 @@
+import * as z from "zod";
+import { LIMITS, WHOLE_PERCENT } from "../core/limits";
+import { type Outcome, type Refusal, refuse } from "../core/outcome";
+import { cleanText } from "../core/text";
+
+// The schemas of single fields. Forms, saves and the backup reader all check values with these.
+
+/** Turns a rule into a zod check whose issue carries the refusal. */
+function obeys<Value>(rule: (value: Value) => Refusal | null): z.core.CheckFn<Value> {
+    return (payload) => {
+        const refusal = rule(payload.value);
+        if (refusal) payload.issues.push({ code: "custom", input: payload.value, params: refusal });
+    };
+}
+
+export function refusalOf(issue: { code?: string; params?: unknown } | undefined): Refusal {
+    return issue?.code === "custom" && issue.params ? (issue.params as Refusal) : { code: "malformed" };
+}
+
+/** Goes on with the cleaned value, or refuses with the first thing wrong with it. */
+export function whenValid<Value>(schema: z.ZodType<Value>, input: unknown, next: (value: Value) => Outcome): Outcome {
+    const parsed = schema.safeParse(input);
+    return parsed.success ? next(parsed.data) : refuse(refusalOf(parsed.error.issues[0]));
+}
+
+export function textUpTo(max: number): z.ZodString {
+    return z
+        .string()
+        .overwrite(cleanText)
+        .check(obeys((text) => (text.length > max && Array.from(text).length > max ? { code: "tooLong", max } : null)));
+}
+
+export function requiredText(max: number): z.ZodString {
+    return textUpTo(max).check(obeys((text) => (text ? null : { code: "required" })));
+}
+
+export function optionalText(max: number): z.ZodDefault<z.ZodNullable<z.ZodString>> {
+    return textUpTo(max)
+        .nullable()
+        .overwrite((text) => text || null)
+        .default(null);
+}
+
+export function wholeNumber(min: number, max: number): z.ZodNumber {
+    const fits = (value: number): boolean => Number.isInteger(value) && value >= min && value <= max;
+    return z.number().check(obeys((value) => (fits(value) ? null : { code: "outOfRange", min, max })));
+}
+
+function countUpTo(max: number, tooLarge: Refusal): z.ZodNumber {
+    return z.number().check(
+        obeys((value) => {
+            if (value > max) return tooLarge;
+            return Number.isInteger(value) && value >= 0 ? null : { code: "malformed" };
+        })
+    );
+}
+
+export const idField = z.guid();
+export const noteField = optionalText(LIMITS.note);
+export const shareField = countUpTo(LIMITS.amountMinor, { code: "amountTooLarge" });
+export const amountField = shareField.check(obeys((value) => (value > 0 ? null : { code: "notPositive" })));
+export const readingField = countUpTo(LIMITS.reading, { code: "readingTooLarge" });
+export const percentField = countUpTo(WHOLE_PERCENT, { code: "percentTooLarge" });
+/** A transfer spans bills, so only what the member owes limits it. */
+export const transferAmountField = z.number().check(obeys((value) => (value > 0 ? null : { code: "notPositive" })));
+
+export const dayField = z.string().check(
+    obeys((day) => {
+        if (!/^\d{4}-\d\d-\d\d$/.test(day)) return { code: "dateShape" };
+        if (!z.regexes.date.test(day)) return { code: "impossibleDate" };
+        const year = Number(day.slice(0, 4));
+        return year < LIMITS.firstYear || year > LIMITS.lastYear ? { code: "yearOutOfRange" } : null;
+    })
+);

@@ -1,0 +1,55 @@
+import { shareStatus } from "../bills/standing";
+import { groupBy } from "../core/lists";
+import type { Bill, Payment, PaymentStatus, Share } from ".";
+
+export type BillRow = Omit<Bill, "shares">;
+export type ShareRow = Omit<Share, "payments"> & { billId: string; status: PaymentStatus };
+export type PaymentRow = Payment & { shareId: string };
+
+/** Whole bills as the flat tables of the database and the backup file. Row order is list order. */
+export interface BillTables {
+    bills: BillRow[];
+    shares: ShareRow[];
+    payments: PaymentRow[];
+}
+
+export function toTables(bills: readonly Bill[]): BillTables {
+    const tables: BillTables = { bills: [], shares: [], payments: [] };
+    for (const { shares, ...bill } of bills) {
+        tables.bills.push(bill);
+        for (const share of shares) {
+            const { id, memberId, shareMinor, percent, fixedMinor } = share;
+            const status = shareStatus(share);
+            tables.shares.push({ id, billId: bill.id, memberId, shareMinor, percent, fixedMinor, status });
+            for (const payment of share.payments) tables.payments.push({ ...payment, shareId: id });
+        }
+    }
+    return tables;
+}
+
+export function fromTables(
+    bills: readonly BillRow[],
+    shares: readonly Omit<ShareRow, "status">[],
+    payments: readonly PaymentRow[]
+): Bill[] {
+    const sharesOf = groupBy(shares, (share) => share.billId);
+    const paymentsOf = groupBy(payments, (payment) => payment.shareId);
+    const toPayment = ({ id, amountMinor, paidOn, note, transferId }: PaymentRow): Payment => ({
+        id,
+        amountMinor,
+        paidOn,
+        note,
+        transferId,
+    });
+    return bills.map((bill) => ({
+        ...bill,
+        shares: (sharesOf.get(bill.id) ?? []).map(({ id, memberId, shareMinor, percent, fixedMinor }) => ({
+            id,
+            memberId,
+            shareMinor,
+            percent,
+            fixedMinor,
+            payments: (paymentsOf.get(id) ?? []).map(toPayment),
+        })),
+    }));
+}
