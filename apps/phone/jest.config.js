@@ -23,6 +23,7 @@ const onPlatform = (platform) => ({
     displayName: platform,
     testMatch: ["<rootDir>/test/*.spec.ts?(x)"],
     testPathIgnorePatterns: ["nativeConfig"],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
     resolver: "./test/resolver.js",
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["./test/setup.ts"],

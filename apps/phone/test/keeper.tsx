@@ -2,7 +2,7 @@ import { join } from "node:path";
 import { openRepository, readSnapshot } from "@splitter/storage";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { AppState, Platform } from "react-native";
-import { App } from "../src/shell/App";
+import { App } from "@/shell/App";
 import { sqlite } from "./fakes/modules";
 import { phone } from "./fakes/phone";
 

@@ -3,7 +3,7 @@ import { dirname, join } from "node:path";
 import { writeBackup } from "@splitter/ledger";
 import { billIn, CREATED, snapshotOf } from "@splitter/ledger/testing";
 import { Platform } from "react-native";
-import * as stats from "../src/screens/stats/columns";
+import * as stats from "@/screens/stats/columns";
 import { phone } from "./fakes/phone";
 import { databasePath, find, launch, relaunch, stored, tap } from "./keeper";
 

@@ -1,7 +1,7 @@
 import type { Day } from "@splitter/ledger";
 import { localDay } from "@splitter/locale";
 import { createContext, type PropsWithChildren, type ReactElement, use, useEffect, useState } from "react";
-import { nowAndOnForeground } from "../device/foreground";
+import { nowAndOnForeground } from "@/device/foreground";
 
 const MINUTE_MS = 60_000;
 const TodayContext = createContext<Day>("");

@@ -1,9 +1,9 @@
 import type { PrintableDocument } from "@splitter/report";
 import { useState } from "react";
-import { sharePdf } from "../device/files";
+import { sharePdf } from "@/device/files";
 import { useLocale } from "./locale";
-import { nextPaint } from "../device/nextPaint";
-import { useToast } from "../components/ui/Toast";
+import { nextPaint } from "@/device/nextPaint";
+import { useToast } from "@/components/ui/Toast";
 
 export function usePdfSharing(): { busy: boolean; share(compose: () => PrintableDocument): Promise<void> } {
     const { t } = useLocale();

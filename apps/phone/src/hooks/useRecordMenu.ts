@@ -3,7 +3,7 @@ import { countBills, type Thunk } from "@splitter/state";
 import type { BillQuery } from "@splitter/storage";
 import { useLocale } from "./locale";
 import { useLedgerDispatch } from "./store";
-import { useQuestions } from "../components/ui/Questions";
+import { useQuestions } from "@/components/ui/Questions";
 import { useWrite } from "./useWrite";
 
 interface Managed {

@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import { useLocale } from "./locale";
 import { useNames } from "./names";
 import { useLedgerDispatch } from "./store";
-import { useToast } from "../components/ui/Toast";
+import { useToast } from "@/components/ui/Toast";
 
 interface Writer {
     /** Says what was done, with Undo where it can be taken back. */

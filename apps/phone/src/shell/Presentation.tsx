@@ -6,11 +6,11 @@ import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from "r
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useColorScheme, View } from "react-native";
 import { PaperProvider } from "react-native-paper";
-import { Icon, type IconName } from "../components/ui/Icon";
-import { LocaleContext } from "../hooks/locale";
-import { APP_WIDTH, ColorsContext, darkTheme, lightTheme } from "../theme";
-import { TodayProvider } from "../hooks/today";
-import { applySystemLook } from "../device/systemLook";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { LocaleContext } from "@/hooks/locale";
+import { APP_WIDTH, ColorsContext, darkTheme, lightTheme } from "@/theme";
+import { TodayProvider } from "@/hooks/today";
+import { applySystemLook } from "@/device/systemLook";
 
 const PAPER_SETTINGS = {
     icon: ({ name, size, color }: { name: string; size: number; color?: string }): ReactElement => (

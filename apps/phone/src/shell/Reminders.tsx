@@ -2,11 +2,11 @@ import { dueOnBill, REMINDER_HOUR, wantedReminders } from "@splitter/ledger";
 import { localDay, localTime } from "@splitter/locale";
 import { selectSettings, selectUnpaidBills } from "@splitter/state";
 import { useEffect } from "react";
-import { useLocale } from "../hooks/locale";
-import { useNames } from "../hooks/names";
-import { useLedger } from "../hooks/store";
-import { nowAndOnForeground } from "../device/foreground";
-import { alignNotifications } from "../device/notifications";
+import { useLocale } from "@/hooks/locale";
+import { useNames } from "@/hooks/names";
+import { useLedger } from "@/hooks/store";
+import { nowAndOnForeground } from "@/device/foreground";
+import { alignNotifications } from "@/device/notifications";
 
 /** Brings the device's notifications into line after every change, and on each return to the foreground. */
 export function Reminders(): null {

@@ -3,10 +3,10 @@ import { deviceCurrency } from "@splitter/locale";
 import { createLedgerStore, type LedgerStore, openLedger, restoreBackup, type RestoreOptions } from "@splitter/state";
 import { NewerDatabaseError, openRepository, type SqlDriver } from "@splitter/storage";
 import { getLocales } from "expo-localization";
-import { openDatabase, setDatabaseAside } from "../device/database";
-import { newId } from "../device/identity";
-import { OpenElsewhereError } from "../device/sqliteDriver";
-import type { LaunchProblem } from "../screens/recovery/RecoveryScreen";
+import { openDatabase, setDatabaseAside } from "@/device/database";
+import { newId } from "@/device/identity";
+import { OpenElsewhereError } from "@/device/sqliteDriver";
+import type { LaunchProblem } from "@/screens/recovery/RecoveryScreen";
 
 export type Launch = { store: LedgerStore; close(): Promise<void> } | { problem: LaunchProblem };
 

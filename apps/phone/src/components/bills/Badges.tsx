@@ -1,9 +1,9 @@
 import type { Category } from "@splitter/ledger";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Icon, type IconName, isIconName } from "../ui/Icon";
-import { Text } from "../ui/Text";
-import { useColors } from "../../theme";
+import { Icon, type IconName, isIconName } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { useColors } from "@/theme";
 
 /** A hex colour of three or six digits, at about a fifth of its strength. */
 const tintOf = (color: string): string => color + (color.length === 4 ? "3" : "2E");

@@ -1,13 +1,13 @@
 import { type Bill, isOverdue, statusOf, totalUse } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
 import type { ReactElement } from "react";
-import { Row } from "../ui/Row";
-import { Text, type Tone } from "../ui/Text";
-import { useLocale } from "../../hooks/locale";
-import { useNames } from "../../hooks/names";
-import { useToday } from "../../hooks/today";
+import { Row } from "@/components/ui/Row";
+import { Text, type Tone } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { useNames } from "@/hooks/names";
+import { useToday } from "@/hooks/today";
 import { CategoryBadge } from "./Badges";
-import { useOpenBill } from "../../hooks/useOpenBill";
+import { useOpenBill } from "@/hooks/useOpenBill";
 
 export function toneOf(bill: Bill, dueMinor: number, today: string): Tone {
     if (dueMinor === 0) return "paid";

@@ -1,7 +1,7 @@
 import type { Change } from "@splitter/ledger";
 import type { ReactElement } from "react";
-import { Text } from "../ui/Text";
-import { useLocale } from "../../hooks/locale";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
 
 /** A change's old and new values, and when it was undone, if it was. */
 export function ChangeLines({ change, lines }: { change: Change; lines: string[] }): ReactElement {

@@ -10,12 +10,12 @@ import {
 import type { Bill } from "@splitter/ledger";
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { Button } from "../ui/Button";
-import { EmptyState } from "../ui/EmptyState";
-import { useLocale } from "../../hooks/locale";
-import { useLedger, useLedgerDispatch } from "../../hooks/store";
-import { useColors } from "../../theme";
-import { Screen } from "../ui/Screen";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { useLocale } from "@/hooks/locale";
+import { useLedger, useLedgerDispatch } from "@/hooks/store";
+import { useColors } from "@/theme";
+import { Screen } from "@/components/ui/Screen";
 
 export function NotFound(): ReactElement {
     const { t } = useLocale();

@@ -1,8 +1,8 @@
 import type { Month } from "@splitter/ledger";
 import type { ReactElement } from "react";
-import { Heading, layout } from "../ui/layout";
-import { Text } from "../ui/Text";
-import { useLocale } from "../../hooks/locale";
+import { Heading, layout } from "@/components/ui/layout";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
 
 export function MonthHeading({ month, totals, dates }: { month: Month; totals: string; dates?: string }): ReactElement {
     const locale = useLocale();

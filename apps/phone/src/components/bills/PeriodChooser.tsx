@@ -2,13 +2,13 @@ import { billedYears, type SpendingBook, yearOf } from "@splitter/ledger";
 import type { Locale } from "@splitter/locale";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { IconAction } from "../ui/Button";
-import { Chip } from "../ui/Chip";
-import { layout } from "../ui/layout";
-import { Segments } from "../ui/Segments";
-import { useLocale } from "../../hooks/locale";
-import { useToday } from "../../hooks/today";
-import { useQuestions } from "../ui/Questions";
+import { IconAction } from "@/components/ui/Button";
+import { Chip } from "@/components/ui/Chip";
+import { layout } from "@/components/ui/layout";
+import { Segments } from "@/components/ui/Segments";
+import { useLocale } from "@/hooks/locale";
+import { useToday } from "@/hooks/today";
+import { useQuestions } from "@/components/ui/Questions";
 
 export type SpendingMode = "monthly" | "yearly";
 

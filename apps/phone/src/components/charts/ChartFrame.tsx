@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { G, Line, Text } from "react-native-svg";
-import { useLocale } from "../../hooks/locale";
-import { APP_WIDTH, GUTTER, REGULAR_FONT, useColors } from "../../theme";
+import { useLocale } from "@/hooks/locale";
+import { APP_WIDTH, GUTTER, REGULAR_FONT, useColors } from "@/theme";
 
 const FONT_SIZE = 11;
 const CHARACTER_WIDTH = 6.3;

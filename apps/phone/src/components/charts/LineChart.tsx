@@ -1,7 +1,7 @@
 import { curveLinear, curveStepAfter, line } from "d3-shape";
 import type { ReactElement } from "react";
 import { Circle, Path } from "react-native-svg";
-import { useColors } from "../../theme";
+import { useColors } from "@/theme";
 import { ChartFrame, type ChartProps } from "./ChartFrame";
 
 export interface LinePoint {

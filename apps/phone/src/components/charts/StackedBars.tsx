@@ -1,7 +1,7 @@
 import { sumOf } from "@splitter/ledger";
 import type { ReactElement } from "react";
 import { G, Rect } from "react-native-svg";
-import { useColors } from "../../theme";
+import { useColors } from "@/theme";
 import { ChartFrame, type ChartProps, columnCentre } from "./ChartFrame";
 
 const WIDEST_BAR = 40;

@@ -3,9 +3,9 @@ import { localDay, localTime, translator } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Calendar, en, registerTranslation } from "react-native-paper-dates";
-import { Button } from "../ui/Button";
-import { useLocale } from "../../hooks/locale";
-import { Dialog } from "../ui/Dialog";
+import { Button } from "@/components/ui/Button";
+import { useLocale } from "@/hooks/locale";
+import { Dialog } from "@/components/ui/Dialog";
 
 // Only the calendar is used, and these two are all of its own words that it shows.
 for (const language of ["en", "vi"]) {

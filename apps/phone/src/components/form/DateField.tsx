@@ -3,9 +3,9 @@ import { dayReader } from "@splitter/locale";
 import { memo, type ReactElement, useMemo, useState } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { Keyboard } from "react-native";
-import { IconAction } from "../ui/Button";
-import { useLocale } from "../../hooks/locale";
-import { useToday } from "../../hooks/today";
+import { IconAction } from "@/components/ui/Button";
+import { useLocale } from "@/hooks/locale";
+import { useToday } from "@/hooks/today";
 import { CalendarDialog } from "./CalendarDialog";
 import { Field, type FieldProps } from "./Field";
 

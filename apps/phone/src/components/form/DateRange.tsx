@@ -3,14 +3,14 @@ import { dayReader, describeRefusal, type Locale } from "@splitter/locale";
 import { type ReactElement, useState } from "react";
 import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { Button } from "../ui/Button";
-import { Chip } from "../ui/Chip";
-import { layout } from "../ui/layout";
-import { useLocale } from "../../hooks/locale";
-import { useToday } from "../../hooks/today";
+import { Button } from "@/components/ui/Button";
+import { Chip } from "@/components/ui/Chip";
+import { layout } from "@/components/ui/layout";
+import { useLocale } from "@/hooks/locale";
+import { useToday } from "@/hooks/today";
 import { DateField } from "./DateField";
 import { FieldPair } from "./FieldPair";
-import { Dialog } from "../ui/Dialog";
+import { Dialog } from "@/components/ui/Dialog";
 
 export interface RangeTexts {
     from: string;

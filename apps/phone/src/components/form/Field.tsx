@@ -3,10 +3,10 @@ import { type ComponentProps, memo, type ReactElement, type ReactNode, useCallba
 import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
 import { Platform, StyleSheet, View } from "react-native";
 import { TextInput } from "react-native-paper";
-import { Button } from "../ui/Button";
-import { layout } from "../ui/layout";
-import { Text } from "../ui/Text";
-import { useLocale } from "../../hooks/locale";
+import { Button } from "@/components/ui/Button";
+import { layout } from "@/components/ui/layout";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
 
 export interface FieldProps<Values extends FieldValues> {
     control: Control<Values>;

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { KeyboardAwareScrollView } from "../../device/keyboard";
-import { Button } from "../ui/Button";
-import { Text } from "../ui/Text";
-import { useLocale } from "../../hooks/locale";
-import { GUTTER } from "../../theme";
-import { Screen } from "../ui/Screen";
+import { KeyboardAwareScrollView } from "@/device/keyboard";
+import { Button } from "@/components/ui/Button";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { GUTTER } from "@/theme";
+import { Screen } from "@/components/ui/Screen";
 import { SaveFailure } from "./SaveFailure";
 import type { Saving } from "./useSaving";
 

@@ -1,13 +1,13 @@
 import { Picker } from "@react-native-picker/picker";
 import { type ReactElement, use, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { Icon } from "../ui/Icon";
-import { layout } from "../ui/layout";
-import type { Option } from "../ui/Segments";
-import { Tappable } from "../ui/Tappable";
-import { Text } from "../ui/Text";
-import { CoveredContext } from "../../hooks/covered";
-import { REGULAR_FONT, useColors } from "../../theme";
+import { Icon } from "@/components/ui/Icon";
+import { layout } from "@/components/ui/layout";
+import type { Option } from "@/components/ui/Segments";
+import { Tappable } from "@/components/ui/Tappable";
+import { Text } from "@/components/ui/Text";
+import { CoveredContext } from "@/hooks/covered";
+import { REGULAR_FONT, useColors } from "@/theme";
 
 interface Props {
     label: string;

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Button } from "../ui/Button";
-import { layout } from "../ui/layout";
-import { Notice } from "../ui/Notice";
-import { useLocale } from "../../hooks/locale";
-import { useNames } from "../../hooks/names";
+import { Button } from "@/components/ui/Button";
+import { layout } from "@/components/ui/layout";
+import { Notice } from "@/components/ui/Notice";
+import { useLocale } from "@/hooks/locale";
+import { useNames } from "@/hooks/names";
 import type { Saving } from "./useSaving";
 
 export function SaveFailure({ saving: { refusal, submit } }: { saving: Saving }): ReactElement | null {

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
-import { askBeforeExit } from "../../device/pageExit";
-import { useLocale } from "../../hooks/locale";
-import { useQuestions } from "../ui/Questions";
+import { askBeforeExit } from "@/device/pageExit";
+import { useLocale } from "@/hooks/locale";
+import { useQuestions } from "@/components/ui/Questions";
 
 export function useDiscardQuestion(): () => Promise<boolean> {
     const { t } = useLocale();

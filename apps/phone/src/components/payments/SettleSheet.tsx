@@ -2,15 +2,15 @@ import { fillShares, type Member, openSharesOf, totalDue, transferAmountField } 
 import { moneyReader } from "@splitter/locale";
 import { selectUnpaidBills, settle } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
-import { newId } from "../../device/identity";
-import { layout, Section } from "../ui/layout";
-import { Row } from "../ui/Row";
-import { Text } from "../ui/Text";
-import { useLocale } from "../../hooks/locale";
-import { useNames } from "../../hooks/names";
-import { useLedger } from "../../hooks/store";
-import { useToday } from "../../hooks/today";
-import { CategoryBadge } from "../bills/Badges";
+import { newId } from "@/device/identity";
+import { layout, Section } from "@/components/ui/layout";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { useNames } from "@/hooks/names";
+import { useLedger } from "@/hooks/store";
+import { useToday } from "@/hooks/today";
+import { CategoryBadge } from "@/components/bills/Badges";
 import { PaymentForm } from "./PaymentForm";
 
 const MOST_ROWS = 24;

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { GUTTER, useColors } from "../../theme";
+import { GUTTER, useColors } from "@/theme";
 import { useSnackbarClearance } from "./Toast";
 import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";

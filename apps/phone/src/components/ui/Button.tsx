@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { useColors } from "../../theme";
+import { useColors } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text, type Tone } from "./Text";

@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { GUTTER, useColors } from "../../theme";
+import { GUTTER, useColors } from "@/theme";
 import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Chip } from "./Chip";
-import { useLocale } from "../../hooks/locale";
+import { useLocale } from "@/hooks/locale";
 import { type Answer, useQuestions } from "./Questions";
 
 interface Props<Value> {

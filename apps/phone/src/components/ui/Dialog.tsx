@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconAction } from "./Button";
 import { layout } from "./layout";
 import { Text } from "./Text";
-import { useLocale } from "../../hooks/locale";
-import { GUTTER, useColors } from "../../theme";
+import { useLocale } from "@/hooks/locale";
+import { GUTTER, useColors } from "@/theme";
 import { Overlay } from "./Overlay";
 
 interface Props {

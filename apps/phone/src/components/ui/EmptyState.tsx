@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useColors } from "../../theme";
+import { useColors } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 

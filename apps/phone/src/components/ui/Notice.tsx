@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useColors } from "../../theme";
+import { useColors } from "@/theme";
 import { Icon } from "./Icon";
 import { layout } from "./layout";
 import { Text } from "./Text";

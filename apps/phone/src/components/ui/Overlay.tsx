@@ -9,9 +9,9 @@ import {
 } from "react";
 import { BackHandler, Platform, Pressable, StyleSheet, View, type ViewStyle } from "react-native";
 import { Portal } from "react-native-paper";
-import { KeyboardAvoidingView } from "../../device/keyboard";
+import { KeyboardAvoidingView } from "@/device/keyboard";
 import { layout } from "./layout";
-import { useColors } from "../../theme";
+import { useColors } from "@/theme";
 
 // Dialogs are drawn inside the app's own tree. A native modal would stay on top of the lock screen.
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useColors } from "../../theme";
+import { useColors } from "@/theme";
 
 interface Props {
     label: string;

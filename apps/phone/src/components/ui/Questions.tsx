@@ -4,7 +4,7 @@ import { Button } from "./Button";
 import { CheckRow } from "./CheckRow";
 import type { Option } from "./Segments";
 import { Text } from "./Text";
-import { useLocale } from "../../hooks/locale";
+import { useLocale } from "@/hooks/locale";
 import { Dialog } from "./Dialog";
 
 export interface Answer<Value> extends Option<Value> {

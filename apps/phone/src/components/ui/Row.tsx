@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
-import { GUTTER } from "../../theme";
+import { GUTTER } from "@/theme";
 import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text, type Tone } from "./Text";

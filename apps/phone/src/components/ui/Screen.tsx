@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconAction } from "./Button";
 import { layout } from "./layout";
 import { Text } from "./Text";
-import { useLocale } from "../../hooks/locale";
-import { TOUCH_TARGET, useColors } from "../../theme";
+import { useLocale } from "@/hooks/locale";
+import { TOUCH_TARGET, useColors } from "@/theme";
 
 interface Props {
     title: string;

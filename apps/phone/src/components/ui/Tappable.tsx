@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useRef } from "react";
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
-import { TOUCH_TARGET } from "../../theme";
+import { TOUCH_TARGET } from "@/theme";
 
 interface Props extends Omit<PressableProps, "style" | "children" | "onPress"> {
     /** While a promise that it returns is pending, further presses are ignored: a double tap acts once. */

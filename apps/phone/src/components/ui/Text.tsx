@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from "react-native";
-import { darkTheme, lightTheme, MEDIUM_FONT, REGULAR_FONT, useColors } from "../../theme";
+import { darkTheme, lightTheme, MEDIUM_FONT, REGULAR_FONT, useColors } from "@/theme";
 
 const TONES = {
     plain: "onSurface",

@@ -16,8 +16,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "./layout";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
-import { useLocale } from "../../hooks/locale";
-import { useColors } from "../../theme";
+import { useLocale } from "@/hooks/locale";
+import { useColors } from "@/theme";
 
 const SHOWN_MS = { plain: 4000, withAction: 10_000 };
 

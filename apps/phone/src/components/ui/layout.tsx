@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
-import { GUTTER } from "../../theme";
+import { GUTTER } from "@/theme";
 import { Text } from "./Text";
 
 export const layout = StyleSheet.create({

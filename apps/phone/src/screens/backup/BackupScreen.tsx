@@ -12,16 +12,16 @@ import {
 import type { BillCount } from "@splitter/storage";
 import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
-import { Button } from "../../components/ui/Button";
-import { layout, ScrollPage } from "../../components/ui/layout";
-import { Notice } from "../../components/ui/Notice";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
-import { useLedger, useLedgerDispatch } from "../../hooks/store";
-import { useToast } from "../../components/ui/Toast";
-import { Screen } from "../../components/ui/Screen";
-import { shareBackup } from "../../device/files";
-import type { ScreenProps } from "../../navigation/routes";
+import { Button } from "@/components/ui/Button";
+import { layout, ScrollPage } from "@/components/ui/layout";
+import { Notice } from "@/components/ui/Notice";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { useLedger, useLedgerDispatch } from "@/hooks/store";
+import { useToast } from "@/components/ui/Toast";
+import { Screen } from "@/components/ui/Screen";
+import { shareBackup } from "@/device/files";
+import type { ScreenProps } from "@/navigation/routes";
 import { describeLastBackup } from "./lastBackup";
 import { type Restore, RestoreSection } from "./RestoreSection";
 

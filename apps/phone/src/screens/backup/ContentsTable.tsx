@@ -2,8 +2,8 @@ import { type Snapshot, sumOf } from "@splitter/ledger";
 import { DASH } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
 
 const TABLES = ["households", "members", "bills", "payments"] as const;
 export type Contents = Record<(typeof TABLES)[number], number>;

@@ -2,15 +2,15 @@ import { type Bill, dueOnShare, type Payment, roomFor, type Share } from "@split
 import { moneyReader } from "@splitter/locale";
 import { deletePayments, savePayment } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
-import { IconAction } from "../../components/ui/Button";
-import { Section } from "../../components/ui/layout";
-import { Row } from "../../components/ui/Row";
-import { useLocale } from "../../hooks/locale";
-import { useNames } from "../../hooks/names";
-import { useToday } from "../../hooks/today";
-import { PaymentForm } from "../../components/payments/PaymentForm";
-import { useWrite } from "../../hooks/useWrite";
-import { newId } from "../../device/identity";
+import { IconAction } from "@/components/ui/Button";
+import { Section } from "@/components/ui/layout";
+import { Row } from "@/components/ui/Row";
+import { useLocale } from "@/hooks/locale";
+import { useNames } from "@/hooks/names";
+import { useToday } from "@/hooks/today";
+import { PaymentForm } from "@/components/payments/PaymentForm";
+import { useWrite } from "@/hooks/useWrite";
+import { newId } from "@/device/identity";
 import { describePayment } from "./describePayment";
 
 interface Props {

@@ -3,11 +3,11 @@ import { type Bill, dailyUse, type Readings, totalUse, unitCost } from "@splitte
 import { describeReadings, joinFacts } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Button } from "../../components/ui/Button";
-import { Figures } from "../../components/ui/Figures";
-import { layout, Section } from "../../components/ui/layout";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
+import { Button } from "@/components/ui/Button";
+import { Figures } from "@/components/ui/Figures";
+import { layout, Section } from "@/components/ui/layout";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
 
 export function ReadingsCard({ bill, readings, unit }: { bill: Bill; readings: Readings; unit: string }): ReactElement {
     const locale = useLocale();

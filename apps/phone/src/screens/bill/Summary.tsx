@@ -2,15 +2,15 @@ import { type Bill, dueOnBill } from "@splitter/ledger";
 import { describeDeadline } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Figures } from "../../components/ui/Figures";
-import { Icon } from "../../components/ui/Icon";
-import { layout } from "../../components/ui/layout";
-import { ProgressBar } from "../../components/ui/ProgressBar";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
-import { useColors } from "../../theme";
-import { useToday } from "../../hooks/today";
-import { toneOf } from "../../components/bills/BillRow";
+import { Figures } from "@/components/ui/Figures";
+import { Icon } from "@/components/ui/Icon";
+import { layout } from "@/components/ui/layout";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { useColors } from "@/theme";
+import { useToday } from "@/hooks/today";
+import { toneOf } from "@/components/bills/BillRow";
 
 export function Summary({ bill }: { bill: Bill }): ReactElement {
     const locale = useLocale();

@@ -3,13 +3,13 @@ import { describeChange, localDay } from "@splitter/locale";
 import { selectChanges } from "@splitter/state";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { layout, Section } from "../../components/ui/layout";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
-import { useNames } from "../../hooks/names";
-import { useLedger } from "../../hooks/store";
-import { GUTTER, useColors } from "../../theme";
-import { ChangeLines } from "../../components/bills/ChangeLines";
+import { layout, Section } from "@/components/ui/layout";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { useNames } from "@/hooks/names";
+import { useLedger } from "@/hooks/store";
+import { GUTTER, useColors } from "@/theme";
+import { ChangeLines } from "@/components/bills/ChangeLines";
 
 function EventWords({ event }: { event: TimelineEvent }): ReactElement {
     const locale = useLocale();

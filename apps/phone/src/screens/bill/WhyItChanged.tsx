@@ -12,11 +12,11 @@ import {
 import { DASH, type Locale } from "@splitter/locale";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { layout, Section } from "../../components/ui/layout";
-import { Row } from "../../components/ui/Row";
-import { Segments } from "../../components/ui/Segments";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
+import { layout, Section } from "@/components/ui/layout";
+import { Row } from "@/components/ui/Row";
+import { Segments } from "@/components/ui/Segments";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
 
 const directionOf = (difference: number): "up" | "down" | "same" =>
     difference > 0 ? "up" : difference < 0 ? "down" : "same";

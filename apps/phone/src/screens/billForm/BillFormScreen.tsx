@@ -1,14 +1,14 @@
 import { findById } from "@splitter/ledger";
 import { selectBills, selectCategories, selectHistoryIsRead, selectHousehold, selectMembersOf } from "@splitter/state";
 import { type ReactElement, useMemo } from "react";
-import { Button } from "../../components/ui/Button";
-import { EmptyState } from "../../components/ui/EmptyState";
-import { useLocale } from "../../hooks/locale";
-import { useLedger } from "../../hooks/store";
-import { NotFound, WithHistory } from "../../components/bills/Loading";
-import { Screen } from "../../components/ui/Screen";
-import type { ScreenProps } from "../../navigation/routes";
-import { NoMembers } from "../household/NoMembers";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { useLocale } from "@/hooks/locale";
+import { useLedger } from "@/hooks/store";
+import { NotFound, WithHistory } from "@/components/bills/Loading";
+import { Screen } from "@/components/ui/Screen";
+import type { ScreenProps } from "@/navigation/routes";
+import { NoMembers } from "@/screens/household/NoMembers";
 import { BillEditor } from "./BillEditor";
 
 /** Gathers what the form needs, or says what is missing. */

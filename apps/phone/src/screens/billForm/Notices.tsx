@@ -2,8 +2,8 @@ import { type Notice as Caution, noticesFor } from "@splitter/ledger";
 import { describeNotice } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Notice } from "../../components/ui/Notice";
-import { useLocale } from "../../hooks/locale";
+import { Notice } from "@/components/ui/Notice";
+import { useLocale } from "@/hooks/locale";
 import { type BillForm, useValues } from "./useBillForm";
 import { type BillValues, periodOf, readingsOf } from "./values";
 

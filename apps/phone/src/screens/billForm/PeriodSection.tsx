@@ -2,12 +2,12 @@ import { monthOf, periodRefusal, stepPeriod } from "@splitter/ledger";
 import { describeRefusal } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { IconAction } from "../../components/ui/Button";
-import { layout } from "../../components/ui/layout";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
-import { DateField } from "../../components/form/DateField";
-import { FieldPair } from "../../components/form/FieldPair";
+import { IconAction } from "@/components/ui/Button";
+import { layout } from "@/components/ui/layout";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { DateField } from "@/components/form/DateField";
+import { FieldPair } from "@/components/form/FieldPair";
 import { type BillForm, useValues } from "./useBillForm";
 import { datesOf, periodOf, periodTexts } from "./values";
 

@@ -1,8 +1,8 @@
 import { type Bill, findById, lastReadingBy, seriesOf } from "@splitter/ledger";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
-import { useLocale } from "../../hooks/locale";
-import { useToday } from "../../hooks/today";
+import { useLocale } from "@/hooks/locale";
+import { useToday } from "@/hooks/today";
 import { hasTypedReadings, NO_READINGS, withPrefill } from "./meterEntry";
 import { type BillSetting, type BillValues, initialValues, type Readers, readersFor } from "./values";
 

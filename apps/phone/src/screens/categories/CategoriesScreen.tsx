@@ -2,17 +2,17 @@ import type { Category } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
 import { archiveCategory, deleteCategory, selectCategories } from "@splitter/state";
 import type { ReactElement } from "react";
-import { AddButton } from "../../components/ui/AddButton";
-import { IconAction } from "../../components/ui/Button";
-import { EmptyState } from "../../components/ui/EmptyState";
-import { ScrollPage } from "../../components/ui/layout";
-import { Row } from "../../components/ui/Row";
-import { useLocale } from "../../hooks/locale";
-import { useLedger } from "../../hooks/store";
-import { CategoryBadge } from "../../components/bills/Badges";
-import { useRecordMenu } from "../../hooks/useRecordMenu";
-import { Screen } from "../../components/ui/Screen";
-import type { ScreenProps } from "../../navigation/routes";
+import { AddButton } from "@/components/ui/AddButton";
+import { IconAction } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ScrollPage } from "@/components/ui/layout";
+import { Row } from "@/components/ui/Row";
+import { useLocale } from "@/hooks/locale";
+import { useLedger } from "@/hooks/store";
+import { CategoryBadge } from "@/components/bills/Badges";
+import { useRecordMenu } from "@/hooks/useRecordMenu";
+import { Screen } from "@/components/ui/Screen";
+import type { ScreenProps } from "@/navigation/routes";
 
 export function CategoriesScreen({ navigation }: ScreenProps<"Categories">): ReactElement {
     const locale = useLocale();

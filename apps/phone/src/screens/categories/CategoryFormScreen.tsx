@@ -3,15 +3,15 @@ import { textReader } from "@splitter/locale";
 import { countBills, saveCategory, selectCategory } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { useLocale } from "../../hooks/locale";
-import { useLedger, useLedgerDispatch } from "../../hooks/store";
-import { Field } from "../../components/form/Field";
-import { FormScreen } from "../../components/form/FormScreen";
-import { useLeaveGuard } from "../../components/form/useLeaveGuard";
-import { useSaving } from "../../components/form/useSaving";
-import { useQuestions } from "../../components/ui/Questions";
-import { newId } from "../../device/identity";
-import type { ScreenProps } from "../../navigation/routes";
+import { useLocale } from "@/hooks/locale";
+import { useLedger, useLedgerDispatch } from "@/hooks/store";
+import { Field } from "@/components/form/Field";
+import { FormScreen } from "@/components/form/FormScreen";
+import { useLeaveGuard } from "@/components/form/useLeaveGuard";
+import { useSaving } from "@/components/form/useSaving";
+import { useQuestions } from "@/components/ui/Questions";
+import { newId } from "@/device/identity";
+import type { ScreenProps } from "@/navigation/routes";
 import { NEW_CATEGORY_LOOK, Swatches } from "./Swatches";
 
 export function CategoryFormScreen({ route }: ScreenProps<"CategoryForm">): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { layout } from "../../components/ui/layout";
-import { Tappable } from "../../components/ui/Tappable";
-import { useLocale } from "../../hooks/locale";
-import { useColors } from "../../theme";
-import { FormHeading } from "../../components/form/FormScreen";
-import { CategoryBadge } from "../../components/bills/Badges";
+import { layout } from "@/components/ui/layout";
+import { Tappable } from "@/components/ui/Tappable";
+import { useLocale } from "@/hooks/locale";
+import { useColors } from "@/theme";
+import { FormHeading } from "@/components/form/FormScreen";
+import { CategoryBadge } from "@/components/bills/Badges";
 
 const ICONS = [
     "flash",

@@ -4,21 +4,21 @@ import { eraseDeleted, selectBills, selectChanges, undoChanges } from "@splitter
 import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 import { Divider } from "react-native-paper";
-import { Button } from "../../components/ui/Button";
-import { EmptyState } from "../../components/ui/EmptyState";
-import { layout } from "../../components/ui/layout";
-import { List } from "../../components/ui/List";
-import { Row } from "../../components/ui/Row";
-import { useLocale } from "../../hooks/locale";
-import { useNames } from "../../hooks/names";
-import { useLedger, useLedgerDispatch } from "../../hooks/store";
-import { useColors } from "../../theme";
-import { IconBadge } from "../../components/bills/Badges";
-import { ChangeLines } from "../../components/bills/ChangeLines";
-import { useOpenBill } from "../../hooks/useOpenBill";
-import { useQuestions } from "../../components/ui/Questions";
-import { useToast } from "../../components/ui/Toast";
-import { useWrite } from "../../hooks/useWrite";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { layout } from "@/components/ui/layout";
+import { List } from "@/components/ui/List";
+import { Row } from "@/components/ui/Row";
+import { useLocale } from "@/hooks/locale";
+import { useNames } from "@/hooks/names";
+import { useLedger, useLedgerDispatch } from "@/hooks/store";
+import { useColors } from "@/theme";
+import { IconBadge } from "@/components/bills/Badges";
+import { ChangeLines } from "@/components/bills/ChangeLines";
+import { useOpenBill } from "@/hooks/useOpenBill";
+import { useQuestions } from "@/components/ui/Questions";
+import { useToast } from "@/components/ui/Toast";
+import { useWrite } from "@/hooks/useWrite";
 
 interface Item {
     key: string;

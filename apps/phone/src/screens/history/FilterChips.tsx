@@ -1,13 +1,13 @@
 import type { HistoryFilter } from "@splitter/ledger";
 import { selectBilledCategories, selectHouseholds, selectMembersOf } from "@splitter/state";
 import { memo, type ReactElement } from "react";
-import { ChipRow } from "../../components/ui/Chip";
-import { useLocale } from "../../hooks/locale";
-import { useNames } from "../../hooks/names";
-import { useLedger } from "../../hooks/store";
-import { ChoiceChip } from "../../components/ui/ChoiceChip";
-import { DateRangeChip } from "../../components/form/DateRange";
-import type { Answer } from "../../components/ui/Questions";
+import { ChipRow } from "@/components/ui/Chip";
+import { useLocale } from "@/hooks/locale";
+import { useNames } from "@/hooks/names";
+import { useLedger } from "@/hooks/store";
+import { ChoiceChip } from "@/components/ui/ChoiceChip";
+import { DateRangeChip } from "@/components/form/DateRange";
+import type { Answer } from "@/components/ui/Questions";
 
 export type Filter = Omit<HistoryFilter, "text"> & { householdId?: string };
 

@@ -3,13 +3,13 @@ import { groupBy } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
 import { selectBills } from "@splitter/state";
 import type { ReactElement } from "react";
-import { EmptyState } from "../../components/ui/EmptyState";
-import { ScrollPage } from "../../components/ui/layout";
-import { Row } from "../../components/ui/Row";
-import { useLocale } from "../../hooks/locale";
-import { useNames } from "../../hooks/names";
-import { useLedger } from "../../hooks/store";
-import { CategoryBadge } from "../../components/bills/Badges";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ScrollPage } from "@/components/ui/layout";
+import { Row } from "@/components/ui/Row";
+import { useLocale } from "@/hooks/locale";
+import { useNames } from "@/hooks/names";
+import { useLedger } from "@/hooks/store";
+import { CategoryBadge } from "@/components/bills/Badges";
 
 export function MetersView({ householdId: shownId }: { householdId: string | undefined }): ReactElement {
     const locale = useLocale();

@@ -4,14 +4,14 @@ import { joinFacts } from "@splitter/locale";
 import { deletePayments } from "@splitter/state";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Button } from "../../components/ui/Button";
-import { layout } from "../../components/ui/layout";
-import { Row } from "../../components/ui/Row";
-import { useLocale } from "../../hooks/locale";
-import { useNames } from "../../hooks/names";
-import { PaymentBadge } from "../../components/bills/Badges";
-import { useOpenBill } from "../../hooks/useOpenBill";
-import { useWrite } from "../../hooks/useWrite";
+import { Button } from "@/components/ui/Button";
+import { layout } from "@/components/ui/layout";
+import { Row } from "@/components/ui/Row";
+import { useLocale } from "@/hooks/locale";
+import { useNames } from "@/hooks/names";
+import { PaymentBadge } from "@/components/bills/Badges";
+import { useOpenBill } from "@/hooks/useOpenBill";
+import { useWrite } from "@/hooks/useWrite";
 
 /** Lines a transfer's parts up with the text of its row. */
 const INDENT = 52;

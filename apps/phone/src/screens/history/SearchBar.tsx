@@ -1,10 +1,10 @@
 import { LIMITS } from "@splitter/ledger";
 import type { ReactElement } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
-import { IconAction } from "../../components/ui/Button";
-import { layout } from "../../components/ui/layout";
-import { useLocale } from "../../hooks/locale";
-import { REGULAR_FONT, TOUCH_TARGET, useColors } from "../../theme";
+import { IconAction } from "@/components/ui/Button";
+import { layout } from "@/components/ui/layout";
+import { useLocale } from "@/hooks/locale";
+import { REGULAR_FONT, TOUCH_TARGET, useColors } from "@/theme";
 
 interface Props {
     text: string;

@@ -2,10 +2,10 @@ import type { Category, DayRange, Spending } from "@splitter/ledger";
 import { DASH } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { Tappable } from "../../components/ui/Tappable";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
-import { GUTTER, TOUCH_TARGET, useColors } from "../../theme";
+import { Tappable } from "@/components/ui/Tappable";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { GUTTER, TOUCH_TARGET, useColors } from "@/theme";
 
 export interface SpendingLine {
     label: string;

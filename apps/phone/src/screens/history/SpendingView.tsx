@@ -10,14 +10,14 @@ import {
 import { selectBilledCategories, selectSpendingBook } from "@splitter/state";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { EmptyState } from "../../components/ui/EmptyState";
-import { Figures } from "../../components/ui/Figures";
-import { layout, ScrollPage } from "../../components/ui/layout";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
-import { useLedger } from "../../hooks/store";
-import { useToday } from "../../hooks/today";
-import { ModeSwitch, usePeriodChoice, yearLabel, YearSelector } from "../../components/bills/PeriodChooser";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Figures } from "@/components/ui/Figures";
+import { layout, ScrollPage } from "@/components/ui/layout";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { useLedger } from "@/hooks/store";
+import { useToday } from "@/hooks/today";
+import { ModeSwitch, usePeriodChoice, yearLabel, YearSelector } from "@/components/bills/PeriodChooser";
 import { type SpendingLine, SpendingTable } from "./SpendingTable";
 
 function YearFigures({ book, year }: { book: SpendingBook; year: number }): ReactElement {

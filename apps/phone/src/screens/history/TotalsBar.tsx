@@ -3,11 +3,11 @@ import { joinFacts } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Divider } from "react-native-paper";
-import { Button } from "../../components/ui/Button";
-import { Figures } from "../../components/ui/Figures";
-import { layout } from "../../components/ui/layout";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
+import { Button } from "@/components/ui/Button";
+import { Figures } from "@/components/ui/Figures";
+import { layout } from "@/components/ui/layout";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
 
 interface Props {
     totals: HistoryTotals;

@@ -4,14 +4,14 @@ import { localTime } from "@splitter/locale";
 import { changeSettings, selectSettings } from "@splitter/state";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Button, IconAction } from "../../components/ui/Button";
-import { layout } from "../../components/ui/layout";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
-import { useLedger } from "../../hooks/store";
-import { GUTTER } from "../../theme";
-import { useToday } from "../../hooks/today";
-import { useWrite } from "../../hooks/useWrite";
+import { Button, IconAction } from "@/components/ui/Button";
+import { layout } from "@/components/ui/layout";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { useLedger } from "@/hooks/store";
+import { GUTTER } from "@/theme";
+import { useToday } from "@/hooks/today";
+import { useWrite } from "@/hooks/useWrite";
 
 const END_OF_DAY = 24;
 

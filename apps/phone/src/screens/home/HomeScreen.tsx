@@ -1,13 +1,13 @@
 import { loadHistories, selectHouseholds } from "@splitter/state";
 import type { ReactElement } from "react";
-import { AddButton } from "../../components/ui/AddButton";
-import { Button, IconAction } from "../../components/ui/Button";
-import { EmptyState } from "../../components/ui/EmptyState";
-import { ScrollPage } from "../../components/ui/layout";
-import { useLocale } from "../../hooks/locale";
-import { useLedger, useLedgerDispatch } from "../../hooks/store";
-import { Screen } from "../../components/ui/Screen";
-import type { ScreenProps } from "../../navigation/routes";
+import { AddButton } from "@/components/ui/AddButton";
+import { Button, IconAction } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ScrollPage } from "@/components/ui/layout";
+import { useLocale } from "@/hooks/locale";
+import { useLedger, useLedgerDispatch } from "@/hooks/store";
+import { Screen } from "@/components/ui/Screen";
+import type { ScreenProps } from "@/navigation/routes";
 import { BackupNudge } from "./BackupNudge";
 import { HouseholdCard } from "./HouseholdCard";
 

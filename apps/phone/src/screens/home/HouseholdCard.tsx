@@ -2,14 +2,14 @@ import { arrearsOf, type Household } from "@splitter/ledger";
 import { selectMembersOf, selectUnpaidBills } from "@splitter/state";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { layout } from "../../components/ui/layout";
-import { Tappable } from "../../components/ui/Tappable";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
-import { useLedger } from "../../hooks/store";
-import { GUTTER, useColors } from "../../theme";
-import { useToday } from "../../hooks/today";
-import { IconBadge } from "../../components/bills/Badges";
+import { layout } from "@/components/ui/layout";
+import { Tappable } from "@/components/ui/Tappable";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { useLedger } from "@/hooks/store";
+import { GUTTER, useColors } from "@/theme";
+import { useToday } from "@/hooks/today";
+import { IconBadge } from "@/components/bills/Badges";
 
 export function HouseholdCard({ household, onPress }: { household: Household; onPress: () => void }): ReactElement {
     const { t, money } = useLocale();

@@ -4,20 +4,20 @@ import { deleteHousehold, saveHousehold, selectHousehold } from "@splitter/state
 import { type ReactElement, useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { IconAction } from "../../components/ui/Button";
-import { Segments } from "../../components/ui/Segments";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
-import { useLedger, useLedgerDispatch } from "../../hooks/store";
-import { useToday } from "../../hooks/today";
-import { Field } from "../../components/form/Field";
-import { FormScreen } from "../../components/form/FormScreen";
-import { useLeaveGuard } from "../../components/form/useLeaveGuard";
-import { useSaving } from "../../components/form/useSaving";
-import { useQuestions } from "../../components/ui/Questions";
-import { useWrite } from "../../hooks/useWrite";
-import { newId } from "../../device/identity";
-import type { ScreenProps } from "../../navigation/routes";
+import { IconAction } from "@/components/ui/Button";
+import { Segments } from "@/components/ui/Segments";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { useLedger, useLedgerDispatch } from "@/hooks/store";
+import { useToday } from "@/hooks/today";
+import { Field } from "@/components/form/Field";
+import { FormScreen } from "@/components/form/FormScreen";
+import { useLeaveGuard } from "@/components/form/useLeaveGuard";
+import { useSaving } from "@/components/form/useSaving";
+import { useQuestions } from "@/components/ui/Questions";
+import { useWrite } from "@/hooks/useWrite";
+import { newId } from "@/device/identity";
+import type { ScreenProps } from "@/navigation/routes";
 
 interface Values {
     name: string;

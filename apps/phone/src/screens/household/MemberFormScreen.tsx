@@ -3,14 +3,14 @@ import { percentReader, textReader } from "@splitter/locale";
 import { saveMember, selectMember } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
 import { useForm } from "react-hook-form";
-import { useLocale } from "../../hooks/locale";
-import { useLedger, useLedgerDispatch } from "../../hooks/store";
-import { Field } from "../../components/form/Field";
-import { FormScreen } from "../../components/form/FormScreen";
-import { useLeaveGuard } from "../../components/form/useLeaveGuard";
-import { useSaving } from "../../components/form/useSaving";
-import { newId } from "../../device/identity";
-import type { ScreenProps } from "../../navigation/routes";
+import { useLocale } from "@/hooks/locale";
+import { useLedger, useLedgerDispatch } from "@/hooks/store";
+import { Field } from "@/components/form/Field";
+import { FormScreen } from "@/components/form/FormScreen";
+import { useLeaveGuard } from "@/components/form/useLeaveGuard";
+import { useSaving } from "@/components/form/useSaving";
+import { newId } from "@/device/identity";
+import type { ScreenProps } from "@/navigation/routes";
 
 export function MemberFormScreen({ route }: ScreenProps<"MemberForm">): ReactElement {
     const locale = useLocale();

@@ -3,16 +3,16 @@ import type { Member } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
 import { archiveMember, deleteMember, selectMembersOf, selectOpenBalances } from "@splitter/state";
 import { type ReactElement, useState } from "react";
-import { AddButton } from "../../components/ui/AddButton";
-import { Button, IconAction } from "../../components/ui/Button";
-import { ScrollPage } from "../../components/ui/layout";
-import { Row } from "../../components/ui/Row";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
-import { useLedger } from "../../hooks/store";
-import { MemberBadge } from "../../components/bills/Badges";
-import { SettleSheet } from "../../components/payments/SettleSheet";
-import { useRecordMenu } from "../../hooks/useRecordMenu";
+import { AddButton } from "@/components/ui/AddButton";
+import { Button, IconAction } from "@/components/ui/Button";
+import { ScrollPage } from "@/components/ui/layout";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { useLedger } from "@/hooks/store";
+import { MemberBadge } from "@/components/bills/Badges";
+import { SettleSheet } from "@/components/payments/SettleSheet";
+import { useRecordMenu } from "@/hooks/useRecordMenu";
 import { NoMembers } from "./NoMembers";
 
 function useMemberMenu(): (member: Member) => Promise<void> {

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Button } from "../../components/ui/Button";
-import { EmptyState } from "../../components/ui/EmptyState";
-import { useLocale } from "../../hooks/locale";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { useLocale } from "@/hooks/locale";
 
 export function NoMembers({ householdId }: { householdId: string }): ReactElement {
     const { t } = useLocale();

@@ -1,14 +1,14 @@
 import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
-import { Button } from "../../components/ui/Button";
-import { EmptyState } from "../../components/ui/EmptyState";
-import { layout } from "../../components/ui/layout";
-import { CoveredContext } from "../../hooks/covered";
-import { useLocale } from "../../hooks/locale";
-import { useLedger } from "../../hooks/store";
-import { useColors } from "../../theme";
-import { Backstage, HardwareBack } from "../../components/ui/Overlay";
-import { hideInSwitcher } from "../../device/switcherPrivacy";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { layout } from "@/components/ui/layout";
+import { CoveredContext } from "@/hooks/covered";
+import { useLocale } from "@/hooks/locale";
+import { useLedger } from "@/hooks/store";
+import { useColors } from "@/theme";
+import { Backstage, HardwareBack } from "@/components/ui/Overlay";
+import { hideInSwitcher } from "@/device/switcherPrivacy";
 import { useLock } from "./useLock";
 
 /** The app stays mounted behind the lock, so that unlocking returns to a half-filled form just as it was. */

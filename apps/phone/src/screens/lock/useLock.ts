@@ -1,8 +1,8 @@
 import { locksOnReturn } from "@splitter/ledger";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { AppState } from "react-native";
-import { useLocale } from "../../hooks/locale";
-import { checkOwner } from "../../device/ownerCheck";
+import { useLocale } from "@/hooks/locale";
+import { checkOwner } from "@/device/ownerCheck";
 
 interface Lock {
     locked: boolean;

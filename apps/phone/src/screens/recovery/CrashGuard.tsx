@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { ErrorBoundary, useErrorBoundary } from "react-error-boundary";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { Button } from "../../components/ui/Button";
-import { EmptyState } from "../../components/ui/EmptyState";
-import { layout } from "../../components/ui/layout";
-import { useLocale } from "../../hooks/locale";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { layout } from "@/components/ui/layout";
+import { useLocale } from "@/hooks/locale";
 
 interface Props {
     onBack?: () => void;

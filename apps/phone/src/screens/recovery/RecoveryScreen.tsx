@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { Button } from "../../components/ui/Button";
-import { EmptyState } from "../../components/ui/EmptyState";
-import { layout, ScrollPage } from "../../components/ui/layout";
-import { useLocale } from "../../hooks/locale";
-import { OverlayHost } from "../../components/ui/Overlay";
-import { type Restore, RestoreSection } from "../backup/RestoreSection";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { layout, ScrollPage } from "@/components/ui/layout";
+import { useLocale } from "@/hooks/locale";
+import { OverlayHost } from "@/components/ui/Overlay";
+import { type Restore, RestoreSection } from "@/screens/backup/RestoreSection";
 
 export type LaunchProblem = "unreadable" | "newer" | "elsewhere";
 

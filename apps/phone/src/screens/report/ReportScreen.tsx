@@ -4,21 +4,21 @@ import { selectBilledCategories, selectBills, selectHouseholds, selectMembersOf 
 import { type ReactElement, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { Button } from "../../components/ui/Button";
-import { CheckRow } from "../../components/ui/CheckRow";
-import { EmptyState } from "../../components/ui/EmptyState";
-import { Notice } from "../../components/ui/Notice";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
-import { useLedger } from "../../hooks/store";
-import { useToday } from "../../hooks/today";
-import { FormHeading, FormPage } from "../../components/form/FormScreen";
-import { PickerField } from "../../components/form/PickerField";
-import { RangeFields, type RangeTexts, readRange, writeRange } from "../../components/form/DateRange";
-import { usePdfSharing } from "../../hooks/usePdfSharing";
-import { WithHistory } from "../../components/bills/Loading";
-import { Screen } from "../../components/ui/Screen";
-import type { ScreenProps } from "../../navigation/routes";
+import { Button } from "@/components/ui/Button";
+import { CheckRow } from "@/components/ui/CheckRow";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Notice } from "@/components/ui/Notice";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { useLedger } from "@/hooks/store";
+import { useToday } from "@/hooks/today";
+import { FormHeading, FormPage } from "@/components/form/FormScreen";
+import { PickerField } from "@/components/form/PickerField";
+import { RangeFields, type RangeTexts, readRange, writeRange } from "@/components/form/DateRange";
+import { usePdfSharing } from "@/hooks/usePdfSharing";
+import { WithHistory } from "@/components/bills/Loading";
+import { Screen } from "@/components/ui/Screen";
+import type { ScreenProps } from "@/navigation/routes";
 
 function ReportOptions({ household }: { household: Household }): ReactElement {
     const locale = useLocale();

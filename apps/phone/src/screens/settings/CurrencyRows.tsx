@@ -3,15 +3,15 @@ import { createLocale, currencyLabel, currencyOf, findCurrencies } from "@splitt
 import { changeSettings, findSampleAmount } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
 import { Divider, TextInput } from "react-native-paper";
-import { Button } from "../../components/ui/Button";
-import { Row } from "../../components/ui/Row";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
-import { useLedgerDispatch } from "../../hooks/store";
-import { PickerField } from "../../components/form/PickerField";
-import { Dialog } from "../../components/ui/Dialog";
-import { type Answer, useQuestions } from "../../components/ui/Questions";
-import { useWrite } from "../../hooks/useWrite";
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { useLedgerDispatch } from "@/hooks/store";
+import { PickerField } from "@/components/form/PickerField";
+import { Dialog } from "@/components/ui/Dialog";
+import { type Answer, useQuestions } from "@/components/ui/Questions";
+import { useWrite } from "@/hooks/useWrite";
 
 const USUAL_DECIMALS = [0, 2, 3];
 /** Shown when there is no bill to take an amount from. */

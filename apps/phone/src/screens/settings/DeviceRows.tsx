@@ -2,20 +2,20 @@ import { LIMITS } from "@splitter/ledger";
 import { changeSettings, selectSettings } from "@splitter/state";
 import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
-import { Button } from "../../components/ui/Button";
-import { layout } from "../../components/ui/layout";
-import { useLocale } from "../../hooks/locale";
-import { useLedger } from "../../hooks/store";
-import { PickerField } from "../../components/form/PickerField";
-import { useWrite } from "../../hooks/useWrite";
-import { nowAndOnForeground } from "../../device/foreground";
+import { Button } from "@/components/ui/Button";
+import { layout } from "@/components/ui/layout";
+import { useLocale } from "@/hooks/locale";
+import { useLedger } from "@/hooks/store";
+import { PickerField } from "@/components/form/PickerField";
+import { useWrite } from "@/hooks/useWrite";
+import { nowAndOnForeground } from "@/device/foreground";
 import {
     askForNotifications,
     type NotificationAccess,
     notificationAccess,
     openNotificationSettings,
-} from "../../device/notifications";
-import { checkOwner, hasBiometrics } from "../../device/ownerCheck";
+} from "@/device/notifications";
+import { checkOwner, hasBiometrics } from "@/device/ownerCheck";
 import { ToggleRow } from "./ToggleRow";
 
 // What the device allows is read again on each return, since it changes in the system's settings.

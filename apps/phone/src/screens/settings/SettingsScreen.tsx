@@ -1,17 +1,17 @@
 import { changeSettings, selectSettings } from "@splitter/state";
 import type { ReactElement } from "react";
 import { Divider } from "react-native-paper";
-import { layout, ScrollPage } from "../../components/ui/layout";
-import { Row } from "../../components/ui/Row";
-import type { Option } from "../../components/ui/Segments";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
-import { useLedger } from "../../hooks/store";
-import { useQuestions } from "../../components/ui/Questions";
-import { Screen } from "../../components/ui/Screen";
-import { useWrite } from "../../hooks/useWrite";
-import type { ScreenProps } from "../../navigation/routes";
-import { describeLastBackup } from "../backup/lastBackup";
+import { layout, ScrollPage } from "@/components/ui/layout";
+import { Row } from "@/components/ui/Row";
+import type { Option } from "@/components/ui/Segments";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { useLedger } from "@/hooks/store";
+import { useQuestions } from "@/components/ui/Questions";
+import { Screen } from "@/components/ui/Screen";
+import { useWrite } from "@/hooks/useWrite";
+import type { ScreenProps } from "@/navigation/routes";
+import { describeLastBackup } from "@/screens/backup/lastBackup";
 import { CurrencyRows } from "./CurrencyRows";
 import { LockRow, ReminderRows } from "./DeviceRows";
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
-import { layout } from "../../components/ui/layout";
-import { Tappable } from "../../components/ui/Tappable";
-import { Text } from "../../components/ui/Text";
-import { GUTTER } from "../../theme";
-import { Backstage } from "../../components/ui/Overlay";
+import { layout } from "@/components/ui/layout";
+import { Tappable } from "@/components/ui/Tappable";
+import { Text } from "@/components/ui/Text";
+import { GUTTER } from "@/theme";
+import { Backstage } from "@/components/ui/Overlay";
 
 interface Props {
     title: string;

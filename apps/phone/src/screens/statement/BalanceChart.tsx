@@ -2,9 +2,9 @@ import { type DayRange, daysBetween, shiftDay, type Statement } from "@splitter/
 import { describeBalance } from "@splitter/locale";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-import { layout, Section } from "../../components/ui/layout";
-import { LineChart, type LinePoint } from "../../components/charts/LineChart";
-import { useLocale } from "../../hooks/locale";
+import { layout, Section } from "@/components/ui/layout";
+import { LineChart, type LinePoint } from "@/components/charts/LineChart";
+import { useLocale } from "@/hooks/locale";
 
 /** Leaves room to see the last step. */
 const LAST_STEP_AT = 0.97;

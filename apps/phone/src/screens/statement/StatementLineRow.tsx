@@ -1,11 +1,11 @@
 import { isPaidAhead, type StatementLine } from "@splitter/ledger";
 import { describeBalance, joinFacts } from "@splitter/locale";
 import type { ReactElement } from "react";
-import { Row } from "../../components/ui/Row";
-import { useLocale } from "../../hooks/locale";
-import { useNames } from "../../hooks/names";
-import { CategoryBadge, PaymentBadge } from "../../components/bills/Badges";
-import { useOpenBill } from "../../hooks/useOpenBill";
+import { Row } from "@/components/ui/Row";
+import { useLocale } from "@/hooks/locale";
+import { useNames } from "@/hooks/names";
+import { CategoryBadge, PaymentBadge } from "@/components/bills/Badges";
+import { useOpenBill } from "@/hooks/useOpenBill";
 
 export function StatementLineRow({ line }: { line: StatementLine }): ReactElement {
     const locale = useLocale();

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Member, OpenShare } from "@splitter/ledger";
 import type { ReactElement } from "react";
-import { Button } from "../../components/ui/Button";
-import { Section } from "../../components/ui/layout";
-import { useLocale } from "../../hooks/locale";
-import { BillRow } from "../../components/bills/BillRow";
+import { Button } from "@/components/ui/Button";
+import { Section } from "@/components/ui/layout";
+import { useLocale } from "@/hooks/locale";
+import { BillRow } from "@/components/bills/BillRow";
 
 const MOST_ROWS = 6;
 

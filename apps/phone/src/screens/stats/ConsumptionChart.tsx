@@ -2,11 +2,11 @@ import { type Category, findById, READING_DECIMALS } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { layout, Section } from "../../components/ui/layout";
-import { Text } from "../../components/ui/Text";
-import { LineChart } from "../../components/charts/LineChart";
-import { useLocale } from "../../hooks/locale";
-import { PickerField } from "../../components/form/PickerField";
+import { layout, Section } from "@/components/ui/layout";
+import { Text } from "@/components/ui/Text";
+import { LineChart } from "@/components/charts/LineChart";
+import { useLocale } from "@/hooks/locale";
+import { PickerField } from "@/components/form/PickerField";
 import type { Column } from "./columns";
 
 const consumedIn = (column: Column, { id }: Category): number | null =>

@@ -2,10 +2,10 @@ import type { Category } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { layout, Section } from "../../components/ui/layout";
-import { Text } from "../../components/ui/Text";
-import { StackedBars } from "../../components/charts/StackedBars";
-import { useLocale } from "../../hooks/locale";
+import { layout, Section } from "@/components/ui/layout";
+import { Text } from "@/components/ui/Text";
+import { StackedBars } from "@/components/charts/StackedBars";
+import { useLocale } from "@/hooks/locale";
 import type { Column } from "./columns";
 
 const spentOn = (category: Category, column?: Column): number | undefined =>

@@ -9,23 +9,23 @@ import {
 import { selectBilledCategories, selectSpendingBook } from "@splitter/state";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { EmptyState } from "../../components/ui/EmptyState";
-import { Figures } from "../../components/ui/Figures";
-import { layout, ScrollPage, Section } from "../../components/ui/layout";
-import { ProgressBar } from "../../components/ui/ProgressBar";
-import { Row } from "../../components/ui/Row";
-import { Text } from "../../components/ui/Text";
-import { useLocale } from "../../hooks/locale";
-import { useLedger } from "../../hooks/store";
-import { useToday } from "../../hooks/today";
-import { CategoryBadge } from "../../components/bills/Badges";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Figures } from "@/components/ui/Figures";
+import { layout, ScrollPage, Section } from "@/components/ui/layout";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { useLedger } from "@/hooks/store";
+import { useToday } from "@/hooks/today";
+import { CategoryBadge } from "@/components/bills/Badges";
 import {
     ModeSwitch,
     type SpendingMode,
     usePeriodChoice,
     yearLabel,
     YearSelector,
-} from "../../components/bills/PeriodChooser";
+} from "@/components/bills/PeriodChooser";
 import { columnsOf } from "./columns";
 import { ConsumptionChart } from "./ConsumptionChart";
 import { SpendingChart } from "./SpendingChart";

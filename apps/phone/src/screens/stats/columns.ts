@@ -1,7 +1,7 @@
 import { billedYears, monthsOfYear, type Spending, type SpendingBook } from "@splitter/ledger";
 import type { Locale } from "@splitter/locale";
-import { type AxisLabel, columnCentre } from "../../components/charts/ChartFrame";
-import { type SpendingMode, yearLabel } from "../../components/bills/PeriodChooser";
+import { type AxisLabel, columnCentre } from "@/components/charts/ChartFrame";
+import { type SpendingMode, yearLabel } from "@/components/bills/PeriodChooser";
 
 const MOST_YEARS = 12;
 
