@@ -1,16 +1,16 @@
 import {
     type Allotment,
-    type BillFacts,
+    type EditableBill,
     type Change,
     monthOf,
-    type PaymentTerms,
+    type PaymentInput,
     type Readings,
 } from "@splitter/ledger";
 import { describeReadings } from "./billWords";
 import { joinFacts, type Locale } from "./locale";
 
-type Fields = Required<Omit<BillFacts, "split"> & PaymentTerms>;
-type Edit = Partial<BillFacts & PaymentTerms>;
+type Fields = Required<Omit<EditableBill, "split"> & PaymentInput>;
+type Edit = Partial<EditableBill & PaymentInput>;
 
 export interface ChangeWords {
     title: string;

@@ -25,9 +25,9 @@ export function describeRefusal(
             const amount = money(Math.abs(refusal.leftMinor));
             return t(refusal.leftMinor > 0 ? "refusal.fixedShort" : "refusal.fixedOver", { amount });
         }
-        case "overDue":
+        case "moreThanDue":
             return refusal.dueMinor > 0
-                ? t("refusal.overDue", { due: money(refusal.dueMinor) })
+                ? t("refusal.moreThanDue", { due: money(refusal.dueMinor) })
                 : t("refusal.nothingDue");
         case "overpaid":
             return refusal.members

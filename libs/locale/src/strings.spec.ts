@@ -1,5 +1,5 @@
 import { planBillEdit } from "@splitter/ledger";
-import { ana, ben, billOf, CREATED, directory, readingsOf, stamp, termsOf, WATER } from "@splitter/ledger/testing";
+import { ana, ben, billOf, CREATED, directory, readingsOf, stamp, inputOf, WATER } from "@splitter/ledger/testing";
 import { expect, it } from "vitest";
 import { createLocale, currencyOf, describeChange, describeDeadline, resolveLanguage } from ".";
 import en from "./strings/en.json";
@@ -63,7 +63,7 @@ it("says when a bill is due", () => {
 it("puts a change into words, with the names of the time", () => {
     const bill = billOf({ dueDate: "2025-02-10" });
     const parts = [ana, ben].map(({ id }) => ({ memberId: id, weight: 5000 }));
-    const terms = termsOf(bill, {
+    const terms = inputOf(bill, {
         amountMinor: 10_200,
         categoryId: WATER,
         dueDate: null,

@@ -1,5 +1,5 @@
 import { arrearsOf, queryHistory, readBackup, statementOf, totalsOf } from "@splitter/ledger";
-import { billIn, directory, flat, nextId, snapshotOf, termsOf } from "@splitter/ledger/testing";
+import { billIn, directory, flat, nextId, snapshotOf, inputOf } from "@splitter/ledger/testing";
 import { openRepository, readSnapshot } from "@splitter/storage";
 import { openNodeDriver } from "@splitter/storage/testing";
 import * as fc from "fast-check";
@@ -13,16 +13,16 @@ const nth = (items, number) => items[number % items.length];
 const monthAt = (number) => nth(["2024-11", "2024-12", "2025-01", "2025-02"], number);
 const paying = (amountMinor, number) => ({ amountMinor, paidOn: `${monthAt(number)}-15`, note: null });
 
-function termsFrom(amountMinor, number) {
+function inputFrom(amountMinor, number) {
     const between = members.filter((_, index) => ((number % 7) + 1) & (1 << index));
-    return termsOf(billIn(monthAt(number), { amountMinor, between, categoryId: nth(categories, number >> 3).id }));
+    return inputOf(billIn(monthAt(number), { amountMinor, between, categoryId: nth(categories, number >> 3).id }));
 }
 
 /** Each gives a write from what is stored and two random numbers, or nothing if it has nothing to act on. */
 const STEPS = {
-    add: (_, amount, number) => app.addBill({ id: nextId(), householdId: flat.id }, termsFrom(amount * 3, number)),
+    add: (_, amount, number) => app.addBill({ id: nextId(), householdId: flat.id }, inputFrom(amount * 3, number)),
     edit: ({ bill }, amount, number) =>
-        bill && app.editBill(bill.id, { terms: termsFrom(amount * 4, number >> 2), seenUpdatedAt: bill.updatedAt }),
+        bill && app.editBill(bill.id, { terms: inputFrom(amount * 4, number >> 2), seenUpdatedAt: bill.updatedAt }),
     pay: ({ bill }, amount, number) =>
         bill &&
         app.savePayment(

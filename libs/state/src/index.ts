@@ -1,6 +1,6 @@
 export * from "./historySelectors";
 export * from "./selectors";
-export { type SplitSketch, splitSketched } from "./slices/splitPreview";
+export { type SplitDraft, splitDrafted } from "./slices/splitPreview";
 export * from "./store";
 export * from "./thunks/backup";
 export * from "./thunks/bills";

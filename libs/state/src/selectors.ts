@@ -19,7 +19,7 @@ import {
     totalWeight,
 } from "@splitter/ledger";
 import { categoryTable, householdTable, memberTable } from "./slices/directory";
-import type { SplitSketch } from "./slices/splitPreview";
+import type { SplitDraft } from "./slices/splitPreview";
 import type { LedgerState } from "./store";
 
 export const selectSettings = (state: LedgerState): Settings => state.settings;
@@ -110,11 +110,11 @@ export interface SplitPreview {
 
 export const selectSplitPreview = createSelector(
     [(state: LedgerState) => state.splitPreview, (_: LedgerState, edited?: Bill) => edited],
-    (sketch: SplitSketch | null, edited): SplitPreview | null => {
-        if (!sketch) return null;
-        const terms = { ...sketch, amountMinor: sketch.amountMinor ?? 0 };
+    (draft: SplitDraft | null, edited): SplitPreview | null => {
+        if (!draft) return null;
+        const terms = { ...draft, amountMinor: draft.amountMinor ?? 0 };
         const refusal = splitRefusal(terms);
-        const shares = refusal || !sketch.amountMinor ? [] : allot(terms, edited);
-        return { shares, totalWeight: totalWeight(sketch.parts), refusal };
+        const shares = refusal || !draft.amountMinor ? [] : allot(terms, edited);
+        return { shares, totalWeight: totalWeight(draft.parts), refusal };
     }
 );

@@ -1,10 +1,10 @@
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { backedUpAt, billRefusal, planBillDeletion, planBillEdit, readBackup, writeBackup } from "..";
-import { billOf, CREATED, directory, idOf, readingsOf, seededHistory, snapshotOf, stamp, termsOf } from "../testing";
+import { billOf, CREATED, directory, idOf, readingsOf, seededHistory, snapshotOf, stamp, inputOf } from "../testing";
 
 const metered = billOf({ note: "one\ntwo", readings: readingsOf(437.588, 441.763), paid: [4000, 1500] });
-const edit = { terms: termsOf(metered, { readings: readingsOf(1.5, 2.25) }), seenUpdatedAt: CREATED };
+const edit = { terms: inputOf(metered, { readings: readingsOf(1.5, 2.25) }), seenUpdatedAt: CREATED };
 const changes = [
     planBillEdit(metered, edit, undefined, directory, stamp),
     planBillDeletion(billOf({ paid: [1] }), directory, stamp),

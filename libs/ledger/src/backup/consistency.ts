@@ -1,12 +1,12 @@
 import { billRefusal } from "../bills/billRules";
 import type { Bill, Change, Directory } from "../records";
-import type { BillRow, PaymentRow, ShareRow } from "../records/tables";
+import type { FlatBill, FlatPayment, FlatShare } from "../records/tables";
 import { type BackupTable, InvalidBackup } from "./faults";
 
 interface FileTables extends Directory {
-    bills: BillRow[];
-    shares: Omit<ShareRow, "status">[];
-    payments: PaymentRow[];
+    bills: FlatBill[];
+    shares: Omit<FlatShare, "status">[];
+    payments: FlatPayment[];
     changes: Change[];
 }
 

@@ -2,10 +2,10 @@ import * as z from "zod";
 import { billFieldsSchema } from "../bills/billRules";
 import { dayField, idField, percentField, readingField, shareField, textUpTo } from "../records/fields";
 import { LIMITS, PERCENT_DECIMALS, READING_DECIMALS } from "../core/limits";
-import { categoryTermsSchema } from "../directory/categories";
-import { householdTermsSchema } from "../directory/households";
-import { memberTermsSchema } from "../directory/members";
-import { paymentTermsSchema } from "../payments/paymentPlans";
+import { categoryInputSchema } from "../directory/categories";
+import { householdInputSchema } from "../directory/households";
+import { memberInputSchema } from "../directory/members";
+import { paymentInputSchema } from "../payments/paymentPlans";
 import { preferencesSchema } from "../preferences/settings";
 
 // The rows of backup format 1. Each schema reads a row, and encodes one where the file's units differ from ours.
@@ -44,15 +44,15 @@ export const settingsRow = preferencesSchema.extend({ lastBackupAt: optional(ins
 
 export const householdRow = z.object({
     id: idField,
-    ...householdTermsSchema.shape,
-    cycleStartMonth: optional(householdTermsSchema.shape.cycleStartMonth),
+    ...householdInputSchema.shape,
+    cycleStartMonth: optional(householdInputSchema.shape.cycleStartMonth),
     ...timestamps,
 });
 
 export const memberRow = z.object({
     id: idField,
     householdId: idField,
-    ...memberTermsSchema.shape,
+    ...memberInputSchema.shape,
     defaultWeight: percent,
     archived: z.boolean(),
     createdAt: instant,
@@ -60,7 +60,7 @@ export const memberRow = z.object({
 
 export const categoryRow = z.object({
     id: idField,
-    ...categoryTermsSchema.shape,
+    ...categoryInputSchema.shape,
     builtIn: z.boolean(),
     archived: z.boolean(),
 });
@@ -83,7 +83,7 @@ const allotment = z.object({
     percent: optional(percent),
     fixedMinor: optional(shareField),
 });
-const payment = z.object({ id: idField, ...paymentTermsSchema.shape, transferId: optional(idField) });
+const payment = z.object({ id: idField, ...paymentInputSchema.shape, transferId: optional(idField) });
 
 export const shareRow = z.object({ id: idField, billId: idField, ...allotment.shape });
 export const paymentRow = payment.extend({ shareId: idField });
@@ -101,7 +101,7 @@ const changedFacts = billFieldsSchema
         split: z.array(allotment),
     })
     .partial();
-const changedTerms = paymentTermsSchema.extend({ note: changedNote }).partial();
+const changedTerms = paymentInputSchema.extend({ note: changedNote }).partial();
 
 const wholeBill = billFieldsSchema.extend({
     id: idField,

@@ -3,7 +3,7 @@ import { readingPair } from "../bills/readings";
 import { startMonthOn } from "../calendar/periods";
 import { refusalOf } from "../records/fields";
 import type { Household, Instant, ReadingPair, Snapshot } from "../records";
-import { type BillRow, fromTables } from "../records/tables";
+import { type FlatBill, fromTables } from "../records/tables";
 import { backedUpAt } from "../preferences/settings";
 import { checkBills, checkReferences } from "./consistency";
 import { type BackupFault, type BackupTable, InvalidBackup, type RowPlace } from "./faults";
@@ -36,7 +36,7 @@ function toHousehold(row: z.output<typeof rows.householdRow>): Household {
     return { ...row, cycleStartMonth };
 }
 
-function toBillRow(row: z.output<typeof rows.billRow>, index: number): BillRow {
+function toBillRow(row: z.output<typeof rows.billRow>, index: number): FlatBill {
     const { prevReading, currReading, estimated, oldMeterPrevReading, oldMeterCurrReading, ...bill } = row;
     const pairOf = (previous: number | null, current: number | null, needed: boolean): ReadingPair | null => {
         const pair = readingPair(previous, current);

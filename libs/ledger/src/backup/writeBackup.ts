@@ -2,12 +2,12 @@ import * as z from "zod";
 import { consumptionOf } from "../bills/readings";
 import { PERCENT_DECIMALS, READING_DECIMALS } from "../core/limits";
 import type { Instant, Snapshot } from "../records";
-import { type BillRow, toTables } from "../records/tables";
+import { type FlatBill, toTables } from "../records/tables";
 import { BACKUP_FORMAT, changeRow, memberRow, settingsRow } from "./format";
 
 const inUnits = (thousandths: number): number => thousandths / 10 ** READING_DECIMALS;
 
-function toFileBill({ readings, ...bill }: BillRow): object {
+function toFileBill({ readings, ...bill }: FlatBill): object {
     return {
         ...bill,
         prevReading: readings && inUnits(readings.previous),

@@ -11,13 +11,13 @@ import {
     idOf,
     readingsOf,
     stamp,
-    termsOf,
+    inputOf,
     WATER,
 } from "../testing";
 
-const add = (changes, within = directory) => planNewBill(billOf(), termsOf(billOf(), changes), within, stamp);
-const edit = (bill, changes, within = directory, follower?) =>
-    planBillEdit(bill, { terms: termsOf(bill, changes), seenUpdatedAt: bill.updatedAt }, follower, within, stamp);
+const add = (changes, within = directory) => planNewBill(billOf(), inputOf(billOf(), changes), within, stamp);
+const edit = (bill, changes, within = directory, nextBill?) =>
+    planBillEdit(bill, { terms: inputOf(bill, changes), seenUpdatedAt: bill.updatedAt }, nextBill, within, stamp);
 const equally = (...members) => members.map(({ id }) => ({ memberId: id, weight: 1 }));
 const archiving = (id) => ({
     ...directory,
@@ -95,12 +95,12 @@ describe("an edit", () => {
     });
 
     it("corrects the next bill's opening reading in the same write", () => {
-        const follower = billIn("2025-02", { readings: readingsOf(500, 600) });
+        const nextBill = billIn("2025-02", { readings: readingsOf(500, 600) });
         const { writes } = edit(
             billOf({ readings: readingsOf(400, 500) }),
             { readings: readingsOf(400, 510) },
             directory,
-            follower
+            nextBill
         );
         expect(writes.bills.map((bill) => bill.readings)).toEqual([readingsOf(400, 510), readingsOf(510, 600)]);
         expect(writes.changes).toHaveLength(2);

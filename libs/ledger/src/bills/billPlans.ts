@@ -2,15 +2,15 @@ import { differenceOf, recordChange } from "../changes/record";
 import { whenValid } from "../records/fields";
 import { findById } from "../core/lists";
 import { accept, type Outcome, type Refusal, refuse, type Stamp } from "../core/outcome";
-import type { Bill, BillFacts, Directory, Instant } from "../records";
-import { factsOf, planStoring, withFacts } from "./billFacts";
-import { type BillTerms, billTermsSchema } from "./billRules";
+import type { Bill, EditableBill, Directory, Instant } from "../records";
+import { editablePartOf, planStoring, withEdits } from "./editing";
+import { type BillInput, billInputSchema } from "./billRules";
 import { withOpeningReading } from "./readings";
 import { allot, splitRefusal } from "./split";
 import { shareOf } from "./standing";
 
 /** Archived members and categories stay on the bills that have them, and join no others. */
-function archiveRefusal(terms: BillTerms, edited: Bill | undefined, directory: Directory): Refusal | null {
+function archiveRefusal(terms: BillInput, edited: Bill | undefined, directory: Directory): Refusal | null {
     if (terms.categoryId !== edited?.categoryId && findById(directory.categories, terms.categoryId)?.archived) {
         return { code: "archivedCategory" };
     }
@@ -21,12 +21,12 @@ function archiveRefusal(terms: BillTerms, edited: Bill | undefined, directory: D
 }
 
 function whenAllotted(
-    input: BillTerms,
+    input: BillInput,
     edited: Bill | undefined,
     directory: Directory,
-    next: (facts: BillFacts) => Outcome
+    next: (facts: EditableBill) => Outcome
 ): Outcome {
-    return whenValid(billTermsSchema, input, (terms) => {
+    return whenValid(billInputSchema, input, (terms) => {
         const refusal = splitRefusal(terms) ?? archiveRefusal(terms, edited, directory);
         const { parts: _parts, ...fields } = terms;
         return refusal ? refuse(refusal) : next({ ...fields, split: allot(terms, edited) });
@@ -35,21 +35,21 @@ function whenAllotted(
 
 export function planNewBill(
     { id, householdId }: Pick<Bill, "id" | "householdId">,
-    input: BillTerms,
+    input: BillInput,
     directory: Directory,
     stamp: Stamp
 ): Outcome {
     return whenAllotted(input, undefined, directory, (facts) => {
         const { split: _split, ...fields } = facts;
         const blank = { id, householdId, ...fields, createdAt: stamp.now, updatedAt: stamp.now, shares: [] };
-        return planStoring(withFacts(blank, facts, stamp), undefined, directory);
+        return planStoring(withEdits(blank, facts, stamp), undefined, directory);
     });
 }
 
-function planFacts(bill: Bill, facts: BillFacts, directory: Directory, stamp: Stamp): Outcome {
-    const difference = differenceOf(factsOf(bill), facts);
+function planEdits(bill: Bill, facts: EditableBill, directory: Directory, stamp: Stamp): Outcome {
+    const difference = differenceOf(editablePartOf(bill), facts);
     if (!difference) return accept({});
-    const edited = withFacts(bill, facts, stamp);
+    const edited = withEdits(bill, facts, stamp);
     const outcome = planStoring(edited, bill, directory);
     if (!outcome.ok) return outcome;
     const change = recordChange({ kind: "billEdited", ...difference }, [edited, bill], directory, stamp);
@@ -57,26 +57,26 @@ function planFacts(bill: Bill, facts: BillFacts, directory: Directory, stamp: St
 }
 
 export interface BillEdit {
-    terms: BillTerms;
+    terms: BillInput;
     /** The version that the keeper was looking at, so that an edit never undoes one that it has not seen. */
     seenUpdatedAt: Instant;
 }
 
-/** `follower` is a later bill whose opening reading is corrected along with this bill's current one. */
+/** `nextBill` is a later bill whose opening reading is corrected along with this bill's current one. */
 export function planBillEdit(
     bill: Bill,
     { terms, seenUpdatedAt }: BillEdit,
-    follower: Bill | undefined,
+    nextBill: Bill | undefined,
     directory: Directory,
     stamp: Stamp
 ): Outcome {
-    const outcome = whenAllotted(terms, bill, directory, (facts) => planFacts(bill, facts, directory, stamp));
+    const outcome = whenAllotted(terms, bill, directory, (facts) => planEdits(bill, facts, directory, stamp));
     if (!outcome.ok || !outcome.writes.bills) return outcome;
     if (seenUpdatedAt !== bill.updatedAt) return refuse({ code: "changedMeanwhile" });
-    if (!follower?.readings || !terms.readings) return outcome;
+    if (!nextBill?.readings || !terms.readings) return outcome;
 
-    const readings = withOpeningReading(follower.readings, terms.readings.current);
-    const corrected = planFacts(follower, { ...factsOf(follower), readings }, directory, stamp);
+    const readings = withOpeningReading(nextBill.readings, terms.readings.current);
+    const corrected = planEdits(nextBill, { ...editablePartOf(nextBill), readings }, directory, stamp);
     if (!corrected.ok) return corrected;
     const both = [outcome.writes, corrected.writes];
     return accept({

@@ -7,7 +7,7 @@ import { readingsRefusal } from "./readings";
 import { overpaidRefusal, type SplitPart } from "./split";
 
 /** What the keeper decides about a bill. */
-export interface BillTerms extends BillFields {
+export interface BillInput extends BillFields {
     parts: SplitPart[];
 }
 
@@ -24,7 +24,7 @@ export const billFieldsSchema = z.object({
     note: noteField,
 });
 
-export const billTermsSchema = billFieldsSchema.extend({
+export const billInputSchema = billFieldsSchema.extend({
     parts: z.array(z.object({ memberId: idField, weight: shareField })),
 });
 

@@ -14,20 +14,20 @@ export type Notice =
     | { code: "highAmount" | "highUse"; highest: number };
 
 /** As much of a bill as has been typed so far. */
-export interface BillSketch extends Period {
+export interface BillDraft extends Period {
     amountMinor: number | null;
     readings: Readings | null;
 }
 
-function periodNotices(sketch: Period, others: readonly Bill[], earlier: readonly Bill[]): Notice[] {
-    const twin = others.find((bill) => bill.periodStart === sketch.periodStart && bill.periodEnd === sketch.periodEnd);
+function periodNotices(draft: Period, others: readonly Bill[], earlier: readonly Bill[]): Notice[] {
+    const twin = others.find((bill) => bill.periodStart === draft.periodStart && bill.periodEnd === draft.periodEnd);
     if (twin) return [{ code: "repeats", other: twin }];
     const notices: Notice[] = [];
-    const other = others.find((bill) => bill.periodStart < sketch.periodEnd && sketch.periodStart < bill.periodEnd);
+    const other = others.find((bill) => bill.periodStart < draft.periodEnd && draft.periodStart < bill.periodEnd);
     if (other) notices.push({ code: "overlaps", other });
     const next = others[others.length - earlier.length - 1];
-    const daysBefore = earlier[0] ? gapBetween(earlier[0], sketch) : 0;
-    const daysAfter = next ? gapBetween(sketch, next) : 0;
+    const daysBefore = earlier[0] ? gapBetween(earlier[0], draft) : 0;
+    const daysAfter = next ? gapBetween(draft, next) : 0;
     if (daysBefore > 0) notices.push({ code: "gapBefore", days: daysBefore });
     if (daysAfter > 0) notices.push({ code: "gapAfter", days: daysAfter });
     return notices;
@@ -39,19 +39,19 @@ function unusual(code: "highAmount" | "highUse", value: number, recent: number[]
 }
 
 /** `others` is the bill's series without the bill itself. */
-export function noticesFor(sketch: BillSketch, others: readonly Bill[]): Notice[] {
-    const earlier = others.filter((bill) => bill.periodEnd <= sketch.periodEnd);
+export function noticesFor(draft: BillDraft, others: readonly Bill[]): Notice[] {
+    const earlier = others.filter((bill) => bill.periodEnd <= draft.periodEnd);
     const recent = earlier.slice(0, RECENT_BILLS);
     const amounts = recent.map((bill) => bill.amountMinor);
     const notices = [
-        ...periodNotices(sketch, others, earlier),
-        ...unusual("highAmount", sketch.amountMinor ?? 0, amounts),
+        ...periodNotices(draft, others, earlier),
+        ...unusual("highAmount", draft.amountMinor ?? 0, amounts),
     ];
-    if (!sketch.readings) return notices;
-    const expected = lastReadingBy(earlier, sketch.periodEnd);
-    if (expected !== null && expected !== openingReading(sketch.readings)) {
+    if (!draft.readings) return notices;
+    const expected = lastReadingBy(earlier, draft.periodEnd);
+    if (expected !== null && expected !== openingReading(draft.readings)) {
         notices.push({ code: "readingJump", expected });
     }
     const uses = recent.map((bill) => (bill.readings ? dailyUse(bill.readings, bill) : 0));
-    return [...notices, ...unusual("highUse", dailyUse(sketch.readings, sketch), uses)];
+    return [...notices, ...unusual("highUse", dailyUse(draft.readings, draft), uses)];
 }

@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 import {
     compareBills,
     dailyUse,
-    followerToCorrect,
+    nextBillToCorrect,
     lastReadingBy,
     meterLogOf,
     neighboursOf,
@@ -55,11 +55,11 @@ describe("readings", () => {
     it("offers to correct the next bill only if it continues from the old reading and stays in order", () => {
         const january = billIn("2025-01", { readings: readingsOf(400, 500) });
         const february = billIn("2025-02", { readings: readingsOf(500, 600) });
-        expect(followerToCorrect([february], january, 510_000)).toBe(february);
-        expect(followerToCorrect([february], january, 500_000)).toBeUndefined();
-        expect(followerToCorrect([february], january, 601_000)).toBeUndefined();
+        expect(nextBillToCorrect([february], january, 510_000)).toBe(february);
+        expect(nextBillToCorrect([february], january, 500_000)).toBeUndefined();
+        expect(nextBillToCorrect([february], january, 601_000)).toBeUndefined();
         expect(
-            followerToCorrect([billIn("2025-02", { readings: readingsOf(505, 600) })], january, 510_000)
+            nextBillToCorrect([billIn("2025-02", { readings: readingsOf(505, 600) })], january, 510_000)
         ).toBeUndefined();
     });
 
@@ -145,8 +145,8 @@ describe("notices", () => {
         ["nothing for exactly three times", { amountMinor: 3000, readings: readingsOf(131, 215) }, []],
         ["an amount over three times", { amountMinor: 3001 }, [{ code: "highAmount", highest: 1000 }]],
         ["use over three times", { readings: readingsOf(131, 216) }, [{ code: "highUse", highest: 1000 }]],
-    ])("gives %s", (_, sketch, notices) => {
-        expect(noticesFor({ ...february, ...sketch }, [january])).toEqual(notices);
+    ])("gives %s", (_, draft, notices) => {
+        expect(noticesFor({ ...february, ...draft }, [january])).toEqual(notices);
     });
 
     it("looks back over twelve bills only", () => {

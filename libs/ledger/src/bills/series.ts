@@ -37,9 +37,9 @@ export function lastReadingBy(series: readonly Bill[], periodEnd: Day): number |
 }
 
 /** The next bill with readings, if it opens on this bill's current reading and could open on the corrected one. */
-export function followerToCorrect(series: readonly Bill[], bill: Bill, corrected: number): Bill | undefined {
+export function nextBillToCorrect(series: readonly Bill[], bill: Bill, corrected: number): Bill | undefined {
     if (!bill.readings || bill.readings.current === corrected) return undefined;
-    const follower = series.findLast((other) => other.readings && newestFirst(other, bill) < 0);
-    if (!follower?.readings || openingReading(follower.readings) !== bill.readings.current) return undefined;
-    return readingsRefusal(withOpeningReading(follower.readings, corrected)) ? undefined : follower;
+    const nextBill = series.findLast((other) => other.readings && newestFirst(other, bill) < 0);
+    if (!nextBill?.readings || openingReading(nextBill.readings) !== bill.readings.current) return undefined;
+    return readingsRefusal(withOpeningReading(nextBill.readings, corrected)) ? undefined : nextBill;
 }

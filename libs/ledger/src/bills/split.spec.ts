@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 import { allot, scaleToWhole, splitRefusal, spread, sumOf } from "..";
 import { billOf, idOf } from "../testing";
 
-const termsOf = (amountMinor, splitMethod, weights) => ({
+const inputOf = (amountMinor, splitMethod, weights) => ({
     amountMinor,
     splitMethod,
     parts: weights.map((weight, index) => ({ memberId: idOf(11 + index), weight })),
@@ -24,7 +24,7 @@ describe("splitting", () => {
         ["fixed 10.08 + 10.86 of 20.94", 2094, "fixed", [1008, 1086], [1008, 1086]],
         ["fixed amounts whose product passes 2^53", 99_999_999, "fixed", [1, 99_999_998], [1, 99_999_998]],
     ])("%s", (_, amount, method, weights, shares) => {
-        const terms = termsOf(amount, method, weights);
+        const terms = inputOf(amount, method, weights);
         expect(splitRefusal(terms)).toBeNull();
         expect(amountsOf(allot(terms))).toEqual(shares);
     });
@@ -36,7 +36,7 @@ describe("splitting", () => {
         ["fixed", [6000, 3999], { code: "fixedTotal", leftMinor: 1 }],
         ["fixed", [6000, 4001], { code: "fixedTotal", leftMinor: -1 }],
     ])("refuses a %s split of %j", (method, weights, refusal) => {
-        expect(splitRefusal(termsOf(10_000, method, weights))).toEqual(refusal);
+        expect(splitRefusal(inputOf(10_000, method, weights))).toEqual(refusal);
     });
 
     it("scales to 100 in proportion, or evenly from nothing", () => {
@@ -48,8 +48,8 @@ describe("splitting", () => {
     it("keeps a stored odd cent where it is until the split itself changes", () => {
         const bill = billOf({ amountMinor: 10_000 });
         [bill.shares[0].shareMinor, bill.shares[2].shareMinor] = [3333, 3334];
-        expect(amountsOf(allot(termsOf(10_000, "equal", [1, 1, 1]), bill))).toEqual([3333, 3333, 3334]);
-        expect(amountsOf(allot(termsOf(10_003, "equal", [1, 1, 1]), bill))).toEqual([3335, 3334, 3334]);
+        expect(amountsOf(allot(inputOf(10_000, "equal", [1, 1, 1]), bill))).toEqual([3333, 3333, 3334]);
+        expect(amountsOf(allot(inputOf(10_003, "equal", [1, 1, 1]), bill))).toEqual([3335, 3334, 3334]);
     });
 
     it("always sums to the bill, within one unit of each exact share, with nothing for no weight", () => {

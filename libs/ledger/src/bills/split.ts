@@ -10,7 +10,7 @@ export interface SplitPart {
     weight: number;
 }
 
-export interface SplitTerms {
+export interface SplitInput {
     amountMinor: number;
     splitMethod: SplitMethod;
     parts: SplitPart[];
@@ -32,7 +32,7 @@ export function scaleToWhole(percents: readonly number[]): number[] {
 
 export const totalWeight = (parts: readonly SplitPart[]): number => sumOf(parts, (part) => part.weight);
 
-export function splitRefusal({ amountMinor, splitMethod, parts }: SplitTerms): Refusal | null {
+export function splitRefusal({ amountMinor, splitMethod, parts }: SplitInput): Refusal | null {
     if (parts.length === 0) return { code: "noMembers" };
     const total = totalWeight(parts);
     if (splitMethod === "percent" && total !== WHOLE_PERCENT) return { code: "percentTotal", total };
@@ -56,14 +56,14 @@ export function allotmentsOf(bill: Bill): Allotment[] {
     }));
 }
 
-function isSplitOf(bill: Bill, { amountMinor, splitMethod, parts }: SplitTerms): boolean {
+function isSplitOf(bill: Bill, { amountMinor, splitMethod, parts }: SplitInput): boolean {
     if (bill.amountMinor !== amountMinor || bill.splitMethod !== splitMethod) return false;
     const weights = new Map(partsOf(bill).map((part) => [part.memberId, part.weight]));
     return weights.size === parts.length && parts.every((part) => weights.get(part.memberId) === part.weight);
 }
 
 /** An edit that leaves the split alone keeps the stored shares, so the odd cent never moves. */
-export function allot(terms: SplitTerms, edited?: Bill): Allotment[] {
+export function allot(terms: SplitInput, edited?: Bill): Allotment[] {
     if (edited && isSplitOf(edited, terms)) return allotmentsOf(edited);
     const amounts = spread(
         terms.amountMinor,

@@ -1,4 +1,4 @@
-import { factsOf, planStoring, withFacts } from "../bills/billFacts";
+import { editablePartOf, planStoring, withEdits } from "../bills/editing";
 import { shareOf } from "../bills/standing";
 import { findById, withItem } from "../core/lists";
 import { accept, type Outcome, refuse, type Stamp } from "../core/outcome";
@@ -25,7 +25,12 @@ function planReversal(change: Change, bill: Bill | undefined, directory: Directo
     }
     if (!bill) return refuse({ code: "billGone" });
     if (detail.kind === "billEdited") {
-        return planStoring(withFacts(bill, { ...factsOf(bill), ...detail.before }, stamp), bill, directory, names);
+        return planStoring(
+            withEdits(bill, { ...editablePartOf(bill), ...detail.before }, stamp),
+            bill,
+            directory,
+            names
+        );
     }
 
     const share = shareOf(bill, detail.memberId);

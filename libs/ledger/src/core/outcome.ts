@@ -41,7 +41,7 @@ export type Refusal =
     | { code: "outOfRange"; min: number; max: number }
     | { code: "percentTotal"; total: number }
     | { code: "fixedTotal"; leftMinor: number }
-    | { code: "overDue"; dueMinor: number }
+    | { code: "moreThanDue"; dueMinor: number }
     | { code: "overpaid"; members: Overpayment[] }
     | { code: "memberGone" | "notOnBill"; name: string };
 

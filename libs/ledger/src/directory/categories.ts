@@ -5,13 +5,13 @@ import { findById } from "../core/lists";
 import { accept, type Outcome, refuse } from "../core/outcome";
 import type { Category, Directory } from "../records";
 
-export const categoryTermsSchema = z.object({
+export const categoryInputSchema = z.object({
     name: requiredText(LIMITS.categoryName),
     unit: textUpTo(LIMITS.unit),
     icon: textUpTo(LIMITS.icon),
     color: z.string().regex(/^#([\da-f]{3}){1,2}$/i),
 });
-export type CategoryTerms = z.output<typeof categoryTermsSchema>;
+export type CategoryInput = z.output<typeof categoryInputSchema>;
 
 /** Stored under these English names, and shown translated until they are renamed. */
 export const BUILT_IN_CATEGORIES = [
@@ -25,9 +25,9 @@ export function seedCategories(newId: () => string): Category[] {
     return BUILT_IN_CATEGORIES.map((terms) => ({ id: newId(), ...terms, builtIn: true, archived: false }));
 }
 
-export function planCategory(id: string, input: CategoryTerms, directory: Directory): Outcome {
+export function planCategory(id: string, input: CategoryInput, directory: Directory): Outcome {
     const category = findById(directory.categories, id) ?? { id, builtIn: false, archived: false };
-    return whenValid(categoryTermsSchema, input, (terms) => accept({ categories: [{ ...category, ...terms }] }));
+    return whenValid(categoryInputSchema, input, (terms) => accept({ categories: [{ ...category, ...terms }] }));
 }
 
 export function planCategoryArchiving(id: string, archived: boolean, directory: Directory): Outcome {

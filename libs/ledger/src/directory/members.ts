@@ -5,22 +5,22 @@ import { findById } from "../core/lists";
 import { accept, type Outcome, refuse, type Stamp } from "../core/outcome";
 import type { Directory, Member } from "../records";
 
-export const memberTermsSchema = z.object({
+export const memberInputSchema = z.object({
     name: requiredText(LIMITS.memberName),
     note: noteField,
     defaultWeight: percentField,
 });
-export type MemberTerms = z.output<typeof memberTermsSchema>;
+export type MemberInput = z.output<typeof memberInputSchema>;
 
 export function planMember(
     { id, householdId }: Pick<Member, "id" | "householdId">,
-    input: MemberTerms,
+    input: MemberInput,
     directory: Directory,
     { now }: Stamp
 ): Outcome {
     if (!findById(directory.households, householdId)) return refuse({ code: "gone" });
     const member = findById(directory.members, id) ?? { id, householdId, archived: false, createdAt: now };
-    return whenValid(memberTermsSchema, input, (terms) => accept({ members: [{ ...member, ...terms }] }));
+    return whenValid(memberInputSchema, input, (terms) => accept({ members: [{ ...member, ...terms }] }));
 }
 
 export function planMemberArchiving(id: string, archived: boolean, directory: Directory): Outcome {

@@ -4,20 +4,20 @@ import { differenceOf, recordChange } from "../changes/record";
 import { amountField, dayField, noteField, whenValid } from "../records/fields";
 import { findById, withItem } from "../core/lists";
 import { accept, type Outcome, type Refusal, refuse, type Stamp } from "../core/outcome";
-import type { Bill, Day, Directory, Payment, PaymentTerms, Share } from "../records";
+import type { Bill, Day, Directory, Payment, PaymentInput, Share } from "../records";
 
-export const paymentTermsSchema = z.object({ amountMinor: amountField, paidOn: dayField, note: noteField });
+export const paymentInputSchema = z.object({ amountMinor: amountField, paidOn: dayField, note: noteField });
 
 /** The most that this payment can be: what is due, and what it already covers if it is being edited. */
 export function roomFor(share: Share, paymentId: string): number {
     return dueOnShare(share) + (findById(share.payments, paymentId)?.amountMinor ?? 0);
 }
 
-export const overDueRefusal = (amountMinor: number, dueMinor: number): Refusal | null =>
-    amountMinor > dueMinor ? { code: "overDue", dueMinor } : null;
+export const moreThanDueRefusal = (amountMinor: number, dueMinor: number): Refusal | null =>
+    amountMinor > dueMinor ? { code: "moreThanDue", dueMinor } : null;
 
 export const fitRefusal = (share: Share, payment: Payment): Refusal | null =>
-    overDueRefusal(payment.amountMinor, roomFor(share, payment.id));
+    moreThanDueRefusal(payment.amountMinor, roomFor(share, payment.id));
 
 export function withPayment(bill: Bill, share: Share, payment: Payment): Bill {
     return { ...bill, shares: withItem(bill.shares, { ...share, payments: withItem(share.payments, payment) }) };
@@ -27,13 +27,13 @@ export function withPayment(bill: Bill, share: Share, payment: Payment): Bill {
 export function planPayment(
     bill: Bill,
     { id, shareId }: { id: string; shareId: string },
-    input: PaymentTerms,
+    input: PaymentInput,
     directory: Directory,
     stamp: Stamp
 ): Outcome {
     const share = findById(bill.shares, shareId);
     if (!share) return refuse({ code: "gone" });
-    return whenValid(paymentTermsSchema, input, (terms) => {
+    return whenValid(paymentInputSchema, input, (terms) => {
         const stored = findById(share.payments, id);
         const payment = { id, ...terms, transferId: stored?.transferId ?? null };
         const refusal = fitRefusal(share, payment);
@@ -41,7 +41,7 @@ export function planPayment(
         const bills = [withPayment(bill, share, payment)];
         if (!stored) return accept({ bills });
 
-        const difference = differenceOf<PaymentTerms>(stored, terms);
+        const difference = differenceOf<PaymentInput>(stored, terms);
         if (!difference) return accept({});
         const detail = { kind: "paymentEdited", memberId: share.memberId, paymentId: id, ...difference } as const;
         return accept({ bills, changes: [recordChange(detail, [bill], directory, stamp)] });

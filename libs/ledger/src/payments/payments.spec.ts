@@ -17,8 +17,8 @@ describe("payments", () => {
             ["partial", 2500],
             ["paid", 0],
         ]);
-        expect(pay(partial, 2501).refusal).toEqual({ code: "overDue", dueMinor: 2500 });
-        expect(pay(paid, 1).refusal).toEqual({ code: "overDue", dueMinor: 0 });
+        expect(pay(partial, 2501).refusal).toEqual({ code: "moreThanDue", dueMinor: 2500 });
+        expect(pay(paid, 1).refusal).toEqual({ code: "moreThanDue", dueMinor: 0 });
         expect(pay(unpaid, 0).refusal).toEqual({ code: "notPositive" });
     });
 
@@ -30,7 +30,7 @@ describe("payments", () => {
             { amountMinor: 1500 },
             { amountMinor: 4000 },
         ]);
-        expect(pay(bill, 4001, idOf(7)).refusal).toEqual({ code: "overDue", dueMinor: 4000 });
+        expect(pay(bill, 4001, idOf(7)).refusal).toEqual({ code: "moreThanDue", dueMinor: 4000 });
     });
 
     it("pay everyone in full, skipping a zero share, which counts as paid", () => {
@@ -61,7 +61,7 @@ describe("a transfer", () => {
     });
 
     it("is refused above what is owed", () => {
-        expect(transfer(bills, 557_501).refusal).toEqual({ code: "overDue", dueMinor: 557_500 });
+        expect(transfer(bills, 557_501).refusal).toEqual({ code: "moreThanDue", dueMinor: 557_500 });
     });
 
     it("may pass the limit for one bill", () => {

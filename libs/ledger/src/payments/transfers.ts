@@ -3,9 +3,9 @@ import { dueOnShare, shareOf } from "../bills/standing";
 import { sumOf } from "../core/arithmetic";
 import { transferAmountField, whenValid } from "../records/fields";
 import { accept, type Outcome, refuse, type Stamp } from "../core/outcome";
-import type { Bill, PaymentTerms, Share } from "../records";
+import type { Bill, PaymentInput, Share } from "../records";
 import { compareText } from "../core/text";
-import { overDueRefusal, paymentTermsSchema, withPayment } from "./paymentPlans";
+import { moreThanDueRefusal, paymentInputSchema, withPayment } from "./paymentPlans";
 
 export interface OpenShare {
     bill: Bill;
@@ -13,7 +13,7 @@ export interface OpenShare {
     dueMinor: number;
 }
 
-const transferTermsSchema = paymentTermsSchema.extend({ amountMinor: transferAmountField });
+const transferInputSchema = paymentInputSchema.extend({ amountMinor: transferAmountField });
 
 /** A member's unpaid shares, earliest due first. A bill without a due date counts as due at its period's end. */
 export function openSharesOf(bills: readonly Bill[], memberId: string): OpenShare[] {
@@ -43,13 +43,13 @@ export function fillShares(amountMinor: number, open: readonly OpenShare[]): (Op
 
 export function planTransfer(
     { transferId, memberId }: { transferId: string; memberId: string },
-    input: PaymentTerms,
+    input: PaymentInput,
     unpaidBills: readonly Bill[],
     { newId }: Stamp
 ): Outcome {
-    return whenValid(transferTermsSchema, input, (terms) => {
+    return whenValid(transferInputSchema, input, (terms) => {
         const open = openSharesOf(unpaidBills, memberId);
-        const refusal = overDueRefusal(terms.amountMinor, totalDue(open));
+        const refusal = moreThanDueRefusal(terms.amountMinor, totalDue(open));
         if (refusal) return refuse(refusal);
         const bills = fillShares(terms.amountMinor, open)
             .filter(({ paysMinor }) => paysMinor > 0)

@@ -65,13 +65,13 @@ export interface Readings extends ReadingPair {
 export type SplitMethod = "equal" | "percent" | "fixed";
 export type PaymentStatus = "unpaid" | "partial" | "paid";
 
-export interface PaymentTerms {
+export interface PaymentInput {
     amountMinor: number;
     paidOn: Day;
     note: string | null;
 }
 
-export interface Payment extends PaymentTerms {
+export interface Payment extends PaymentInput {
     id: string;
     /** Shared by the payments that one transfer made. */
     transferId: string | null;
@@ -108,19 +108,19 @@ export interface Bill extends BillFields {
 }
 
 /** Everything about a bill that an edit can change. */
-export interface BillFacts extends BillFields {
+export interface EditableBill extends BillFields {
     split: Allotment[];
 }
 
 export type ChangeDetail =
-    | { kind: "billEdited"; before: Partial<BillFacts>; after: Partial<BillFacts> }
+    | { kind: "billEdited"; before: Partial<EditableBill>; after: Partial<EditableBill> }
     | { kind: "billDeleted"; bill: Bill }
     | {
           kind: "paymentEdited";
           memberId: string;
           paymentId: string;
-          before: Partial<PaymentTerms>;
-          after: Partial<PaymentTerms>;
+          before: Partial<PaymentInput>;
+          after: Partial<PaymentInput>;
       }
     | { kind: "paymentDeleted"; memberId: string; payment: Payment };
 

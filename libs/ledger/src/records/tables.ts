@@ -2,15 +2,15 @@ import { shareStatus } from "../bills/standing";
 import { groupBy } from "../core/lists";
 import type { Bill, Payment, PaymentStatus, Share } from ".";
 
-export type BillRow = Omit<Bill, "shares">;
-export type ShareRow = Omit<Share, "payments"> & { billId: string; status: PaymentStatus };
-export type PaymentRow = Payment & { shareId: string };
+export type FlatBill = Omit<Bill, "shares">;
+export type FlatShare = Omit<Share, "payments"> & { billId: string; status: PaymentStatus };
+export type FlatPayment = Payment & { shareId: string };
 
 /** Whole bills as the flat tables of the database and the backup file. Row order is list order. */
 export interface BillTables {
-    bills: BillRow[];
-    shares: ShareRow[];
-    payments: PaymentRow[];
+    bills: FlatBill[];
+    shares: FlatShare[];
+    payments: FlatPayment[];
 }
 
 export function toTables(bills: readonly Bill[]): BillTables {
@@ -28,13 +28,13 @@ export function toTables(bills: readonly Bill[]): BillTables {
 }
 
 export function fromTables(
-    bills: readonly BillRow[],
-    shares: readonly Omit<ShareRow, "status">[],
-    payments: readonly PaymentRow[]
+    bills: readonly FlatBill[],
+    shares: readonly Omit<FlatShare, "status">[],
+    payments: readonly FlatPayment[]
 ): Bill[] {
     const sharesOf = groupBy(shares, (share) => share.billId);
     const paymentsOf = groupBy(payments, (payment) => payment.shareId);
-    const toPayment = ({ id, amountMinor, paidOn, note, transferId }: PaymentRow): Payment => ({
+    const toPayment = ({ id, amountMinor, paidOn, note, transferId }: FlatPayment): Payment => ({
         id,
         amountMinor,
         paidOn,

@@ -1,4 +1,4 @@
-import type { BillTerms } from "../bills/billRules";
+import type { BillInput } from "../bills/billRules";
 import { allot, partsOf } from "../bills/split";
 import { rangeOfMonths } from "../calendar/days";
 import type { Stamp } from "../core/outcome";
@@ -99,7 +99,7 @@ export function billIn(month: Month, recipe: BillRecipe = {}): Bill {
 }
 
 /** The terms that would save this bill unchanged, with the given changes. */
-export function termsOf(bill: Bill, changes: Partial<BillTerms> = {}): BillTerms {
+export function inputOf(bill: Bill, changes: Partial<BillInput> = {}): BillInput {
     return { ...bill, parts: partsOf(bill), ...changes };
 }
 

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { SplitMethod, SplitPart } from "@splitter/ledger";
 
 /** The bill form's split, as far as it can be read. What is typed stays with the form. */
-export interface SplitSketch {
+export interface SplitDraft {
     amountMinor: number | null;
     splitMethod: SplitMethod;
     parts: SplitPart[];
@@ -10,9 +10,9 @@ export interface SplitSketch {
 
 const slice = createSlice({
     name: "splitPreview",
-    initialState: null as SplitSketch | null,
-    reducers: { splitSketched: (_, action: PayloadAction<SplitSketch | null>) => action.payload },
+    initialState: null as SplitDraft | null,
+    reducers: { splitDrafted: (_, action: PayloadAction<SplitDraft | null>) => action.payload },
 });
 
 export const splitPreview = slice.reducer;
-export const { splitSketched } = slice.actions;
+export const { splitDrafted } = slice.actions;

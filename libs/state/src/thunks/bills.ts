@@ -2,11 +2,11 @@ import {
     accept,
     type Bill,
     type BillEdit,
-    type BillTerms,
+    type BillInput,
     type Day,
     type Directory,
     type Outcome,
-    type PaymentTerms,
+    type PaymentInput,
     planBillDeletion,
     planBillEdit,
     planErasure,
@@ -78,22 +78,22 @@ function writeBill(
 
 // New bills, payments and transfers get their ids when their forms open, so saving twice writes once.
 
-export const addBill = (identity: Pick<Bill, "id" | "householdId">, terms: BillTerms): Thunk<UndoableOutcome> =>
+export const addBill = (identity: Pick<Bill, "id" | "householdId">, terms: BillInput): Thunk<UndoableOutcome> =>
     writeBills({ ids: [identity.id] }, ([stored], { directory, stamp }) =>
         stored ? accept({}) : planNewBill(identity, terms, directory, stamp)
     );
 
-export const editBill = (id: string, edit: BillEdit, followerId?: string): Thunk<UndoableOutcome> =>
+export const editBill = (id: string, edit: BillEdit, nextBillId?: string): Thunk<UndoableOutcome> =>
     writeBills({ ids: [id] }, async ([bill], { directory, stamp, repository }) => {
-        const [follower] = followerId ? await repository.readBills({ ids: [followerId] }) : [];
-        return bill ? planBillEdit(bill, edit, follower, directory, stamp) : refuse({ code: "billGone" });
+        const [nextBill] = nextBillId ? await repository.readBills({ ids: [nextBillId] }) : [];
+        return bill ? planBillEdit(bill, edit, nextBill, directory, stamp) : refuse({ code: "billGone" });
     });
 
 export const deleteBill = (id: string): Thunk<UndoableOutcome> => writeBill(id, planBillDeletion);
 
 export const savePayment = (
     identity: { id: string; billId: string; shareId: string },
-    terms: PaymentTerms
+    terms: PaymentInput
 ): Thunk<UndoableOutcome> =>
     writeBill(identity.billId, (bill, directory, stamp) => planPayment(bill, identity, terms, directory, stamp));
 
@@ -107,7 +107,7 @@ export const deletePayments = (billIds: readonly string[], paymentIds: readonly 
 
 export const settle = (
     identity: { transferId: string; memberId: string },
-    terms: PaymentTerms
+    terms: PaymentInput
 ): Thunk<UndoableOutcome> =>
     writeBills({ notFullyPaid: true }, async (unpaid, { stamp, repository }) => {
         const written = await repository.countBills({ transferId: identity.transferId });

@@ -1,9 +1,9 @@
 import {
     accept,
-    type CategoryTerms,
-    type HouseholdTerms,
+    type CategoryInput,
+    type HouseholdInput,
     type Member,
-    type MemberTerms,
+    type MemberInput,
     type Outcome,
     planCategory,
     planCategoryArchiving,
@@ -18,12 +18,12 @@ import {
 import type { Thunk } from "../store";
 import { write } from "./write";
 
-export const saveHousehold = (id: string, terms: HouseholdTerms): Thunk<Outcome> =>
+export const saveHousehold = (id: string, terms: HouseholdInput): Thunk<Outcome> =>
     write(({ directory, stamp }) => planHousehold(id, terms, directory, stamp));
 
 export const deleteHousehold = (id: string): Thunk<Outcome> => write(() => accept({ deleted: { households: [id] } }));
 
-export const saveMember = (member: Pick<Member, "id" | "householdId">, terms: MemberTerms): Thunk<Outcome> =>
+export const saveMember = (member: Pick<Member, "id" | "householdId">, terms: MemberInput): Thunk<Outcome> =>
     write(({ directory, stamp }) => planMember(member, terms, directory, stamp));
 
 export const archiveMember = (id: string, archived: boolean): Thunk<Outcome> =>
@@ -32,7 +32,7 @@ export const archiveMember = (id: string, archived: boolean): Thunk<Outcome> =>
 export const deleteMember = (id: string): Thunk<Outcome> =>
     write(async ({ repository }) => planMemberDeletion(id, (await repository.countBills({ memberId: id })).bills));
 
-export const saveCategory = (id: string, terms: CategoryTerms): Thunk<Outcome> =>
+export const saveCategory = (id: string, terms: CategoryInput): Thunk<Outcome> =>
     write(({ directory }) => planCategory(id, terms, directory));
 
 export const archiveCategory = (id: string, archived: boolean): Thunk<Outcome> =>

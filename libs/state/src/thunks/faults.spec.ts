@@ -13,7 +13,7 @@ import {
     seededHistory,
     snapshotOf,
     stamp,
-    termsOf,
+    inputOf,
 } from "@splitter/ledger/testing";
 import { openRepository, readSnapshot } from "@splitter/storage";
 import { damageIn, openNodeDriver, withFaults } from "@splitter/storage/testing";
@@ -43,12 +43,12 @@ const [share] = january.shares;
 const note = "🙂".repeat(500);
 const payment = { amountMinor: 2500, paidOn: "2025-03-01", note };
 const correction = {
-    terms: termsOf(january, { amountMinor: 15_000, readings: readingsOf(400, 510), note }),
+    terms: inputOf(january, { amountMinor: 15_000, readings: readingsOf(400, 510), note }),
     seenUpdatedAt: CREATED,
 };
 
 const WRITES = {
-    "a new bill": addBill({ id: idOf(50), householdId: flat.id }, termsOf(february, { note })),
+    "a new bill": addBill({ id: idOf(50), householdId: flat.id }, inputOf(february, { note })),
     "an edit of two bills": editBill(january.id, correction, february.id),
     "a payment": savePayment({ id: idOf(51), billId: january.id, shareId: share.id }, payment),
     "an edit of a payment": savePayment({ id: share.payments[0].id, billId: january.id, shareId: share.id }, payment),

@@ -11,7 +11,7 @@ import {
     INTERNET,
     readingsOf,
     snapshotOf,
-    termsOf,
+    inputOf,
     WATER,
 } from "@splitter/ledger/testing";
 import { openRepository, readSnapshot } from "@splitter/storage";
@@ -32,7 +32,7 @@ let repository, store, dispatch;
 const stored = () => readSnapshot(repository);
 const bill = (id = january.id) => app.selectBill(store.getState(), id);
 const edit = (changes) =>
-    app.editBill(january.id, { terms: termsOf(bill(), changes), seenUpdatedAt: bill().updatedAt });
+    app.editBill(january.id, { terms: inputOf(bill(), changes), seenUpdatedAt: bill().updatedAt });
 const together = async (...writes) =>
     (await Promise.all(writes.map(dispatch))).map(({ refusal }) => refusal?.code ?? "ok");
 const codeOf = async (write) => (await together(write))[0];
@@ -48,7 +48,7 @@ describe("two writes at once", () => {
     it("never overpay a share", async () => {
         expect(
             await together(pay(idOf(50), 2500), pay(idOf(51), 1), app.payInFull(january.id, [share.id], "2025-03-01"))
-        ).toEqual(["ok", "overDue", "ok"]);
+        ).toEqual(["ok", "moreThanDue", "ok"]);
         expect((await stored()).bills[0].shares[0].payments.map(({ amountMinor }) => amountMinor)).toEqual([
             1500, 2500,
         ]);
@@ -63,7 +63,7 @@ describe("two writes at once", () => {
 
     it("write a bill, a payment or a transfer once", async () => {
         const writes = [
-            app.addBill({ id: idOf(50), householdId: flat.id }, termsOf(january)),
+            app.addBill({ id: idOf(50), householdId: flat.id }, inputOf(january)),
             pay(idOf(51), 100),
             app.settle({ transferId: idOf(52), memberId: ben.id }, paying(4000)),
         ];
@@ -118,7 +118,7 @@ describe("taking things back", () => {
     it("brings a deleted payment back only if it still fits, and says why not", async () => {
         const { undo } = await dispatch(app.deletePayments([january.id], [share.payments[0].id]));
         const paid = await dispatch(pay(idOf(50), 3000));
-        expect((await dispatch(undo)).refusal).toEqual({ code: "overDue", dueMinor: 1000 });
+        expect((await dispatch(undo)).refusal).toEqual({ code: "moreThanDue", dueMinor: 1000 });
         await dispatch(paid.undo);
         const leftOut = await dispatch(edit({ parts: [{ memberId: ben.id, weight: 1 }] }));
         expect((await dispatch(undo)).refusal).toEqual({ code: "notOnBill", name: "Ana" });

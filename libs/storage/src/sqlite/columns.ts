@@ -1,4 +1,4 @@
-import { type BillRow, readingPair, type Readings } from "@splitter/ledger";
+import { type FlatBill, readingPair, type Readings } from "@splitter/ledger";
 
 const names = (list: string): string[] => list.split(/\s+/);
 
@@ -26,9 +26,9 @@ interface ReadingColumns {
     oldMeterCurrReading: number | null;
 }
 
-export type StoredBill = Omit<BillRow, "readings"> & ReadingColumns;
+export type StoredBill = Omit<FlatBill, "readings"> & ReadingColumns;
 
-export function toStoredBill({ readings, ...bill }: BillRow): StoredBill {
+export function toStoredBill({ readings, ...bill }: FlatBill): StoredBill {
     return {
         ...bill,
         prevReading: readings?.previous ?? null,

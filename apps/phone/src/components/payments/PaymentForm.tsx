@@ -1,4 +1,4 @@
-import { noteField, overDueRefusal, type PaymentTerms } from "@splitter/ledger";
+import { noteField, moreThanDueRefusal, type PaymentInput } from "@splitter/ledger";
 import { dayReader, type FieldReader, textReader } from "@splitter/locale";
 import type { Thunk, UndoableOutcome } from "@splitter/state";
 import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
@@ -22,12 +22,12 @@ import { useWrite } from "@/hooks/useWrite";
 interface Props {
     title: string;
     standing: string;
-    initial: PaymentTerms;
+    initial: PaymentInput;
     /** The most that the amount can be. */
     roomMinor: number;
     amountReader: FieldReader<number>;
-    write: (terms: PaymentTerms) => Thunk<UndoableOutcome>;
-    doneText: (terms: PaymentTerms) => string;
+    write: (terms: PaymentInput) => Thunk<UndoableOutcome>;
+    doneText: (terms: PaymentInput) => string;
     onClose: () => void;
     /** Under the fields. It gets the amount, if that can be saved, and a way to leave that asks before losing text. */
     children: (amountMinor: number | null, leave: (go: () => void) => Promise<void>) => ReactNode;
@@ -58,7 +58,7 @@ export function PaymentForm(props: Props): ReactElement {
     useLeaveGuard(isDirty);
     const amountMinor = amountReader.read(useWatch({ control: form.control, name: "amount" })).value;
     // With nothing due, even a blank amount is told why.
-    const refusal = overDueRefusal(amountMinor ?? 1, roomMinor);
+    const refusal = moreThanDueRefusal(amountMinor ?? 1, roomMinor);
 
     const saving = useSaving(
         form,

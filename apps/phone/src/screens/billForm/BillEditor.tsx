@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { type Bill, type BillTerms, followerToCorrect } from "@splitter/ledger";
+import { type Bill, type BillInput, nextBillToCorrect } from "@splitter/ledger";
 import { addBill, editBill, type UndoableOutcome } from "@splitter/state";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { useLocale } from "@/hooks/locale";
@@ -17,7 +17,7 @@ import { PeriodSection } from "./PeriodSection";
 import { ReadingsSection } from "./ReadingsSection";
 import { SplitEditor } from "./SplitEditor";
 import { useBillForm } from "./useBillForm";
-import { type BillSetting, termsOf } from "./values";
+import { type BillSetting, inputOf } from "./values";
 
 export function BillEditor({ setting }: { setting: BillSetting }): ReactElement {
     const locale = useLocale();
@@ -33,21 +33,21 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
     // The lower half is drawn after the upper, so that the form opens sooner.
     const settled = useDeferredValue(true, false);
 
-    async function saveEdit(bill: Bill, terms: BillTerms): Promise<UndoableOutcome | undefined> {
+    async function saveEdit(bill: Bill, terms: BillInput): Promise<UndoableOutcome | undefined> {
         const edit = { terms, seenUpdatedAt: bill.updatedAt };
         const corrected = terms.categoryId === bill.categoryId ? terms.readings?.current : undefined;
-        const follower = corrected === undefined ? undefined : followerToCorrect(others, bill, corrected);
-        if (!follower) return dispatch(editBill(id, edit));
+        const nextBill = corrected === undefined ? undefined : nextBillToCorrect(others, bill, corrected);
+        if (!nextBill) return dispatch(editBill(id, edit));
         const answer = await ask({
             title: t("readings.followTitle"),
             text: t("readings.followQuestion", {
-                period: locale.period(follower),
+                period: locale.period(nextBill),
                 old: locale.quantity(bill.readings?.current ?? 0),
                 corrected: locale.quantity(corrected ?? 0),
             }),
             answers: [
                 { value: undefined, label: t("readings.followNo") },
-                { value: follower.id, label: t("readings.followYes") },
+                { value: nextBill.id, label: t("readings.followYes") },
             ],
         });
         return answer && dispatch(editBill(id, edit, answer.value));
@@ -57,7 +57,7 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
     const saving = useSaving(
         form,
         (values) => {
-            const terms = termsOf(values, readers);
+            const terms = inputOf(values, readers);
             return edited ? saveEdit(edited, terms) : dispatch(addBill({ id, householdId: household.id }, terms));
         },
         (outcome) => {

@@ -29,12 +29,12 @@ export function Notices({ billForm, about }: { billForm: BillForm; about: keyof 
     const values = useValues(billForm, fields);
     const period = periodOf(values, readers);
     if (!period) return null;
-    const sketch = {
+    const draft = {
         ...period,
         amountMinor: readers.money.read(values.amount).value,
         readings: readingsOf(values, readers),
     };
-    const notices = noticesFor(sketch, others).filter(({ code }) => codes.includes(code));
+    const notices = noticesFor(draft, others).filter(({ code }) => codes.includes(code));
     if (notices.length === 0) return null;
     return (
         <View style={{ gap: 8, marginBottom: 16 }}>

@@ -10,7 +10,7 @@ import { useLocale } from "@/hooks/locale";
 import { Field } from "@/components/form/Field";
 import { FieldPair } from "@/components/form/FieldPair";
 import { FormHeading } from "@/components/form/FormScreen";
-import { NO_READINGS, withFollower, withMeterChange } from "./meterEntry";
+import { NO_READINGS, withDerivedReading, withMeterChange } from "./meterEntry";
 import { type BillForm, useValues } from "./useBillForm";
 import { type BillValues, pairOf, periodOf, readingsOf } from "./values";
 
@@ -75,7 +75,8 @@ export function ReadingsSection({ billForm }: { billForm: BillForm }): ReactElem
     const [unfolded, setUnfolded] = useState(values.estimated || values.replaced);
     const currentWasLeft = useFormState({ control: form.control, name: "current" }).touchedFields.current;
     const onTyped = useMemo(() => {
-        const follow = (patch: Partial<BillValues>): void => change(withFollower(form.getValues(), patch, readers));
+        const follow = (patch: Partial<BillValues>): void =>
+            change(withDerivedReading(form.getValues(), patch, readers));
         return {
             previous: (previous: string) =>
                 follow({ previous, ...(!form.getValues("replaced") && { openingIsPrefilled: false }) }),

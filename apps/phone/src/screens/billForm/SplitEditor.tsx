@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type Bill, overpaidRefusal, scaleToWhole, shareOf, type SplitMethod } from "@splitter/ledger";
 import { DASH } from "@splitter/locale";
-import { selectSplitPreview, splitSketched } from "@splitter/state";
+import { selectSplitPreview, splitDrafted } from "@splitter/state";
 import { memo, type ReactElement, useLayoutEffect } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
@@ -78,9 +78,9 @@ export function SplitEditor({ billForm, edited }: { billForm: BillForm; edited: 
     const isFocused = useIsFocused();
     useLayoutEffect(() => {
         if (!isFocused) return undefined;
-        const sketch = (): void => void dispatch(splitSketched(splitOf(form.getValues(), readers)));
-        sketch();
-        return form.subscribe({ name: WATCHED, formState: { values: true }, callback: sketch });
+        const draft = (): void => void dispatch(splitDrafted(splitOf(form.getValues(), readers)));
+        draft();
+        return form.subscribe({ name: WATCHED, formState: { values: true }, callback: draft });
     }, [dispatch, form, readers, isFocused]);
     const { shares = [], refusal, totalWeight = 0 } = useLedger((state) => selectSplitPreview(state, edited)) ?? {};
     const overpaid = edited && shares.length > 0 ? overpaidRefusal(edited, shares) : null;

@@ -6,7 +6,7 @@ import { type BillValues, pairOf, type Readers } from "./values";
 type Patch = Partial<BillValues>;
 
 /** Fills in the current reading from a typed consumption, or else the consumption from the readings. */
-export function withFollower(values: BillValues, patch: Patch, readers: Readers): Patch {
+export function withDerivedReading(values: BillValues, patch: Patch, readers: Readers): Patch {
     const { previous, current, use, useLeads } = { ...values, ...patch };
     const { read, write } = readers.reading;
     if (!useLeads) {
@@ -25,7 +25,11 @@ export function withPrefill(values: BillValues, lastReading: number | null, read
     if (!values.metered || !values.openingIsPrefilled) return {};
     if (values.replaced) return { oldPrevious: readers.reading.write(lastReading) };
     const startsAtZero = values.useLeads && values.use.trim() !== "";
-    return withFollower(values, { previous: readers.reading.write(lastReading ?? (startsAtZero ? 0 : null)) }, readers);
+    return withDerivedReading(
+        values,
+        { previous: readers.reading.write(lastReading ?? (startsAtZero ? 0 : null)) },
+        readers
+    );
 }
 
 /** The opening reading moves to the old meter, and the new one starts at zero; or back again. */
@@ -33,7 +37,7 @@ export function withMeterChange(values: BillValues, replaced: boolean, readers: 
     const moved = replaced
         ? { oldPrevious: values.previous, previous: readers.reading.write(0) }
         : { previous: values.oldPrevious };
-    return withFollower(values, { replaced, ...moved }, readers);
+    return withDerivedReading(values, { replaced, ...moved }, readers);
 }
 
 export const NO_READINGS: Patch = {

@@ -1,6 +1,6 @@
 import {
     type Bill,
-    type BillTerms,
+    type BillInput,
     type Category,
     consumptionOf,
     cycleOn,
@@ -32,7 +32,7 @@ import {
     readingReader,
     textReader,
 } from "@splitter/locale";
-import type { SplitSketch } from "@splitter/state";
+import type { SplitDraft } from "@splitter/state";
 
 /** What is typed into the bill form. */
 export interface BillValues {
@@ -169,7 +169,7 @@ export function readingsOf(values: BillValues, readers: Readers): Readings | nul
 export function splitOf(
     { amount, splitMethod, split }: Pick<BillValues, "amount" | "splitMethod" | "split">,
     readers: Readers
-): SplitSketch {
+): SplitDraft {
     const weightOf = ({ percent, fixed }: BillValues["split"][number]): number => {
         if (splitMethod === "equal") return 1;
         return (splitMethod === "percent" ? readers.percent.read(percent) : readers.share.read(fixed)).value ?? 0;
@@ -181,7 +181,7 @@ export function splitOf(
 }
 
 /** For values whose fields have all passed. The ledger checks the terms again before it stores them. */
-export function termsOf(values: BillValues, readers: Readers): BillTerms {
+export function inputOf(values: BillValues, readers: Readers): BillInput {
     const { amountMinor, ...split } = splitOf(values, readers);
     return {
         categoryId: values.categoryId,

@@ -1,4 +1,4 @@
-import { type CategoryTerms, categoryTermsSchema, cleanText, type Outcome, refuse } from "@splitter/ledger";
+import { type CategoryInput, categoryInputSchema, cleanText, type Outcome, refuse } from "@splitter/ledger";
 import { textReader } from "@splitter/locale";
 import { countBills, saveCategory, selectCategory } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
@@ -22,7 +22,7 @@ export function CategoryFormScreen({ route }: ScreenProps<"CategoryForm">): Reac
     const edited = useLedger((state) => selectCategory(state, route.params?.categoryId));
     const [id] = useState(() => edited?.id ?? newId());
     const readers = useMemo(() => {
-        const { name, unit } = categoryTermsSchema.shape;
+        const { name, unit } = categoryInputSchema.shape;
         return { name: textReader(locale, name), unit: textReader(locale, unit) };
     }, [locale]);
 
@@ -32,7 +32,7 @@ export function CategoryFormScreen({ route }: ScreenProps<"CategoryForm">): Reac
     const { control } = form;
     const look = useWatch({ control, name: "look" });
 
-    async function save(terms: CategoryTerms): Promise<Outcome | undefined> {
+    async function save(terms: CategoryInput): Promise<Outcome | undefined> {
         if (edited && cleanText(terms.unit) !== edited.unit) {
             const used = await dispatch(countBills({ categoryId: id })).catch(() => null);
             if (!used) return refuse({ code: "storageFailed" });

@@ -1,4 +1,4 @@
-import { cycleOn, type Household, type HouseholdTerms, householdTermsSchema, startMonthOn } from "@splitter/ledger";
+import { cycleOn, type Household, type HouseholdInput, householdInputSchema, startMonthOn } from "@splitter/ledger";
 import { textReader, wholeNumberReader } from "@splitter/locale";
 import { deleteHousehold, saveHousehold, selectHousehold } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
@@ -38,7 +38,7 @@ export function HouseholdFormScreen({ route, navigation }: ScreenProps<"Househol
     const edited = useLedger((state) => selectHousehold(state, route.params?.householdId));
     const [id] = useState(() => edited?.id ?? newId());
     const readers = useMemo(() => {
-        const { name, address, cycleStartDay } = householdTermsSchema.shape;
+        const { name, address, cycleStartDay } = householdInputSchema.shape;
         return {
             name: textReader(locale, name),
             address: textReader(locale, address),
@@ -59,7 +59,7 @@ export function HouseholdFormScreen({ route, navigation }: ScreenProps<"Househol
     const values = useWatch({ control }) as Values;
     const day = readers.day.read(values.cycleStartDay).value;
     const cycleStartDay = day ?? 1;
-    const terms: HouseholdTerms = {
+    const terms: HouseholdInput = {
         ...values,
         cycleStartDay,
         cycleStartMonth: values.cycleStartMonth ?? startMonthOn(cycleStartDay, today),

@@ -1,4 +1,4 @@
-import { memberTermsSchema } from "@splitter/ledger";
+import { memberInputSchema } from "@splitter/ledger";
 import { percentReader, textReader } from "@splitter/locale";
 import { saveMember, selectMember } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
@@ -20,7 +20,7 @@ export function MemberFormScreen({ route }: ScreenProps<"MemberForm">): ReactEle
     const edited = useLedger((state) => selectMember(state, memberId));
     const [id] = useState(() => edited?.id ?? newId());
     const readers = useMemo(() => {
-        const { name, note } = memberTermsSchema.shape;
+        const { name, note } = memberInputSchema.shape;
         return { name: textReader(locale, name), note: textReader(locale, note), weight: percentReader(locale) };
     }, [locale]);
 

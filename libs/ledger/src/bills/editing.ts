@@ -1,18 +1,18 @@
 import { findById } from "../core/lists";
 import { accept, type Outcome, type Refusal, refuse, type Stamp } from "../core/outcome";
-import type { Bill, BillFacts, Directory } from "../records";
+import type { Bill, EditableBill, Directory } from "../records";
 import { billRefusal } from "./billRules";
 import { allotmentsOf, overpaidRefusal } from "./split";
 import { shareOf } from "./standing";
 
-export function factsOf(bill: Bill): BillFacts {
+export function editablePartOf(bill: Bill): EditableBill {
     const { categoryId, periodStart, periodEnd, dueDate, amountMinor, readings, splitMethod, note } = bill;
     const split = allotmentsOf(bill);
     return { categoryId, periodStart, periodEnd, dueDate, amountMinor, readings, splitMethod, note, split };
 }
 
 /** Updates the shares in place, so each keeps its id and its payments. */
-export function withFacts(bill: Bill, { split, ...fields }: BillFacts, { now, newId }: Stamp): Bill {
+export function withEdits(bill: Bill, { split, ...fields }: EditableBill, { now, newId }: Stamp): Bill {
     const shares = split.map((allotment) => {
         const share = shareOf(bill, allotment.memberId);
         return { id: share?.id ?? newId(), ...allotment, payments: share?.payments ?? [] };
