@@ -2,8 +2,8 @@ import { planBillEdit } from "@splitter/ledger";
 import { ana, ben, billOf, CREATED, directory, readingsOf, stamp, inputOf, WATER } from "@splitter/ledger/testing";
 import { expect, it } from "vitest";
 import { createLocale, currencyOf, describeChange, describeDeadline, resolveLanguage } from ".";
-import en from "./strings/en.json";
-import vi from "./strings/vi.json";
+import { en } from "./strings/en";
+import { vi } from "./strings/vi";
 
 const entriesOf = (strings, path = "") =>
     Object.entries(strings).flatMap(([key, value]) =>

@@ -2,8 +2,8 @@
 // oxlint-disable-next-line import/no-unassigned-import
 import "intl-pluralrules";
 import { createInstance, type i18n } from "i18next";
-import en from "./strings/en.json" with { type: "json" };
-import vi from "./strings/vi.json" with { type: "json" };
+import { en } from "./strings/en";
+import { vi } from "./strings/vi";
 
 declare module "i18next" {
     interface CustomTypeOptions {
