@@ -13,14 +13,14 @@ catalog:
     tsx: ^4.20.0
     typescript: ~6.0.3
     vitest: ^4.1.6
-    zod: ^4.4.3
+    zod: ^4.7.3
 
-overrides:
-    # Version 2 needs Node 22.
-    sax: ^1.4.1
+confirmModulesPurge: false
 
 ignoredBuiltDependencies:
     - esbuild
 
-confirmModulesPurge: false
+overrides:
+    # Version 2 needs Node 22.
+    sax: ^1.4.1
 updateNotifier: false

@@ -15,6 +15,7 @@ const UNCOMPILED = [
     "d3-",
     "internmap",
     "i18next",
+    "@hookform",
     "country-to-currency",
 ];
 
