@@ -37,3 +37,4 @@ export * from "./preferences/settings";
 export type { BackupFault, BackupTable, RowPlace } from "./backup/faults";
 export type * from "./records";
 export { checkReferences } from "./backup/consistency";
+export type { StorageFailure } from "./core/storageFailure";

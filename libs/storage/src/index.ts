@@ -3,3 +3,4 @@ export type { SqlDriver } from "./sqlite/connection";
 export { NewerDatabaseError } from "./sqlite/migrations";
 export { openRepository } from "./sqlite/openRepository";
 export { readSnapshot } from "./readSnapshot";
+export { failureOf } from "./failure";

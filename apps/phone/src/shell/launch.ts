@@ -1,7 +1,7 @@
 import { type Backup, type Currency, type Outcome, refuse } from "@splitter/ledger";
 import { deviceCurrency } from "@splitter/locale";
 import { createLedgerStore, type LedgerStore, openLedger, restoreBackup, type RestoreOptions } from "@splitter/state";
-import { NewerDatabaseError, openRepository, type SqlDriver } from "@splitter/storage";
+import { failureOf, NewerDatabaseError, openRepository, type SqlDriver } from "@splitter/storage";
 import { getLocales } from "expo-localization";
 import { openDatabase, setDatabaseAside } from "@/device/database";
 import { newId } from "@/device/identity";
@@ -35,14 +35,13 @@ export async function launchFromBackup(
     options: RestoreOptions,
     onLaunched: (launched: Launch) => void
 ): Promise<Outcome> {
-    const failed = refuse({ code: "storageFailed" });
     try {
         setDatabaseAside();
-    } catch {
-        return failed;
+    } catch (error) {
+        return refuse(failureOf(error));
     }
     const launched = await launch();
-    if ("problem" in launched) return failed;
+    if ("problem" in launched) return refuse(failureOf(launched.problem));
     const outcome = await launched.store.dispatch(restoreBackup(backup, options));
     if (outcome.ok) onLaunched(launched);
     else await launched.close();

@@ -1,4 +1,5 @@
 import type { Bill, Category, Change, Household, Instant, Member, Settings } from "../records";
+import type { StorageFailure } from "./storageFailure";
 
 export interface Overpayment {
     memberId: string;
@@ -34,9 +35,9 @@ export type Refusal =
               | "categoryGone"
               | "changedMeanwhile"
               | "notLatestEdit"
-              | "alreadyUndone"
-              | "storageFailed";
+              | "alreadyUndone";
       }
+    | StorageFailure
     | { code: "tooLong"; max: number }
     | { code: "outOfRange"; min: number; max: number }
     | { code: "percentTotal"; total: number }

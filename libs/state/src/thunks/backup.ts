@@ -1,5 +1,5 @@
 import { accept, type Backup, dueOnBill, type Outcome, refuse, writeBackup } from "@splitter/ledger";
-import { readSnapshot } from "@splitter/storage";
+import { failureOf, readSnapshot } from "@splitter/storage";
 import { ledgerOpened } from "../slices/events";
 import type { Thunk } from "../store";
 
@@ -24,8 +24,8 @@ export function restoreBackup({ snapshot }: Backup, { confirmLock, onProgress }:
         return turns.runExclusive(async () => {
             try {
                 await repository.replaceAll({ ...snapshot, settings }, onProgress);
-            } catch {
-                return refuse({ code: "storageFailed" });
+            } catch (error) {
+                return refuse(failureOf(error));
             }
             const unpaid = snapshot.bills.filter((bill) => dueOnBill(bill) > 0);
             dispatch(ledgerOpened({ settings, directory: snapshot, unpaid }));

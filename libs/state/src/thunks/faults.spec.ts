@@ -102,7 +102,7 @@ async function attempt(write, injure, afterwards = async () => undefined) {
     return { outcome, stored };
 }
 
-const FAILED = { ok: false, refusal: { code: "storageFailed" } };
+const FAILED = { ok: false, refusal: { code: "storageFailed", cause: "unexpected", detail: "Error: disk I/O error" } };
 
 describe.each(Object.entries(WRITES))("%s", (_, write) => {
     let statements = 0;

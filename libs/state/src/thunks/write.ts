@@ -1,5 +1,5 @@
 import { type Directory, type Outcome, refuse, type Settings, type Stamp, type Writes } from "@splitter/ledger";
-import type { Repository } from "@splitter/storage";
+import { failureOf, type Repository } from "@splitter/storage";
 import { selectDirectory } from "../selectors";
 import { writesCommitted } from "../slices/events";
 import type { Thunk } from "../store";
@@ -34,8 +34,8 @@ export function write(plan: (turn: Turn) => Promise<Outcome> | Outcome): Thunk<O
                 if (!outcome.ok || Object.keys(outcome.writes).length === 0) return outcome;
                 writes = withUnbackedMark(outcome.writes, settings, stamp);
                 await repository.commit(writes);
-            } catch {
-                return refuse({ code: "storageFailed" });
+            } catch (error) {
+                return refuse(failureOf(error));
             }
             dispatch(writesCommitted(writes));
             return { ok: true, writes };

@@ -1,6 +1,7 @@
 import { type CategoryInput, categoryInputSchema, cleanText, type Outcome, refuse } from "@splitter/ledger";
 import { textReader } from "@splitter/locale";
 import { countBills, saveCategory, selectCategory } from "@splitter/state";
+import { failureOf } from "@splitter/storage";
 import { type ReactElement, useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useLocale } from "@/hooks/locale";
@@ -34,8 +35,8 @@ export function CategoryFormScreen({ route }: ScreenProps<"CategoryForm">): Reac
 
     async function save(terms: CategoryInput): Promise<Outcome | undefined> {
         if (edited && cleanText(terms.unit) !== edited.unit) {
-            const used = await dispatch(countBills({ categoryId: id })).catch(() => null);
-            if (!used) return refuse({ code: "storageFailed" });
+            const used = await dispatch(countBills({ categoryId: id })).catch(failureOf);
+            if ("code" in used) return refuse(used);
             const question = t("category.relabelQuestion", { count: used.bills });
             if (used.bills > 0 && !(await confirm(question, t("category.relabel")))) return undefined;
         }
