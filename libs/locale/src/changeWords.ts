@@ -2,9 +2,11 @@ import {
     type Allotment,
     type EditableBill,
     type Change,
+    type ChangeStep,
     monthOf,
     type PaymentInput,
     type Readings,
+    sumOf,
 } from "@splitter/ledger";
 import { describeReadings } from "./billWords";
 import { joinFacts, type Locale } from "./locale";
@@ -14,7 +16,7 @@ type Edit = Partial<EditableBill & PaymentInput>;
 
 export interface ChangeWords {
     title: string;
-    /** Which bill it was. */
+    /** Which bill it was, or how many. */
     subject: string;
     lines: string[];
 }
@@ -32,13 +34,19 @@ function splitLines(before: Allotment[], after: Allotment[], names: Record<strin
     });
 }
 
-function editLines(before: Edit, after: Edit, { names, unit }: Change["context"], locale: Locale): string[] {
+function editLines(
+    step: ChangeStep & Record<"before" | "after", Edit>,
+    { names, units }: Change,
+    locale: Locale
+): string[] {
     const { t } = locale;
-    const readings = (value: Readings): string =>
-        [describeReadings(value, locale, "–"), unit, value.estimated && `(${t("readings.estimated")})`]
+    const { before, after } = step;
+    // Each side has the unit of the category that the bill was in.
+    const readings = (value: Readings, { categoryId = step.categoryId }: Edit): string =>
+        [describeReadings(value, locale, "–"), units[categoryId], value.estimated && `(${t("readings.estimated")})`]
             .filter(Boolean)
             .join(" ");
-    const writers: { [Field in keyof Fields]: (value: NonNullable<Fields[Field]>) => string } = {
+    const writers: { [Field in keyof Fields]: (value: NonNullable<Fields[Field]>, side: Edit) => string } = {
         amountMinor: locale.money,
         categoryId: (id) => locale.categoryName({ name: names[id] ?? "", builtIn: true }),
         periodStart: locale.day,
@@ -50,34 +58,53 @@ function editLines(before: Edit, after: Edit, { names, unit }: Change["context"]
         note: (note) => `“${note}”`,
     };
     const lines = (Object.keys(writers) as (keyof Fields)[])
-        .filter((field) => after[field] !== undefined)
+        .filter((field) => before[field] !== undefined && after[field] !== undefined)
         .map((field) => {
-            const write = (value: unknown): string => (value ? writers[field](value as never) : t("common.none"));
-            return `${t(`change.fields.${field}`)} ${write(before[field])} → ${write(after[field])}`;
+            const write = (side: Edit): string =>
+                side[field] === null ? t("common.none") : writers[field](side[field] as never, side);
+            return `${t(`change.fields.${field}`)} ${write(before)} → ${write(after)}`;
         });
     return [...lines, ...splitLines(before.split ?? [], after.split ?? [], names, locale)];
 }
 
-function detailLines({ detail, context }: Change, locale: Locale): string[] {
-    if (detail.kind === "billDeleted") {
-        const { bill } = detail;
+function stepLines(step: ChangeStep, change: Change, locale: Locale): string[] {
+    if (step.kind === "billDeleted") {
+        const { bill } = step;
         const count = bill.shares.flatMap((share) => share.payments).length;
         return [joinFacts(locale.money(bill.amountMinor), locale.period(bill), locale.t("common.payments", { count }))];
     }
-    if (detail.kind === "paymentDeleted") {
-        const { amountMinor, paidOn, note } = detail.payment;
+    if (step.kind === "paymentDeleted") {
+        const { amountMinor, paidOn, note } = step.payment;
         return [joinFacts(locale.money(amountMinor), locale.day(paidOn), note)];
     }
-    return editLines(detail.before, detail.after, context, locale);
+    return editLines(step, change, locale);
 }
 
 export function describeChange(change: Change, locale: Locale): ChangeWords {
-    const { detail, context } = change;
-    const name = "memberId" in detail ? context.names[detail.memberId] : "";
-    const category = locale.categoryName({ name: context.names[context.categoryId] ?? "", builtIn: true });
+    const { t } = locale;
+    const { names, steps } = change;
+    const [first, ...others] = steps as [ChangeStep, ...ChangeStep[]];
+    const name = "memberId" in first ? names[first.memberId] : "";
+    const billOf = ({ categoryId, periodEnd }: ChangeStep): string =>
+        joinFacts(
+            locale.categoryName({ name: names[categoryId] ?? "", builtIn: true }),
+            locale.month(monthOf(periodEnd))
+        );
+
+    if (first.kind === "paymentDeleted" && others.length > 0) {
+        const amountMinor = sumOf(steps, (step) => (step.kind === "paymentDeleted" ? step.payment.amountMinor : 0));
+        return {
+            title: t("change.transferDeleted", { name }),
+            subject: t("common.bills", { count: steps.length }),
+            lines: stepLines({ ...first, payment: { ...first.payment, amountMinor } }, change, locale),
+        };
+    }
+    const alsoLines = others.flatMap((step) =>
+        stepLines(step, change, locale).map((line) => `${billOf(step)}: ${line}`)
+    );
     return {
-        title: locale.t(`change.${detail.kind}`, { name }),
-        subject: joinFacts(category, locale.month(monthOf(context.periodEnd))),
-        lines: detailLines(change, locale),
+        title: t(`change.${first.kind}`, { name }),
+        subject: billOf(first),
+        lines: [...stepLines(first, change, locale), ...alsoLines],
     };
 }

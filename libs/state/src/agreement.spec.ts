@@ -41,7 +41,7 @@ const STEPS = {
     editPayment: ({ paid }, amount, number) => paid && app.savePayment(paid, paying(amount, number)),
     deletePayment: ({ paid }) => paid && app.deletePayments([paid.billId], [paid.id]),
     deleteBill: ({ bill }) => bill && app.deleteBill(bill.id),
-    undoChange: ({ change }) => change && app.undoChanges([change]),
+    undoChange: ({ change }) => change && app.undoChange(change),
     undoLast: ({ undo }) => undo,
     erase: ({ change }) => change && app.eraseDeleted(change),
 };

@@ -7,7 +7,6 @@ import {
     billsIn,
     type Category,
     type Change,
-    compareText,
     type Directory,
     findById,
     type Household,
@@ -92,13 +91,11 @@ export function selectBill(state: LedgerState, id?: string): Bill | undefined {
     return undefined;
 }
 
-/** Oldest first. */
-export const selectChanges = createSelector([selectHistories, householdIdOf], (histories, householdId): Change[] =>
-    householdId
-        ? (histories[householdId]?.changes ?? [])
-        : Object.values(histories)
-              .flatMap(({ changes }) => changes)
-              .sort((left, right) => compareText(left.at, right.at))
+const NO_CHANGES: Change[] = [];
+/** In the order they were stored. */
+export const selectChanges = createSelector(
+    [(state: LedgerState) => state.changes ?? NO_CHANGES, householdIdOf],
+    inHousehold<Change>
 );
 
 export interface SplitPreview {

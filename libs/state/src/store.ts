@@ -10,6 +10,7 @@ import type { Instant } from "@splitter/ledger";
 import type { Repository } from "@splitter/storage";
 import { Mutex } from "async-mutex";
 import { billsReducer } from "./slices/bills";
+import { changesReducer } from "./slices/changes";
 import { directory } from "./slices/directory";
 import { settings } from "./slices/settings";
 import { splitPreview } from "./slices/splitPreview";
@@ -23,7 +24,7 @@ export interface Services {
 /** `turns` lets one write or load run at a time, from its first read to its update of the store. */
 type ThunkServices = Services & { turns: Mutex };
 
-const reducer = combineReducers({ settings, directory, bills: billsReducer, splitPreview });
+const reducer = combineReducers({ settings, directory, bills: billsReducer, changes: changesReducer, splitPreview });
 
 export type LedgerState = ReturnType<typeof reducer>;
 export type LedgerDispatch = ThunkDispatch<LedgerState, ThunkServices, UnknownAction>;

@@ -1,6 +1,6 @@
 export type { BillCount, BillQuery, ChangeQuery, Repository } from "./repository";
 export type { SqlDriver } from "./sqlite/connection";
-export { NewerDatabaseError } from "./sqlite/migrations";
+export { NewerDatabaseError } from "./sqlite/migrate";
 export { openRepository } from "./sqlite/openRepository";
 export { readSnapshot } from "./readSnapshot";
 export { failureOf } from "./failure";

@@ -56,6 +56,8 @@ describe.each([
     it.each([
         [{ ids: [january.id, idOf(99)] }, [january]],
         [{ ids: [] }, []],
+        [{ holdingIds: [away.id, march.shares[0].payments[0].id] }, [march, away]],
+        [{ holdingIds: [january.shares[2].id, idOf(99)] }, [january]],
         [{ householdId: flat.id }, [march, january]],
         [{ categoryId: WATER }, [january]],
         [{ memberId: ben.id }, [january]],
@@ -70,9 +72,9 @@ describe.each([
         expect(await repository.countBills(query)).toEqual({ bills: bills.length, payments });
     });
 
-    it("reads changes by household and by bill", async () => {
+    it("reads changes by household", async () => {
         expect(await repository.readChanges({ householdId: cottage.id })).toEqual([]);
-        expect(await repository.readChanges({ billIds: [change.billId] })).toEqual([change]);
+        expect(await repository.readChanges({ householdId: flat.id })).toEqual([change]);
     });
 
     it("updates records where they stand, and a share's status with its payments", async () => {

@@ -3,6 +3,8 @@ import type { Bill, Change, DayRange, Directory, Settings, Snapshot, Writes } fr
 /** Bills must meet every condition given. The range applies to the end of the period. */
 export interface BillQuery extends DayRange {
     ids?: readonly string[];
+    /** Bills that have one of these ids, or whose shares or payments do. */
+    holdingIds?: readonly string[];
     householdId?: string;
     categoryId?: string;
     memberId?: string;
@@ -13,7 +15,6 @@ export interface BillQuery extends DayRange {
 
 export interface ChangeQuery {
     householdId?: string;
-    billIds?: readonly string[];
 }
 
 export interface BillCount {

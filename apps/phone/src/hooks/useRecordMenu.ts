@@ -1,6 +1,6 @@
 import type { Outcome } from "@splitter/ledger";
-import { countBills, type Thunk } from "@splitter/state";
-import type { BillQuery } from "@splitter/storage";
+import { checkDeletion, type Deletable, deleteRecord, type Thunk } from "@splitter/state";
+import { useNames } from "./names";
 import { useLocale } from "./locale";
 import { useLedgerDispatch } from "./store";
 import { useQuestions } from "@/components/ui/Questions";
@@ -9,13 +9,11 @@ import { useWrite } from "./useWrite";
 interface Managed {
     name: string;
     archived: boolean;
-    /** The bills that would block its deletion. */
-    usedBy: BillQuery;
+    identity: Deletable;
     deleteQuestion: string;
-    inUseText: string;
+
     edit: () => void;
     setArchived: (archived: boolean) => Thunk<Outcome>;
-    remove: Thunk<Outcome>;
 }
 
 /** Edit, archive and delete, for a member or a category. One that bills use is offered archiving instead. */
@@ -23,18 +21,17 @@ export function useRecordMenu(): (record: Managed) => Promise<void> {
     const { t } = useLocale();
     const dispatch = useLedgerDispatch();
     const { ask, confirm } = useQuestions();
+    const names = useNames();
     const { run } = useWrite();
 
     async function remove(record: Managed): Promise<void> {
-        // If the count cannot be read, the deletion's own check still stands in the way.
-        const inUse = await dispatch(countBills(record.usedBy)).then(
-            ({ bills }) => bills > 0,
-            () => false
-        );
+        const check = await dispatch(checkDeletion(record.identity));
+        // If the check cannot be made, the deletion makes it again and reports the failure.
+        const inUse = !check.ok && check.refusal.code !== "storageFailed" && check.refusal;
         const answers = record.archived ? [] : [{ value: record.setArchived(true), label: t("common.archive") }];
         const write = inUse
-            ? (await ask({ title: record.inUseText, answers }))?.value
-            : (await confirm(record.deleteQuestion, t("common.delete"))) && record.remove;
+            ? (await ask({ title: names.refusal(inUse), answers }))?.value
+            : (await confirm(record.deleteQuestion, t("common.delete"))) && deleteRecord(record.identity);
         if (write) await run(write);
     }
 

@@ -30,7 +30,7 @@ describe("a backup", () => {
         expect(file.members[0].defaultWeight).toBe(50);
         expect(file.bills[0]).toMatchObject({ prevReading: 437.588, currReading: 441.763, consumption: 4.175 });
         expect(file.shares.slice(0, 3).map(({ status }) => status)).toEqual(["paid", "partial", "unpaid"]);
-        expect(file.changes[0].detail.after).toEqual({
+        expect(file.changes[0].steps[0].after).toEqual({
             readings: { previous: 1.5, current: 2.25, estimated: false, oldMeter: null },
         });
     });
@@ -137,8 +137,23 @@ describe("a file that is no backup", () => {
         ],
         [
             "a damaged deleted bill",
-            altered((file) => (file.changes[1].detail.bill.amountMinor = 1)),
+            altered((file) => (file.changes[1].steps[0].bill.amountMinor = 1)),
             badRow("changes", "sharesMissAmount"),
+        ],
+        [
+            "a deleted bill with a live share's id",
+            altered((file) => (file.changes[1].steps[0].bill.shares[1].id = file.shares[0].id)),
+            { code: "repeatedId", table: "changes", row: 2 },
+        ],
+        [
+            "a deleted bill with a live payment's id",
+            altered((file) => (file.changes[1].steps[0].bill.shares[0].payments[0].id = file.payments[0].id)),
+            { code: "repeatedId", table: "changes", row: 2 },
+        ],
+        [
+            "one bill deleted twice",
+            altered((file) => file.changes.push({ ...file.changes[1], id: idOf(99) })),
+            { code: "repeatedId", table: "changes" },
         ],
         [
             "a member of another household",

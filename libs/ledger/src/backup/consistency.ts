@@ -1,57 +1,56 @@
 import { billRefusal } from "../bills/billRules";
-import type { Bill, Change, Directory } from "../records";
-import type { FlatBill, FlatPayment, FlatShare } from "../records/tables";
-import { type BackupTable, InvalidBackup } from "./faults";
+import { idsWithin, returningIds } from "../changes/log";
+import type { Refusal } from "../core/outcome";
+import type { Snapshot } from "../records";
+import { REFERENCES, TABLE_NAMES, type TableName, type Tables } from "../records/tables";
+import { InvalidBackup } from "./faults";
 
-interface FileTables extends Directory {
-    bills: FlatBill[];
-    shares: Omit<FlatShare, "status">[];
-    payments: FlatPayment[];
-    changes: Change[];
+/** No id stands twice in a table, and each reference leads to a row. */
+export function checkReferences(tables: Tables): void {
+    const known = new Map<TableName, Set<unknown>>();
+    for (const table of TABLE_NAMES) {
+        const ids = new Set<unknown>();
+        const references = Object.entries(REFERENCES[table]);
+        tables[table].forEach((row: Record<string, unknown>, index) => {
+            if (ids.add(row["id"]).size === index)
+                throw new InvalidBackup({ code: "repeatedId", table, row: index + 1 });
+            for (const [field, parent] of references) {
+                if (row[field] === null || known.get(parent)?.has(row[field])) continue;
+                throw new InvalidBackup({ code: "orphan", table, row: index + 1, field });
+            }
+        });
+        known.set(table, ids);
+    }
 }
 
-function idsOf(table: BackupTable, rows: readonly { id: string }[]): Set<string> {
-    const ids = new Set<string>();
-    rows.forEach(({ id }, index) => {
-        if (ids.add(id).size === index) throw new InvalidBackup({ code: "repeatedId", table, row: index + 1 });
-    });
-    return ids;
+function checkRow(table: TableName, index: number, refusal: Refusal | null): void {
+    if (refusal) throw new InvalidBackup({ code: "badRow", table, row: index + 1, field: "", refusal });
 }
 
-function checkParents<Field extends string>(
-    table: BackupTable,
-    rows: readonly Record<NoInfer<Field>, string>[],
-    field: Field,
-    parents: ReadonlySet<string>
-): void {
-    const index = rows.findIndex((row) => !parents.has(row[field]));
-    if (index >= 0) throw new InvalidBackup({ code: "orphan", table, row: index + 1, field });
-}
-
-export function checkReferences(tables: FileTables): void {
-    const households = idsOf("households", tables.households);
-    idsOf("payments", tables.payments);
-    idsOf("changes", tables.changes);
-    checkParents("members", tables.members, "householdId", households);
-    checkParents("bills", tables.bills, "householdId", households);
-    checkParents("bills", tables.bills, "categoryId", idsOf("categories", tables.categories));
-    checkParents("shares", tables.shares, "billId", idsOf("bills", tables.bills));
-    checkParents("shares", tables.shares, "memberId", idsOf("members", tables.members));
-    checkParents("payments", tables.payments, "shareId", idsOf("shares", tables.shares));
-    checkParents("changes", tables.changes, "householdId", households);
-}
-
-export function checkBills(bills: readonly Bill[], { members, changes }: FileTables): void {
+export function checkBills({ bills, members }: Snapshot): void {
     const homes = new Map(members.map((member) => [member.id, member.householdId]));
     bills.forEach((bill, index) => {
         const foreign = bill.shares.some((share) => homes.get(share.memberId) !== bill.householdId);
-        const refusal = foreign ? ({ code: "foreignMember" } as const) : billRefusal(bill);
-        if (refusal) throw new InvalidBackup({ code: "badRow", table: "bills", row: index + 1, field: "", refusal });
+        checkRow("bills", index, foreign ? { code: "foreignMember" } : billRefusal(bill));
     });
-    changes.forEach(({ billId, householdId, detail }, index) => {
-        if (detail.kind !== "billDeleted") return;
-        const matches = detail.bill.id === billId && detail.bill.householdId === householdId;
-        const refusal = matches ? billRefusal(detail.bill) : ({ code: "malformed" } as const);
-        if (refusal) throw new InvalidBackup({ code: "badRow", table: "changes", row: index + 1, field: "", refusal });
+}
+
+/** A deleted bill must be as sound as a live one, and nothing that can come back may share an id with anything else. */
+export function checkChanges({ bills, changes }: Snapshot): void {
+    const returning = new Map<string, number>();
+    function checkFree(id: string): void {
+        const row = returning.get(id);
+        if (row) throw new InvalidBackup({ code: "repeatedId", table: "changes", row });
+    }
+    changes.forEach(({ householdId, undoneAt, steps }, index) => {
+        for (const { bill, billId } of steps.filter((step) => step.kind === "billDeleted")) {
+            const matches = bill.id === billId && bill.householdId === householdId;
+            checkRow("changes", index, matches ? billRefusal(bill) : { code: "malformed" });
+        }
+        for (const id of undoneAt ? [] : steps.flatMap(returningIds)) {
+            checkFree(id);
+            returning.set(id, index + 1);
+        }
     });
+    if (returning.size > 0) for (const bill of bills) idsWithin(bill).forEach(checkFree);
 }

@@ -1,13 +1,14 @@
 import type * as z from "zod";
-import { readingPair } from "../bills/readings";
-import { startMonthOn } from "../calendar/periods";
+import { wholeBills } from "../bills/flatBills";
+import { upgradeFirstReleaseChanges } from "../changes/firstRelease";
+import type { Instant, Snapshot } from "../records";
 import { refusalOf } from "../records/fields";
-import type { Household, Instant, ReadingPair, Snapshot } from "../records";
-import { type FlatBill, fromTables } from "../records/tables";
+import { TABLE_NAMES, TABLE_SCHEMAS, type Tables } from "../records/tables";
 import { backedUpAt } from "../preferences/settings";
-import { checkBills, checkReferences } from "./consistency";
-import { type BackupFault, type BackupTable, InvalidBackup, type RowPlace } from "./faults";
-import * as rows from "./format";
+import { checkBills, checkChanges, checkReferences } from "./consistency";
+import { type BackupFault, InvalidBackup, type RowPlace } from "./faults";
+import { fromFileUnits } from "./fileUnits";
+import { FILE_ROWS, headerRow, REQUIRED_TABLES, settingsRow } from "./format";
 import { parseFile } from "./parseFile";
 
 export interface Backup {
@@ -26,49 +27,33 @@ function readRow<Row>(schema: z.ZodType<Row>, input: unknown, table: RowPlace["t
 }
 
 /** Row by row, so that a huge damaged table stops at its first fault. */
-function readTable<Row>(schema: z.ZodType<Row>, table: BackupTable, input: unknown): Row[] {
-    if (!Array.isArray(input)) throw new InvalidBackup({ code: "missingTable", table });
-    return input.map((row, index) => readRow(schema, row, table, index + 1));
-}
-
-function toHousehold(row: z.output<typeof rows.householdRow>): Household {
-    const cycleStartMonth = row.cycleStartMonth ?? startMonthOn(row.cycleStartDay, row.createdAt.slice(0, 10));
-    return { ...row, cycleStartMonth };
-}
-
-function toBillRow(row: z.output<typeof rows.billRow>, index: number): FlatBill {
-    const { prevReading, currReading, estimated, oldMeterPrevReading, oldMeterCurrReading, ...bill } = row;
-    const pairOf = (previous: number | null, current: number | null, needed: boolean): ReadingPair | null => {
-        const pair = readingPair(previous, current);
-        if (pair || (previous === current && !needed)) return pair;
-        const refusal = { code: "bothReadings" } as const;
-        throw new InvalidBackup({ code: "badRow", table: "bills", row: index + 1, field: "", refusal });
-    };
-    const oldMeter = pairOf(oldMeterPrevReading, oldMeterCurrReading, false);
-    const pair = pairOf(prevReading, currReading, oldMeter !== null);
-    return { ...bill, readings: pair && { ...pair, estimated: estimated ?? false, oldMeter } };
+function readTables(file: Record<string, unknown>): Tables {
+    const tables = {} as Tables;
+    for (const table of TABLE_NAMES) {
+        const given = file[table] ?? (REQUIRED_TABLES.includes(table) ? null : []);
+        if (!Array.isArray(given)) throw new InvalidBackup({ code: "missingTable", table });
+        const rows = table === "changes" ? upgradeFirstReleaseChanges(given, tables.categories) : given;
+        const rescale = fromFileUnits(TABLE_SCHEMAS[table]);
+        tables[table] = rows.map((row, index) =>
+            readRow<unknown>(FILE_ROWS[table], rescale(row), table, index + 1)
+        ) as never;
+    }
+    return tables;
 }
 
 function toBackup(file: Record<string, unknown>): Backup {
-    const tables = {
-        households: readTable(rows.householdRow, "households", file["households"]).map(toHousehold),
-        members: readTable(rows.memberRow, "members", file["members"]),
-        categories: readTable(rows.categoryRow, "categories", file["categories"]),
-        bills: readTable(rows.billRow, "bills", file["bills"]).map(toBillRow),
-        shares: readTable(rows.shareRow, "shares", file["shares"]),
-        payments: readTable(rows.paymentRow, "payments", file["payments"]),
-        changes: readTable(rows.changeRow, "changes", file["changes"] ?? []),
-    };
+    const tables = readTables(file);
     if (!file["settings"]) throw new InvalidBackup({ code: "missingTable", table: "settings" });
-    const { createdAt } = readRow(rows.headerRow, file, "header", 1);
+    const { createdAt } = readRow(headerRow, file, "header", 1);
     // Whatever the file says, it is itself the latest backup of this data.
-    const settings = { ...readRow(rows.settingsRow, file["settings"], "settings", 1), ...backedUpAt(createdAt) };
+    const settings = { ...readRow(settingsRow, file["settings"], "settings", 1), ...backedUpAt(createdAt) };
 
     checkReferences(tables);
-    const bills = fromTables(tables.bills, tables.shares, tables.payments);
-    checkBills(bills, tables);
-    const { households, members, categories, changes } = tables;
-    return { createdAt, snapshot: { households, members, categories, bills, changes, settings } };
+    const { shares: _shares, payments: _payments, ...lists } = tables;
+    const snapshot = { ...lists, bills: wholeBills(tables), settings };
+    checkBills(snapshot);
+    checkChanges(snapshot);
+    return { createdAt, snapshot };
 }
 
 /** Stored statuses and consumptions are ignored, since both follow from other fields. Shares are never re-split. */

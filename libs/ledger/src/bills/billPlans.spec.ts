@@ -63,10 +63,10 @@ describe("an edit", () => {
         const bill = billOf({ paid: [1500] });
         const { bills, changes } = edit(bill, { amountMinor: 10_200 }).writes;
         expect(bills[0].shares).toEqual(bill.shares.map((share) => ({ ...share, shareMinor: 3400 })));
-        expect(Object.keys(changes[0].detail.before)).toEqual(["amountMinor", "split"]);
+        expect(Object.keys(changes[0].steps[0].before)).toEqual(["amountMinor", "split"]);
         expect(changes[0]).toMatchObject({
             at: stamp.now,
-            detail: { before: { amountMinor: 12_000 }, after: { amountMinor: 10_200 } },
+            steps: [{ before: { amountMinor: 12_000 }, after: { amountMinor: 10_200 } }],
         });
     });
 
@@ -103,7 +103,7 @@ describe("an edit", () => {
             nextBill
         );
         expect(writes.bills.map((bill) => bill.readings)).toEqual([readingsOf(400, 510), readingsOf(510, 600)]);
-        expect(writes.changes).toHaveLength(2);
+        expect(writes.changes.map(({ steps }) => steps.length)).toEqual([2]);
     });
 
     it("appears in the bill's timeline, in order of days", () => {

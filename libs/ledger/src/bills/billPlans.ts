@@ -1,8 +1,8 @@
-import { differenceOf, recordChange } from "../changes/record";
+import { differenceOf, onBill, recordChange } from "../changes/record";
 import { whenValid } from "../records/fields";
 import { findById } from "../core/lists";
 import { accept, type Outcome, type Refusal, refuse, type Stamp } from "../core/outcome";
-import type { Bill, EditableBill, Directory, Instant } from "../records";
+import type { Bill, ChangeStep, EditableBill, Directory, Instant } from "../records";
 import { editablePartOf, planStoring, withEdits } from "./editing";
 import { type BillInput, billInputSchema } from "./billRules";
 import { withOpeningReading } from "./readings";
@@ -24,7 +24,7 @@ function whenAllotted(
     input: BillInput,
     edited: Bill | undefined,
     directory: Directory,
-    next: (facts: EditableBill) => Outcome
+    next: (wanted: EditableBill) => Outcome
 ): Outcome {
     return whenValid(billInputSchema, input, (terms) => {
         const refusal = splitRefusal(terms) ?? archiveRefusal(terms, edited, directory);
@@ -39,21 +39,27 @@ export function planNewBill(
     directory: Directory,
     stamp: Stamp
 ): Outcome {
-    return whenAllotted(input, undefined, directory, (facts) => {
-        const { split: _split, ...fields } = facts;
+    return whenAllotted(input, undefined, directory, (wanted) => {
+        const { split: _split, ...fields } = wanted;
         const blank = { id, householdId, ...fields, createdAt: stamp.now, updatedAt: stamp.now, shares: [] };
-        return planStoring(withEdits(blank, facts, stamp), undefined, directory);
+        return planStoring(withEdits(blank, wanted, stamp), undefined, directory);
     });
 }
 
-function planEdits(bill: Bill, facts: EditableBill, directory: Directory, stamp: Stamp): Outcome {
-    const difference = differenceOf(editablePartOf(bill), facts);
-    if (!difference) return accept({});
-    const edited = withEdits(bill, facts, stamp);
-    const outcome = planStoring(edited, bill, directory);
-    if (!outcome.ok) return outcome;
-    const change = recordChange({ kind: "billEdited", ...difference }, [edited, bill], directory, stamp);
-    return accept({ ...outcome.writes, changes: [change] });
+/** Edits the bills together, as one recorded change. */
+function planEdits(edits: [Bill, EditableBill][], directory: Directory, stamp: Stamp): Outcome {
+    const bills: Bill[] = [];
+    const steps: ChangeStep[] = [];
+    for (const [bill, wanted] of edits) {
+        const difference = differenceOf(editablePartOf(bill), wanted);
+        if (!difference) continue;
+        const edited = withEdits(bill, wanted, stamp);
+        const outcome = planStoring(edited, bill, directory);
+        if (!outcome.ok) return outcome;
+        bills.push(edited);
+        steps.push({ kind: "billEdited", ...onBill(edited), ...difference });
+    }
+    return accept(bills[0] ? { bills, changes: [recordChange(bills[0].householdId, steps, directory, stamp)] } : {});
 }
 
 export interface BillEdit {
@@ -70,22 +76,19 @@ export function planBillEdit(
     directory: Directory,
     stamp: Stamp
 ): Outcome {
-    const outcome = whenAllotted(terms, bill, directory, (facts) => planEdits(bill, facts, directory, stamp));
-    if (!outcome.ok || !outcome.writes.bills) return outcome;
-    if (seenUpdatedAt !== bill.updatedAt) return refuse({ code: "changedMeanwhile" });
-    if (!nextBill?.readings || !terms.readings) return outcome;
-
-    const readings = withOpeningReading(nextBill.readings, terms.readings.current);
-    const corrected = planEdits(nextBill, { ...editablePartOf(nextBill), readings }, directory, stamp);
-    if (!corrected.ok) return corrected;
-    const both = [outcome.writes, corrected.writes];
-    return accept({
-        bills: both.flatMap((writes) => writes.bills ?? []),
-        changes: both.flatMap((writes) => writes.changes ?? []),
+    const outcome = whenAllotted(terms, bill, directory, (wanted) => {
+        const edits: [Bill, EditableBill][] = [[bill, wanted]];
+        if (nextBill?.readings && wanted.readings) {
+            const readings = withOpeningReading(nextBill.readings, wanted.readings.current);
+            edits.push([nextBill, { ...editablePartOf(nextBill), readings }]);
+        }
+        return planEdits(edits, directory, stamp);
     });
+    const isStale = outcome.ok && outcome.writes.bills && seenUpdatedAt !== bill.updatedAt;
+    return isStale ? refuse({ code: "changedMeanwhile" }) : outcome;
 }
 
 export function planBillDeletion(bill: Bill, directory: Directory, stamp: Stamp): Outcome {
-    const change = recordChange({ kind: "billDeleted", bill }, [bill], directory, stamp);
+    const change = recordChange(bill.householdId, [{ kind: "billDeleted", ...onBill(bill), bill }], directory, stamp);
     return accept({ deleted: { bills: [bill.id] }, changes: [change] });
 }

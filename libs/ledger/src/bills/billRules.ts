@@ -1,32 +1,16 @@
 import * as z from "zod";
 import { sumOf } from "../core/arithmetic";
-import { amountField, dayField, idField, noteField, readingField, shareField } from "../records/fields";
+import { idField, shareField } from "../records/fields";
 import type { Refusal } from "../core/outcome";
-import type { Bill, BillFields, Period } from "../records";
+import { type Bill, enteredBillSchema, type Period } from "../records";
 import { readingsRefusal } from "./readings";
-import { overpaidRefusal, type SplitPart } from "./split";
+import { overpaidRefusal } from "./split";
 
 /** What the keeper decides about a bill. */
-export interface BillInput extends BillFields {
-    parts: SplitPart[];
-}
-
-const pairSchema = z.object({ previous: readingField, current: readingField });
-
-export const billFieldsSchema = z.object({
-    categoryId: idField,
-    periodStart: dayField,
-    periodEnd: dayField,
-    dueDate: dayField.nullable().default(null),
-    amountMinor: amountField,
-    readings: pairSchema.extend({ estimated: z.boolean(), oldMeter: pairSchema.nullable() }).nullable(),
-    splitMethod: z.enum(["equal", "percent", "fixed"]),
-    note: noteField,
-});
-
-export const billInputSchema = billFieldsSchema.extend({
+export const billInputSchema = enteredBillSchema.extend({
     parts: z.array(z.object({ memberId: idField, weight: shareField })),
 });
+export type BillInput = z.input<typeof billInputSchema>;
 
 export const periodRefusal = ({ periodStart, periodEnd }: Period): Refusal | null =>
     periodEnd < periodStart ? { code: "periodOrder" } : null;

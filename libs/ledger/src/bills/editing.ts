@@ -6,9 +6,8 @@ import { allotmentsOf, overpaidRefusal } from "./split";
 import { shareOf } from "./standing";
 
 export function editablePartOf(bill: Bill): EditableBill {
-    const { categoryId, periodStart, periodEnd, dueDate, amountMinor, readings, splitMethod, note } = bill;
-    const split = allotmentsOf(bill);
-    return { categoryId, periodStart, periodEnd, dueDate, amountMinor, readings, splitMethod, note, split };
+    const { id: _id, householdId: _home, createdAt: _created, updatedAt: _updated, shares: _shares, ...entered } = bill;
+    return { ...entered, split: allotmentsOf(bill) };
 }
 
 /** Updates the shares in place, so each keeps its id and its payments. */

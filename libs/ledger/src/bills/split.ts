@@ -48,12 +48,7 @@ export function partsOf(bill: Bill): SplitPart[] {
 }
 
 export function allotmentsOf(bill: Bill): Allotment[] {
-    return bill.shares.map(({ memberId, shareMinor, percent, fixedMinor }) => ({
-        memberId,
-        shareMinor,
-        percent,
-        fixedMinor,
-    }));
+    return bill.shares.map(({ id: _id, payments: _payments, ...allotment }) => allotment);
 }
 
 function isSplitOf(bill: Bill, { amountMinor, splitMethod, parts }: SplitInput): boolean {

@@ -16,7 +16,10 @@ export function timelineOf(bill: Bill, changes: readonly Change[], dayOf: (at: I
         }
     }
     for (const change of changes) {
-        if (change.billId === bill.id) events.push({ kind: "changed", key: change.id, day: dayOf(change.at), change });
+        // An action may have touched other bills too, which are not this timeline's concern.
+        const steps = change.steps.filter(({ billId }) => billId === bill.id);
+        if (steps.length > 0)
+            events.push({ kind: "changed", key: change.id, day: dayOf(change.at), change: { ...change, steps } });
     }
     return events.sort((left, right) => compareText(left.day, right.day));
 }

@@ -1,7 +1,6 @@
 import { dequal } from "dequal/lite";
-import { findById } from "../core/lists";
 import type { Stamp } from "../core/outcome";
-import type { Bill, Change, ChangeDetail, Directory } from "../records";
+import type { Bill, Change, ChangeStep, Directory } from "../records";
 
 /** The old and new values of only those fields that differ, or null if none does. */
 export function differenceOf<Fields extends object>(
@@ -18,25 +17,27 @@ export function differenceOf<Fields extends object>(
     return Object.keys(after).length > 0 ? { before, after } : null;
 }
 
-/** `versions` is the bill as the change leaves it, then any other version whose names the record needs. */
+export function onBill({ id, categoryId, periodEnd }: Bill): Pick<ChangeStep, "billId" | "categoryId" | "periodEnd"> {
+    return { billId: id, categoryId, periodEnd };
+}
+
+/** Keeps, of the labels given by id, those that the steps mention. */
+export function mentionedIn(steps: readonly ChangeStep[], labels: Pick<Change, "names" | "units">): typeof labels {
+    const text = JSON.stringify(steps);
+    const keep = (byId: Record<string, string>): Record<string, string> =>
+        Object.fromEntries(Object.entries(byId).filter(([id]) => text.includes(id)));
+    return { names: keep(labels.names), units: keep(labels.units) };
+}
+
 export function recordChange(
-    detail: ChangeDetail,
-    versions: [Bill, ...Bill[]],
-    directory: Directory,
+    householdId: string,
+    steps: ChangeStep[],
+    { categories, members }: Directory,
     { now, newId }: Stamp
 ): Change {
-    const [{ id: billId, householdId, categoryId, periodEnd }] = versions;
-    const mentioned = new Set(
-        "memberId" in detail
-            ? [categoryId, detail.memberId]
-            : versions.flatMap((bill) => [bill.categoryId, ...bill.shares.map((share) => share.memberId)])
-    );
-    const named = [...directory.categories, ...directory.members].filter(({ id }) => mentioned.has(id));
-    const context = {
-        categoryId,
-        periodEnd,
-        unit: findById(directory.categories, categoryId)?.unit ?? "",
-        names: Object.fromEntries(named.map(({ id, name }) => [id, name])),
-    };
-    return { id: newId(), householdId, billId, at: now, undoneAt: null, context, detail };
+    const labels = mentionedIn(steps, {
+        names: Object.fromEntries([...categories, ...members].map(({ id, name }) => [id, name])),
+        units: Object.fromEntries(categories.map(({ id, unit }) => [id, unit])),
+    });
+    return { id: newId(), householdId, at: now, undoneAt: null, ...labels, steps };
 }

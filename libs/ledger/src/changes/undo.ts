@@ -1,83 +1,59 @@
 import { editablePartOf, planStoring, withEdits } from "../bills/editing";
 import { shareOf } from "../bills/standing";
-import { findById, withItem } from "../core/lists";
+import { findById } from "../core/lists";
 import { accept, type Outcome, refuse, type Stamp } from "../core/outcome";
-import type { Bill, Change, Directory, Payment } from "../records";
 import { fitRefusal, withPayment } from "../payments/paymentPlans";
+import type { Bill, Change, ChangeStep, Directory, Payment } from "../records";
+import { idsWithin, returningIds, undoableIds } from "./log";
 
-function editedThing({ billId, detail }: Change): string | null {
-    if (detail.kind === "billEdited") return billId;
-    return detail.kind === "paymentEdited" ? detail.paymentId : null;
-}
-
-/** Every deletion that still stands, and the latest standing edit of each bill and payment. `log` is oldest first. */
-export function undoableIds(log: readonly Change[]): Set<string> {
-    const latest = new Map<string, string>();
-    for (const change of log) if (!change.undoneAt) latest.set(editedThing(change) ?? change.id, change.id);
-    return new Set(latest.values());
-}
-
-function planReversal(change: Change, bill: Bill | undefined, directory: Directory, stamp: Stamp): Outcome {
-    const { detail } = change;
-    const { names } = change.context;
-    if (detail.kind === "billDeleted") {
-        return bill ? refuse({ code: "alreadyUndone" }) : planStoring(detail.bill, undefined, directory, names);
-    }
+function planReversal(
+    step: ChangeStep,
+    { names }: Change,
+    bill: Bill | undefined,
+    directory: Directory,
+    stamp: Stamp
+): Outcome {
+    if (step.kind === "billDeleted") return planStoring(step.bill, undefined, directory, names);
     if (!bill) return refuse({ code: "billGone" });
-    if (detail.kind === "billEdited") {
-        return planStoring(
-            withEdits(bill, { ...editablePartOf(bill), ...detail.before }, stamp),
-            bill,
-            directory,
-            names
-        );
+    if (step.kind === "billEdited") {
+        return planStoring(withEdits(bill, { ...editablePartOf(bill), ...step.before }, stamp), bill, directory, names);
     }
 
-    const share = shareOf(bill, detail.memberId);
-    if (!share) return refuse({ code: "notOnBill", name: names[detail.memberId] ?? "" });
+    const share = shareOf(bill, step.memberId);
+    if (!share) return refuse({ code: "notOnBill", name: names[step.memberId] ?? "" });
     const putBack = (payment: Payment): Outcome => {
         const refusal = fitRefusal(share, payment);
         return refusal ? refuse(refusal) : accept({ bills: [withPayment(bill, share, payment)] });
     };
-    if (detail.kind === "paymentDeleted") return putBack(detail.payment);
-    const edited = findById(share.payments, detail.paymentId);
-    return edited ? putBack({ ...edited, ...detail.before }) : refuse({ code: "gone" });
+    if (step.kind === "paymentDeleted") return putBack(step.payment);
+    const edited = findById(share.payments, step.paymentId);
+    return edited ? putBack({ ...edited, ...step.before }) : refuse({ code: "gone" });
 }
 
-/** Takes the changes back together or not at all. `bills` and `log` hold what is stored for the bills concerned. */
+/** `planUndo` needs every stored bill that holds one of these ids. */
+export const idsConcerned = ({ steps }: Change): string[] =>
+    steps.flatMap((step) => [step.billId, ...returningIds(step)]);
+
+/** Takes all of a change's steps back, or none. */
 export function planUndo(
-    changeIds: readonly string[],
+    change: Change,
     log: readonly Change[],
-    bills: readonly Bill[],
+    stored: readonly Bill[],
     directory: Directory,
     stamp: Stamp
 ): Outcome {
-    const undoable = undoableIds(log);
-    let written: Bill[] = [];
-    const changes: Change[] = [];
-    for (const id of changeIds) {
-        const change = findById(log, id);
-        if (!change) return refuse({ code: "gone" });
-        if (!undoable.has(id)) return refuse({ code: change.undoneAt ? "alreadyUndone" : "notLatestEdit" });
-        const outcome = planReversal(change, findById([...written, ...bills], change.billId), directory, stamp);
+    if (!undoableIds(log).has(change.id)) return refuse({ code: change.undoneAt ? "alreadyUndone" : "notLatestEdit" });
+    const taken = new Set(stored.flatMap(idsWithin));
+    if (change.steps.flatMap(returningIds).some((id) => taken.has(id))) return refuse({ code: "idTaken" });
+
+    const ours = new Map(
+        stored.filter((bill) => bill.householdId === change.householdId).map((bill) => [bill.id, bill])
+    );
+    const written = new Map<string, Bill>();
+    for (const step of change.steps) {
+        const outcome = planReversal(step, change, written.get(step.billId) ?? ours.get(step.billId), directory, stamp);
         if (!outcome.ok) return outcome;
-        for (const bill of outcome.writes.bills ?? []) written = withItem(written, bill);
-        changes.push({ ...change, undoneAt: stamp.now });
+        for (const bill of outcome.writes.bills ?? []) written.set(bill.id, bill);
     }
-    return accept({ bills: written, changes });
-}
-
-function paymentIdOf({ detail }: Change): string | null {
-    if (detail.kind === "paymentDeleted") return detail.payment.id;
-    return detail.kind === "paymentEdited" ? detail.paymentId : null;
-}
-
-/** Erases a deleted bill or payment for good, with every other record of it. `log` is its bill's. */
-export function planErasure(changeId: string, log: readonly Change[]): Outcome {
-    const change = findById(log, changeId);
-    if (!change || editedThing(change)) return refuse({ code: "gone" });
-    if (change.undoneAt) return refuse({ code: "alreadyUndone" });
-    const paymentId = paymentIdOf(change);
-    const traces = paymentId ? log.filter((other) => paymentIdOf(other) === paymentId) : log;
-    return accept({ deleted: { changes: traces.map(({ id }) => id) } });
+    return accept({ bills: [...written.values()], changes: [{ ...change, undoneAt: stamp.now }] });
 }

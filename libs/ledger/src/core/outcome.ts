@@ -1,4 +1,4 @@
-import type { Bill, Category, Change, Household, Instant, Member, Settings } from "../records";
+import type { Instant, RecordLists, Settings } from "../records";
 import type { StorageFailure } from "./storageFailure";
 
 export interface Overpayment {
@@ -30,6 +30,9 @@ export type Refusal =
               | "archivedCategory"
               | "memberInUse"
               | "categoryInUse"
+              | "memberOnDeletedBill"
+              | "categoryOnDeletedBill"
+              | "idTaken"
               | "gone"
               | "billGone"
               | "categoryGone"
@@ -47,14 +50,9 @@ export type Refusal =
     | { code: "memberGone" | "notOnBill"; name: string };
 
 /** What one transaction stores. Deleting a household also deletes its members, bills and changes. */
-export interface Writes {
-    households?: Household[];
-    members?: Member[];
-    categories?: Category[];
-    bills?: Bill[];
-    changes?: Change[];
+export interface Writes extends Partial<RecordLists> {
     settings?: Settings;
-    deleted?: Partial<Record<"households" | "members" | "categories" | "bills" | "changes", string[]>>;
+    deleted?: Partial<Record<keyof RecordLists, string[]>>;
 }
 
 export type Outcome = { ok: true; writes: Writes } | { ok: false; refusal: Refusal };

@@ -1,16 +1,11 @@
-import * as z from "zod";
-import { requiredText, textUpTo, whenValid } from "../records/fields";
-import { LIMITS } from "../core/limits";
+import type * as z from "zod";
+import { whenValid } from "../records/fields";
+import { deletedBillsIn } from "../changes/log";
 import { findById } from "../core/lists";
 import { accept, type Outcome, refuse } from "../core/outcome";
-import type { Category, Directory } from "../records";
+import { type Category, categorySchema, type Change, type Directory } from "../records";
 
-export const categoryInputSchema = z.object({
-    name: requiredText(LIMITS.categoryName),
-    unit: textUpTo(LIMITS.unit),
-    icon: textUpTo(LIMITS.icon),
-    color: z.string().regex(/^#([\da-f]{3}){1,2}$/i),
-});
+export const categoryInputSchema = categorySchema.omit({ id: true, builtIn: true, archived: true });
 export type CategoryInput = z.output<typeof categoryInputSchema>;
 
 /** Stored under these English names, and shown translated until they are renamed. */
@@ -35,6 +30,8 @@ export function planCategoryArchiving(id: string, archived: boolean, directory: 
     return category ? accept({ categories: [{ ...category, archived }] }) : refuse({ code: "gone" });
 }
 
-export function planCategoryDeletion(id: string, billCount: number): Outcome {
-    return billCount > 0 ? refuse({ code: "categoryInUse" }) : accept({ deleted: { categories: [id] } });
+export function planCategoryDeletion(id: string, billCount: number, log: readonly Change[]): Outcome {
+    if (billCount > 0) return refuse({ code: "categoryInUse" });
+    if (deletedBillsIn(log).some((bill) => bill.categoryId === id)) return refuse({ code: "categoryOnDeletedBill" });
+    return accept({ deleted: { categories: [id] } });
 }

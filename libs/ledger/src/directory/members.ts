@@ -1,15 +1,12 @@
-import * as z from "zod";
-import { noteField, percentField, requiredText, whenValid } from "../records/fields";
-import { LIMITS } from "../core/limits";
+import type * as z from "zod";
+import { whenValid } from "../records/fields";
+import { shareOf } from "../bills/standing";
+import { deletedBillsIn } from "../changes/log";
 import { findById } from "../core/lists";
 import { accept, type Outcome, refuse, type Stamp } from "../core/outcome";
-import type { Directory, Member } from "../records";
+import { type Change, type Directory, type Member, memberSchema } from "../records";
 
-export const memberInputSchema = z.object({
-    name: requiredText(LIMITS.memberName),
-    note: noteField,
-    defaultWeight: percentField,
-});
+export const memberInputSchema = memberSchema.omit({ id: true, householdId: true, archived: true, createdAt: true });
 export type MemberInput = z.output<typeof memberInputSchema>;
 
 export function planMember(
@@ -28,6 +25,8 @@ export function planMemberArchiving(id: string, archived: boolean, directory: Di
     return member ? accept({ members: [{ ...member, archived }] }) : refuse({ code: "gone" });
 }
 
-export function planMemberDeletion(id: string, billCount: number): Outcome {
-    return billCount > 0 ? refuse({ code: "memberInUse" }) : accept({ deleted: { members: [id] } });
+export function planMemberDeletion(id: string, billCount: number, log: readonly Change[]): Outcome {
+    if (billCount > 0) return refuse({ code: "memberInUse" });
+    if (deletedBillsIn(log).some((bill) => shareOf(bill, id))) return refuse({ code: "memberOnDeletedBill" });
+    return accept({ deleted: { members: [id] } });
 }

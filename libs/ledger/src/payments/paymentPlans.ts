@@ -1,12 +1,18 @@
-import * as z from "zod";
 import { dueOnShare } from "../bills/standing";
-import { differenceOf, recordChange } from "../changes/record";
-import { amountField, dayField, noteField, whenValid } from "../records/fields";
+import { differenceOf, onBill, recordChange } from "../changes/record";
+import { dayField, whenValid } from "../records/fields";
 import { findById, withItem } from "../core/lists";
 import { accept, type Outcome, type Refusal, refuse, type Stamp } from "../core/outcome";
-import type { Bill, Day, Directory, Payment, PaymentInput, Share } from "../records";
-
-export const paymentInputSchema = z.object({ amountMinor: amountField, paidOn: dayField, note: noteField });
+import {
+    type Bill,
+    type ChangeStep,
+    type Day,
+    type Directory,
+    type Payment,
+    type PaymentInput,
+    paymentInputSchema,
+    type Share,
+} from "../records";
 
 /** The most that this payment can be: what is due, and what it already covers if it is being edited. */
 export function roomFor(share: Share, paymentId: string): number {
@@ -43,49 +49,58 @@ export function planPayment(
 
         const difference = differenceOf<PaymentInput>(stored, terms);
         if (!difference) return accept({});
-        const detail = { kind: "paymentEdited", memberId: share.memberId, paymentId: id, ...difference } as const;
-        return accept({ bills, changes: [recordChange(detail, [bill], directory, stamp)] });
+        const step: ChangeStep = {
+            kind: "paymentEdited",
+            ...onBill(bill),
+            memberId: share.memberId,
+            paymentId: id,
+            ...difference,
+        };
+        return accept({ bills, changes: [recordChange(bill.householdId, [step], directory, stamp)] });
     });
 }
 
 /** Pays whatever is still due on the given shares. */
-export function planFullPayment(bill: Bill, shareIds: readonly string[], paidOn: Day, { newId }: Stamp): Outcome {
-    let paid = bill;
-    for (const share of bill.shares) {
-        const amountMinor = shareIds.includes(share.id) ? dueOnShare(share) : 0;
-        if (amountMinor === 0) continue;
-        paid = withPayment(paid, share, { id: newId(), amountMinor, paidOn, note: null, transferId: null });
-    }
-    return accept(paid === bill ? {} : { bills: [paid] });
+export function planFullPayment(bill: Bill, shareIds: readonly string[], day: Day, { newId }: Stamp): Outcome {
+    return whenValid(dayField, day, (paidOn) => {
+        let paid = bill;
+        for (const share of bill.shares) {
+            const amountMinor = shareIds.includes(share.id) ? dueOnShare(share) : 0;
+            if (amountMinor === 0) continue;
+            paid = withPayment(paid, share, { id: newId(), amountMinor, paidOn, note: null, transferId: null });
+        }
+        return accept(paid === bill ? {} : { bills: [paid] });
+    });
 }
 
-function withoutPayments(bills: readonly Bill[], paymentIds: readonly string[]): Bill[] {
-    const kept = (payment: Payment): boolean => !paymentIds.includes(payment.id);
-    return bills.map((bill) => ({
-        ...bill,
-        shares: bill.shares.map((share) => ({ ...share, payments: share.payments.filter(kept) })),
-    }));
+export function withoutPayments(bill: Bill, paymentIds: ReadonlySet<string>): Bill {
+    const kept = (payment: Payment): boolean => !paymentIds.has(payment.id);
+    return { ...bill, shares: bill.shares.map((share) => ({ ...share, payments: share.payments.filter(kept) })) };
 }
 
 /** Removes payments without a record: for Undo straight after they were added. */
-export function planPaymentWithdrawal(bills: readonly Bill[], paymentIds: readonly string[]): Outcome {
-    return bills.length > 0 ? accept({ bills: withoutPayments(bills, paymentIds) }) : refuse({ code: "billGone" });
+export function planPaymentWithdrawal(bills: readonly Bill[], paymentIds: ReadonlySet<string>): Outcome {
+    return bills.length > 0
+        ? accept({ bills: bills.map((bill) => withoutPayments(bill, paymentIds)) })
+        : refuse({ code: "billGone" });
 }
 
 export function planPaymentDeletion(
     bills: readonly Bill[],
-    paymentIds: readonly string[],
+    paymentIds: ReadonlySet<string>,
     directory: Directory,
     stamp: Stamp
 ): Outcome {
-    const changes = bills.flatMap((bill) =>
+    const steps = bills.flatMap((bill) =>
         bill.shares.flatMap(({ memberId, payments }) =>
             payments
-                .filter(({ id }) => paymentIds.includes(id))
-                .map((payment) => recordChange({ kind: "paymentDeleted", memberId, payment }, [bill], directory, stamp))
+                .filter(({ id }) => paymentIds.has(id))
+                .map((payment): ChangeStep => ({ kind: "paymentDeleted", ...onBill(bill), memberId, payment }))
         )
     );
-    return changes.length > 0
-        ? accept({ bills: withoutPayments(bills, paymentIds), changes })
-        : refuse({ code: "gone" });
+    if (!bills[0] || steps.length === 0) return refuse({ code: "gone" });
+    return accept({
+        bills: bills.map((bill) => withoutPayments(bill, paymentIds)),
+        changes: [recordChange(bills[0].householdId, steps, directory, stamp)],
+    });
 }

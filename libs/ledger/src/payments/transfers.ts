@@ -3,9 +3,9 @@ import { dueOnShare, shareOf } from "../bills/standing";
 import { sumOf } from "../core/arithmetic";
 import { transferAmountField, whenValid } from "../records/fields";
 import { accept, type Outcome, refuse, type Stamp } from "../core/outcome";
-import type { Bill, PaymentInput, Share } from "../records";
+import { type Bill, type PaymentInput, paymentInputSchema, type Share } from "../records";
 import { compareText } from "../core/text";
-import { moreThanDueRefusal, paymentInputSchema, withPayment } from "./paymentPlans";
+import { moreThanDueRefusal, withPayment } from "./paymentPlans";
 
 export interface OpenShare {
     bill: Bill;

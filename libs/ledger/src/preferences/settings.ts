@@ -1,22 +1,10 @@
-import * as z from "zod";
-import { whenValid, wholeNumber } from "../records/fields";
-import { LIMITS } from "../core/limits";
+import { whenValid } from "../records/fields";
 import { accept, type Outcome } from "../core/outcome";
-import type { Instant, Settings } from "../records";
+import { type Instant, type Settings, settingsSchema } from "../records";
 
 const NUDGE_AFTER_MS = 60 * 86_400_000;
 
 export type Currency = Pick<Settings, "currencyCode" | "currencyDecimals">;
-
-export const preferencesSchema = z.object({
-    theme: z.enum(["system", "light", "dark"]),
-    language: z.enum(["system", "en", "vi"]),
-    currencyCode: z.string().regex(/^[A-Z]{3}$/),
-    currencyDecimals: wholeNumber(0, LIMITS.currencyDecimals),
-    faceLock: z.boolean(),
-    remindersOn: z.boolean(),
-    remindDaysBefore: wholeNumber(0, LIMITS.remindDaysBefore),
-});
 
 export function defaultSettings(currency: Currency): Settings {
     return {
@@ -34,7 +22,7 @@ export function defaultSettings(currency: Currency): Settings {
 
 export function planSettings(settings: Settings, patch: Partial<Settings>): Outcome {
     const changed = { ...settings, ...patch };
-    return whenValid(preferencesSchema, changed, () => accept({ settings: changed }));
+    return whenValid(settingsSchema, changed, () => accept({ settings: changed }));
 }
 
 export function backedUpAt(at: Instant): Pick<Settings, "lastBackupAt" | "unbackedSince" | "backupNudgeDismissedAt"> {

@@ -1,12 +1,12 @@
 import * as z from "zod";
-import { LIMITS, WHOLE_PERCENT } from "../core/limits";
+import { LIMITS, PERCENT_DECIMALS, READING_DECIMALS, WHOLE_PERCENT } from "../core/limits";
 import { type Outcome, type Refusal, refuse } from "../core/outcome";
 import { cleanText } from "../core/text";
 
 // The schemas of single fields. Forms, saves and the backup reader all check values with these.
 
 /** Turns a rule into a zod check whose issue carries the refusal. */
-function obeys<Value>(rule: (value: Value) => Refusal | null): z.core.CheckFn<Value> {
+export function obeys<Value>(rule: (value: Value) => Refusal | null): z.core.CheckFn<Value> {
     return (payload) => {
         const refusal = rule(payload.value);
         if (refusal) payload.issues.push({ code: "custom", input: payload.value, params: refusal });
@@ -55,12 +55,21 @@ function countUpTo(max: number, tooLarge: Refusal): z.ZodNumber {
     );
 }
 
+/** Null when it is left out, so that a record stored before the field existed still reads. */
+export function optional<Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z.ZodNullable<Schema>> {
+    return schema.nullable().default(null as never);
+}
+
+/** The fields that count a fraction of their unit. A backup holds them as plain decimals. */
+export const scaledFields = z.registry<{ decimals: number }>();
+
 export const idField = z.guid();
 export const noteField = optionalText(LIMITS.note);
 export const shareField = countUpTo(LIMITS.amountMinor, { code: "amountTooLarge" });
 export const amountField = shareField.check(obeys((value) => (value > 0 ? null : { code: "notPositive" })));
 export const readingField = countUpTo(LIMITS.reading, { code: "readingTooLarge" });
 export const percentField = countUpTo(WHOLE_PERCENT, { code: "percentTooLarge" });
+scaledFields.add(readingField, { decimals: READING_DECIMALS }).add(percentField, { decimals: PERCENT_DECIMALS });
 /** A transfer spans bills, so only what the member owes limits it. */
 export const transferAmountField = z.number().check(obeys((value) => (value > 0 ? null : { code: "notPositive" })));
 
@@ -72,3 +81,14 @@ export const dayField = z.string().check(
         return year < LIMITS.firstYear || year > LIMITS.lastYear ? { code: "yearOutOfRange" } : null;
     })
 );
+
+/** Gives UTC. ISO 8601 also allows a space for the T and an offset without its colon. */
+export const instantField = z
+    .string()
+    .overwrite((text) => text.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
+    .check(z.iso.datetime({ offset: true }))
+    .overwrite((text) => {
+        const time = new Date(text);
+        return Number.isNaN(time.getTime()) ? text : time.toISOString();
+    })
+    .check(z.iso.datetime());

@@ -1,55 +1,56 @@
-import { shareStatus } from "../bills/standing";
-import { groupBy } from "../core/lists";
-import type { Bill, Payment, PaymentStatus, Share } from ".";
+import * as z from "zod";
+import { billSchema } from "./bill";
+import { categorySchema } from "./category";
+import { changeSchema } from "./change";
+import { idField, obeys, optional, readingField } from "./fields";
+import { householdSchema } from "./household";
+import { memberSchema } from "./member";
+import { paymentSchema } from "./payment";
+import { shareSchema } from "./share";
 
-export type FlatBill = Omit<Bill, "shares">;
-export type FlatShare = Omit<Share, "payments"> & { billId: string; status: PaymentStatus };
-export type FlatPayment = Payment & { shareId: string };
+const flatBillSchema = billSchema
+    .omit({ readings: true, shares: true })
+    .extend({
+        prevReading: optional(readingField),
+        currReading: optional(readingField),
+        estimated: optional(z.boolean()),
+        oldMeterPrevReading: optional(readingField),
+        oldMeterCurrReading: optional(readingField),
+    })
+    .check(
+        obeys((bill) => {
+            const [previous, current] = [bill.prevReading !== null, bill.currReading !== null];
+            const [oldPrevious, oldCurrent] = [bill.oldMeterPrevReading !== null, bill.oldMeterCurrReading !== null];
+            const paired = previous === current && oldPrevious === oldCurrent && (current || !oldCurrent);
+            return paired ? null : { code: "bothReadings" };
+        })
+    );
 
-/** Whole bills as the flat tables of the database and the backup file. Row order is list order. */
-export interface BillTables {
-    bills: FlatBill[];
-    shares: FlatShare[];
-    payments: FlatPayment[];
-}
+/** The records as the flat tables of the database and the backup file, parents first. */
+export const TABLE_SCHEMAS = {
+    households: householdSchema,
+    members: memberSchema,
+    categories: categorySchema,
+    bills: flatBillSchema,
+    shares: shareSchema.omit({ payments: true }).extend({ billId: idField }),
+    payments: paymentSchema.extend({ shareId: idField }),
+    changes: changeSchema,
+};
 
-export function toTables(bills: readonly Bill[]): BillTables {
-    const tables: BillTables = { bills: [], shares: [], payments: [] };
-    for (const { shares, ...bill } of bills) {
-        tables.bills.push(bill);
-        for (const share of shares) {
-            const { id, memberId, shareMinor, percent, fixedMinor } = share;
-            const status = shareStatus(share);
-            tables.shares.push({ id, billId: bill.id, memberId, shareMinor, percent, fixedMinor, status });
-            for (const payment of share.payments) tables.payments.push({ ...payment, shareId: id });
-        }
-    }
-    return tables;
-}
+export type TableName = keyof typeof TABLE_SCHEMAS;
+export type FlatRecord<Name extends TableName> = z.output<(typeof TABLE_SCHEMAS)[Name]>;
+/** Row order is list order. */
+export type Tables = { [Name in TableName]: FlatRecord<Name>[] };
 
-export function fromTables(
-    bills: readonly FlatBill[],
-    shares: readonly Omit<FlatShare, "status">[],
-    payments: readonly FlatPayment[]
-): Bill[] {
-    const sharesOf = groupBy(shares, (share) => share.billId);
-    const paymentsOf = groupBy(payments, (payment) => payment.shareId);
-    const toPayment = ({ id, amountMinor, paidOn, note, transferId }: FlatPayment): Payment => ({
-        id,
-        amountMinor,
-        paidOn,
-        note,
-        transferId,
-    });
-    return bills.map((bill) => ({
-        ...bill,
-        shares: (sharesOf.get(bill.id) ?? []).map(({ id, memberId, shareMinor, percent, fixedMinor }) => ({
-            id,
-            memberId,
-            shareMinor,
-            percent,
-            fixedMinor,
-            payments: (paymentsOf.get(id) ?? []).map(toPayment),
-        })),
-    }));
-}
+export const TABLE_NAMES = Object.keys(TABLE_SCHEMAS) as TableName[];
+
+/** The fields that hold the id of another table's row. */
+export const REFERENCES: { [Name in TableName]: Partial<Record<keyof FlatRecord<Name>, TableName>> } = {
+    households: {},
+    members: { householdId: "households" },
+    categories: {},
+    bills: { householdId: "households", categoryId: "categories" },
+    shares: { billId: "bills", memberId: "members" },
+    payments: { shareId: "shares" },
+    changes: { householdId: "households" },
+};

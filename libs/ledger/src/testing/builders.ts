@@ -2,7 +2,19 @@ import type { BillInput } from "../bills/billRules";
 import { allot, partsOf } from "../bills/split";
 import { rangeOfMonths } from "../calendar/days";
 import type { Stamp } from "../core/outcome";
-import type { Bill, Directory, Household, Member, Month, Payment, Readings, Snapshot } from "../records";
+import {
+    type Bill,
+    billSchema,
+    type Directory,
+    householdSchema,
+    type Member,
+    memberSchema,
+    type Month,
+    type Payment,
+    paymentSchema,
+    type Readings,
+    type Snapshot,
+} from "../records";
 import { seedCategories } from "../directory/categories";
 import { defaultSettings } from "../preferences/settings";
 
@@ -14,26 +26,26 @@ let lastId = 1000;
 export const nextId = (): string => idOf(++lastId);
 export const stamp: Stamp = { now: "2025-06-01T10:00:00.000Z", newId: nextId };
 
-export const flat: Household = {
+// Parsed, so that each optional field takes its default.
+export const flat = householdSchema.parse({
     id: idOf(1),
     name: "Flat 3B",
-    address: null,
     cycleStartDay: 1,
     cycleLength: "monthly",
     cycleStartMonth: 1,
     createdAt: CREATED,
     updatedAt: CREATED,
-};
-
-const memberNamed = (number: number, name: string, defaultWeight: number): Member => ({
-    id: idOf(number),
-    householdId: flat.id,
-    name,
-    note: null,
-    defaultWeight,
-    archived: false,
-    createdAt: CREATED,
 });
+
+const memberNamed = (number: number, name: string, defaultWeight: number): Member =>
+    memberSchema.parse({
+        id: idOf(number),
+        householdId: flat.id,
+        name,
+        defaultWeight,
+        archived: false,
+        createdAt: CREATED,
+    });
 export const ana = memberNamed(11, "Ana", 5000);
 export const ben = memberNamed(12, "Ben", 3000);
 export const chi = memberNamed(13, "Chi", 2000);
@@ -52,6 +64,20 @@ export function readingsOf(previous: number, current: number, rest: Partial<Read
     return { previous: from, current: to, estimated: false, oldMeter: null, ...rest };
 }
 
+export const plainBill = billSchema.parse({
+    id: idOf(0),
+    householdId: flat.id,
+    categoryId: ELECTRICITY,
+    periodStart: "2025-01-01",
+    periodEnd: "2025-01-31",
+    amountMinor: 12_000,
+    splitMethod: "equal",
+    createdAt: CREATED,
+    updatedAt: CREATED,
+    shares: [],
+});
+export const plainPayment = paymentSchema.parse({ id: idOf(0), amountMinor: 1, paidOn: "2025-01-31" });
+
 export interface BillRecipe extends Partial<Omit<Bill, "shares">> {
     between?: Member[];
     /** What each member has paid, in their order. */
@@ -60,28 +86,13 @@ export interface BillRecipe extends Partial<Omit<Bill, "shares">> {
 
 /** An equally split bill: January 2025's electricity for the three members, unless told otherwise. */
 export function billOf({ between = directory.members, paid = [], ...fields }: BillRecipe = {}): Bill {
-    const bill: Bill = {
-        id: nextId(),
-        householdId: flat.id,
-        categoryId: ELECTRICITY,
-        periodStart: "2025-01-01",
-        periodEnd: "2025-01-31",
-        dueDate: null,
-        amountMinor: 12_000,
-        readings: null,
-        splitMethod: "equal",
-        note: null,
-        createdAt: CREATED,
-        updatedAt: CREATED,
-        shares: [],
-        ...fields,
-    };
+    const bill: Bill = { ...plainBill, id: nextId(), ...fields };
     const parts = between.map(({ id }) => ({ memberId: id, weight: 1 }));
     const shares = allot({ ...bill, parts }).map((allotment, index) => {
         const given = paid[index];
-        const payment = { id: nextId(), amountMinor: allotment.shareMinor, paidOn: bill.periodEnd };
+        const payment = { ...plainPayment, id: nextId(), amountMinor: allotment.shareMinor, paidOn: bill.periodEnd };
         const overrides = typeof given === "number" ? { amountMinor: given } : given;
-        const payments = given ? [{ ...payment, note: null, transferId: null, ...overrides }] : [];
+        const payments = given ? [{ ...payment, ...overrides }] : [];
         return { id: nextId(), ...allotment, payments };
     });
     return { ...bill, shares };

@@ -4,7 +4,7 @@ import { rangeOfMonths, shiftDay, shiftMonth } from "../calendar/days";
 import { scaleRounded } from "../core/arithmetic";
 import type { Bill, Category, Member, Month, Payment, Snapshot, SplitMethod } from "../records";
 import { seedCategories } from "../directory/categories";
-import { ana, flat, snapshotOf } from "./builders";
+import { ana, flat, plainBill, plainPayment, snapshotOf } from "./builders";
 
 export interface HistoryShape {
     seed: number;
@@ -61,11 +61,11 @@ export function seededHistory(shape: HistoryShape): Snapshot {
         if (open && between(0, 1) === 0) return [];
         const amounts = spread(shareMinor, between(1, 100) <= instalments ? [1, 1] : [1]).filter(Boolean);
         return amounts.map((amountMinor) => ({
+            ...plainPayment,
             id: newId(),
             amountMinor,
             paidOn: shiftDay(periodEnd, { days: between(1, 6) }),
             note: between(1, 20) === 1 ? "Bank transfer" : null,
-            transferId: null,
         }));
     }
 
@@ -84,6 +84,7 @@ export function seededHistory(shape: HistoryShape): Snapshot {
         }));
         const createdAt = `${periodEnd}T12:00:00.000Z`;
         return {
+            ...plainBill,
             id: newId(),
             householdId: household.id,
             categoryId,

@@ -1,20 +1,9 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
-import {
-    applyToMonths,
-    type Bill,
-    type BillMonth,
-    type Change,
-    dueOnBill,
-    groupByMonth,
-    withItem,
-    type Writes,
-} from "@splitter/ledger";
+import { applyToMonths, type Bill, type BillMonth, dueOnBill, groupByMonth, type Writes } from "@splitter/ledger";
 import { historyRead, ledgerOpened, writesCommitted } from "./events";
 
 export interface History {
     months: BillMonth[];
-    /** Oldest first. */
-    changes: Change[];
 }
 
 export interface BillsState {
@@ -24,19 +13,16 @@ export interface BillsState {
     histories: Record<string, History>;
 }
 
-function afterWrites(state: BillsState, { bills = [], changes = [], deleted = {} }: Writes): BillsState {
+function afterWrites(state: BillsState, { bills = [], deleted = {} }: Writes): BillsState {
     const staleIds = new Set([...bills.map(({ id }) => id), ...(deleted.bills ?? [])]);
     const stays = (householdId: string): boolean => !deleted.households?.includes(householdId);
 
     const histories: BillsState["histories"] = {};
     for (const [id, history] of Object.entries(state.histories).filter(([householdId]) => stays(householdId))) {
-        const isOurs = (record: Bill | Change): boolean => record.householdId === id;
-        const kept = deleted.changes
-            ? history.changes.filter((change) => !deleted.changes?.includes(change.id))
-            : history.changes;
+        const isOurs = (record: Bill): boolean => record.householdId === id;
+
         histories[id] = {
             months: staleIds.size > 0 ? applyToMonths(history.months, bills.filter(isOurs), staleIds) : history.months,
-            changes: changes.filter(isOurs).reduce<Change[]>(withItem, kept),
         };
     }
     const untouched = state.unpaid.filter((bill) => !staleIds.has(bill.id) && stays(bill.householdId));
@@ -47,10 +33,10 @@ function afterWrites(state: BillsState, { bills = [], changes = [], deleted = {}
 export function billsReducer(state: BillsState = { unpaid: [], histories: {} }, action: UnknownAction): BillsState {
     if (ledgerOpened.match(action)) return { unpaid: action.payload.unpaid, histories: {} };
     if (historyRead.match(action)) {
-        const { householdId, bills, changes } = action.payload;
-        return { ...state, histories: { ...state.histories, [householdId]: { months: groupByMonth(bills), changes } } };
+        const { householdId, bills } = action.payload;
+        return { ...state, histories: { ...state.histories, [householdId]: { months: groupByMonth(bills) } } };
     }
     if (!writesCommitted.match(action)) return state;
-    const { bills, changes, deleted } = action.payload;
-    return bills || changes || deleted ? afterWrites(state, action.payload) : state;
+    const { bills, deleted } = action.payload;
+    return bills || deleted ? afterWrites(state, action.payload) : state;
 }

@@ -9,20 +9,19 @@ import {
     type PaymentInput,
     planBillDeletion,
     planBillEdit,
-    planErasure,
     planFullPayment,
     planNewBill,
     planPayment,
     planPaymentDeletion,
     planPaymentWithdrawal,
     planTransfer,
-    planUndo,
     refuse,
     type Stamp,
     type Writes,
 } from "@splitter/ledger";
 import type { BillQuery } from "@splitter/storage";
 import type { Thunk } from "../store";
+import { undoChange } from "./changes";
 import { type Turn, write } from "./write";
 
 /** `undo` takes back what was just written, if anything was. */
@@ -30,28 +29,16 @@ export type UndoableOutcome = Outcome & { undo?: Thunk<Outcome> };
 
 type BillsPlan = (bills: Bill[], turn: Turn) => Outcome | Promise<Outcome>;
 
-export const undoChanges = (changes: readonly { id: string; billId: string }[]): Thunk<Outcome> =>
-    write(async ({ repository, directory, stamp }) => {
-        const billIds = changes.map(({ billId }) => billId);
-        const log = await repository.readChanges({ billIds });
-        const bills = await repository.readBills({ ids: billIds });
-        const changeIds = changes.map(({ id }) => id);
-        return planUndo(changeIds, log, bills, directory, stamp);
-    });
-
-export const eraseDeleted = ({ id, billId }: { id: string; billId: string }): Thunk<Outcome> =>
-    write(async ({ repository }) => planErasure(id, await repository.readChanges({ billIds: [billId] })));
-
 const paymentIdsOf = (bills: readonly Bill[]): string[] =>
     bills.flatMap((bill) => bill.shares.flatMap((share) => share.payments.map(({ id }) => id)));
 
 function undoOf(before: readonly Bill[], { bills = [], changes }: Writes): Thunk<Outcome> | undefined {
-    if (changes) return undoChanges(changes);
+    if (changes?.[0]) return undoChange(changes[0]);
     const known = new Set(paymentIdsOf(before));
     const added = paymentIdsOf(bills).filter((id) => !known.has(id));
     if (added.length === 0) return undefined;
     const ids = bills.map(({ id }) => id);
-    return write(async ({ repository }) => planPaymentWithdrawal(await repository.readBills({ ids }), added));
+    return write(async ({ repository }) => planPaymentWithdrawal(await repository.readBills({ ids }), new Set(added)));
 }
 
 function writeBills(query: BillQuery, plan: BillsPlan): Thunk<UndoableOutcome> {
@@ -102,7 +89,7 @@ export const payInFull = (billId: string, shareIds: readonly string[], paidOn: D
 
 export const deletePayments = (billIds: readonly string[], paymentIds: readonly string[]): Thunk<UndoableOutcome> =>
     writeBills({ ids: billIds }, (bills, { directory, stamp }) =>
-        planPaymentDeletion(bills, paymentIds, directory, stamp)
+        planPaymentDeletion(bills, new Set(paymentIds), directory, stamp)
     );
 
 export const settle = (

@@ -15,6 +15,7 @@ import {
     planSettings,
     type Settings,
 } from "@splitter/ledger";
+import type { Repository } from "@splitter/storage";
 import type { Thunk } from "../store";
 import { write } from "./write";
 
@@ -29,17 +30,32 @@ export const saveMember = (member: Pick<Member, "id" | "householdId">, terms: Me
 export const archiveMember = (id: string, archived: boolean): Thunk<Outcome> =>
     write(({ directory }) => planMemberArchiving(id, archived, directory));
 
-export const deleteMember = (id: string): Thunk<Outcome> =>
-    write(async ({ repository }) => planMemberDeletion(id, (await repository.countBills({ memberId: id })).bills));
-
 export const saveCategory = (id: string, terms: CategoryInput): Thunk<Outcome> =>
     write(({ directory }) => planCategory(id, terms, directory));
 
 export const archiveCategory = (id: string, archived: boolean): Thunk<Outcome> =>
     write(({ directory }) => planCategoryArchiving(id, archived, directory));
 
-export const deleteCategory = (id: string): Thunk<Outcome> =>
-    write(async ({ repository }) => planCategoryDeletion(id, (await repository.countBills({ categoryId: id })).bills));
+/** A member or a category. */
+export type Deletable = { memberId: string } | { categoryId: string };
+
+async function planDeletion(record: Deletable, repository: Repository): Promise<Outcome> {
+    const { bills } = await repository.countBills(record);
+    const log = await repository.readChanges({});
+    return "memberId" in record
+        ? planMemberDeletion(record.memberId, bills, log)
+        : planCategoryDeletion(record.categoryId, bills, log);
+}
+
+export const deleteRecord = (record: Deletable): Thunk<Outcome> =>
+    write(({ repository }) => planDeletion(record, repository));
+
+/** Says whether it could be deleted, and writes nothing. */
+export const checkDeletion = (record: Deletable): Thunk<Outcome> =>
+    write(async ({ repository }) => {
+        const outcome = await planDeletion(record, repository);
+        return outcome.ok ? accept({}) : outcome;
+    });
 
 export const changeSettings = (patch: Partial<Settings>): Thunk<Outcome> =>
     write(({ settings }) => planSettings(settings, patch));

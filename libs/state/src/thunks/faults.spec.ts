@@ -31,7 +31,7 @@ import {
     saveMember,
     savePayment,
     settle,
-    undoChanges,
+    undoChange,
 } from "..";
 import { openStore, shownBy } from "../testing/openStore";
 
@@ -60,7 +60,7 @@ const WRITES = {
     "a transfer": settle({ transferId: idOf(52), memberId: ana.id }, { ...payment, amountMinor: 5000 }),
     "deleting a bill": deleteBill(january.id),
     "deleting a payment": deletePayments([january.id], [share.payments[0].id]),
-    "an undo": undoChanges([deletion]),
+    "an undo": undoChange(deletion),
     "erasing for good": eraseDeleted(deletion),
     "a new member": saveMember({ id: idOf(53), householdId: flat.id }, { name: "Dee", note, defaultWeight: 0 }),
     "a setting": changeSettings({ theme: "dark" }),

@@ -1,7 +1,7 @@
-import { type Currency, defaultSettings, seedCategories } from "@splitter/ledger";
+import { type Currency, defaultSettings, deletedBillsIn, seedCategories } from "@splitter/ledger";
 import type { BillCount, BillQuery } from "@splitter/storage";
 import { selectBill } from "../selectors";
-import { historyRead, ledgerOpened } from "../slices/events";
+import { changesRead, historyRead, ledgerOpened } from "../slices/events";
 import type { Thunk } from "../store";
 
 /** The first launch stores the settings and the built-in categories together, so they are seeded once. */
@@ -21,10 +21,11 @@ export function openLedger(regionCurrency: Currency): Thunk<void> {
 export function loadHistories(householdIds: readonly string[]): Thunk<void> {
     return (dispatch, getState, { repository, turns }) =>
         turns.runExclusive(async () => {
+            if (!getState().changes) dispatch(changesRead(await repository.readChanges({})));
             for (const householdId of householdIds) {
                 if (getState().bills.histories[householdId]) continue;
                 const bills = await repository.readBills({ householdId });
-                dispatch(historyRead({ householdId, bills, changes: await repository.readChanges({ householdId }) }));
+                dispatch(historyRead({ householdId, bills }));
             }
         });
 }
@@ -43,8 +44,7 @@ export function findSampleAmount(): Thunk<number | null> {
     return async (_dispatch, _getState, { repository }) => {
         const [bill] = await repository.readBills({ lastAdded: true });
         if (bill) return bill.amountMinor;
-        const deleted = (await repository.readChanges({})).find(({ detail }) => detail.kind === "billDeleted");
-        return deleted?.detail.kind === "billDeleted" ? deleted.detail.bill.amountMinor : null;
+        return deletedBillsIn(await repository.readChanges({}))[0]?.amountMinor ?? null;
     };
 }
 

@@ -14,8 +14,8 @@ import {
     inputOf,
     WATER,
 } from "@splitter/ledger/testing";
-import { openRepository, readSnapshot } from "@splitter/storage";
-import { openNodeDriver } from "@splitter/storage/testing";
+import { readSnapshot } from "@splitter/storage";
+import { createMemoryRepository } from "@splitter/storage/testing";
 import { beforeEach, describe, expect, it } from "vitest";
 import * as app from "..";
 import { openStore } from "../testing/openStore";
@@ -38,7 +38,7 @@ const together = async (...writes) =>
 const codeOf = async (write) => (await together(write))[0];
 
 beforeEach(async () => {
-    repository = await openRepository(openNodeDriver());
+    repository = createMemoryRepository();
     await repository.replaceAll(snapshotOf([january, february]));
     store = await openStore(repository);
     ({ dispatch } = store);
@@ -128,12 +128,17 @@ describe("taking things back", () => {
         expect(bill().shares[0].payments).toEqual(share.payments);
     });
 
-    it("says which member or category a deleted bill has lost", async () => {
-        const { undo } = await dispatch(app.deleteBill(january.id));
-        await together(app.deleteBill(february.id), app.deleteMember(chi.id));
-        expect((await dispatch(undo)).refusal).toEqual({ code: "memberGone", name: "Chi" });
-        await dispatch(app.deleteCategory(ELECTRICITY));
-        expect(await codeOf(undo)).toBe("categoryGone");
+    it("keeps a deleted bill's members and category until it is erased", async () => {
+        const deletions = [await dispatch(app.deleteBill(january.id)), await dispatch(app.deleteBill(february.id))];
+        const records = [{ memberId: chi.id }, { categoryId: ELECTRICITY }];
+        for (const attempt of [app.checkDeletion, app.deleteRecord]) {
+            expect(await together(...records.map(attempt))).toEqual(["memberOnDeletedBill", "categoryOnDeletedBill"]);
+        }
+        await together(...deletions.map(({ writes }) => app.eraseDeleted(writes.changes[0])));
+        expect(await together(...records.map(app.checkDeletion))).toEqual(["ok", "ok"]);
+        expect((await stored()).members).toContainEqual(chi);
+        expect(await together(...records.map(app.deleteRecord))).toEqual(["ok", "ok"]);
+        expect((await stored()).members).toEqual([ana, ben]);
     });
 
     it("erases a deleted bill with all its records and no others", async () => {
@@ -149,9 +154,9 @@ describe("taking things back", () => {
 describe("members, categories and settings", () => {
     it("blocks deleting what bills use, and archives it instead", async () => {
         const writes = [
-            app.deleteMember(ana.id),
-            app.deleteCategory(WATER),
-            app.deleteCategory(INTERNET),
+            app.deleteRecord({ memberId: ana.id }),
+            app.deleteRecord({ categoryId: WATER }),
+            app.deleteRecord({ categoryId: INTERNET }),
             app.archiveMember(ana.id, true),
         ];
         expect(await together(...writes)).toEqual(["memberInUse", "categoryInUse", "ok", "ok"]);
@@ -159,7 +164,7 @@ describe("members, categories and settings", () => {
     });
 
     it("seeds the built-in categories once, and not after a restore", async () => {
-        const fresh = await openRepository(openNodeDriver());
+        const fresh = createMemoryRepository();
         await openStore(fresh);
         const again = await openStore(fresh);
         expect((await fresh.readDirectory()).categories.map(({ name, unit }) => `${name} ${unit}`)).toEqual([
@@ -187,6 +192,13 @@ describe("members, categories and settings", () => {
             expect((await stored()).settings.faceLock).toBe(after);
         }
     );
+});
+
+it.each([
+    ["2025-02-30", "impossibleDate"],
+    ["2200-01-01", "yearOutOfRange"],
+])("refuses to pay in full on %s", async (day, code) => {
+    expect(await codeOf(app.payInFull(january.id, [share.id], day))).toBe(code);
 });
 
 it("can back up and restore the longest, largest and oddest things that it can store", async () => {

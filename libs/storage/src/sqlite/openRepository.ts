@@ -1,13 +1,12 @@
 import type { Repository } from "../repository";
 import { connect, type SqlDriver } from "./connection";
-import { migrate } from "./migrations";
+import { migrate } from "./migrate";
 import { readChanges, readDirectory, readSettings } from "./reading";
 import { countBills, readBills } from "./readingBills";
 import { applyWrites, replaceAll } from "./writing";
 
 /** Rejects, leaving the file as it is, if it cannot be read or comes from a newer version. */
 export async function openRepository(database: SqlDriver): Promise<Repository> {
-    await database.query("PRAGMA foreign_keys = ON");
     // What the keeper erases for good should not linger in free pages.
     await database.query("PRAGMA secure_delete = ON");
     // Up to 64 MB, taken only as needed. With the default 2 MB, a restore writes the same index pages over and over.

@@ -1,36 +1,26 @@
-import type { Change, Directory, Settings } from "@splitter/ledger";
+import { type Change, changeSchema, type Directory, type Settings } from "@splitter/ledger";
 import type { ChangeQuery } from "../repository";
-import { COLUMNS, type Table } from "./columns";
 import type { SqlDriver } from "./connection";
+import { rowReader } from "./rowReader";
+import type { RowOf, Table } from "./tableMap";
 import { whereOf } from "./where";
 
-const FLAGS = ["archived", "builtIn", "faceLock", "remindersOn"];
-const JSON_COLUMNS = ["context", "detail"];
-
-const CHANGE_CONDITIONS: Record<keyof ChangeQuery, string> = {
-    householdId: "householdId = ?",
-    billIds: "billId IN (SELECT value FROM json_each(?))",
-};
-
-async function readTable<Item>(
+async function readTable<Name extends Table>(
     driver: SqlDriver,
-    table: Table,
+    table: Name,
     where = "true",
     parameters?: string[]
-): Promise<Item[]> {
-    const rows = await driver.query<Record<string, unknown>>(
-        `SELECT ${COLUMNS[table].join(", ")} FROM ${table} WHERE ${where} ORDER BY rowid`,
+): Promise<RowOf<Name>[]> {
+    const { sql, decode } = rowReader(table);
+    const rows = await driver.query<{ json: string }>(
+        `SELECT ${sql} AS json FROM ${table} WHERE ${where} ORDER BY rowid`,
         parameters
     );
-    for (const row of rows) {
-        for (const flag of FLAGS) if (flag in row) row[flag] = Boolean(row[flag]);
-        for (const column of JSON_COLUMNS) if (column in row) row[column] = JSON.parse(String(row[column]));
-    }
-    return rows as Item[];
+    return rows.map(({ json }) => decode(JSON.parse(json)) as RowOf<Name>);
 }
 
 export async function readSettings(driver: SqlDriver): Promise<Settings | null> {
-    const [row] = await readTable<Settings & { id: 1 }>(driver, "settings");
+    const [row] = await readTable(driver, "settings");
     if (!row) return null;
     const { id: _id, ...settings } = row;
     return settings;
@@ -44,5 +34,12 @@ export async function readDirectory(driver: SqlDriver): Promise<Directory> {
     };
 }
 
-export const readChanges = (driver: SqlDriver, query: ChangeQuery): Promise<Change[]> =>
-    readTable(driver, "changes", ...whereOf(CHANGE_CONDITIONS, query));
+/** No migration reaches the records inside a change. Parsing gives them the fields that were added since. */
+export async function readChanges(driver: SqlDriver, query: ChangeQuery): Promise<Change[]> {
+    const rows = await readTable(driver, "changes", ...whereOf({ householdId: "householdId = ?" }, query));
+    return rows.map((row) => {
+        const { data, error } = changeSchema.safeParse(row);
+        if (error) throw new Error(`Change ${row.id} is malformed at ${error.issues[0]?.path.join(".")}`);
+        return data;
+    });
+}

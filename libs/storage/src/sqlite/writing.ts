@@ -1,13 +1,21 @@
-import { type Bill, type Snapshot, toTables, type Writes } from "@splitter/ledger";
-import { COLUMNS, type Table, toStoredBill } from "./columns";
+import { type Bill, flattenBills, type RecordLists, type Snapshot, TABLE_NAMES, type Writes } from "@splitter/ledger";
 import type { SqlDriver } from "./connection";
+import { type RowOf, type Table, TABLE_MAP } from "./tableMap";
 
 const BILLS_PER_BATCH = 250;
 
+/** Parents first. Shares and payments go with their bills. */
+const LISTS = TABLE_NAMES.filter((name): name is keyof RecordLists => name !== "shares" && name !== "payments");
+
 /** Rows travel as one JSON parameter: one statement a table, with no limit on the number of values. */
-async function insert(driver: SqlDriver, table: Table, rows: readonly object[], onConflict = ""): Promise<void> {
+async function insert<Name extends Table>(
+    driver: SqlDriver,
+    table: Name,
+    rows: readonly RowOf<Name>[],
+    onConflict = ""
+): Promise<void> {
     if (rows.length === 0) return;
-    const columns = COLUMNS[table];
+    const columns = Object.keys(TABLE_MAP[table]);
     const values = rows.map((row) => columns.map((column) => (row as Record<string, unknown>)[column]));
     await driver.query(
         `INSERT INTO ${table} (${columns.join(", ")})
@@ -16,8 +24,10 @@ async function insert(driver: SqlDriver, table: Table, rows: readonly object[], 
     );
 }
 
-function upsert(driver: SqlDriver, table: Table, rows: readonly object[] = []): Promise<void> {
-    const updates = COLUMNS[table].slice(1).map((column) => `${column} = excluded.${column}`);
+function upsert<Name extends Table>(driver: SqlDriver, table: Name, rows: readonly RowOf<Name>[] = []): Promise<void> {
+    const updates = Object.keys(TABLE_MAP[table])
+        .filter((column) => column !== "id")
+        .map((column) => `${column} = excluded.${column}`);
     return insert(driver, table, rows, `ON CONFLICT (id) DO UPDATE SET ${updates.join(", ")}`);
 }
 
@@ -30,22 +40,19 @@ async function deleteWhere(driver: SqlDriver, table: Table, column: string, ids:
 
 /** A bill's shares and payments are written anew under their own ids, which also rewrites each stored status. */
 async function writeBills(driver: SqlDriver, whole: readonly Bill[]): Promise<void> {
-    const { bills, shares, payments } = toTables(whole);
+    const { bills, shares, payments } = flattenBills(whole);
     const billIds = bills.map(({ id }) => id);
-    await upsert(driver, "bills", bills.map(toStoredBill));
+    await upsert(driver, "bills", bills);
     await deleteWhere(driver, "shares", "billId", billIds);
     await insert(driver, "shares", shares);
     await insert(driver, "payments", payments);
 }
 
 export async function applyWrites(driver: SqlDriver, writes: Writes): Promise<void> {
-    for (const table of ["changes", "bills", "members", "categories", "households"] as const) {
-        await deleteWhere(driver, table, "id", writes.deleted?.[table]);
+    for (const table of [...LISTS].reverse()) await deleteWhere(driver, table, "id", writes.deleted?.[table]);
+    for (const table of LISTS) {
+        await (table === "bills" ? writeBills(driver, writes.bills ?? []) : upsert(driver, table, writes[table]));
     }
-    for (const table of ["households", "members", "categories", "changes"] as const) {
-        await upsert(driver, table, writes[table]);
-    }
-    await writeBills(driver, writes.bills ?? []);
     if (writes.settings) await upsert(driver, "settings", [{ id: 1, ...writes.settings }]);
 }
 
@@ -54,7 +61,7 @@ export async function replaceAll(
     { bills, ...rest }: Snapshot,
     onProgress?: (fraction: number) => void
 ): Promise<void> {
-    for (const table of Object.keys(COLUMNS).reverse()) await driver.query(`DELETE FROM ${table}`);
+    for (const table of Object.keys(TABLE_MAP).reverse()) await driver.query(`DELETE FROM ${table}`);
     await applyWrites(driver, rest);
     for (let done = 0; done < bills.length; done += BILLS_PER_BATCH) {
         onProgress?.(done / bills.length);

@@ -1,33 +1,30 @@
 import {
     type Bill,
-    type BillTables,
-    type Change,
     checkReferences,
-    type Directory,
     dueOnBill,
-    fromTables,
+    flattenBills,
+    idsWithin,
     inRange,
     type Settings,
     shareOf,
-    toTables,
+    TABLE_NAMES,
+    type Tables,
+    wholeBills,
     withItem,
     type Writes,
 } from "@splitter/ledger";
 import type { BillQuery, Repository } from "../repository";
 
-interface Tables extends Directory, BillTables {
-    changes: Change[];
-    settings: Settings | null;
-}
+type Stored = Tables & { settings?: Settings };
 
-const EMPTY: Tables = { households: [], members: [], categories: [], ...toTables([]), changes: [], settings: null };
+const EMPTY = Object.fromEntries(TABLE_NAMES.map((name) => [name, []])) as unknown as Stored;
 
-const billsIn = (tables: Tables): Bill[] => fromTables(tables.bills, tables.shares, tables.payments);
 const paymentsOn = (bill: Bill): { transferId: string | null }[] => bill.shares.flatMap((share) => share.payments);
 
 function matches(bill: Bill, query: BillQuery): boolean {
     return (
         (!query.ids || query.ids.includes(bill.id)) &&
+        (!query.holdingIds || idsWithin(bill).some((id) => query.holdingIds?.includes(id))) &&
         (!query.householdId || bill.householdId === query.householdId) &&
         (!query.categoryId || bill.categoryId === query.categoryId) &&
         (!query.memberId || shareOf(bill, query.memberId) !== undefined) &&
@@ -37,7 +34,7 @@ function matches(bill: Bill, query: BillQuery): boolean {
     );
 }
 
-function afterWrites(tables: Tables, writes: Writes): Tables {
+function afterWrites(tables: Stored, writes: Writes): Stored {
     const { deleted = {} } = writes;
     function updated<Row extends { id: string; householdId?: string }>(
         rows: Row[],
@@ -52,7 +49,7 @@ function afterWrites(tables: Tables, writes: Writes): Tables {
         households: updated(tables.households, writes.households, deleted.households),
         members: updated(tables.members, writes.members, deleted.members),
         categories: updated(tables.categories, writes.categories, deleted.categories),
-        ...toTables(updated(billsIn(tables), writes.bills, deleted.bills)),
+        ...flattenBills(updated(wholeBills(tables), writes.bills, deleted.bills)),
         changes: updated(tables.changes, writes.changes, deleted.changes),
         settings: writes.settings ?? tables.settings,
     };
@@ -64,11 +61,11 @@ function afterWrites(tables: Tables, writes: Writes): Tables {
 export function createMemoryRepository(): Repository {
     let tables = EMPTY;
     const matching = (query: BillQuery): Bill[] =>
-        billsIn(tables)
+        wholeBills(tables)
             .slice(query.lastAdded ? -1 : 0)
             .filter((bill) => matches(bill, query));
     return {
-        readSettings: async () => tables.settings,
+        readSettings: async () => tables.settings ?? null,
         readDirectory: async () => {
             const { households, members, categories } = tables;
             return { households, members, categories };
@@ -78,12 +75,8 @@ export function createMemoryRepository(): Repository {
             const bills = matching(query);
             return { bills: bills.length, payments: bills.flatMap(paymentsOn).length };
         },
-        readChanges: async ({ householdId, billIds }) =>
-            tables.changes.filter(
-                (change) =>
-                    (!householdId || change.householdId === householdId) &&
-                    (!billIds || billIds.includes(change.billId))
-            ),
+        readChanges: async ({ householdId }) =>
+            tables.changes.filter((change) => !householdId || change.householdId === householdId),
         commit: async (writes) => {
             tables = afterWrites(tables, writes);
         },

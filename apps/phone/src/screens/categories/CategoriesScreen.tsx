@@ -1,6 +1,6 @@
 import type { Category } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
-import { archiveCategory, deleteCategory, selectCategories } from "@splitter/state";
+import { archiveCategory, selectCategories } from "@splitter/state";
 import type { ReactElement } from "react";
 import { AddButton } from "@/components/ui/AddButton";
 import { IconAction } from "@/components/ui/Button";
@@ -28,12 +28,10 @@ export function CategoriesScreen({ navigation }: ScreenProps<"Categories">): Rea
             openMenu({
                 name,
                 archived,
-                usedBy: { categoryId: id },
+                identity: { categoryId: id },
                 deleteQuestion: t("category.deleteQuestion", { name }),
-                inUseText: t("refusal.categoryInUse"),
                 edit,
                 setArchived: (value) => archiveCategory(id, value),
-                remove: deleteCategory(id),
             });
         return (
             <Row

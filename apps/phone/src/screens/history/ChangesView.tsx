@@ -1,6 +1,6 @@
-import { type Change, undoableIds } from "@splitter/ledger";
+import { type Change, isDeletion, undoableIds } from "@splitter/ledger";
 import { describeChange, joinFacts } from "@splitter/locale";
-import { eraseDeleted, selectBills, selectChanges, undoChanges } from "@splitter/state";
+import { eraseDeleted, selectBills, selectChanges, undoChange } from "@splitter/state";
 import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 import { Divider } from "react-native-paper";
@@ -24,10 +24,11 @@ interface Item {
     key: string;
     change: Change;
     canUndo: boolean;
-    billExists: boolean;
+    /** The first of its bills that still exists. */
+    billId: string | undefined;
 }
 
-function ChangeRow({ item: { change, canUndo, billExists } }: { item: Item }): ReactElement {
+function ChangeRow({ item: { change, canUndo, billId } }: { item: Item }): ReactElement {
     const locale = useLocale();
     const { t } = locale;
     const colors = useColors();
@@ -38,10 +39,10 @@ function ChangeRow({ item: { change, canUndo, billExists } }: { item: Item }): R
     const { ask, confirm } = useQuestions();
     const { run } = useWrite();
     const { title, subject, lines } = describeChange(change, locale);
-    const isDeletion = change.detail.kind.endsWith("Deleted");
+    const deleted = isDeletion(change);
 
     async function undo(): Promise<void> {
-        const outcome = await dispatch(undoChanges([change]));
+        const outcome = await dispatch(undoChange(change));
         if (outcome.ok) toast.show({ text: t("common.undone") });
         else
             await ask({
@@ -60,20 +61,20 @@ function ChangeRow({ item: { change, canUndo, billExists } }: { item: Item }): R
             <Row
                 leading={
                     <IconBadge
-                        icon={isDeletion ? "delete-outline" : "pencil-outline"}
-                        color={isDeletion ? colors.error : colors.primary}
+                        icon={deleted ? "delete-outline" : "pencil-outline"}
+                        color={deleted ? colors.error : colors.primary}
                     />
                 }
                 title={title}
-                detail={joinFacts(subject, locale.instant(change.at))}
-                onPress={billExists ? () => openBill(change.billId) : undefined}
+                detail={joinFacts(names.household(change.householdId), subject, locale.instant(change.at))}
+                onPress={billId ? () => openBill(billId) : undefined}
             >
                 <ChangeLines change={change} lines={lines} />
             </Row>
             {canUndo && (
                 <View style={[layout.wrap, { justifyContent: "flex-end", paddingRight: 4, marginTop: -8 }]}>
-                    {isDeletion && <Button look="danger" label={t("change.erase")} onPress={erase} />}
-                    <Button label={t(isDeletion ? "change.bringBack" : "change.revert")} onPress={undo} />
+                    {deleted && <Button look="danger" label={t("change.erase")} onPress={erase} />}
+                    <Button label={t(deleted ? "change.bringBack" : "change.revert")} onPress={undo} />
                 </View>
             )}
             <Divider />
@@ -95,7 +96,7 @@ export function ChangesView({ householdId }: { householdId: string | undefined }
                 key: change.id,
                 change,
                 canUndo: undoable.has(change.id),
-                billExists: billIds.has(change.billId),
+                billId: change.steps.find((step) => billIds.has(step.billId))?.billId,
             }))
             .reverse();
     }, [changes, bills]);

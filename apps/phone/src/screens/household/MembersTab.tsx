@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Member } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
-import { archiveMember, deleteMember, selectMembersOf, selectOpenBalances } from "@splitter/state";
+import { archiveMember, selectMembersOf, selectOpenBalances } from "@splitter/state";
 import { type ReactElement, useState } from "react";
 import { AddButton } from "@/components/ui/AddButton";
 import { Button, IconAction } from "@/components/ui/Button";
@@ -23,12 +23,10 @@ function useMemberMenu(): (member: Member) => Promise<void> {
         openMenu({
             name,
             archived,
-            usedBy: { memberId: id },
+            identity: { memberId: id },
             deleteQuestion: t("member.deleteQuestion", { name }),
-            inUseText: t("refusal.memberInUse"),
             edit: () => navigation.navigate("MemberForm", { householdId, memberId: id }),
             setArchived: (value) => archiveMember(id, value),
-            remove: deleteMember(id),
         });
 }
 

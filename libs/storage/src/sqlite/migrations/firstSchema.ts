@@ -1,7 +1,5 @@
-import type { Connection } from "./connection";
-
-// A released migration never changes: add another. `position` keeps the order in which rows were added.
-const FIRST_SCHEMA = [
+// `position` keeps the order in which rows were added.
+export const FIRST_SCHEMA = [
     `CREATE TABLE households (
         position INTEGER PRIMARY KEY,
         id TEXT NOT NULL UNIQUE,
@@ -108,21 +106,3 @@ const FIRST_SCHEMA = [
     "CREATE INDEX changesByHousehold ON changes (householdId)",
     "CREATE INDEX changesByBill ON changes (billId)",
 ];
-
-export type Migrations = readonly (readonly string[])[];
-export const MIGRATIONS: Migrations = [FIRST_SCHEMA];
-
-export class NewerDatabaseError extends Error {}
-
-/** Each migration commits together with its version number. A newer database is not written to at all. */
-export async function migrate(connection: Connection, migrations: Migrations = MIGRATIONS): Promise<void> {
-    const [row] = await connection.read((driver) => driver.query<{ user_version: number }>("PRAGMA user_version"));
-    const version = row?.user_version ?? 0;
-    if (version > migrations.length) throw new NewerDatabaseError(`Database version ${version}`);
-    for (const [index, statements] of migrations.slice(version).entries()) {
-        await connection.transact(async (driver) => {
-            for (const statement of statements) await driver.query(statement);
-            await driver.query(`PRAGMA user_version = ${version + index + 1}`);
-        });
-    }
-}

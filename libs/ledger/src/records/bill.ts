@@ -1,0 +1,41 @@
+import * as z from "zod";
+import { amountField, dayField, idField, instantField, noteField, optional, readingField } from "./fields";
+import { allotmentSchema, shareSchema } from "./share";
+
+const readingPairSchema = z.object({ previous: readingField, current: readingField });
+export type ReadingPair = z.output<typeof readingPairSchema>;
+
+const readingsSchema = readingPairSchema.extend({
+    estimated: z.boolean(),
+    /** The last stretch of a meter that was replaced or rolled over during the period. */
+    oldMeter: optional(readingPairSchema),
+});
+export type Readings = z.output<typeof readingsSchema>;
+
+/** What the keeper enters and is stored as it is. Saves, recorded edits and backups all follow a field added here. */
+export const enteredBillSchema = z.object({
+    categoryId: idField,
+    periodStart: dayField,
+    periodEnd: dayField,
+    dueDate: optional(dayField),
+    amountMinor: amountField,
+    readings: optional(readingsSchema),
+    splitMethod: z.enum(["equal", "percent", "fixed"]),
+    note: noteField,
+});
+
+/** A bill is always held whole: with its readings, its shares and their payments. */
+export const billSchema = z.object({
+    id: idField,
+    householdId: idField,
+    ...enteredBillSchema.shape,
+    createdAt: instantField,
+    updatedAt: instantField,
+    shares: z.array(shareSchema),
+});
+export type Bill = z.output<typeof billSchema>;
+export type SplitMethod = Bill["splitMethod"];
+
+/** Everything about a bill that an edit can change. */
+export const editableBillSchema = enteredBillSchema.extend({ split: z.array(allotmentSchema) });
+export type EditableBill = z.output<typeof editableBillSchema>;

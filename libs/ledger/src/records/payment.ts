@@ -1,0 +1,13 @@
+import * as z from "zod";
+import { amountField, dayField, idField, noteField, optional } from "./fields";
+
+export const paymentInputSchema = z.object({ amountMinor: amountField, paidOn: dayField, note: noteField });
+export type PaymentInput = z.output<typeof paymentInputSchema>;
+
+export const paymentSchema = z.object({
+    id: idField,
+    ...paymentInputSchema.shape,
+    /** Shared by the payments that one transfer made. */
+    transferId: optional(idField),
+});
+export type Payment = z.output<typeof paymentSchema>;

@@ -1,0 +1,24 @@
+import type { Bill } from "./bill";
+import type { Category } from "./category";
+import type { Change } from "./change";
+import type { Household } from "./household";
+import type { Member } from "./member";
+import type { Settings } from "./settings";
+
+/** What bills refer to. */
+export interface Directory {
+    households: Household[];
+    members: Member[];
+    categories: Category[];
+}
+
+/** Each list is in the order its records were first stored. */
+export interface RecordLists extends Directory {
+    bills: Bill[];
+    changes: Change[];
+}
+
+/** All that the app stores. */
+export interface Snapshot extends RecordLists {
+    settings: Settings;
+}

@@ -1,0 +1,9 @@
+import type { SqlDriver } from "../connection";
+import { FIRST_SCHEMA } from "./firstSchema";
+import { ONE_CHANGE_PER_ACTION } from "./oneChangePerAction";
+
+/** Statements, and code for what SQL alone cannot do. */
+export type Migration = readonly (string | ((driver: SqlDriver) => Promise<void>))[];
+
+// A released migration never changes: add another.
+export const MIGRATIONS: readonly Migration[] = [FIRST_SCHEMA, ONE_CHANGE_PER_ACTION];

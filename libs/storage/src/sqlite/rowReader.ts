@@ -1,0 +1,32 @@
+import { type ColumnKind, type RowOf, type Table, TABLE_MAP } from "./tableMap";
+
+export interface RowReader<Row> {
+    /** An SQL expression for one row as a JSON array, which crosses to JavaScript far faster than its columns. */
+    sql: string;
+    decode(values: unknown[]): Row;
+}
+
+/** For one read, as it remembers the recurring texts that it has seen. */
+export function rowReader<Name extends Table, Skipped extends keyof RowOf<Name> = never>(
+    table: Name,
+    skipped: readonly Skipped[] = []
+): RowReader<Omit<RowOf<Name>, Skipped>> {
+    const columns = Object.entries(TABLE_MAP[table] as Record<string, ColumnKind>)
+        .map(([name, kind]) => ({ name, kind }))
+        .filter(({ name }) => !skipped.includes(name as Skipped));
+    const selected = columns.map(({ name, kind }) => (kind === "json" ? `json(${name})` : name));
+    const seen = new Map<unknown, unknown>();
+    return {
+        sql: `json_array(${selected.join(", ")})`,
+        decode(values) {
+            const row: Record<string, unknown> = {};
+            for (let at = 0; at < columns.length; at++) {
+                const { name, kind } = columns[at]!;
+                const value = values[at];
+                if (kind === "recurring") row[name] = seen.get(value) ?? (seen.set(value, value), value);
+                else row[name] = kind === "flag" && value !== null ? value === 1 : value;
+            }
+            return row as never;
+        },
+    };
+}

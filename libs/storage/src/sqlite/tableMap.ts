@@ -1,0 +1,110 @@
+import type { FlatRecord, Settings, ShareWithStatus, TableName } from "@splitter/ledger";
+
+export type Table = TableName | "settings";
+export type RowOf<Name extends Table> = Name extends "shares"
+    ? ShareWithStatus
+    : Name extends TableName
+      ? FlatRecord<Name>
+      : Settings & { id: 1 };
+
+/** "recurring" is text that many rows share, such as a member's id. A read keeps one copy of it. */
+export type ColumnKind = "text" | "recurring" | "integer" | "flag" | "json";
+
+type KindOf<Value> = Value extends string
+    ? "text" | "recurring"
+    : Value extends number
+      ? "integer"
+      : Value extends boolean
+        ? "flag"
+        : "json";
+
+/** How each field of each record is stored, parents first. A field that is missing here is a type error. */
+export const TABLE_MAP: {
+    [Name in Table]: { [Field in keyof RowOf<Name>]-?: KindOf<NonNullable<RowOf<Name>[Field]>> };
+} = {
+    households: {
+        id: "text",
+        name: "text",
+        address: "text",
+        cycleStartDay: "integer",
+        cycleLength: "text",
+        cycleStartMonth: "integer",
+        createdAt: "text",
+        updatedAt: "text",
+    },
+    members: {
+        id: "text",
+        householdId: "text",
+        name: "text",
+        note: "text",
+        defaultWeight: "integer",
+        archived: "flag",
+        createdAt: "text",
+    },
+    categories: {
+        id: "text",
+        name: "text",
+        unit: "text",
+        icon: "text",
+        color: "text",
+        builtIn: "flag",
+        archived: "flag",
+    },
+    bills: {
+        id: "text",
+        householdId: "recurring",
+        categoryId: "recurring",
+        periodStart: "text",
+        periodEnd: "recurring",
+        dueDate: "text",
+        amountMinor: "integer",
+        prevReading: "integer",
+        currReading: "integer",
+        estimated: "flag",
+        oldMeterPrevReading: "integer",
+        oldMeterCurrReading: "integer",
+        splitMethod: "text",
+        note: "text",
+        createdAt: "text",
+        updatedAt: "text",
+    },
+    shares: {
+        id: "text",
+        billId: "text",
+        memberId: "recurring",
+        shareMinor: "integer",
+        percent: "integer",
+        fixedMinor: "integer",
+        status: "text",
+    },
+    payments: {
+        id: "text",
+        shareId: "text",
+        amountMinor: "integer",
+        paidOn: "recurring",
+        note: "text",
+        transferId: "text",
+    },
+    changes: {
+        id: "text",
+        householdId: "text",
+        at: "text",
+        undoneAt: "text",
+        names: "json",
+        units: "json",
+        steps: "json",
+    },
+    settings: {
+        id: "integer",
+        theme: "text",
+        language: "text",
+        currencyCode: "text",
+        currencyDecimals: "integer",
+        faceLock: "flag",
+        remindersOn: "flag",
+        remindDaysBefore: "integer",
+        lastBackupAt: "text",
+        unbackedSince: "text",
+        backupNudgeDismissedAt: "text",
+    },
+};
