@@ -1,0 +1,76 @@
+import { copyFileSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { readBackup, upgradeFirstReleaseChanges } from "@splitter/ledger";
+import { idOf } from "@splitter/ledger/testing";
+import { openRepository, readSnapshot } from "@splitter/storage";
+import { damageIn, openNodeDriver } from "@splitter/storage/testing";
+import { describe, expect, it, onTestFinished } from "vitest";
+import * as app from ".";
+import { openStore } from "./testing/openStore";
+
+// These files were written by the releases that they are named for. They never change, and must always open.
+const released = (name) => new URL(`../../storage/released/${name}`, import.meta.url);
+
+async function upgraded(name) {
+    const folder = mkdtempSync(join(tmpdir(), "ledger-"));
+    copyFileSync(released(name), join(folder, name));
+    const driver = openNodeDriver(join(folder, name));
+    onTestFinished(() => driver.close().then(() => rmSync(folder, { recursive: true })));
+    const repository = await openRepository(driver);
+    expect(await damageIn(driver)).toEqual([]);
+    return repository;
+}
+
+async function restored(text) {
+    const repository = await openRepository(openNodeDriver());
+    await repository.replaceAll(readBackup(text).backup.snapshot);
+    return repository;
+}
+
+async function backedUpAndRestored(repository) {
+    const store = await openStore(repository);
+    return restored((await store.dispatch(app.exportBackup())).text);
+}
+
+describe("what version 1.0.0 stored", () => {
+    const { settings, changes, ...lists } = JSON.parse(readFileSync(released("1.0.0.expected.json"), "utf8"));
+    const { lastBackupAt: _last, unbackedSince: _since, backupNudgeDismissedAt: _dismissed, ...preferences } = settings;
+    const database = () => upgraded("1.0.0.db");
+    const backup = () => restored(readFileSync(released("1.0.0.backup.json"), "utf8"));
+
+    it.each([
+        ["its database", database, settings],
+        ["its backup", backup, { ...preferences, lastBackupAt: settings.lastBackupAt }],
+        ["its database, backed up and restored", () => database().then(backedUpAndRestored), preferences],
+        ["its backup, backed up and restored", () => backup().then(backedUpAndRestored), preferences],
+    ])("opens whole from %s, and its changes can be taken back", async (_, open, keptSettings) => {
+        const repository = await open();
+        const snapshot = await readSnapshot(repository);
+        expect(snapshot).toMatchObject({
+            ...lists,
+            settings: keptSettings,
+            changes: upgradeFirstReleaseChanges(changes, lists.categories),
+        });
+
+        const { dispatch } = await openStore(repository);
+        const outcomes = await Promise.all(snapshot.changes.map((change) => dispatch(app.undoChange(change))));
+        expect(outcomes.map(({ refusal }) => refusal?.code ?? "ok")).toEqual(["ok", "ok", "alreadyUndone", "ok"]);
+        const [paid, edited, returned] = await (
+            await backedUpAndRestored(repository)
+        ).readBills({ ids: [31, 32, 34].map(idOf) });
+        expect(edited).toMatchObject({
+            amountMinor: 12_000,
+            dueDate: null,
+            readings: null,
+            shares: [
+                { shareMinor: 4008, percent: 3340 },
+                { shareMinor: 7992, percent: 6660 },
+            ],
+        });
+        expect(paid.shares.flatMap(({ payments }) => payments)).toContainEqual(
+            expect.objectContaining({ id: idOf(41), amountMinor: 1000, note: null })
+        );
+        expect(returned).toMatchObject(changes[3].detail.bill);
+    });
+});
