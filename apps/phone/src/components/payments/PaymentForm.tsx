@@ -15,7 +15,7 @@ import { Field } from "@/components/form/Field";
 import { SaveFailure } from "@/components/form/SaveFailure";
 import { useDiscardQuestion, useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { useSaving } from "@/components/form/useSaving";
-import { Sheet } from "@/components/ui/Dialog";
+import { Sheet } from "@/components/ui/Sheet";
 import { useToast } from "@/components/ui/Toast";
 import { useWrite } from "@/hooks/useWrite";
 

@@ -7,11 +7,10 @@ import {
     useEffectEvent,
     useState,
 } from "react";
-import { BackHandler, Platform, Pressable, StyleSheet, View, type ViewStyle } from "react-native";
+import { BackHandler, Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import { Portal } from "react-native-paper";
 import { KeyboardAvoidingView } from "@/device/keyboard";
 import { layout } from "./layout";
-import { useColors } from "@/theme";
 
 // Dialogs are drawn inside the app's own tree. A native modal would stay on top of the lock screen.
 
@@ -42,14 +41,8 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
     );
 }
 
-interface Props {
-    placement: "center" | "flex-end";
-    onDismiss: () => void;
-}
-
-/** Shown for as long as it is mounted. */
-export function Overlay({ placement, onDismiss, children }: PropsWithChildren<Props>): ReactElement {
-    const colors = useColors();
+/** A stage above the keyboard for a dialog or sheet, shown for as long as it is mounted. */
+export function Overlay({ children }: PropsWithChildren): ReactElement {
     const count = use(CountOverlay);
     useEffect(() => {
         count((open) => open + 1);
@@ -58,19 +51,9 @@ export function Overlay({ placement, onDismiss, children }: PropsWithChildren<Pr
     return (
         <Portal>
             <OverlayHost>
-                <HardwareBack onPress={onDismiss} />
-                <Pressable
-                    aria-hidden
-                    tabIndex={-1}
-                    onPress={onDismiss}
-                    style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-                />
-                <KeyboardAvoidingView
-                    behavior="padding"
-                    onAccessibilityEscape={onDismiss}
-                    style={[styles.stage, { justifyContent: placement }]}
-                >
-                    {children}
+                <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+                    {/* Paper's dialog is placed absolutely, and would ignore the padding of its own parent. */}
+                    <View style={styles.stage}>{children}</View>
                 </KeyboardAvoidingView>
             </OverlayHost>
         </Portal>
@@ -92,5 +75,5 @@ export function HardwareBack({ onPress }: { onPress: () => void }): null {
 }
 
 const styles = StyleSheet.create({
-    stage: { flex: 1, pointerEvents: "box-none" },
+    stage: { flex: 1, justifyContent: "flex-end" },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { ProgressBar as PaperProgressBar } from "react-native-paper";
 import { useColors } from "@/theme";
 
 interface Props {
@@ -11,20 +12,21 @@ interface Props {
 
 export function ProgressBar({ label, fraction, color }: Props): ReactElement {
     const colors = useColors();
-    const percent = Math.floor(fraction * 100);
     return (
-        <View
-            accessible
-            role="progressbar"
-            aria-label={label}
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={percent}
-            style={[styles.track, { backgroundColor: colors.outlineVariant }]}
-        >
-            <View style={{ flex: 1, width: `${fraction * 100}%`, backgroundColor: color ?? colors.primary }} />
+        // In a browser Paper's bar takes its parent's whole height.
+        <View style={styles.track}>
+            <PaperProgressBar
+                progress={fraction}
+                color={color}
+                aria-label={label}
+                aria-busy={false}
+                aria-valuemin={0}
+                aria-valuemax={100}
+                aria-valuenow={Math.floor(fraction * 100)}
+                style={[styles.track, { backgroundColor: colors.outlineVariant }]}
+            />
         </View>
     );
 }
 
-const styles = StyleSheet.create({ track: { height: 6, borderRadius: 3, overflow: "hidden" } });
+const styles = StyleSheet.create({ track: { height: 6, borderRadius: 3 } });

@@ -1,18 +1,21 @@
 import { type ReactElement, type ReactNode, useRef } from "react";
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
-import { TOUCH_TARGET } from "@/theme";
+import { type AccessibilityProps, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+import { TOUCH_TARGET, useColors } from "@/theme";
 
-interface Props extends Omit<PressableProps, "style" | "children" | "onPress"> {
+interface Props extends AccessibilityProps {
     /** While a promise that it returns is pending, further presses are ignored: a double tap acts once. */
     onPress: () => unknown;
     style?: StyleProp<ViewStyle>;
+    disabled?: boolean;
     /** For a disabled control whose own text explains why. */
     staysOpaque?: boolean;
     children: ReactNode;
 }
 
 /** The base of every control: it has a role, is large enough for a thumb, and shows that it is pressed. */
-export function Tappable({ style, role = "button", onPress, staysOpaque, ...props }: Props): ReactElement {
+export function Tappable({ style, role = "button", onPress, staysOpaque, children, ...props }: Props): ReactElement {
+    const { ripple } = useColors();
     const busy = useRef(false);
     function press(): void {
         if (busy.current) return;
@@ -22,24 +25,23 @@ export function Tappable({ style, role = "button", onPress, staysOpaque, ...prop
         void result.finally(() => (busy.current = false));
     }
     return (
-        <Pressable
+        <TouchableRipple
             {...props}
             role={role}
             onPress={press}
-            style={({ pressed }) => [
-                styles.target,
-                pressed && styles.tinted,
-                style,
-                pressed && styles.pressed,
-                props.disabled && !staysOpaque && styles.disabled,
-            ]}
-        />
+            borderless
+            // Without these, Paper works both colours out on every render of every row.
+            rippleColor={ripple}
+            underlayColor={ripple}
+            style={[styles.target, style, props.disabled && !staysOpaque && styles.disabled]}
+        >
+            {/* oxlint-disable-next-line react/jsx-no-useless-fragment -- Paper takes one child, and a fragment adds no view */}
+            <>{children}</>
+        </TouchableRipple>
     );
 }
 
 const styles = StyleSheet.create({
     target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
-    tinted: { backgroundColor: "rgba(120, 140, 170, 0.2)" },
-    pressed: { opacity: 0.8 },
     disabled: { opacity: 0.45 },
 });

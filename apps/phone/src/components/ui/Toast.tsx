@@ -11,13 +11,10 @@ import {
     useMemo,
     useState,
 } from "react";
-import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { layout } from "./layout";
-import { Tappable } from "./Tappable";
-import { Text } from "./Text";
+import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
 import { useLocale } from "@/hooks/locale";
-import { useColors } from "@/theme";
+import { TOUCH_TARGET } from "@/theme";
 
 const SHOWN_MS = { plain: 4000, withAction: 10_000 };
 
@@ -44,70 +41,66 @@ export function useSnackbarClearance(height: number): void {
     useFocusEffect(useCallback(() => keepClear(height), [keepClear, height]));
 }
 
-/** Paper's snackbar neither restarts its timer for a new message nor gives its action a 48 dp target. */
-function Snackbar({ message, lift, onDone }: { message: Message; lift: number; onDone: () => void }): ReactElement {
-    const colors = useColors();
-    const insets = useSafeAreaInsets();
+interface ShownProps {
+    message: Message;
+    lift: number;
+    onDone: () => void;
+}
+
+function ShownMessage({ message, lift, onDone }: ShownProps): ReactElement {
     const { t } = useLocale();
     const { action } = message;
     const text = typeof message.text === "string" ? message.text : message.text(t);
     useEffect(() => {
         // iOS has no live regions.
         if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(text);
-        const timer = setTimeout(onDone, message.action ? SHOWN_MS.withAction : SHOWN_MS.plain);
-        return () => clearTimeout(timer);
-    }, [message, text, onDone]);
+    }, [text]);
     return (
-        <View
+        <Snackbar
+            visible
             role="status"
-            aria-live="polite"
-            style={[styles.snackbar, { bottom: insets.bottom + lift + 8, backgroundColor: colors.inverseSurface }]}
+            duration={action ? SHOWN_MS.withAction : SHOWN_MS.plain}
+            action={action && { label: action.label, onPress: () => action.run(), contentStyle: styles.action }}
+            onDismiss={onDone}
+            wrapperStyle={{ bottom: lift }}
+            // Paper would let a tap through to whatever the snackbar hides.
+            pointerEvents="auto"
         >
-            <Text variant="detail" style={[layout.fill, styles.text, { color: colors.inverseOnSurface }]}>
-                {text}
-            </Text>
-            {action && (
-                <Tappable
-                    style={styles.action}
-                    onPress={() => {
-                        onDone();
-                        action.run();
-                    }}
-                >
-                    <Text variant="label" style={{ color: colors.inversePrimary }}>
-                        {action.label}
-                    </Text>
-                </Tappable>
-            )}
-        </View>
+            {text}
+        </Snackbar>
     );
 }
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
-    const [message, setMessage] = useState<Message | null>(null);
+    const [shown, setShown] = useState<{ message: Message; serial: number } | null>(null);
     const [lifts, setLifts] = useState<{ height: number }[]>([]);
-    const toast = useMemo<Toast>(
-        () => ({
-            show: setMessage,
-            hide: () => setMessage(null),
+    const toast = useMemo<Toast>(() => {
+        let serial = 0;
+        return {
+            show: (message) => setShown({ message, serial: serial++ }),
+            hide: () => setShown(null),
             keepClear(height) {
                 const lift = { height };
                 setLifts((others) => [...others, lift]);
                 return () => setLifts((all) => all.filter((other) => other !== lift));
             },
-        }),
-        []
-    );
+        };
+    }, []);
     return (
         <ToastContext value={toast}>
             {children}
-            {message && <Snackbar message={message} lift={sumOf(lifts, ({ height }) => height)} onDone={toast.hide} />}
+            {shown && (
+                <ShownMessage
+                    // Paper starts its timer once, so each message gets a snackbar of its own.
+                    key={shown.serial}
+                    message={shown.message}
+                    lift={sumOf(lifts, ({ height }) => height)}
+                    // Paper dismisses after the action, which may already have shown the next message.
+                    onDone={() => setShown((latest) => (latest === shown ? null : latest))}
+                />
+            )}
         </ToastContext>
     );
 }
 
-const styles = StyleSheet.create({
-    snackbar: { position: "absolute", left: 8, right: 8, flexDirection: "row", alignItems: "center", borderRadius: 4 },
-    text: { paddingHorizontal: 16, paddingVertical: 14 },
-    action: { justifyContent: "center", paddingHorizontal: 16 },
-});
+const styles = StyleSheet.create({ action: { minHeight: TOUCH_TARGET } });

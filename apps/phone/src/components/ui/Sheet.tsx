@@ -1,0 +1,67 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import Animated, { SlideInDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLocale } from "@/hooks/locale";
+import { GUTTER, useColors } from "@/theme";
+import { IconAction } from "./Button";
+import type { DialogProps } from "./Dialog";
+import { layout } from "./layout";
+import { HardwareBack, Overlay } from "./Overlay";
+import { Text } from "./Text";
+
+const SLIDE_UP = SlideInDown.duration(150);
+
+/**
+ * A short form that rises from the bottom, with its actions in its own bar. Paper's modal is a live region, in which
+ * every figure that a key changes would be read out.
+ */
+export function Sheet({ title, onDismiss, actions, children }: PropsWithChildren<DialogProps>): ReactElement {
+    const { t } = useLocale();
+    const colors = useColors();
+    const insets = useSafeAreaInsets();
+    const frame = { marginTop: insets.top + GUTTER, paddingBottom: insets.bottom, backgroundColor: colors.dialog };
+    return (
+        <Overlay>
+            <HardwareBack onPress={onDismiss} />
+            <Pressable
+                aria-hidden
+                tabIndex={-1}
+                onPress={onDismiss}
+                style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+            />
+            <Animated.View
+                entering={SLIDE_UP}
+                role="dialog"
+                aria-modal
+                aria-label={title}
+                onAccessibilityEscape={onDismiss}
+                style={[styles.sheet, frame]}
+            >
+                <View style={styles.bar}>
+                    <IconAction icon="close" label={t("common.close")} onPress={onDismiss} />
+                    <Text role="heading" aria-level={2} variant="title" numberOfLines={2} style={layout.fill}>
+                        {title}
+                    </Text>
+                    {actions}
+                </View>
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                    {children}
+                </ScrollView>
+            </Animated.View>
+        </Overlay>
+    );
+}
+
+const styles = StyleSheet.create({
+    sheet: { flexShrink: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+    bar: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: 4,
+        paddingLeft: 4,
+        paddingRight: GUTTER,
+        paddingVertical: 12,
+    },
+    body: { paddingBottom: GUTTER },
+});
