@@ -1,19 +1,23 @@
 import type { Day } from "@splitter/ledger";
 import { dayReader } from "@splitter/locale";
 import { memo, type ReactElement, useMemo, useState } from "react";
-import type { FieldValues, UseFormReturn } from "react-hook-form";
+import type { FieldValues } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { IconAction } from "@/components/ui/Button";
 import { useLocale } from "@/hooks/locale";
 import { useToday } from "@/hooks/today";
 import { CalendarDialog } from "./CalendarDialog";
 import { Field, type FieldProps } from "./Field";
+import type { SchemaForm } from "./useSchemaForm";
 
-type Props<Values extends FieldValues> = Pick<FieldProps<Values>, "name" | "label" | "required" | "conflict"> & {
-    form: UseFormReturn<Values>;
-};
+interface Props<Values extends FieldValues, Parsed> extends Pick<FieldProps<Values, Parsed>, "name" | "label"> {
+    form: SchemaForm<Values, Parsed>;
+}
 
-function TypedOrPickedDate<Values extends FieldValues>({ form, ...props }: Props<Values>): ReactElement {
+function TypedOrPickedDate<Values extends FieldValues, Parsed>({
+    form,
+    ...props
+}: Props<Values, Parsed>): ReactElement {
     const locale = useLocale();
     const today = useToday();
     const reader = useMemo(() => dayReader(locale), [locale]);
@@ -33,7 +37,6 @@ function TypedOrPickedDate<Values extends FieldValues>({ form, ...props }: Props
                 control={form.control}
                 kind="date"
                 reader={reader}
-                conflictAtOnce={Boolean(props.conflict)}
                 trailing={
                     <IconAction
                         icon="calendar"

@@ -1,7 +1,5 @@
-import { type DayRange, periodRefusal, rangeOfYear, yearOf } from "@splitter/ledger";
-import { dayReader, describeRefusal, type Locale } from "@splitter/locale";
+import { type DayRange, rangeOfYear, yearOf } from "@splitter/ledger";
 import { type ReactElement, useState } from "react";
-import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
@@ -11,34 +9,14 @@ import { useToday } from "@/hooks/today";
 import { DateField } from "./DateField";
 import { FieldPair } from "./FieldPair";
 import { Dialog } from "@/components/ui/Dialog";
+import { type RangeForm, useRangeForm } from "./rangeForm";
 
-export interface RangeTexts {
-    from: string;
-    to: string;
-}
-
-export function writeRange({ from, to }: DayRange, locale: Locale): RangeTexts {
-    return { from: dayReader(locale).write(from), to: dayReader(locale).write(to) };
-}
-
-export function readRange({ from, to }: RangeTexts, locale: Locale): DayRange {
-    return { from: dayReader(locale).read(from).value, to: dayReader(locale).read(to).value };
-}
-
-/** Either end may be left open. */
-export function RangeFields({ form }: { form: UseFormReturn<RangeTexts> }): ReactElement {
-    const locale = useLocale();
-    const { from, to } = readRange(useWatch({ control: form.control }) as RangeTexts, locale);
-    const refusal = from && to ? periodRefusal({ periodStart: from, periodEnd: to }) : null;
+export function RangeFields({ form }: { form: RangeForm }): ReactElement {
+    const { t } = useLocale();
     return (
         <FieldPair>
-            <DateField form={form} name="from" label={locale.t("common.from")} />
-            <DateField
-                form={form}
-                name="to"
-                label={locale.t("common.to")}
-                conflict={refusal ? describeRefusal(refusal, locale) : undefined}
-            />
+            <DateField form={form} name="from" label={t("common.from")} />
+            <DateField form={form} name="to" label={t("common.to")} />
         </FieldPair>
     );
 }
@@ -49,10 +27,9 @@ interface Props {
 }
 
 function RangeDialog({ range, onChange, onDismiss }: Props & { onDismiss: () => void }): ReactElement {
-    const locale = useLocale();
-    const { t } = locale;
+    const { t } = useLocale();
     const year = yearOf(useToday());
-    const form = useForm({ defaultValues: writeRange(range, locale) });
+    const form = useRangeForm(range);
     function apply(chosen: DayRange): void {
         onChange(chosen);
         onDismiss();
@@ -60,7 +37,7 @@ function RangeDialog({ range, onChange, onDismiss }: Props & { onDismiss: () => 
     const actions = (
         <>
             <Button label={t("common.cancel")} onPress={onDismiss} />
-            <Button label={t("common.apply")} onPress={form.handleSubmit((texts) => apply(readRange(texts, locale)))} />
+            <Button label={t("common.apply")} onPress={form.handleSubmit(apply)} />
         </>
     );
     return (

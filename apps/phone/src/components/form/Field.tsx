@@ -1,26 +1,22 @@
 import type { FieldReader } from "@splitter/locale";
-import { type ComponentProps, memo, type ReactElement, type ReactNode, useCallback, useId } from "react";
+import { type ComponentProps, memo, type ReactElement, type ReactNode, useCallback, useId, useState } from "react";
 import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
 import { Platform, StyleSheet, View } from "react-native";
 import { TextInput } from "react-native-paper";
 import { Button } from "@/components/ui/Button";
 import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
-import { useLocale } from "@/hooks/locale";
 
-export interface FieldProps<Values extends FieldValues> {
-    control: Control<Values>;
+export interface FieldProps<Values extends FieldValues, Parsed> {
+    control: Control<Values, unknown, Parsed>;
     name: FieldPathByValue<Values, string>;
     label: string;
     reader: FieldReader<unknown>;
     kind?: "text" | "paragraph" | "number" | "date";
     /** The currency or unit. */
     affix?: string;
-    required?: boolean;
-    /** What is wrong with it in view of the other fields. */
-    conflict?: string;
-    /** Shows the conflict before the field has been left. */
-    conflictAtOnce?: boolean;
+    /** The text can be read, but looks like the start of something longer. */
+    unfinished?: boolean;
     hint?: string;
     /** For a row in a list, where the label is only read out. */
     compact?: boolean;
@@ -41,20 +37,19 @@ const Input = memo(function Input({
     return <TextInput {...props} right={affix ? <TextInput.Affix text={affix} /> : undefined} />;
 });
 
-function LedgerField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
-    const { control, name, label, reader, kind = "text", affix, required, conflict, hint, compact } = props;
-    const { t } = useLocale();
+function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Values, Parsed>): ReactElement {
+    const { control, name, label, reader, kind = "text", affix, unfinished, hint, compact } = props;
     const helpId = useId();
-    const problemWith = (text: string): string | undefined =>
-        reader.read(text).error ?? (required && !text.trim() ? t("refusal.required") : conflict);
-    const { field, fieldState } = useController({ control, name, rules: { validate: (text) => !problemWith(text) } });
+    const { field, fieldState, formState } = useController({ control, name });
     const { ref, onBlur, onChange } = field;
+    const { isTouched, error: problem } = fieldState;
+    const [savesBeforeShown] = useState(formState.submitCount);
 
     const text: string = field.value;
-    const { echo, choices } = reader.read(text);
+    const { value, echo, choices } = reader.read(text);
     // Half-typed text is not an error yet, and neither is a blank field until Save is pressed.
-    const shown = fieldState.invalid || props.conflictAtOnce || choices || (fieldState.isTouched && text !== "");
-    const error = shown ? problemWith(text) : undefined;
+    const isFinished = (value !== null && !unfinished) || choices || (isTouched && text !== "");
+    const error = isFinished || formState.submitCount > savesBeforeShown ? problem?.message : undefined;
     const help = error ?? hint ?? (echo && echo !== text.trim() && !compact ? `= ${echo}` : "");
     const { onTyped } = props;
     const type = useCallback(
@@ -111,7 +106,7 @@ function LedgerField<Values extends FieldValues>(props: FieldProps<Values>): Rea
     );
 }
 
-/** A text field that shows how its text was read, or why it could not be. */
+/** A text field that shows how its text was read, or what the form's schema has against it. */
 export const Field = memo(LedgerField) as typeof LedgerField;
 
 const styles = StyleSheet.create({

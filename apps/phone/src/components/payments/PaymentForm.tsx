@@ -2,22 +2,23 @@ import { noteField, moreThanDueRefusal, type PaymentInput } from "@splitter/ledg
 import { dayReader, type FieldReader, textReader } from "@splitter/locale";
 import type { Thunk, UndoableOutcome } from "@splitter/state";
 import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
-import { useNames } from "@/hooks/names";
 import { useLedgerDispatch } from "@/hooks/store";
 import { DateField } from "@/components/form/DateField";
 import { Field } from "@/components/form/Field";
 import { SaveFailure } from "@/components/form/SaveFailure";
 import { useDiscardQuestion, useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { useSaving } from "@/components/form/useSaving";
+import { useSchemaForm } from "@/components/form/useSchemaForm";
 import { Sheet } from "@/components/ui/Sheet";
 import { useToast } from "@/components/ui/Toast";
 import { useWrite } from "@/hooks/useWrite";
+import { paymentFormSchema } from "./paymentFormSchema";
 
 interface Props {
     title: string;
@@ -26,8 +27,8 @@ interface Props {
     /** The most that the amount can be. */
     roomMinor: number;
     amountReader: FieldReader<number>;
-    write: (terms: PaymentInput) => Thunk<UndoableOutcome>;
-    doneText: (terms: PaymentInput) => string;
+    write: (input: PaymentInput) => Thunk<UndoableOutcome>;
+    doneText: (input: PaymentInput) => string;
     onClose: () => void;
     /** Under the fields. It gets the amount, if that can be saved, and a way to leave that asks before losing text. */
     children: (amountMinor: number | null, leave: (go: () => void) => Promise<void>) => ReactNode;
@@ -39,36 +40,33 @@ export function PaymentForm(props: Props): ReactElement {
     const locale = useLocale();
     const { t } = locale;
     const dispatch = useLedgerDispatch();
-    const names = useNames();
     const { announce } = useWrite();
     const askToDiscard = useDiscardQuestion();
     // The snackbar would lie over the sheet's fields.
     const { hide } = useToast();
     useEffect(hide, [hide]);
 
-    const [days, notes] = useMemo(() => [dayReader(locale), textReader(locale, noteField)], [locale]);
-    const form = useForm({
-        defaultValues: {
-            amount: amountReader.write(initial.amountMinor || null),
-            paidOn: days.write(initial.paidOn),
-            note: notes.write(initial.note),
-        },
+    const readers = useMemo(
+        () => ({ amount: amountReader, day: dayReader(locale), note: textReader(locale, noteField) }),
+        [amountReader, locale]
+    );
+    const schema = useMemo(() => paymentFormSchema(readers, roomMinor, locale), [readers, roomMinor, locale]);
+    const form = useSchemaForm(schema, {
+        amountMinor: readers.amount.write(initial.amountMinor || null),
+        paidOn: readers.day.write(initial.paidOn),
+        note: readers.note.write(initial.note),
     });
     const { isDirty } = form.formState;
     useLeaveGuard(isDirty);
-    const amountMinor = amountReader.read(useWatch({ control: form.control, name: "amount" })).value;
-    // With nothing due, even a blank amount is told why.
-    const refusal = moreThanDueRefusal(amountMinor ?? 1, roomMinor);
+    const amountMinor = readers.amount.read(useWatch({ control: form.control, name: "amountMinor" })).value;
+    const fits = amountMinor !== null && !moreThanDueRefusal(amountMinor, roomMinor);
 
     const saving = useSaving(
         form,
-        async ({ paidOn, note }) => {
-            const terms = { amountMinor: amountMinor ?? 0, paidOn: days.read(paidOn).value ?? "", note };
-            return { ...(await dispatch(props.write(terms))), terms };
-        },
+        async (input) => ({ ...(await dispatch(props.write(input))), input }),
         (outcome) => {
             onClose();
-            announce(props.doneText(outcome.terms), outcome);
+            announce(props.doneText(outcome.input), outcome);
         }
     );
     async function leave(go: () => void): Promise<void> {
@@ -88,19 +86,16 @@ export function PaymentForm(props: Props): ReactElement {
                 </Text>
                 <Field
                     control={form.control}
-                    name="amount"
+                    name="amountMinor"
                     kind="number"
                     label={t("common.amount")}
                     affix={locale.sign}
-                    reader={amountReader}
-                    required={roomMinor > 0}
-                    conflict={refusal ? names.refusal(refusal) : undefined}
-                    conflictAtOnce={refusal !== null && amountMinor !== null}
+                    reader={readers.amount}
                 />
-                <DateField form={form} name="paidOn" label={t("common.date")} required />
-                <Field control={form.control} name="note" label={t("common.note")} reader={notes} />
+                <DateField form={form} name="paidOn" label={t("common.date")} />
+                <Field control={form.control} name="note" label={t("common.note")} reader={readers.note} />
             </View>
-            {props.children(refusal ? null : amountMinor, leave)}
+            {props.children(fits ? amountMinor : null, leave)}
         </Sheet>
     );
 }

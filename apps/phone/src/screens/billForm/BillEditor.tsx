@@ -17,7 +17,7 @@ import { PeriodSection } from "./PeriodSection";
 import { ReadingsSection } from "./ReadingsSection";
 import { SplitEditor } from "./SplitEditor";
 import { useBillForm } from "./useBillForm";
-import { type BillSetting, inputOf } from "./values";
+import type { BillSetting } from "./values";
 
 export function BillEditor({ setting }: { setting: BillSetting }): ReactElement {
     const locale = useLocale();
@@ -56,10 +56,7 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
     const leave = useLeaveGuard(form.formState.isDirty);
     const saving = useSaving(
         form,
-        (values) => {
-            const terms = inputOf(values, readers);
-            return edited ? saveEdit(edited, terms) : dispatch(addBill({ id, householdId: household.id }, terms));
-        },
+        (input) => (edited ? saveEdit(edited, input) : dispatch(addBill({ id, householdId: household.id }, input))),
         (outcome) => {
             // Back to the bill's page if the form came from one, and otherwise in the form's place.
             leave(() => navigation.dispatch(StackActions.popTo("Bill", { billId: id })));
@@ -82,7 +79,6 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
                 label={t("common.amount")}
                 affix={locale.sign}
                 reader={readers.money}
-                required
                 autoFocus={Boolean(preceding)}
             />
             <Notices billForm={billForm} about="amount" />

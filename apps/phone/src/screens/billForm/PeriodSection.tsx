@@ -1,5 +1,4 @@
-import { monthOf, periodRefusal, stepPeriod } from "@splitter/ledger";
-import { describeRefusal } from "@splitter/locale";
+import { monthOf, stepPeriod } from "@splitter/ledger";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { IconAction } from "@/components/ui/Button";
@@ -9,15 +8,13 @@ import { useLocale } from "@/hooks/locale";
 import { DateField } from "@/components/form/DateField";
 import { FieldPair } from "@/components/form/FieldPair";
 import { type BillForm, useValues } from "./useBillForm";
-import { datesOf, periodOf, periodTexts } from "./values";
+import { periodOf, periodTexts } from "./values";
 
 export function PeriodSection({ billForm }: { billForm: BillForm }): ReactElement {
     const locale = useLocale();
     const { t } = locale;
     const { form, readers, change } = billForm;
     const values = useValues(billForm, ["periodStart", "periodEnd", "dueDate"]);
-    const dates = datesOf(values, readers);
-    const refusal = dates && periodRefusal(dates);
     const period = periodOf(values, readers);
 
     function step(direction: 1 | -1): void {
@@ -49,14 +46,8 @@ export function PeriodSection({ billForm }: { billForm: BillForm }): ReactElemen
                 />
             </View>
             <FieldPair>
-                <DateField form={form} name="periodStart" label={t("billForm.periodStart")} required />
-                <DateField
-                    form={form}
-                    name="periodEnd"
-                    label={t("billForm.periodEnd")}
-                    required
-                    conflict={refusal ? describeRefusal(refusal, locale) : undefined}
-                />
+                <DateField form={form} name="periodStart" label={t("billForm.periodStart")} />
+                <DateField form={form} name="periodEnd" label={t("billForm.periodEnd")} />
             </FieldPair>
             <DateField form={form} name="dueDate" label={t("billForm.dueDate")} />
         </>

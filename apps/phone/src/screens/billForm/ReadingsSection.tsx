@@ -34,36 +34,25 @@ interface PairProps {
 }
 
 /** A reading that is lower only because it has fewer digits so far is still being typed. */
-function isBelowPrevious({ billForm, values, names }: Omit<PairProps, "onTyped">, finishedOnly: boolean): boolean {
-    const [previous, current] = [values[names[0]], values[names[1]]];
-    const pair = pairOf(previous, current, billForm.readers);
-    return Boolean(pair && pairRefusal(pair)) && (!finishedOnly || current.length >= previous.length);
-}
+const isUnfinished = (previous: string, current: string): boolean => current.length < previous.length;
 
-function ReadingPairFields(props: PairProps): ReactElement {
+function ReadingPairFields({ billForm, values, names, onTyped }: PairProps): ReactElement {
     const { t } = useLocale();
-    const { billForm, values, names, onTyped } = props;
-    const needed = values.replaced || names.some((name) => values[name].trim());
-    const order = isBelowPrevious(props, false) ? t("refusal.readingOrder") : undefined;
     return (
         <FieldPair>
-            {names.map((name, index) => {
-                const missing = needed && !values[name].trim() ? t("refusal.bothReadings") : undefined;
-                return (
-                    <Field
-                        key={name}
-                        control={billForm.form.control}
-                        name={name}
-                        kind="number"
-                        label={t(`readings.${name}`)}
-                        affix={billForm.unit}
-                        reader={billForm.readers.reading}
-                        conflict={missing ?? (index === 1 ? order : undefined)}
-                        conflictAtOnce={index === 1 && isBelowPrevious(props, true)}
-                        onTyped={onTyped[name]}
-                    />
-                );
-            })}
+            {names.map((name) => (
+                <Field
+                    key={name}
+                    control={billForm.form.control}
+                    name={name}
+                    kind="number"
+                    label={t(`readings.${name}`)}
+                    affix={billForm.unit}
+                    reader={billForm.readers.reading}
+                    unfinished={isUnfinished(values[names[0]], values[name])}
+                    onTyped={onTyped[name]}
+                />
+            ))}
         </FieldPair>
     );
 }
@@ -95,7 +84,9 @@ export function ReadingsSection({ billForm }: { billForm: BillForm }): ReactElem
     }
 
     const newMeter = { billForm, values, names: ["previous", "current"] as const, onTyped };
-    const stuck = !values.replaced && isBelowPrevious(newMeter, !currentWasLeft);
+    const pair = pairOf(values.previous, values.current, readers);
+    const isLower = pair !== null && pairRefusal(pair) !== null;
+    const stuck = !values.replaced && isLower && (currentWasLeft || !isUnfinished(values.previous, values.current));
     const readings = readingsOf(values, readers);
     const period = periodOf(values, readers);
     const use = readings && quantity(totalUse(readings), unit);

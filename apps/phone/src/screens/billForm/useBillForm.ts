@@ -1,13 +1,15 @@
-import { type Bill, findById, lastReadingBy, seriesOf } from "@splitter/ledger";
+import { type Bill, type BillInput, findById, lastReadingBy, seriesOf } from "@splitter/ledger";
 import { useCallback, useEffect, useMemo, useState } from "react";
-import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
+import { type SchemaForm, useSchemaForm } from "@/components/form/useSchemaForm";
 import { useLocale } from "@/hooks/locale";
 import { useToday } from "@/hooks/today";
 import { hasTypedReadings, NO_READINGS, withPrefill } from "./meterEntry";
+import { billFormSchema } from "./schema";
 import { type BillSetting, type BillValues, initialValues, type Readers, readersFor } from "./values";
 
 export interface BillForm {
-    form: UseFormReturn<BillValues>;
+    form: SchemaForm<BillValues, BillInput>;
     readers: Readers;
     unit: string;
     /** The other bills of the chosen category, newest first. */
@@ -22,12 +24,15 @@ export function useBillForm(setting: BillSetting): BillForm {
     const locale = useLocale();
     const today = useToday();
     const [defaultValues] = useState(() => initialValues(setting, today, readersFor(locale, "")));
-    const form = useForm({ defaultValues });
-    const { control, getValues, setValue } = form;
-    const [categoryId, periodEndText, metered] = useWatch({ control, name: ["categoryId", "periodEnd", "metered"] });
-
+    // Also kept outside the form, whose schema needs the category's unit to read a reading.
+    const [categoryId, setCategoryId] = useState(defaultValues.categoryId);
     const unit = findById(categories, categoryId)?.unit ?? "";
     const readers = useMemo(() => readersFor(locale, unit), [locale, unit]);
+    const schema = useMemo(() => billFormSchema(readers, locale), [readers, locale]);
+
+    const form = useSchemaForm(schema, defaultValues);
+    const { control, getValues, setValue } = form;
+    const [periodEndText, metered] = useWatch({ control, name: ["periodEnd", "metered"] });
     const others = useMemo(
         () => seriesOf(bills, categoryId).filter(({ id }) => id !== edited?.id),
         [bills, categoryId, edited?.id]
@@ -53,6 +58,7 @@ export function useBillForm(setting: BillSetting): BillForm {
             const hasUnit = Boolean(findById(categories, id)?.unit);
             const meter = edited || hasTypedReadings(getValues()) ? {} : { ...NO_READINGS, metered: hasUnit };
             change({ ...meter, categoryId: id });
+            setCategoryId(id);
         }
         return { form, readers, unit, others, change, chooseCategory };
     }, [form, readers, unit, others, change, categories, edited, getValues]);

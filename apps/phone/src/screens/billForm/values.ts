@@ -1,6 +1,5 @@
 import {
     type Bill,
-    type BillInput,
     type Category,
     consumptionOf,
     cycleOn,
@@ -11,7 +10,6 @@ import {
     lastReadingBy,
     type Member,
     noteField,
-    type Period,
     periodRefusal,
     type ReadingPair,
     readingPair,
@@ -142,15 +140,11 @@ export function initialValues(setting: BillSetting, today: Day, readers: Readers
     };
 }
 
-/** Null until both dates can be read. They may still be the wrong way round. */
-export function datesOf(values: BillValues, { day }: Readers): Period | null {
+/** Null until both dates can be read and are in order. */
+export function periodOf(values: BillValues, { day }: Readers): DuePeriod | null {
     const [periodStart, periodEnd] = [day.read(values.periodStart).value, day.read(values.periodEnd).value];
-    return periodStart && periodEnd ? { periodStart, periodEnd } : null;
-}
-
-export function periodOf(values: BillValues, readers: Readers): DuePeriod | null {
-    const dates = datesOf(values, readers);
-    return dates && !periodRefusal(dates) ? { ...dates, dueDate: readers.day.read(values.dueDate).value } : null;
+    if (!periodStart || !periodEnd || periodRefusal({ periodStart, periodEnd })) return null;
+    return { periodStart, periodEnd, dueDate: day.read(values.dueDate).value };
 }
 
 export function pairOf(previousText: string, currentText: string, { reading }: Readers): ReadingPair | null {
@@ -178,17 +172,4 @@ export function splitOf(
         .filter(({ included }) => included)
         .map((row) => ({ memberId: row.memberId, weight: weightOf(row) }));
     return { amountMinor: readers.money.read(amount).value, splitMethod, parts };
-}
-
-/** For values whose fields have all passed. The ledger checks the terms again before it stores them. */
-export function inputOf(values: BillValues, readers: Readers): BillInput {
-    const { amountMinor, ...split } = splitOf(values, readers);
-    return {
-        categoryId: values.categoryId,
-        ...(periodOf(values, readers) ?? { periodStart: "", periodEnd: "", dueDate: null }),
-        amountMinor: amountMinor ?? 0,
-        readings: readingsOf(values, readers),
-        note: values.note,
-        ...split,
-    };
 }

@@ -1,15 +1,17 @@
-import { type CategoryInput, categoryInputSchema, cleanText, type Outcome, refuse } from "@splitter/ledger";
+import { type CategoryInput, categoryInputSchema, type Outcome, refuse } from "@splitter/ledger";
 import { textReader } from "@splitter/locale";
 import { countBills, saveCategory, selectCategory } from "@splitter/state";
 import { failureOf } from "@splitter/storage";
 import { type ReactElement, useMemo, useState } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useLocale } from "@/hooks/locale";
 import { useLedger, useLedgerDispatch } from "@/hooks/store";
 import { Field } from "@/components/form/Field";
 import { FormScreen } from "@/components/form/FormScreen";
+import { typed } from "@/components/form/schemaParts";
 import { useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { useSaving } from "@/components/form/useSaving";
+import { useSchemaForm } from "@/components/form/useSchemaForm";
 import { useQuestions } from "@/components/ui/Questions";
 import { newId } from "@/device/identity";
 import type { ScreenProps } from "@/navigation/routes";
@@ -26,30 +28,35 @@ export function CategoryFormScreen({ route }: ScreenProps<"CategoryForm">): Reac
         const { name, unit } = categoryInputSchema.shape;
         return { name: textReader(locale, name), unit: textReader(locale, unit) };
     }, [locale]);
+    const schema = useMemo(
+        () => categoryInputSchema.extend({ name: typed(readers.name, locale), unit: typed(readers.unit, locale) }),
+        [readers, locale]
+    );
 
     const shownName = locale.categoryName(edited);
-    const { icon, color } = edited ?? NEW_CATEGORY_LOOK;
-    const form = useForm({ defaultValues: { name: shownName, unit: edited?.unit ?? "", look: { icon, color } } });
+    const look = edited ?? NEW_CATEGORY_LOOK;
+    const form = useSchemaForm(schema, {
+        name: shownName,
+        unit: edited?.unit ?? "",
+        icon: look.icon,
+        color: look.color,
+    });
     const { control } = form;
-    const look = useWatch({ control, name: "look" });
+    const [icon, color] = useWatch({ control, name: ["icon", "color"] });
 
-    async function save(terms: CategoryInput): Promise<Outcome | undefined> {
-        if (edited && cleanText(terms.unit) !== edited.unit) {
+    async function save(input: CategoryInput): Promise<Outcome | undefined> {
+        if (edited && input.unit !== edited.unit) {
             const used = await dispatch(countBills({ categoryId: id })).catch(failureOf);
             if ("code" in used) return refuse(used);
             const question = t("category.relabelQuestion", { count: used.bills });
             if (used.bills > 0 && !(await confirm(question, t("category.relabel")))) return undefined;
         }
         // A built-in name that was only shown translated has not been renamed.
-        const name = edited && cleanText(terms.name) === shownName ? edited.name : terms.name;
-        return dispatch(saveCategory(id, { ...terms, name }));
+        const name = edited && input.name === shownName ? edited.name : input.name;
+        return dispatch(saveCategory(id, { ...input, name }));
     }
     const leave = useLeaveGuard(form.formState.isDirty);
-    const saving = useSaving(
-        form,
-        ({ name, unit }) => save({ name, unit, ...look }),
-        () => leave()
-    );
+    const saving = useSaving(form, save, () => leave());
 
     return (
         <FormScreen title={t(edited ? "category.edit" : "category.new")} saving={saving}>
@@ -61,10 +68,7 @@ export function CategoryFormScreen({ route }: ScreenProps<"CategoryForm">): Reac
                 hint={t("category.unitHint")}
                 reader={readers.unit}
             />
-            <Swatches
-                look={look}
-                onChange={(patch) => form.setValue("look", { ...look, ...patch }, { shouldDirty: true })}
-            />
+            <Swatches look={{ icon, color }} onChange={(patch) => form.setValues(patch, { shouldDirty: true })} />
         </FormScreen>
     );
 }

@@ -1,8 +1,8 @@
-import { cycleOn, type Household, type HouseholdInput, householdInputSchema, startMonthOn } from "@splitter/ledger";
+import { cycleOn, householdInputSchema, startMonthOn } from "@splitter/ledger";
 import { textReader, wholeNumberReader } from "@splitter/locale";
 import { deleteHousehold, saveHousehold, selectHousehold } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { IconAction } from "@/components/ui/Button";
 import { Segments } from "@/components/ui/Segments";
@@ -12,21 +12,14 @@ import { useLedger, useLedgerDispatch } from "@/hooks/store";
 import { useToday } from "@/hooks/today";
 import { Field } from "@/components/form/Field";
 import { FormScreen } from "@/components/form/FormScreen";
+import { typed, typedOrBlank } from "@/components/form/schemaParts";
 import { useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { useSaving } from "@/components/form/useSaving";
+import { useSchemaForm } from "@/components/form/useSchemaForm";
 import { useQuestions } from "@/components/ui/Questions";
 import { useWrite } from "@/hooks/useWrite";
 import { newId } from "@/device/identity";
 import type { ScreenProps } from "@/navigation/routes";
-
-interface Values {
-    name: string;
-    address: string;
-    cycleStartDay: string;
-    cycleLength: Household["cycleLength"];
-    /** Null until chosen, while it follows the start day. */
-    cycleStartMonth: Household["cycleStartMonth"] | null;
-}
 
 export function HouseholdFormScreen({ route, navigation }: ScreenProps<"HouseholdForm">): ReactElement {
     const locale = useLocale();
@@ -45,30 +38,43 @@ export function HouseholdFormScreen({ route, navigation }: ScreenProps<"Househol
             day: wholeNumberReader(locale, cycleStartDay),
         };
     }, [locale]);
+    const schema = useMemo(
+        () =>
+            householdInputSchema
+                .extend({
+                    name: typed(readers.name, locale),
+                    address: typedOrBlank(readers.address),
+                    cycleStartDay: typed(readers.day, locale),
+                    // Null until chosen, while it follows the start day.
+                    cycleStartMonth: householdInputSchema.shape.cycleStartMonth.nullable(),
+                })
+                .transform((input) => ({
+                    ...input,
+                    cycleStartMonth: input.cycleStartMonth ?? startMonthOn(input.cycleStartDay, today),
+                })),
+        [readers, locale, today]
+    );
 
-    const form = useForm<Values>({
-        defaultValues: {
-            name: edited?.name ?? "",
-            address: edited?.address ?? "",
-            cycleStartDay: readers.day.write(edited?.cycleStartDay ?? 1),
-            cycleLength: edited?.cycleLength ?? "monthly",
-            cycleStartMonth: edited?.cycleLength === "bimonthly" ? edited.cycleStartMonth : null,
-        },
+    const form = useSchemaForm(schema, {
+        name: edited?.name ?? "",
+        address: edited?.address ?? "",
+        cycleStartDay: readers.day.write(edited?.cycleStartDay ?? 1),
+        cycleLength: edited?.cycleLength ?? "monthly",
+        cycleStartMonth: edited?.cycleLength === "bimonthly" ? edited.cycleStartMonth : null,
     });
     const { control, setValue } = form;
-    const values = useWatch({ control }) as Values;
-    const day = readers.day.read(values.cycleStartDay).value;
+    const [dayText, cycleLength, chosenMonth] = useWatch({
+        control,
+        name: ["cycleStartDay", "cycleLength", "cycleStartMonth"],
+    });
+    const day = readers.day.read(dayText).value;
     const cycleStartDay = day ?? 1;
-    const terms: HouseholdInput = {
-        ...values,
-        cycleStartDay,
-        cycleStartMonth: values.cycleStartMonth ?? startMonthOn(cycleStartDay, today),
-    };
+    const cycle = { cycleStartDay, cycleLength, cycleStartMonth: chosenMonth ?? startMonthOn(cycleStartDay, today) };
 
     const leave = useLeaveGuard(form.formState.isDirty);
     const saving = useSaving(
         form,
-        () => dispatch(saveHousehold(id, terms)),
+        (input) => dispatch(saveHousehold(id, input)),
         () => leave()
     );
     async function remove(): Promise<void> {
@@ -101,7 +107,6 @@ export function HouseholdFormScreen({ route, navigation }: ScreenProps<"Househol
                 kind="number"
                 label={t("household.cycleStartDay")}
                 reader={readers.day}
-                required
             />
             <View style={{ gap: 12 }}>
                 <Segments
@@ -110,10 +115,10 @@ export function HouseholdFormScreen({ route, navigation }: ScreenProps<"Househol
                         value,
                         label: t(`household.${value}`),
                     }))}
-                    value={terms.cycleLength}
+                    value={cycleLength}
                     onChange={(length) => setValue("cycleLength", length, { shouldDirty: true })}
                 />
-                {terms.cycleLength === "bimonthly" && (
+                {cycleLength === "bimonthly" && (
                     <>
                         <Text variant="label" tone="accent">
                             {t("household.startMonth")}
@@ -124,14 +129,14 @@ export function HouseholdFormScreen({ route, navigation }: ScreenProps<"Househol
                                 { value: 1, label: t("household.oddMonths") },
                                 { value: 2, label: t("household.evenMonths") },
                             ]}
-                            value={terms.cycleStartMonth}
+                            value={cycle.cycleStartMonth}
                             onChange={(month) => setValue("cycleStartMonth", month, { shouldDirty: true })}
                         />
                     </>
                 )}
                 {day !== null && (
                     <Text variant="detail" tone="muted">
-                        {t("household.currentCycle", { period: locale.period(cycleOn(terms, today)) })}
+                        {t("household.currentCycle", { period: locale.period(cycleOn(cycle, today)) })}
                     </Text>
                 )}
             </View>

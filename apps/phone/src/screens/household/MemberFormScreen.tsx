@@ -2,13 +2,14 @@ import { memberInputSchema } from "@splitter/ledger";
 import { percentReader, textReader } from "@splitter/locale";
 import { saveMember, selectMember } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
-import { useForm } from "react-hook-form";
 import { useLocale } from "@/hooks/locale";
 import { useLedger, useLedgerDispatch } from "@/hooks/store";
 import { Field } from "@/components/form/Field";
 import { FormScreen } from "@/components/form/FormScreen";
+import { typed, typedOrBlank } from "@/components/form/schemaParts";
 import { useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { useSaving } from "@/components/form/useSaving";
+import { useSchemaForm } from "@/components/form/useSchemaForm";
 import { newId } from "@/device/identity";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -23,22 +24,26 @@ export function MemberFormScreen({ route }: ScreenProps<"MemberForm">): ReactEle
         const { name, note } = memberInputSchema.shape;
         return { name: textReader(locale, name), note: textReader(locale, note), weight: percentReader(locale) };
     }, [locale]);
+    const schema = useMemo(
+        () =>
+            memberInputSchema.extend({
+                name: typed(readers.name, locale),
+                note: typedOrBlank(readers.note),
+                defaultWeight: typedOrBlank(readers.weight).transform((weight) => weight ?? 0),
+            }),
+        [readers, locale]
+    );
 
-    const form = useForm({
-        defaultValues: {
-            name: edited?.name ?? "",
-            note: edited?.note ?? "",
-            weight: readers.weight.write(edited?.defaultWeight),
-        },
+    const form = useSchemaForm(schema, {
+        name: edited?.name ?? "",
+        note: edited?.note ?? "",
+        defaultWeight: readers.weight.write(edited?.defaultWeight),
     });
     const { control } = form;
     const leave = useLeaveGuard(form.formState.isDirty);
     const saving = useSaving(
         form,
-        ({ name, note, weight }) =>
-            dispatch(
-                saveMember({ id, householdId }, { name, note, defaultWeight: readers.weight.read(weight).value ?? 0 })
-            ),
+        (input) => dispatch(saveMember({ id, householdId }, input)),
         () => leave()
     );
 
@@ -48,7 +53,7 @@ export function MemberFormScreen({ route }: ScreenProps<"MemberForm">): ReactEle
             <Field control={control} name="note" kind="paragraph" label={t("common.note")} reader={readers.note} />
             <Field
                 control={control}
-                name="weight"
+                name="defaultWeight"
                 kind="number"
                 label={t("member.weight")}
                 affix="%"

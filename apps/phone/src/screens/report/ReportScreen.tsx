@@ -2,7 +2,6 @@ import { findById, type Household, rangeOfYear, yearOf } from "@splitter/ledger"
 import { billsToReport, householdReport } from "@splitter/report";
 import { selectBilledCategories, selectBills, selectHouseholds, selectMembersOf } from "@splitter/state";
 import { type ReactElement, useState } from "react";
-import { useForm, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { CheckRow } from "@/components/ui/CheckRow";
@@ -14,7 +13,8 @@ import { useLedger } from "@/hooks/store";
 import { useToday } from "@/hooks/today";
 import { FormHeading, FormPage } from "@/components/form/FormScreen";
 import { PickerField } from "@/components/form/PickerField";
-import { RangeFields, type RangeTexts, readRange, writeRange } from "@/components/form/DateRange";
+import { RangeFields } from "@/components/form/DateRange";
+import { useRangeForm, useTypedRange } from "@/components/form/rangeForm";
 import { usePdfSharing } from "@/hooks/usePdfSharing";
 import { WithHistory } from "@/components/bills/Loading";
 import { Screen } from "@/components/ui/Screen";
@@ -29,9 +29,9 @@ function ReportOptions({ household }: { household: Household }): ReactElement {
     const categories = useLedger((state) => selectBilledCategories(state, household.id));
     const members = useLedger((state) => selectMembersOf(state, household.id));
     const [leftOut, setLeftOut] = useState<string[]>([]);
-    const form = useForm({ defaultValues: writeRange(rangeOfYear(yearOf(all[0]?.periodEnd ?? today)), locale) });
+    const form = useRangeForm(rangeOfYear(yearOf(all[0]?.periodEnd ?? today)));
 
-    const range = readRange(useWatch({ control: form.control }) as RangeTexts, locale);
+    const range = useTypedRange(form);
     const includedIds = categories.map(({ id }) => id).filter((id) => !leftOut.includes(id));
     const bills = billsToReport(all, range, includedIds);
     const generate = form.handleSubmit(() =>

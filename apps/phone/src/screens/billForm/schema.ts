@@ -1,0 +1,127 @@
+import {
+    type BillInput,
+    billInputSchema,
+    type DuePeriod,
+    pairRefusal,
+    periodRefusal,
+    readingPair,
+    type SplitMethod,
+    type SplitPart,
+} from "@splitter/ledger";
+import type { Locale } from "@splitter/locale";
+import * as z from "zod";
+import { ruleUnder, typed, typedOrBlank } from "@/components/form/schemaParts";
+import type { BillValues, Readers } from "./values";
+
+/** Reads its own fields of the form, and gives its part of the bill. A field that is out of view is not read. */
+type Section<Name extends keyof BillInput> = z.ZodType<Pick<BillInput, Name>>;
+
+function basics(readers: Readers, locale: Locale): Section<"categoryId" | "amountMinor" | "note"> {
+    return z
+        .object({
+            categoryId: billInputSchema.shape.categoryId,
+            amount: typed(readers.money, locale),
+            note: typedOrBlank(readers.note),
+        })
+        .transform(({ amount, ...fields }) => ({ ...fields, amountMinor: amount }));
+}
+
+function period(readers: Readers, locale: Locale): Section<keyof DuePeriod> {
+    const day = typed(readers.day, locale);
+    return z
+        .object({ periodStart: day, periodEnd: day, dueDate: typedOrBlank(readers.day) })
+        .check(
+            ruleUnder("periodEnd", locale, ({ periodStart, periodEnd }) =>
+                periodStart && periodEnd ? periodRefusal({ periodStart, periodEnd }) : null
+            )
+        );
+}
+
+/** Two readings come together, the lower first. */
+function pairRules<Name extends string>(
+    names: readonly [previous: Name, current: Name],
+    presence: "needed" | "optional",
+    locale: Locale
+): z.core.CheckFn<Record<Name, number | null>>[] {
+    type Pair = Record<Name, number | null>;
+    const [previous, current] = names;
+    const isNeeded = (values: Partial<Pair>): boolean =>
+        presence === "needed" || names.some((name) => values[name] !== null);
+    return [
+        ...names.map((name) =>
+            ruleUnder<Pair>(name, locale, (values) =>
+                values[name] === null && isNeeded(values) ? { code: "bothReadings" } : null
+            )
+        ),
+        ruleUnder<Pair>(current, locale, (values) => {
+            const pair = readingPair(values[previous] ?? null, values[current] ?? null);
+            return pair && pairRefusal(pair);
+        }),
+    ];
+}
+
+function readings(readers: Readers, locale: Locale): Section<"readings"> {
+    const reading = typedOrBlank(readers.reading);
+    const meter = {
+        metered: z.literal(true),
+        previous: reading,
+        current: reading,
+        use: reading,
+        estimated: z.boolean(),
+    };
+    const sameMeter = z
+        .object({ ...meter, replaced: z.literal(false) })
+        .check(...pairRules(["previous", "current"], "optional", locale));
+    const replacedMeter = z
+        .object({ ...meter, replaced: z.literal(true), oldPrevious: reading, oldCurrent: reading })
+        .check(
+            ...pairRules(["oldPrevious", "oldCurrent"], "needed", locale),
+            ...pairRules(["previous", "current"], "needed", locale)
+        );
+    return z
+        .discriminatedUnion("metered", [
+            z.object({ metered: z.literal(false) }),
+            z.discriminatedUnion("replaced", [sameMeter, replacedMeter]),
+        ])
+        .transform((values) => {
+            if (!values.metered) return { readings: null };
+            const pair = readingPair(values.previous, values.current);
+            const oldMeter = values.replaced ? readingPair(values.oldPrevious, values.oldCurrent) : null;
+            return { readings: pair && { ...pair, estimated: values.estimated, oldMeter } };
+        });
+}
+
+type SplitBy = z.ZodObject<{ splitMethod: z.ZodLiteral<SplitMethod>; split: z.ZodType<(SplitPart | null)[]> }>;
+
+/** Whether the parts add up belongs to no field: the editor shows it as it goes, and the ledger refuses the save. */
+function split(readers: Readers): Section<"splitMethod" | "parts"> {
+    const member = { included: z.literal(true), memberId: z.string() };
+    const leftOut = z.object({ included: z.literal(false) }).transform(() => null);
+    const rows = {
+        equal: z.object(member).transform(({ memberId }) => ({ memberId, weight: 1 })),
+        percent: z
+            .object({ ...member, percent: typedOrBlank(readers.percent) })
+            .transform(({ memberId, percent }) => ({ memberId, weight: percent ?? 0 })),
+        fixed: z
+            .object({ ...member, fixed: typedOrBlank(readers.share) })
+            .transform(({ memberId, fixed }) => ({ memberId, weight: fixed ?? 0 })),
+    };
+    const by = (method: SplitMethod): SplitBy =>
+        z.object({
+            splitMethod: z.literal(method),
+            split: z.array(z.discriminatedUnion("included", [leftOut, rows[method]])),
+        });
+    return z.discriminatedUnion("splitMethod", [by("equal"), by("percent"), by("fixed")]).transform((values) => ({
+        splitMethod: values.splitMethod,
+        parts: values.split.filter((part) => part !== null),
+    }));
+}
+
+/** Each section is checked whatever is wrong in the others. */
+export function billFormSchema(readers: Readers, locale: Locale): z.ZodType<BillInput, BillValues> {
+    const bill: z.ZodType<BillInput> = basics(readers, locale)
+        .and(period(readers, locale))
+        .and(readings(readers, locale))
+        .and(split(readers));
+    return bill as z.ZodType<BillInput, BillValues>;
+}
