@@ -54,3 +54,32 @@ for (const [name, records, colorScheme, width] of [
         expect(found).toEqual([]);
     });
 }
+
+test("a dialog scrolls in a short window, keeps its buttons in view, and closes on a tap outside", async ({
+    keeper,
+    page,
+}) => {
+    await keeper.startAt("/history", history);
+    await page.setViewportSize({ width: 320, height: 300 });
+    await keeper.tap("Dates");
+    await expect(keeper.control("Apply")).toBeInViewport({ ratio: 1 });
+    await keeper.tap("To", "textbox");
+    await expect(keeper.field("To")).toBeInViewport();
+    await page.mouse.click(4, 150);
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
+test("the snackbar keeps clear of the add button, and its action is large enough for a thumb", async ({
+    keeper,
+    page,
+}) => {
+    await keeper.startAt(`/households/${history.households[0].id}/bills`, history);
+    await keeper.tap(/^Electricity.*\$/);
+    await keeper.tap("Delete bill");
+    await keeper.tap("Delete");
+    // Hovering waits until the snackbar has finished growing.
+    await keeper.control("Undo").hover();
+    const snackbar = await page.getByRole("status").filter({ hasText: "Undo" }).boundingBox();
+    expect(snackbar.y + snackbar.height).toBeLessThan((await keeper.control("Add bill").boundingBox()).y);
+    expect(await page.evaluate(layoutFaults)).toEqual([]);
+});
