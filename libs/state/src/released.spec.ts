@@ -12,11 +12,12 @@ import { openStore } from "./testing/openStore";
 // These files were written by the releases that they are named for. They never change, and must always open.
 const released = (name) => new URL(`../../storage/released/${name}`, import.meta.url);
 
-async function upgraded(name) {
+async function upgraded(name, ...beforehand) {
     const folder = mkdtempSync(join(tmpdir(), "ledger-"));
     copyFileSync(released(name), join(folder, name));
     const driver = openNodeDriver(join(folder, name));
     onTestFinished(() => driver.close().then(() => rmSync(folder, { recursive: true })));
+    for (const statement of beforehand) await driver.query(statement);
     const repository = await openRepository(driver);
     expect(await damageIn(driver)).toEqual([]);
     return repository;
@@ -72,5 +73,31 @@ describe("what version 1.0.0 stored", () => {
             expect.objectContaining({ id: idOf(41), amountMinor: 1000, note: null })
         );
         expect(returned).toMatchObject(changes[3].detail.bill);
+    });
+
+    it("takes back as one the two rows that Correct both left", async () => {
+        const repository = await upgraded(
+            "1.0.0.db",
+            "UPDATE changes SET position = position + 10 WHERE position > 1",
+            `INSERT INTO changes SELECT 2, '${idOf(9)}', householdId, '${idOf(31)}', at, NULL, context,
+            '{"kind":"billEdited","before":{"note":"As it was"},"after":{"note":null}}' FROM changes WHERE position = 1`
+        ).then(backedUpAndRestored);
+        const [both, ...others] = await repository.readChanges({});
+        expect(others).toHaveLength(3);
+        await (await openStore(repository)).dispatch(app.undoChange(both));
+        expect(await repository.readBills({ ids: [31, 32].map(idOf) })).toMatchObject([
+            { note: "As it was" },
+            { amountMinor: 12_000 },
+        ]);
+    });
+
+    it("can back up and bring back a deleted bill that had a live payment's id", async () => {
+        const repository = await upgraded(
+            "1.0.0.db",
+            `UPDATE changes SET detail = replace(detail, '${idOf(1046)}', '${idOf(41)}')`
+        ).then(backedUpAndRestored);
+        const before = await repository.countBills({});
+        await (await openStore(repository)).dispatch(app.undoChange(changes[3]));
+        expect(await repository.countBills({})).toEqual({ bills: before.bills + 1, payments: before.payments + 1 });
     });
 });

@@ -106,6 +106,19 @@ describe("an edit", () => {
         expect(writes.changes.map(({ steps }) => steps.length)).toEqual([2]);
     });
 
+    it("keeps its place in the timeline when the clock has been set back", () => {
+        const {
+            bills,
+            changes: [first],
+        } = edit(billOf(), { note: "n" }).writes;
+        const second = { ...first, id: idOf(9), at: "2020-01-01T00:00:00.000Z" };
+        expect(timelineOf(bills[0], [first, second], (at) => at.slice(0, 10)).map(({ key }) => key)).toEqual([
+            bills[0].id,
+            first.id,
+            second.id,
+        ]);
+    });
+
     it("appears in the bill's timeline, in order of days", () => {
         const { bills, changes } = edit(billOf({ paid: [{ paidOn: "2025-07-01" }, { paidOn: "2025-02-01" }] }), {
             note: "n",

@@ -15,11 +15,14 @@ export function timelineOf(bill: Bill, changes: readonly Change[], dayOf: (at: I
             events.push({ kind: "paid", key: payment.id, day: payment.paidOn, memberId, payment });
         }
     }
+    let day = dayOf(bill.createdAt);
     for (const change of changes) {
         // An action may have touched other bills too, which are not this timeline's concern.
         const steps = change.steps.filter(({ billId }) => billId === bill.id);
-        if (steps.length > 0)
-            events.push({ kind: "changed", key: change.id, day: dayOf(change.at), change: { ...change, steps } });
+        if (steps.length === 0) continue;
+        // A clock that was set back must not put a change before an earlier one.
+        if (dayOf(change.at) > day) day = dayOf(change.at);
+        events.push({ kind: "changed", key: change.id, day, change: { ...change, steps } });
     }
     return events.sort((left, right) => compareText(left.day, right.day));
 }

@@ -110,8 +110,8 @@ describe("a stored change", () => {
         expect(changes[0].steps[0].before).not.toHaveProperty("note");
     });
 
-    it("is not passed on if it is damaged", async () => {
-        await expect(changesAfter("UPDATE changes SET steps = '[{}]'")).rejects.toThrow("malformed at steps.0.kind");
+    it("is left out if it is damaged, and the others are read", async () => {
+        expect(await changesAfter("UPDATE changes SET steps = '[{}]' WHERE position = 2")).toHaveLength(3);
     });
 });
 

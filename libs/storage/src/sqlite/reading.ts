@@ -34,12 +34,11 @@ export async function readDirectory(driver: SqlDriver): Promise<Directory> {
     };
 }
 
-/** No migration reaches the records inside a change. Parsing gives them the fields that were added since. */
+/**
+ * No migration reaches the records inside a change, so parsing gives them the fields that were added since. A change
+ * that does not parse could not be taken back, and must not keep the bills from being shown or backed up.
+ */
 export async function readChanges(driver: SqlDriver, query: ChangeQuery): Promise<Change[]> {
     const rows = await readTable(driver, "changes", ...whereOf({ householdId: "householdId = ?" }, query));
-    return rows.map((row) => {
-        const { data, error } = changeSchema.safeParse(row);
-        if (error) throw new Error(`Change ${row.id} is malformed at ${error.issues[0]?.path.join(".")}`);
-        return data;
-    });
+    return rows.flatMap((row) => changeSchema.safeParse(row).data ?? []);
 }

@@ -16,6 +16,21 @@ async function copyChanges(driver: SqlDriver): Promise<void> {
     );
 }
 
+/** 1.0.0 restored backups in which a deleted record had a live one's id. No backup may hold that now. */
+async function renewTakenIds(driver: SqlDriver): Promise<void> {
+    const clashes = await driver.query<{ id: string; taken: string }>(
+        `SELECT changes.id, atom AS taken FROM changes, json_tree(steps) WHERE undoneAt IS NULL AND key = 'id' AND (
+            atom IN (SELECT id FROM bills) OR atom IN (SELECT id FROM shares) OR atom IN (SELECT id FROM payments)
+        )`
+    );
+    for (const { id, taken } of clashes) {
+        await driver.query(
+            "UPDATE changes SET steps = replace(steps, ?, substr(?, 1, 24) || lower(hex(randomblob(6)))) WHERE id = ?",
+            [taken, taken, id]
+        );
+    }
+}
+
 export const ONE_CHANGE_PER_ACTION = [
     `CREATE TABLE newChanges (
         position INTEGER PRIMARY KEY,
@@ -31,4 +46,5 @@ export const ONE_CHANGE_PER_ACTION = [
     "DROP TABLE changes",
     "ALTER TABLE newChanges RENAME TO changes",
     "CREATE INDEX changesByHousehold ON changes (householdId)",
+    renewTakenIds,
 ];
