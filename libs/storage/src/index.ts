@@ -4,3 +4,5 @@ export { NewerDatabaseError } from "./sqlite/migrate";
 export { openRepository } from "./sqlite/openRepository";
 export { readSnapshot } from "./readSnapshot";
 export { failureOf } from "./failure";
+export type { DatabaseFiles } from "./files/databaseFiles";
+export { createLedgerDatabase, type LedgerDatabase } from "./files/ledgerDatabase";

@@ -1,3 +1,4 @@
 export { createMemoryRepository } from "./memoryRepository";
 export { openNodeDriver } from "./nodeDriver";
 export { damageIn, withFaults } from "./faults";
+export { nodeFiles } from "./nodeFiles";

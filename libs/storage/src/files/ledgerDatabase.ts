@@ -1,0 +1,108 @@
+import { Mutex } from "async-mutex";
+import { failureOf } from "../failure";
+import type { Repository } from "../repository";
+import type { SqlDriver } from "../sqlite/connection";
+import { openRepository } from "../sqlite/openRepository";
+import {
+    currentMark,
+    type DatabaseFiles,
+    databaseName,
+    markName,
+    removeDatabase,
+    removeLeftovers,
+} from "./databaseFiles";
+
+type Fill = (repository: Repository) => Promise<void>;
+
+export interface LedgerDatabase {
+    /** Follows the file in use. Its `replaceAll` is a `replace`, so it also works when that file would not open. */
+    repository: Repository;
+    /** Rejects, leaving the file as it is, if it cannot be read or comes from a newer version. */
+    open(): Promise<void>;
+    /** Fills a new file, and switches to it only when it is whole. The old file is never written to. */
+    replace(fill: Fill): Promise<void>;
+    close(): Promise<void>;
+}
+
+interface OpenFile {
+    driver: SqlDriver;
+    repository: Repository;
+    metDamage: boolean;
+}
+
+const closeQuietly = (driver: SqlDriver): Promise<void> => driver.close().catch(() => undefined);
+
+async function openFile(files: DatabaseFiles, number: number, fill?: Fill): Promise<OpenFile> {
+    const driver = await files.open(databaseName(number));
+    try {
+        const repository = await openRepository(driver);
+        await fill?.(repository);
+        return { driver, repository, metDamage: false };
+    } catch (error) {
+        await closeQuietly(driver);
+        throw error;
+    }
+}
+
+async function isSound(file: OpenFile | undefined): Promise<boolean> {
+    if (!file || file.metDamage) return false;
+    const [finding] = await file.driver.query<{ quick_check: string }>("PRAGMA quick_check(1)").catch(() => []);
+    return finding?.quick_check === "ok";
+}
+
+export function createLedgerDatabase(files: DatabaseFiles): LedgerDatabase {
+    // No read is under way on a file while it is being replaced.
+    const queue = new Mutex();
+    let inUse: OpenFile | undefined;
+
+    async function moveTo(file: OpenFile | undefined): Promise<void> {
+        if (inUse) await closeQuietly(inUse.driver);
+        inUse = file;
+    }
+
+    const switchTo = (opening: () => Promise<OpenFile>): Promise<void> =>
+        queue.runExclusive(() =>
+            opening()
+                .then(moveTo)
+                .finally(() => removeLeftovers(files))
+        );
+
+    const replace = (fill: Fill): Promise<void> =>
+        switchTo(async () => {
+            const old = await currentMark(files);
+            const next = { inUse: old.inUse + 1, aside: (await isSound(inUse)) ? old.aside : old.inUse };
+            await removeDatabase(files, next.inUse);
+            return openFile(files, next.inUse, async (repository) => {
+                await fill(repository);
+                // This is the switch: a launch before it finds the old records, and one after it the new.
+                await files.addMark(markName(next));
+            });
+        });
+
+    const onFile = <Result>(work: (repository: Repository) => Promise<Result>): Promise<Result> =>
+        queue.runExclusive(async () => {
+            if (!inUse) throw new Error("The database is not open");
+            try {
+                return await work(inUse.repository);
+            } catch (error) {
+                // SQLite's own check passes a row that the app cannot parse.
+                inUse.metDamage ||= failureOf(error).cause === "damaged";
+                throw error;
+            }
+        });
+
+    return {
+        repository: {
+            readSettings: () => onFile((file) => file.readSettings()),
+            readDirectory: () => onFile((file) => file.readDirectory()),
+            readBills: (query) => onFile((file) => file.readBills(query)),
+            countBills: (query) => onFile((file) => file.countBills(query)),
+            readChanges: (query) => onFile((file) => file.readChanges(query)),
+            commit: (writes) => onFile((file) => file.commit(writes)),
+            replaceAll: (snapshot, onProgress) => replace((file) => file.replaceAll(snapshot, onProgress)),
+        },
+        open: () => switchTo(async () => openFile(files, (await currentMark(files)).inUse)),
+        replace,
+        close: () => queue.runExclusive(() => moveTo(undefined)),
+    };
+}
