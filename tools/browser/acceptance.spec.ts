@@ -111,7 +111,7 @@ test("10. Backup round trip", async ({ keeper, page }) => {
     await keeper.restore(snapshotOf([billIn("2025-01", { readings: readingsOf(1.5, 2), paid: [1500] })]));
     await page.goto("/settings/backup");
     const backup = await keeper.downloadBackup();
-    expect(backup.name).toBe("bill-splitter-backup-2025-03-10.json");
+    expect(backup.name).toMatch(/^bill-splitter-backup-2025-03-10-05\d{4}\.json$/);
     await keeper.back();
     await keeper.tap(/^Flat 3B/);
     await keeper.tap("Edit household");

@@ -1,3 +1,4 @@
+import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { openRepository, readSnapshot } from "@splitter/storage";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
@@ -53,6 +54,14 @@ export async function relaunch() {
 }
 
 export const stored = async () => readSnapshot(await openRepository(phone.drivers.at(-1)));
+
+/** Zeroes the first page of a table or an index, which the next launch will meet. */
+export async function damageTable(name) {
+    const [{ rootpage }] = await phone.drivers
+        .at(-1)
+        .query("SELECT rootpage FROM sqlite_schema WHERE name = ?", [name]);
+    writeFileSync(databasePath(), readFileSync(databasePath()).fill(0, (rootpage - 1) * 4096, rootpage * 4096));
+}
 
 export async function tap(name, role = "button", times = 1) {
     const target = await control(name, role);

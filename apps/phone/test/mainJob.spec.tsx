@@ -35,7 +35,10 @@ test("the main job: a household, a bill with readings, its split, its payments, 
     await tap("Create backup");
     await eventually(() =>
         expect(phone.shared).toMatchObject([
-            { name: "bill-splitter-backup-2025-03-10.json", mimeType: "application/json" },
+            {
+                name: expect.stringMatching(/^bill-splitter-backup-2025-03-10-08\d{4}\.json$/),
+                mimeType: "application/json",
+            },
         ])
     );
     await find(/^Last backup: 10 Mar 2025/);
@@ -103,7 +106,7 @@ test("9. PDF report: the share sheet opens with a well-named file of the bills, 
     await tap("Report");
     phone.shareFails = true;
     await tap("Generate PDF");
-    expect(await find("The PDF couldn't be made. Try again.")).toBeOnTheScreen();
+    expect(await find(/^The PDF couldn't be made/)).toBeOnTheScreen();
 
     phone.shareFails = false;
     await doubleTap("Generate PDF");
@@ -124,5 +127,8 @@ test("a backup that could not be shared is not counted as made", async () => {
     phone.shareFails = true;
     await tap("Create backup");
     expect(await find(/The backup couldn't be made/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Another share request/)).toBeNull();
+    await tap("Show details");
+    expect(await find(/Another share request/)).toBeOnTheScreen();
     expect((await stored()).settings.lastBackupAt).toBeNull();
 });

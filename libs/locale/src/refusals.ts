@@ -35,6 +35,8 @@ export function describeRefusal(
                     t("refusal.overpaid", { name: nameOf(memberId), paid: money(paidMinor), share: money(shareMinor) })
                 )
                 .join("\n");
+        case "storageFailed":
+            return `${t("failure.notSaved")} ${t(`failure.${refusal.cause}`)}`;
         default:
             return t(`refusal.${refusal.code}`, { ...refusal });
     }

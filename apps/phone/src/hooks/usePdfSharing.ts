@@ -1,23 +1,22 @@
 import type { PrintableDocument } from "@splitter/report";
+import { failureOf } from "@splitter/storage";
 import { useState } from "react";
 import { sharePdf } from "@/device/files";
-import { useLocale } from "./locale";
 import { nextPaint } from "@/device/nextPaint";
-import { useToast } from "@/components/ui/Toast";
+import { useLocale } from "./locale";
+import { useFailureToast } from "./useFailureToast";
 
 export function usePdfSharing(): { busy: boolean; share(compose: () => PrintableDocument): Promise<void> } {
     const { t } = useLocale();
-    const toast = useToast();
+    const showFailure = useFailureToast();
     const [busy, setBusy] = useState(false);
-    return {
-        busy,
-        async share(compose) {
-            setBusy(true);
-            await nextPaint()
-                .then(compose)
-                .then(sharePdf)
-                .catch(() => toast.show({ text: t("report.failed") }));
-            setBusy(false);
-        },
-    };
+    async function share(compose: () => PrintableDocument): Promise<void> {
+        setBusy(true);
+        await nextPaint()
+            .then(compose)
+            .then(sharePdf)
+            .catch((error: unknown) => showFailure(t("failure.noPdf"), failureOf(error), () => share(compose)));
+        setBusy(false);
+    }
+    return { busy, share };
 }

@@ -3,12 +3,13 @@ import { useMemo } from "react";
 import { useLocale } from "./locale";
 import { useNames } from "./names";
 import { useLedgerDispatch } from "./store";
+import { useFailureToast } from "./useFailureToast";
 import { useToast } from "@/components/ui/Toast";
 
 interface Writer {
     /** Says what was done, with Undo where it can be taken back. */
     announce(text: string, outcome: UndoableOutcome): void;
-    /** For a write that has no form. A refusal goes to the snackbar, with a retry if the storage failed. */
+    /** For a write that has no form. A refusal goes to the snackbar, with a way on if the storage failed. */
     run(write: Thunk<UndoableOutcome>, doneText?: string): Promise<void>;
 }
 
@@ -17,6 +18,7 @@ export function useWrite(): Writer {
     const dispatch = useLedgerDispatch();
     const names = useNames();
     const toast = useToast();
+    const showFailure = useFailureToast();
     return useMemo(() => {
         const announce: Writer["announce"] = (text, outcome) => {
             // A second tap writes nothing, and must not replace the first one's Undo.
@@ -26,12 +28,12 @@ export function useWrite(): Writer {
         };
         const run: Writer["run"] = async (write, doneText) => {
             const outcome = await dispatch(write);
-            if (!outcome.ok) {
-                const retry = { label: t("common.retry"), run: () => run(write, doneText) };
-                const action = outcome.refusal.code === "storageFailed" ? retry : undefined;
-                toast.show({ text: names.refusal(outcome.refusal), action });
-            } else if (doneText) announce(doneText, outcome);
+            if (outcome.ok) {
+                if (doneText) announce(doneText, outcome);
+            } else if (outcome.refusal.code === "storageFailed") {
+                showFailure(t("failure.notSaved"), outcome.refusal, () => run(write, doneText));
+            } else toast.show({ text: names.refusal(outcome.refusal) });
         };
         return { announce, run };
-    }, [t, dispatch, names, toast]);
+    }, [t, dispatch, names, toast, showFailure]);
 }

@@ -22,7 +22,7 @@ import { RootStack } from "@/navigation/RootStack";
 import { LockGate } from "@/screens/lock/LockGate";
 import { CrashGuard } from "@/screens/recovery/CrashGuard";
 import { RecoveryScreen } from "@/screens/recovery/RecoveryScreen";
-import { type Launch, launch, launchFromBackup, regionCurrency } from "./launch";
+import { type Launch, launch, regionCurrency } from "./launch";
 import { Presentation } from "./Presentation";
 import { Reminders } from "./Reminders";
 
@@ -57,7 +57,7 @@ export function App(): ReactElement | null {
     useEffect(() => {
         if (launched) return;
         sweepCache();
-        void launch().then(setLaunched);
+        void launch(setLaunched);
     }, [launched]);
 
     const ready = launched !== null && (fontsLoaded || fontError !== null);
@@ -76,11 +76,7 @@ export function App(): ReactElement | null {
                         </Provider>
                     ) : (
                         <Presentation {...defaultSettings(regionCurrency())}>
-                            <RecoveryScreen
-                                problem={launched.problem}
-                                onRetry={() => retryOpening(() => setLaunched(null))}
-                                restore={(backup, options) => launchFromBackup(backup, options, setLaunched)}
-                            />
+                            <RecoveryScreen {...launched} onRetry={() => retryOpening(() => setLaunched(null))} />
                         </Presentation>
                     )}
                 </KeyboardProvider>

@@ -1,49 +1,41 @@
-import { type Backup, type Currency, type Outcome, refuse } from "@splitter/ledger";
+import type { Currency } from "@splitter/ledger";
 import { deviceCurrency } from "@splitter/locale";
-import { createLedgerStore, type LedgerStore, openLedger, restoreBackup, type RestoreOptions } from "@splitter/state";
-import { failureOf, NewerDatabaseError, openRepository, type SqlDriver } from "@splitter/storage";
+import { createLedgerStore, type LedgerStore, openLedger, restoreBackup } from "@splitter/state";
+import { createLedgerDatabase, failureOf, NewerDatabaseError } from "@splitter/storage";
 import { getLocales } from "expo-localization";
-import { openDatabase, setDatabaseAside } from "@/device/database";
+import { claimDatabase, databaseFiles } from "@/device/database";
 import { newId } from "@/device/identity";
 import { OpenElsewhereError } from "@/device/sqliteDriver";
-import type { LaunchProblem } from "@/screens/recovery/RecoveryScreen";
+import type { Restore } from "@/screens/backup/RestoreSection";
+import type { FailedLaunch, LaunchProblem } from "@/screens/recovery/RecoveryScreen";
 
-export type Launch = { store: LedgerStore; close(): Promise<void> } | { problem: LaunchProblem };
+export type Launch = { store: LedgerStore } | FailedLaunch;
 
 export const regionCurrency = (): Currency => deviceCurrency(getLocales()[0]);
 
-/** A database that cannot be opened is closed again and left exactly as it is. */
-export async function launch(): Promise<Launch> {
-    let driver: SqlDriver | undefined;
-    const close = async (): Promise<void> => driver?.close().catch(() => undefined);
-    try {
-        driver = await openDatabase();
-        const repository = await openRepository(driver);
-        const store = createLedgerStore({ repository, newId, now: () => new Date().toISOString() });
-        await store.dispatch(openLedger(regionCurrency()));
-        return { store, close };
-    } catch (error) {
-        await close();
-        if (error instanceof OpenElsewhereError) return { problem: "elsewhere" };
-        return { problem: error instanceof NewerDatabaseError ? "newer" : "unreadable" };
-    }
+function problemOf(error: unknown): LaunchProblem {
+    if (error instanceof OpenElsewhereError) return "elsewhere";
+    return error instanceof NewerDatabaseError ? "newer" : "unreadable";
 }
 
-/** Sets the unusable database aside, and restores into a new one. */
-export async function launchFromBackup(
-    backup: Backup,
-    options: RestoreOptions,
-    onLaunched: (launched: Launch) => void
-): Promise<Outcome> {
+/** A database that cannot be opened is left exactly as it is. If a restore rescues it, `onLaunch` hears again. */
+export async function launch(onLaunch: (launched: Launch) => void): Promise<void> {
+    const { repository, open, close } = createLedgerDatabase(databaseFiles);
+    const store = createLedgerStore({ repository, newId, now: () => new Date().toISOString() });
+    let wasLocked = false;
+    const restore: Restore = async (backup, options) => {
+        const outcome = await store.dispatch(restoreBackup(backup, { ...options, wasLocked }));
+        if (outcome.ok) onLaunch({ store });
+        return outcome;
+    };
     try {
-        setDatabaseAside();
+        await claimDatabase();
+        await open();
+        wasLocked = (await repository.readSettings())?.faceLock ?? false;
+        await store.dispatch(openLedger(regionCurrency()));
+        onLaunch({ store });
     } catch (error) {
-        return refuse(failureOf(error));
+        await close();
+        onLaunch({ problem: problemOf(error), failure: failureOf(error), restore });
     }
-    const launched = await launch();
-    if ("problem" in launched) return refuse(failureOf(launched.problem));
-    const outcome = await launched.store.dispatch(restoreBackup(backup, options));
-    if (outcome.ok) onLaunched(launched);
-    else await launched.close();
-    return outcome;
 }

@@ -1,5 +1,5 @@
 import fs from "node:fs";
-import { dirname, join } from "node:path";
+import { basename, join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 import { phone } from "./phone";
 
@@ -13,6 +13,9 @@ class Entry {
     get uri() {
         return pathToFileURL(this.path).href;
     }
+    get name() {
+        return basename(this.path);
+    }
     get exists() {
         return fs.existsSync(this.path);
     }
@@ -24,6 +27,9 @@ class Entry {
 export class Directory extends Entry {
     create({ idempotent = false } = {}) {
         if (!idempotent || !this.exists) fs.mkdirSync(this.path);
+    }
+    list() {
+        return fs.readdirSync(this.path).map((name) => new Entry(this, name));
     }
 }
 
@@ -44,15 +50,19 @@ export class File extends Entry {
         fs.linkSync(this.path, target.path);
         this.delete();
     }
-    rename(name) {
-        fs.renameSync(this.path, join(dirname(this.path), name));
-    }
+}
+
+function appFolder(name) {
+    fs.mkdirSync(join(phone.root, name), { recursive: true });
+    return new Directory(pathToFileURL(join(phone.root, name)).href);
 }
 
 export const Paths = {
     get cache() {
-        fs.mkdirSync(join(phone.root, "cache"), { recursive: true });
-        return new Directory(pathToFileURL(join(phone.root, "cache")).href);
+        return appFolder("cache");
+    },
+    get document() {
+        return appFolder("documents");
     },
 };
 

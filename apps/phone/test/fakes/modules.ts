@@ -1,4 +1,4 @@
-import { mkdirSync } from "node:fs";
+import { existsSync, mkdirSync, rmSync } from "node:fs";
 import { basename, join } from "node:path";
 import { openNodeDriver, withFaults } from "@splitter/storage/testing";
 import { Platform } from "react-native";
@@ -6,6 +6,19 @@ import { cachedFile, File } from "./fileSystem";
 import { phone } from "./phone";
 
 // The smaller Expo modules. Each fails in the ways that its native code does.
+
+function statementOf(driver, sql) {
+    let rows;
+    return {
+        async executeAsync(parameters) {
+            rows = await driver.query(sql, parameters);
+            return { getAllAsync: async () => rows };
+        },
+        async finalizeAsync() {
+            if (!rows) throw new Error("Error finalizing statement");
+        },
+    };
+}
 
 export const sqlite = {
     get defaultDatabaseDirectory() {
@@ -15,7 +28,19 @@ export const sqlite = {
         mkdirSync(sqlite.defaultDatabaseDirectory, { recursive: true });
         const driver = withFaults(openNodeDriver(join(sqlite.defaultDatabaseDirectory, name)));
         phone.drivers.push(driver);
-        return { getAllAsync: driver.query, isInTransactionAsync: driver.inTransaction, closeAsync: driver.close };
+        phone.openDatabases.add(name);
+        return {
+            prepareAsync: async (sql) => statementOf(driver, sql),
+            isInTransactionAsync: driver.inTransaction,
+            closeAsync: () => driver.close().then(() => phone.openDatabases.delete(name)),
+        };
+    },
+    async deleteDatabaseAsync(name) {
+        const path = join(sqlite.defaultDatabaseDirectory, name);
+        if (phone.openDatabases.has(name))
+            throw new Error(`Unable to delete database '${path}' that is currently open.`);
+        if (!existsSync(path)) throw new Error(`Database '${path}' not found`);
+        rmSync(path);
     },
 };
 

@@ -26,6 +26,7 @@ function newPhone() {
         pickedText: null,
         excludedFromCloud: [],
         drivers: [],
+        openDatabases: new Set(),
     };
 }
 

@@ -18,7 +18,7 @@ export interface RowPlace {
 
 /** Why a file is not a valid backup. */
 export type BackupFault =
-    | { code: "tooLarge" | "tooDeep" | "notUtf8" | "notJson" | "noFormat" | "unknownFormat" }
+    | { code: "tooLarge" | "tooDeep" | "notText" | "notUtf8" | "notJson" | "noFormat" | "unknownFormat" }
     | { code: "missingTable"; table: BackupTable }
     | ({ code: "repeatedId" } & RowPlace)
     | ({ code: "orphan"; field: string } & RowPlace)

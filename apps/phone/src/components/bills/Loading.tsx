@@ -7,13 +7,17 @@ import {
     selectHouseholdIds,
     type Thunk,
 } from "@splitter/state";
-import type { Bill } from "@splitter/ledger";
+import type { Bill, StorageFailure } from "@splitter/ledger";
+import { failureOf } from "@splitter/storage";
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
+import { FailureDetail } from "@/components/form/FailureNotice";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { ScrollPage } from "@/components/ui/layout";
 import { useLocale } from "@/hooks/locale";
 import { useLedger, useLedgerDispatch } from "@/hooks/store";
+import { useOpenRestore } from "@/hooks/useOpenRestore";
 import { useColors } from "@/theme";
 import { Screen } from "@/components/ui/Screen";
 
@@ -33,16 +37,17 @@ export function NotFound(): ReactElement {
     );
 }
 
-/** Runs the read while it is mounted, and offers another try if it fails. */
+/** Runs the read while it is mounted, and says why if it fails. */
 function Reading({ read, onDone }: { read: Thunk<void>; onDone?: () => void }): ReactElement {
     const { t } = useLocale();
     const colors = useColors();
     const dispatch = useLedgerDispatch();
-    const [failed, setFailed] = useState(false);
+    const openRestore = useOpenRestore();
+    const [failure, setFailure] = useState<StorageFailure>();
     useEffect(() => {
-        if (!failed) dispatch(read).then(onDone, () => setFailed(true));
-    }, [dispatch, read, onDone, failed]);
-    if (!failed)
+        if (!failure) dispatch(read).then(onDone, (error: unknown) => setFailure(failureOf(error)));
+    }, [dispatch, read, onDone, failure]);
+    if (!failure)
         return (
             <ActivityIndicator
                 size="large"
@@ -52,9 +57,15 @@ function Reading({ read, onDone }: { read: Thunk<void>; onDone?: () => void }): 
             />
         );
     return (
-        <EmptyState icon="alert-circle-outline" title={t("common.readFailed")}>
-            <Button look="tonal" label={t("common.retry")} onPress={() => setFailed(false)} />
-        </EmptyState>
+        <ScrollPage>
+            <EmptyState icon="alert-circle-outline" title={t("common.readFailed")} text={t(`failure.${failure.cause}`)}>
+                {failure.cause === "damaged" && (
+                    <Button look="filled" label={t("failure.goToRestore")} onPress={openRestore} />
+                )}
+                <Button look="tonal" label={t("common.retry")} onPress={() => setFailure(undefined)} />
+                <FailureDetail failure={failure} />
+            </EmptyState>
+        </ScrollPage>
     );
 }
 

@@ -1,29 +1,18 @@
-import { backedUpAt } from "@splitter/ledger";
-import { localDay } from "@splitter/locale";
-import {
-    changeSettings,
-    countBills,
-    exportBackup,
-    restoreBackup,
-    selectHouseholds,
-    selectMembers,
-    selectSettings,
-} from "@splitter/state";
+import { countBills, restoreBackup, selectHouseholds, selectMembers, selectSettings } from "@splitter/state";
 import type { BillCount } from "@splitter/storage";
 import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { layout, ScrollPage } from "@/components/ui/layout";
-import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 import { useLedger, useLedgerDispatch } from "@/hooks/store";
 import { useToast } from "@/components/ui/Toast";
 import { Screen } from "@/components/ui/Screen";
-import { shareBackup } from "@/device/files";
 import type { ScreenProps } from "@/navigation/routes";
 import { describeLastBackup } from "./lastBackup";
 import { type Restore, RestoreSection } from "./RestoreSection";
+import { useBackupMaking } from "./useBackupMaking";
 
 export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactElement {
     const locale = useLocale();
@@ -34,23 +23,11 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactElemen
     const households = useLedger(selectHouseholds).length;
     const members = useLedger(selectMembers).length;
     const [stored, setStored] = useState<BillCount>();
-    const [status, setStatus] = useState<"idle" | "busy" | "failed">("idle");
+    const { busy, create, notice } = useBackupMaking();
     useEffect(() => {
         // Without the count, the table shows dashes for this device.
         dispatch(countBills({})).then(setStored, () => undefined);
     }, [dispatch]);
-
-    async function create(): Promise<void> {
-        setStatus("busy");
-        try {
-            const { createdAt, text } = await dispatch(exportBackup());
-            await shareBackup(`bill-splitter-backup-${localDay(new Date(createdAt))}.json`, text);
-            await dispatch(changeSettings(backedUpAt(createdAt)));
-            setStatus("idle");
-        } catch {
-            setStatus("failed");
-        }
-    }
 
     const restore: Restore = async (backup, options) => {
         const outcome = await dispatch(restoreBackup(backup, options));
@@ -60,7 +37,6 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactElemen
         return outcome;
     };
 
-    const busy = status === "busy";
     return (
         <Screen title={t("backup.title")}>
             <ScrollPage>
@@ -74,7 +50,7 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactElemen
                         busy={busy}
                         onPress={create}
                     />
-                    {status === "failed" && <Notice kind="error" text={t("backup.createFailed")} />}
+                    {notice}
                 </View>
                 <RestoreSection
                     restore={restore}

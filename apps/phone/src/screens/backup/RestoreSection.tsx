@@ -1,8 +1,10 @@
-import { type Backup, type BackupReading, type Outcome, readBackup } from "@splitter/ledger";
-import { describeFault, describeRefusal } from "@splitter/locale";
-import type { RestoreOptions } from "@splitter/state";
+import { type Backup, type BackupReading, readBackup, type StorageFailure } from "@splitter/ledger";
+import { describeFault } from "@splitter/locale";
+import type { RestoreOptions, RestoreOutcome } from "@splitter/state";
+import { failureOf } from "@splitter/storage";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { FailureNotice } from "@/components/form/FailureNotice";
 import { Button } from "@/components/ui/Button";
 import { layout, Section } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
@@ -13,9 +15,10 @@ import { nextPaint } from "@/device/nextPaint";
 import { Dialog } from "@/components/ui/Dialog";
 import { pickTextFile } from "@/device/files";
 import { checkOwner, hasBiometrics } from "@/device/ownerCheck";
-import { type Contents, contentsOf, ContentsTable } from "./ContentsTable";
+import { BackupPreview } from "./BackupPreview";
+import type { Contents } from "./ContentsTable";
 
-export type Restore = (backup: Backup, options: RestoreOptions) => Promise<Outcome>;
+export type Restore = (backup: Backup, options: RestoreOptions) => Promise<RestoreOutcome>;
 
 interface Props {
     restore: Restore;
@@ -30,12 +33,17 @@ export function RestoreSection({ restore, device, backUpFirst }: Props): ReactEl
     const [reading, setReading] = useState<BackupReading | null>(null);
     const [checking, setChecking] = useState(false);
     const [progress, setProgress] = useState<number | null>(null);
-    const [failure, setFailure] = useState("");
+    const [failure, setFailure] = useState<{ text: string; failure: StorageFailure } | null>(null);
+
+    function fail(text: string, { cause, ...rest }: StorageFailure): void {
+        // A damaged database never stops a restore, so that is never the cause to give.
+        setFailure({ text, failure: { ...rest, cause: cause === "full" ? cause : "unexpected" } });
+    }
 
     async function pick(): Promise<void> {
-        setFailure("");
+        setFailure(null);
         setReading(null);
-        const file = await pickTextFile().catch(() => setFailure(t("backup.pickFailed")));
+        const file = await pickTextFile().catch((error: unknown) => fail(t("backup.pickFailed"), failureOf(error)));
         if (file === "tooLarge") setReading({ ok: false, fault: { code: "tooLarge" } });
         if (typeof file !== "object") return;
         setChecking(true);
@@ -44,14 +52,15 @@ export function RestoreSection({ restore, device, backUpFirst }: Props): ReactEl
         setChecking(false);
     }
 
+    const confirmLock = async (): Promise<boolean> =>
+        (await hasBiometrics()) && (await checkOwner(locale)) === "passed";
+
     async function replace(backup: Backup): Promise<void> {
-        setFailure("");
+        setFailure(null);
         setProgress(0);
-        const confirmLock = async (): Promise<boolean> =>
-            (await hasBiometrics()) && (await checkOwner(locale)) === "passed";
         const outcome = await restore(backup, { confirmLock, onProgress: setProgress });
         setProgress(null);
-        if (!outcome.ok) setFailure(describeRefusal(outcome.refusal, locale));
+        if (!outcome.ok) fail(t("backup.restoreFailed"), outcome.refusal);
     }
 
     return (
@@ -59,10 +68,7 @@ export function RestoreSection({ restore, device, backUpFirst }: Props): ReactEl
             <View style={layout.block}>
                 {reading?.ok ? (
                     <>
-                        <Text variant="title">
-                            {t("backup.made", { time: locale.instant(reading.backup.createdAt) })}
-                        </Text>
-                        <ContentsTable file={contentsOf(reading.backup.snapshot)} device={device} />
+                        <BackupPreview backup={reading.backup} device={device} />
                         <Notice kind="caution" text={t("backup.warning")} />
                         {backUpFirst}
                         <Button
@@ -88,7 +94,7 @@ export function RestoreSection({ restore, device, backUpFirst }: Props): ReactEl
                 {reading?.ok === false && (
                     <Notice kind="error" text={t("backup.invalid")} cause={describeFault(reading.fault, locale)} />
                 )}
-                {failure ? <Notice kind="error" text={failure} /> : null}
+                {failure && <FailureNotice {...failure} />}
             </View>
             {progress !== null && (
                 <Dialog title={t("backup.restoring")} onDismiss={() => undefined} actions={null}>

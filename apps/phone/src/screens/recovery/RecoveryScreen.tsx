@@ -1,5 +1,7 @@
+import type { StorageFailure } from "@splitter/ledger";
 import type { ReactElement } from "react";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { FailureDetail } from "@/components/form/FailureNotice";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { layout, ScrollPage } from "@/components/ui/layout";
@@ -9,14 +11,19 @@ import { type Restore, RestoreSection } from "@/screens/backup/RestoreSection";
 
 export type LaunchProblem = "unreadable" | "newer" | "elsewhere";
 
-interface Props {
+export interface FailedLaunch {
     problem: LaunchProblem;
-    onRetry: () => void;
+    failure: StorageFailure;
     restore: Restore;
 }
 
-export function RecoveryScreen({ problem, onRetry, restore }: Props): ReactElement {
+interface Props extends FailedLaunch {
+    onRetry: () => void;
+}
+
+export function RecoveryScreen({ problem, failure, onRetry, restore }: Props): ReactElement {
     const { t } = useLocale();
+    const advice = t(`recovery.${problem}.text`);
     return (
         <OverlayHost>
             <SafeAreaView style={layout.fill}>
@@ -24,9 +31,10 @@ export function RecoveryScreen({ problem, onRetry, restore }: Props): ReactEleme
                     <EmptyState
                         icon="database-alert-outline"
                         title={t(`recovery.${problem}.title`)}
-                        text={t(`recovery.${problem}.text`)}
+                        text={failure.cause === "unexpected" ? advice : t(`recovery.${failure.cause}`)}
                     >
                         <Button look="filled" label={t("common.retry")} onPress={onRetry} />
+                        {problem === "unreadable" && <FailureDetail failure={failure} />}
                     </EmptyState>
                     {problem !== "elsewhere" && <RestoreSection restore={restore} />}
                 </ScrollPage>
