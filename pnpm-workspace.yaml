@@ -23,4 +23,7 @@ ignoredBuiltDependencies:
 overrides:
     # Version 2 needs Node 22.
     sax: ^1.4.1
+patchedDependencies:
+    # In a browser, a write that runs out of quota must fail inside SQLite, or it can still commit later.
+    expo-sqlite: patches/expo-sqlite.patch
 updateNotifier: false
