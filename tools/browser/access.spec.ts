@@ -77,8 +77,6 @@ test("the snackbar keeps clear of the add button, and its action is large enough
     await keeper.tap(/^Electricity.*\$/);
     await keeper.tap("Delete bill");
     await keeper.tap("Delete");
-    // Hovering waits until the snackbar has finished growing.
-    await keeper.control("Undo").hover();
     const snackbar = await page.getByRole("status").filter({ hasText: "Undo" }).boundingBox();
     expect(snackbar.y + snackbar.height).toBeLessThan((await keeper.control("Add bill").boundingBox()).y);
     expect(await page.evaluate(layoutFaults)).toEqual([]);

@@ -97,6 +97,9 @@ function themeOf(base: MD3Theme, palette: typeof LIGHT): AppTheme {
 export const lightTheme = themeOf(MD3LightTheme, LIGHT);
 export const darkTheme = themeOf(MD3DarkTheme, DARK);
 
+/** For a part of Paper that shows a result, which should not wait for a fade. */
+export const UNANIMATED = { animation: { scale: 0 } };
+
 export const ColorsContext = createContext(lightTheme.colors);
 
 export const useColors = (): AppTheme["colors"] => use(ColorsContext);

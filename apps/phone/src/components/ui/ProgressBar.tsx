@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { ProgressBar as PaperProgressBar } from "react-native-paper";
-import { useColors } from "@/theme";
+import { UNANIMATED, useColors } from "@/theme";
 
 interface Props {
     label: string;
@@ -18,6 +18,7 @@ export function ProgressBar({ label, fraction, color }: Props): ReactElement {
             <PaperProgressBar
                 progress={fraction}
                 color={color}
+                theme={UNANIMATED}
                 aria-label={label}
                 aria-busy={false}
                 aria-valuemin={0}

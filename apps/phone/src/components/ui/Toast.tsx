@@ -14,7 +14,7 @@ import {
 import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { useLocale } from "@/hooks/locale";
-import { TOUCH_TARGET } from "@/theme";
+import { TOUCH_TARGET, UNANIMATED } from "@/theme";
 
 const SHOWN_MS = { plain: 4000, withAction: 10_000 };
 
@@ -59,6 +59,8 @@ function ShownMessage({ message, lift, onDone }: ShownProps): ReactElement {
         <Snackbar
             visible
             role="status"
+            theme={UNANIMATED}
+            elevation={0}
             duration={action ? SHOWN_MS.withAction : SHOWN_MS.plain}
             action={action && { label: action.label, onPress: () => action.run(), contentStyle: styles.action }}
             onDismiss={onDone}
