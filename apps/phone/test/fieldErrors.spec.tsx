@@ -49,6 +49,15 @@ test("a conflict shows at once, and goes whichever field mends it", async () => 
     expect(errors()).toEqual(["Enter a number, using digits only"]);
 });
 
+test("an error from saving an untouched form goes when another field mends it", async () => {
+    await openHousehold();
+    await tap("Add bill");
+    await save();
+    expect(errors()).toEqual(["This is required", "Enter both readings, or neither"]);
+    await fill({ "Previous reading": "" });
+    expect(errors()).toEqual(["This is required"]);
+});
+
 test("a key redraws no field of another section, even when it changes an error", async () => {
     await openHousehold();
     await tap("Add bill");

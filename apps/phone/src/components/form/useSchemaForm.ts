@@ -12,7 +12,7 @@ function errorsByField(schema: z.ZodType, values: FieldValues): Record<string, s
     return errors;
 }
 
-/** Every field's error is always up to date, whichever field caused it. `Field` decides when to show it. */
+/** Every field's error is kept up to date, whichever field caused it. `Field` decides when to show it. */
 export function useSchemaForm<Values extends FieldValues, Parsed>(
     schema: z.ZodType<Parsed, Values>,
     defaultValues: NoInfer<Values>
@@ -21,18 +21,19 @@ export function useSchemaForm<Values extends FieldValues, Parsed>(
         defaultValues: defaultValues as DefaultValues<Values>,
         resolver: zodResolver(schema, undefined, { mode: "sync" }),
     });
-    const lastErrors = useRef<Record<string, string>>({});
+    const lastErrors = useRef<Record<string, string> | null>(null);
     useEffect(() => {
         // `mode: "onChange"` would update only the field typed in, and a bare `trigger()` would redraw them all.
         function updateChangedErrors(): void {
-            const [before, now] = [lastErrors.current, errorsByField(schema, form.getValues())];
+            const [before, now] = [lastErrors.current ?? {}, errorsByField(schema, form.getValues())];
             lastErrors.current = now;
             for (const name of Object.keys({ ...before, ...now })) {
                 if (before[name] !== now[name]) void form.trigger(name as FieldPath<Values>);
             }
         }
-        updateChangedErrors();
-        return form.subscribe({ formState: { values: true }, callback: updateChangedErrors });
+        // A form that has only just opened shows no errors, so it need not wait for a check.
+        if (lastErrors.current) updateChangedErrors();
+        return form.subscribe({ formState: { values: true, isSubmitted: true }, callback: updateChangedErrors });
     }, [form, schema]);
     return form;
 }

@@ -117,11 +117,10 @@ function split(readers: Readers): Section<"splitMethod" | "parts"> {
     }));
 }
 
-/** Each section is checked whatever is wrong in the others. */
+/** Each section is checked whatever is wrong in the others. They are built at first use, so the form opens sooner. */
 export function billFormSchema(readers: Readers, locale: Locale): z.ZodType<BillInput, BillValues> {
-    const bill: z.ZodType<BillInput> = basics(readers, locale)
-        .and(period(readers, locale))
-        .and(readings(readers, locale))
-        .and(split(readers));
+    const bill: z.ZodType<BillInput> = z.lazy(() =>
+        basics(readers, locale).and(period(readers, locale)).and(readings(readers, locale)).and(split(readers))
+    );
     return bill as z.ZodType<BillInput, BillValues>;
 }
