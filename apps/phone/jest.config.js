@@ -16,6 +16,7 @@ const UNCOMPILED = [
     "internmap",
     "i18next",
     "@hookform",
+    "@exodus",
     "country-to-currency",
 ];
 

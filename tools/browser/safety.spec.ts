@@ -55,7 +55,7 @@ test("restoring 12,000 bills shows progress, and closing the page half-way chang
 
 test("a 200 MB file is refused unread", async ({ keeper, page }) => {
     await page.addInitScript(() => {
-        Blob.prototype.text = FileReader.prototype.readAsDataURL = () => console.error("The file was read");
+        Blob.prototype.arrayBuffer = FileReader.prototype.readAsDataURL = () => console.error("The file was read");
     });
     await page.goto("/settings/backup");
     const path = test.info().outputPath("huge.json");

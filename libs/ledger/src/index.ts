@@ -18,6 +18,7 @@ export * from "./changes/log";
 export * from "./changes/undo";
 export * from "./core/arithmetic";
 export * from "./records/fields";
+export * from "./core/decodeText";
 export * from "./core/limits";
 export * from "./core/lists";
 export * from "./core/outcome";

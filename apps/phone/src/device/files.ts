@@ -42,7 +42,7 @@ export function sharePdf({ fileName, html }: PrintableDocument): Promise<void> {
 export function pickTextFile(): Promise<PickedFile> {
     return pickWith(({ uri }) => {
         const copy = new File(uri);
-        return { size: copy.size, text: () => copy.text(), release: () => copy.delete() };
+        return { size: copy.size, bytes: () => copy.bytes(), release: () => copy.delete() };
     });
 }
 

@@ -30,7 +30,11 @@ export async function sharePdf({ fileName, html }: PrintableDocument): Promise<v
 export function pickTextFile(): Promise<PickedFile> {
     return pickWith(({ file, uri }) => {
         if (!file) throw new Error("The picker gave no file");
-        return { size: file.size, text: () => file.text(), release: () => URL.revokeObjectURL(uri) };
+        return {
+            size: file.size,
+            bytes: async () => new Uint8Array(await file.arrayBuffer()),
+            release: () => URL.revokeObjectURL(uri),
+        };
     });
 }
 

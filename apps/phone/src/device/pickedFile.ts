@@ -1,11 +1,12 @@
-import { LIMITS } from "@splitter/ledger";
+import { decodeText, LIMITS } from "@splitter/ledger";
 import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
 
 export type PickedFile = { text: string } | "tooLarge" | "cancelled";
 
 export interface OpenedAsset {
     size: number;
-    text(): Promise<string>;
+    /** Not its text, which iOS refuses to give for a file such as a photo. */
+    bytes(): Promise<Uint8Array>;
     release(): void;
 }
 
@@ -15,7 +16,7 @@ export async function pickWith(open: (asset: DocumentPickerAsset) => OpenedAsset
     if (!assets?.[0]) return "cancelled";
     const file = open(assets[0]);
     try {
-        return file.size > LIMITS.backupBytes ? "tooLarge" : { text: await file.text() };
+        return file.size > LIMITS.backupBytes ? "tooLarge" : { text: decodeText(await file.bytes()) };
     } finally {
         file.release();
     }

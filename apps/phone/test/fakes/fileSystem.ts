@@ -46,6 +46,9 @@ export class File extends Entry {
     async text() {
         return fs.readFileSync(this.path, "utf8");
     }
+    async bytes() {
+        return new Uint8Array(fs.readFileSync(this.path));
+    }
     async move(target) {
         fs.linkSync(this.path, target.path);
         this.delete();

@@ -30,9 +30,6 @@ function nestsTooMuch(text: string): boolean {
     return false;
 }
 
-/** In any encoding: read as UTF-8, a UTF-16 file has an unreadable byte-order mark, and a NUL beside each letter. */
-const opensLikeJson = (text: string): boolean => /^[\s\ufffd]*\{/.test(text.slice(0, 1000).replaceAll("\0", ""));
-
 function parseJson(text: string): unknown {
     try {
         // JSON's own white space does not include a byte-order mark; trim's does.
@@ -45,7 +42,7 @@ function parseJson(text: string): unknown {
 export function parseFile(text: string): Record<string, unknown> {
     if (text.length > LIMITS.backupBytes) throw new InvalidBackup({ code: "tooLarge" });
     // The app never stores U+FFFD, so it can only stand for bytes that were not UTF-8.
-    if (text.includes("\ufffd")) throw new InvalidBackup({ code: opensLikeJson(text) ? "notUtf8" : "notText" });
+    if (text.includes("\ufffd")) throw new InvalidBackup({ code: /^\s*\{/.test(text) ? "notUtf8" : "notText" });
     if (nestsTooMuch(text)) throw new InvalidBackup({ code: "tooDeep" });
     const file = parseJson(text);
     if (typeof file !== "object" || file === null || !("format" in file)) throw new InvalidBackup({ code: "noFormat" });
