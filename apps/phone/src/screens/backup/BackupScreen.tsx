@@ -24,6 +24,8 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactElemen
     const members = useLedger(selectMembers).length;
     const [stored, setStored] = useState<BillCount>();
     const { busy, create, notice } = useBackupMaking();
+    // Its own, so that a failure shows beside the button that was tapped.
+    const first = useBackupMaking();
     useEffect(() => {
         // Without the count, the table shows dashes for this device.
         dispatch(countBills({})).then(setStored, () => undefined);
@@ -57,7 +59,15 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactElemen
                     device={stored && { households, members, ...stored }}
                     backUpFirst={
                         households > 0 && (
-                            <Button look="tonal" label={t("backup.backUpFirst")} busy={busy} onPress={create} />
+                            <>
+                                <Button
+                                    look="tonal"
+                                    label={t("backup.backUpFirst")}
+                                    busy={first.busy}
+                                    onPress={first.create}
+                                />
+                                {first.notice}
+                            </>
                         )
                     }
                 />

@@ -15,6 +15,7 @@ import { useLedger, useLedgerDispatch } from "@/hooks/store";
 import { useColors } from "@/theme";
 import { IconBadge } from "@/components/bills/Badges";
 import { ChangeLines } from "@/components/bills/ChangeLines";
+import { useFailureToast } from "@/hooks/useFailureToast";
 import { useOpenBill } from "@/hooks/useOpenBill";
 import { useQuestions } from "@/components/ui/Questions";
 import { useToast } from "@/components/ui/Toast";
@@ -35,6 +36,7 @@ function ChangeRow({ item: { change, canUndo, billId } }: { item: Item }): React
     const dispatch = useLedgerDispatch();
     const names = useNames();
     const openBill = useOpenBill();
+    const showFailure = useFailureToast();
     const toast = useToast();
     const { ask, confirm } = useQuestions();
     const { run } = useWrite();
@@ -44,6 +46,7 @@ function ChangeRow({ item: { change, canUndo, billId } }: { item: Item }): React
     async function undo(): Promise<void> {
         const outcome = await dispatch(undoChange(change));
         if (outcome.ok) toast.show({ text: t("common.undone") });
+        else if (outcome.refusal.code === "storageFailed") showFailure(t("failure.notSaved"), outcome.refusal, undo);
         else
             await ask({
                 title: t("change.cannot"),
