@@ -15,6 +15,15 @@ for (const name of [
 delete Intl.NumberFormat.prototype.formatToParts;
 for (const name of ["toSorted", "toReversed", "toSpliced"]) delete Array.prototype[name];
 
+// Seeing Node's Buffer, it would take Expo's TextDecoder for Node's.
+jest.mock("../../../libs/ledger/src/core/decodeText", () => {
+    const { Buffer } = globalThis;
+    globalThis.Buffer = undefined;
+    const actual = jest.requireActual("../../../libs/ledger/src/core/decodeText");
+    globalThis.Buffer = Buffer;
+    return actual;
+});
+
 jest.mock("expo-sqlite", () => require("./fakes/modules").sqlite);
 jest.mock("expo-local-authentication", () => require("./fakes/modules").authentication);
 jest.mock("expo-screen-capture", () => require("./fakes/modules").screenCapture);
