@@ -54,6 +54,7 @@ function editLines(
         dueDate: locale.day,
         paidOn: locale.day,
         readings,
+        statedUse: (use, { categoryId = step.categoryId }) => locale.quantity(use, units[categoryId]),
         splitMethod: (method) => t(`split.${method}`),
         note: (note) => `“${note}”`,
     };

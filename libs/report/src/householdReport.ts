@@ -13,7 +13,7 @@ import {
     spendingOf,
     statusOf,
     sumOf,
-    totalUse,
+    billUse,
 } from "@splitter/ledger";
 import { DASH, describeReadings, describeShareStatus, joinFacts, type Locale } from "@splitter/locale";
 import { type Markup, markup } from "./markup";
@@ -82,12 +82,13 @@ function billRows(bill: Bill, source: ReportSource, locale: Locale): Markup {
     const { t } = locale;
     const { readings, dueDate, amountMinor } = bill;
     const category = findById(source.categories, bill.categoryId);
+    const use = billUse(bill);
     const metered =
-        readings &&
+        use !== null &&
         joinFacts(
-            describeReadings(readings, locale),
-            locale.quantity(totalUse(readings), category?.unit),
-            readings.estimated && t("readings.estimated")
+            readings && describeReadings(readings, locale),
+            locale.quantity(use, category?.unit),
+            readings?.estimated && t("readings.estimated")
         );
     const facts = joinFacts(dueDate && t("bill.dueOn", { day: locale.day(dueDate) }), metered);
     const title = [joinFacts(locale.categoryName(category), locale.period(bill)), remark(facts), remark(bill.note)];

@@ -7,7 +7,7 @@ import { BACKUP_FORMAT, settingsRow } from "./format";
 
 function withConsumption(bill: FlatRecord<"bills">): FlatRecord<"bills"> & { consumption: number | null } {
     const { prevReading, currReading } = bill;
-    const use = prevReading === null || currReading === null ? null : currReading - prevReading;
+    const use = prevReading === null || currReading === null ? bill.statedUse : currReading - prevReading;
     return { ...bill, consumption: use && use / 10 ** READING_DECIMALS };
 }
 

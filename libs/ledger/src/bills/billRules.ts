@@ -20,5 +20,6 @@ export function billRefusal(bill: Bill): Refusal | null {
     if (bill.shares.length === 0) return { code: "noMembers" };
     if (new Set(bill.shares.map((share) => share.memberId)).size < bill.shares.length) return { code: "memberTwice" };
     if (sumOf(bill.shares, (share) => share.shareMinor) !== bill.amountMinor) return { code: "sharesMissAmount" };
+    if (bill.readings && bill.statedUse !== null) return { code: "malformed" };
     return periodRefusal(bill) ?? readingsRefusal(bill.readings) ?? overpaidRefusal(bill, bill.shares);
 }

@@ -1,7 +1,7 @@
 import { dayCount } from "../calendar/days";
 import { scaleRounded } from "../core/arithmetic";
 import type { Bill } from "../records";
-import { totalUse } from "./readings";
+import { billUse } from "./readings";
 
 export interface Comparison {
     differenceMinor: number;
@@ -11,8 +11,8 @@ export interface Comparison {
 
 export function compareBills(older: Bill, newer: Bill): Comparison {
     const differenceMinor = newer.amountMinor - older.amountMinor;
-    const olderUse = older.readings ? totalUse(older.readings) : 0;
-    const newerUse = newer.readings ? totalUse(newer.readings) : 0;
+    const olderUse = billUse(older) ?? 0;
+    const newerUse = billUse(newer) ?? 0;
     if (olderUse === 0 || newerUse === 0) return { differenceMinor, causes: null };
 
     const overNewDays = scaleRounded(older.amountMinor, dayCount(newer), dayCount(older));

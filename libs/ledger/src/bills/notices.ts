@@ -1,6 +1,6 @@
 import { gapBetween } from "../calendar/periods";
-import type { Bill, Period, Readings } from "../records";
-import { dailyUse, openingReading } from "./readings";
+import type { Bill, Period } from "../records";
+import { dailyUse, type Metering, openingReading } from "./readings";
 import { lastReadingBy } from "./series";
 
 const RECENT_BILLS = 12;
@@ -14,9 +14,8 @@ export type Notice =
     | { code: "highAmount" | "highUse"; highest: number };
 
 /** As much of a bill as has been typed so far. */
-export interface BillDraft extends Period {
+export interface BillDraft extends Period, Metering {
     amountMinor: number | null;
-    readings: Readings | null;
 }
 
 function periodNotices(draft: Period, others: readonly Bill[], earlier: readonly Bill[]): Notice[] {
@@ -47,11 +46,11 @@ export function noticesFor(draft: BillDraft, others: readonly Bill[]): Notice[] 
         ...periodNotices(draft, others, earlier),
         ...unusual("highAmount", draft.amountMinor ?? 0, amounts),
     ];
-    if (!draft.readings) return notices;
+
     const expected = lastReadingBy(earlier, draft.periodEnd);
-    if (expected !== null && expected !== openingReading(draft.readings)) {
+    if (draft.readings && expected !== null && expected !== openingReading(draft.readings)) {
         notices.push({ code: "readingJump", expected });
     }
-    const uses = recent.map((bill) => (bill.readings ? dailyUse(bill.readings, bill) : 0));
-    return [...notices, ...unusual("highUse", dailyUse(draft.readings, draft), uses)];
+    const uses = recent.map((bill) => dailyUse(bill) ?? 0);
+    return [...notices, ...unusual("highUse", dailyUse(draft) ?? 0, uses)];
 }

@@ -18,13 +18,21 @@ export function totalUse(readings: Readings): number {
     return consumptionOf(readings) + (readings.oldMeter ? consumptionOf(readings.oldMeter) : 0);
 }
 
-export const dailyUse = (readings: Readings, period: Period): number =>
-    scaleRounded(totalUse(readings), 1, dayCount(period));
+export type Metering = Pick<Bill, "readings" | "statedUse">;
+
+/** Null when the bill says nothing of its use: a gap, not a zero. */
+export const billUse = ({ readings, statedUse }: Metering): number | null =>
+    readings ? totalUse(readings) : statedUse;
+
+export function dailyUse(bill: Metering & Period): number | null {
+    const use = billUse(bill);
+    return use && scaleRounded(use, 1, dayCount(bill));
+}
 
 /** The whole amount, fixed charges included, over the use. Null when nothing was used. */
-export function unitCost({ amountMinor, readings }: Bill): number | null {
-    const use = readings ? totalUse(readings) : 0;
-    return use === 0 ? null : scaleRounded(amountMinor, 10 ** (READING_DECIMALS + UNIT_COST_EXTRA_DECIMALS), use);
+export function unitCost(bill: Bill): number | null {
+    const use = billUse(bill) ?? 0;
+    return use === 0 ? null : scaleRounded(bill.amountMinor, 10 ** (READING_DECIMALS + UNIT_COST_EXTRA_DECIMALS), use);
 }
 
 /** The reading that should continue from the bill before. */

@@ -20,7 +20,7 @@ export function meterLogOf(series: readonly Bill[]): MeterLogLine[] {
         const before = lines.at(-1)?.bill;
         lines.push({
             bill,
-            dailyUse: readings && dailyUse(readings, bill),
+            dailyUse: dailyUse(bill),
             gapDays: before ? gapBetween(before, bill) : 0,
             jumpedFrom: readings && openingReading(readings) !== lastReading ? lastReading : null,
         });

@@ -25,6 +25,13 @@ export const moreThanDueRefusal = (amountMinor: number, dueMinor: number): Refus
 export const fitRefusal = (share: Share, payment: Payment): Refusal | null =>
     moreThanDueRefusal(payment.amountMinor, roomFor(share, payment.id));
 
+export function newPayment(
+    given: Pick<Payment, "amountMinor" | "paidOn"> & Partial<Payment>,
+    { now, newId }: Stamp
+): Payment {
+    return { id: given.id ?? newId(), note: null, transferId: null, recordedAt: now, ...given };
+}
+
 export function withPayment(bill: Bill, share: Share, payment: Payment): Bill {
     return { ...bill, shares: withItem(bill.shares, { ...share, payments: withItem(share.payments, payment) }) };
 }
@@ -41,7 +48,7 @@ export function planPayment(
     if (!share) return refuse({ code: "gone" });
     return whenValid(paymentInputSchema, input, (terms) => {
         const stored = findById(share.payments, id);
-        const payment = { id, ...terms, transferId: stored?.transferId ?? null };
+        const payment = stored ? { ...stored, ...terms } : newPayment({ id, ...terms }, stamp);
         const refusal = fitRefusal(share, payment);
         if (refusal) return refuse(refusal);
         const bills = [withPayment(bill, share, payment)];
@@ -61,13 +68,13 @@ export function planPayment(
 }
 
 /** Pays whatever is still due on the given shares. */
-export function planFullPayment(bill: Bill, shareIds: readonly string[], day: Day, { newId }: Stamp): Outcome {
+export function planFullPayment(bill: Bill, shareIds: readonly string[], day: Day, stamp: Stamp): Outcome {
     return whenValid(dayField, day, (paidOn) => {
         let paid = bill;
         for (const share of bill.shares) {
             const amountMinor = shareIds.includes(share.id) ? dueOnShare(share) : 0;
             if (amountMinor === 0) continue;
-            paid = withPayment(paid, share, { id: newId(), amountMinor, paidOn, note: null, transferId: null });
+            paid = withPayment(paid, share, newPayment({ amountMinor, paidOn }, stamp));
         }
         return accept(paid === bill ? {} : { bills: [paid] });
     });

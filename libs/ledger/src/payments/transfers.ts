@@ -5,7 +5,7 @@ import { transferAmountField, whenValid } from "../records/fields";
 import { accept, type Outcome, refuse, type Stamp } from "../core/outcome";
 import { type Bill, type PaymentInput, paymentInputSchema, type Share } from "../records";
 import { compareText } from "../core/text";
-import { moreThanDueRefusal, withPayment } from "./paymentPlans";
+import { moreThanDueRefusal, newPayment, withPayment } from "./paymentPlans";
 
 export interface OpenShare {
     bill: Bill;
@@ -45,7 +45,7 @@ export function planTransfer(
     { transferId, memberId }: { transferId: string; memberId: string },
     input: PaymentInput,
     unpaidBills: readonly Bill[],
-    { newId }: Stamp
+    stamp: Stamp
 ): Outcome {
     return whenValid(transferInputSchema, input, (terms) => {
         const open = openSharesOf(unpaidBills, memberId);
@@ -54,7 +54,7 @@ export function planTransfer(
         const bills = fillShares(terms.amountMinor, open)
             .filter(({ paysMinor }) => paysMinor > 0)
             .map(({ bill, share, paysMinor }) =>
-                withPayment(bill, share, { id: newId(), ...terms, amountMinor: paysMinor, transferId })
+                withPayment(bill, share, newPayment({ ...terms, amountMinor: paysMinor, transferId }, stamp))
             );
         return accept({ bills });
     });

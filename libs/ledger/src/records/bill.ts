@@ -20,6 +20,8 @@ export const enteredBillSchema = z.object({
     dueDate: optional(dayField),
     amountMinor: amountField,
     readings: optional(readingsSchema),
+    /** The use of a bill that shows no readings. */
+    statedUse: optional(readingField),
     splitMethod: z.enum(["equal", "percent", "fixed"]),
     note: noteField,
 });

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { amountField, dayField, idField, noteField, optional } from "./fields";
+import { amountField, dayField, idField, instantField, noteField, optional } from "./fields";
 
 export const paymentInputSchema = z.object({ amountMinor: amountField, paidOn: dayField, note: noteField });
 export type PaymentInput = z.output<typeof paymentInputSchema>;
@@ -9,5 +9,7 @@ export const paymentSchema = z.object({
     ...paymentInputSchema.shape,
     /** Shared by the payments that one transfer made. */
     transferId: optional(idField),
+    /** When it was entered, which orders it among the edits of its day. */
+    recordedAt: optional(instantField),
 });
 export type Payment = z.output<typeof paymentSchema>;

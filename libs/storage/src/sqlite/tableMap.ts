@@ -63,6 +63,7 @@ export const TABLE_MAP: {
         estimated: "flag",
         oldMeterPrevReading: "integer",
         oldMeterCurrReading: "integer",
+        statedUse: "integer",
         splitMethod: "text",
         note: "text",
         createdAt: "text",
@@ -84,6 +85,7 @@ export const TABLE_MAP: {
         paidOn: "recurring",
         note: "text",
         transferId: "text",
+        recordedAt: "text",
     },
     changes: {
         id: "text",

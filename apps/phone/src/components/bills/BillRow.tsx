@@ -1,4 +1,4 @@
-import { type Bill, isOverdue, statusOf, totalUse } from "@splitter/ledger";
+import { type Bill, isOverdue, statusOf, billUse } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { Row } from "@/components/ui/Row";
@@ -34,10 +34,11 @@ export function BillRow({ bill, amountMinor, dueMinor, showsPeriod = true, house
     const status = statusOf(amountMinor, dueMinor);
     const word = amountMinor === 0 ? t("status.nothingDue") : t(`status.${tone === "danger" ? "overdue" : status}`);
     const isWhole = amountMinor === bill.amountMinor;
+    const use = billUse(bill);
     const detail = joinFacts(
         householdName,
         showsPeriod && locale.period(bill),
-        isWhole && bill.readings && locale.quantity(totalUse(bill.readings), category?.unit)
+        isWhole && use !== null && locale.quantity(use, category?.unit)
     );
     const remark = joinFacts(!isWhole && t("history.shareOf", { amount: money(bill.amountMinor) }), bill.note);
     return (

@@ -1,4 +1,4 @@
-import { type Bill, dayCount, dueOnBill, monthOf, neighboursOf, yearEarlierBill } from "@splitter/ledger";
+import { type Bill, billUse, dayCount, dueOnBill, monthOf, neighboursOf, yearEarlierBill } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
 import { deleteBill, payInFull, selectSeries } from "@splitter/state";
 import { type ReactElement, type ReactNode, useDeferredValue, useMemo } from "react";
@@ -25,10 +25,11 @@ type Props = Pick<ScreenProps<"Bill">, "navigation"> & { bill: Bill };
 
 function Background({ bill, series }: { bill: Bill; series: Bill[] }): ReactElement {
     const unit = useNames().category(bill.categoryId)?.unit ?? "";
+    const use = billUse(bill);
     const { previous } = neighboursOf(series, bill);
     return (
         <>
-            {bill.readings && <ReadingsCard bill={bill} readings={bill.readings} unit={unit} />}
+            {use !== null && <ReadingsCard bill={bill} use={use} unit={unit} />}
             {previous && (
                 <WhyItChanged bill={bill} previous={previous} yearEarlier={yearEarlierBill(series, bill)} unit={unit} />
             )}

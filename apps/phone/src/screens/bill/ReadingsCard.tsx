@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type Bill, dailyUse, type Readings, totalUse, unitCost } from "@splitter/ledger";
+import { type Bill, dailyUse, unitCost } from "@splitter/ledger";
 import { describeReadings, joinFacts } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -9,18 +9,18 @@ import { layout, Section } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 
-export function ReadingsCard({ bill, readings, unit }: { bill: Bill; readings: Readings; unit: string }): ReactElement {
+export function ReadingsCard({ bill, use, unit }: { bill: Bill; use: number; unit: string }): ReactElement {
     const locale = useLocale();
     const { t, quantity } = locale;
     const navigation = useNavigation();
-    const { householdId, categoryId } = bill;
-    const marks = joinFacts(readings.oldMeter && t("meter.replaced"), readings.estimated && t("readings.estimated"));
+    const { householdId, categoryId, readings } = bill;
+    const marks = joinFacts(readings?.oldMeter && t("meter.replaced"), readings?.estimated && t("readings.estimated"));
     return (
         <Section title={t("readings.title")}>
             <View style={[layout.inset, { gap: 4, paddingBottom: 8 }]}>
                 <View style={layout.spread}>
                     <Text variant="title" style={layout.shrink}>
-                        {describeReadings(readings, locale)}
+                        {readings ? describeReadings(readings, locale) : t("readings.none")}
                     </Text>
                     <Button
                         label={t("meter.title")}
@@ -34,8 +34,8 @@ export function ReadingsCard({ bill, readings, unit }: { bill: Bill; readings: R
                 ) : null}
                 <Figures
                     figures={[
-                        { label: t("readings.consumption"), value: quantity(totalUse(readings), unit) },
-                        { label: t("readings.perDay"), value: quantity(dailyUse(readings, bill), unit) },
+                        { label: t("readings.consumption"), value: quantity(use, unit) },
+                        { label: t("readings.perDay"), value: quantity(dailyUse(bill) ?? 0, unit) },
                         {
                             label: t("readings.unitCost", { unit: unit || t("readings.unit") }),
                             value: locale.unitCost(unitCost(bill)),

@@ -6,7 +6,7 @@ import {
     dayCount,
     gapBetween,
     SLIGHT_GAP_DAYS,
-    totalUse,
+    billUse,
     unitCost,
 } from "@splitter/ledger";
 import { DASH, type Locale } from "@splitter/locale";
@@ -47,10 +47,11 @@ function Causes({
 
     const oldAndNew = (describe: (bill: Bill) => string): string => `${describe(older)} → ${describe(newer)}`;
     const days = oldAndNew((bill) => t("common.days", { count: dayCount(bill) }));
-    const metered = Boolean(older.readings ?? newer.readings);
+    const metered = (billUse(older) ?? billUse(newer)) !== null;
+    const inUnits = (use: number | null): string => (use === null ? DASH : quantity(use, unit));
 
     if (!causes) {
-        const use = oldAndNew(({ readings }) => (readings ? quantity(totalUse(readings), unit) : DASH));
+        const use = oldAndNew((bill) => inUnits(billUse(bill)));
         return (
             <>
                 <Row title={t("why.days.same")} detail={days} />
@@ -64,7 +65,7 @@ function Causes({
         {
             cause: "use",
             minor: causes.useMinor,
-            detail: oldAndNew((bill) => (bill.readings ? quantity(dailyUse(bill.readings, bill), unit) : DASH)),
+            detail: oldAndNew((bill) => inUnits(dailyUse(bill))),
         },
         { cause: "price", minor: causes.priceMinor, detail: oldAndNew((bill) => locale.unitCost(unitCost(bill))) },
     ] as const;

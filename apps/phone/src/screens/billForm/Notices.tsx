@@ -32,6 +32,7 @@ export function Notices({ billForm, about }: { billForm: BillForm; about: keyof 
     const draft = {
         ...period,
         amountMinor: readers.money.read(values.amount).value,
+        statedUse: null,
         readings: readingsOf(values, readers),
     };
     const notices = noticesFor(draft, others).filter(({ code }) => codes.includes(code));

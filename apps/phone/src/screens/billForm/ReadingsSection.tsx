@@ -95,7 +95,7 @@ export function ReadingsSection({ billForm }: { billForm: BillForm }): ReactElem
         period &&
         t("readings.summary", {
             use: readings.oldMeter ? t("readings.bothMeters", { use }) : use,
-            daily: quantity(dailyUse(readings, period), unit),
+            daily: quantity(dailyUse({ ...period, readings, statedUse: null }) ?? 0, unit),
         });
     const showsOptions = unfolded || stuck || values.replaced;
 

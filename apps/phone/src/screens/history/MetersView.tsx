@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { groupBy } from "@splitter/ledger";
+import { billUse, groupBy } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
 import { selectBills } from "@splitter/state";
 import type { ReactElement } from "react";
@@ -17,7 +17,7 @@ export function MetersView({ householdId: shownId }: { householdId: string | und
     const navigation = useNavigation();
     const names = useNames();
 
-    const metered = useLedger((state) => selectBills(state, shownId)).filter((bill) => bill.readings);
+    const metered = useLedger((state) => selectBills(state, shownId)).filter((bill) => billUse(bill) !== null);
     const meters = Array.from(groupBy(metered, (bill) => bill.householdId + bill.categoryId));
     if (meters.length === 0) return <EmptyState icon="counter" title={t("meter.empty")} text={t("meter.emptyText")} />;
     return (
@@ -31,8 +31,8 @@ export function MetersView({ householdId: shownId }: { householdId: string | und
                         leading={<CategoryBadge category={category} />}
                         title={locale.categoryName(category)}
                         detail={joinFacts(names.household(householdId), t("common.bills", { count: bills.length }))}
-                        amount={locale.quantity(readings?.current ?? 0, category?.unit)}
-                        status={locale.day(periodEnd)}
+                        amount={locale.quantity(readings?.current ?? billUse(bills[0]!) ?? 0, category?.unit)}
+                        status={joinFacts(!readings && t("readings.consumption"), locale.day(periodEnd))}
                         onPress={() => navigation.navigate("MeterLog", { householdId, categoryId })}
                     />
                 );

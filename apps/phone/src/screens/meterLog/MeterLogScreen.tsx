@@ -4,7 +4,7 @@ import {
     type MeterLogLine,
     READING_DECIMALS,
     SLIGHT_GAP_DAYS,
-    totalUse,
+    billUse,
     unitCost,
 } from "@splitter/ledger";
 import { DASH, describeReadings, joinFacts } from "@splitter/locale";
@@ -75,6 +75,7 @@ function LogRow({
     const { t, quantity } = locale;
     const openBill = useOpenBill();
     const { readings } = bill;
+    const use = billUse(bill);
     const rates = t("meter.rates", {
         daily: quantity(dailyUse ?? 0, unit),
         cost: locale.unitCost(unitCost(bill)),
@@ -89,8 +90,10 @@ function LogRow({
     return (
         <Row
             title={locale.period(bill)}
-            detail={readings ? `${describeReadings(readings, locale)}\n${rates}` : t("readings.none")}
-            amount={readings ? quantity(totalUse(readings), unit) : DASH}
+            detail={[readings ? describeReadings(readings, locale) : t("readings.none"), use !== null && rates]
+                .filter(Boolean)
+                .join("\n")}
+            amount={use === null ? DASH : quantity(use, unit)}
             status={locale.money(bill.amountMinor)}
             onPress={() => openBill(bill.id)}
         >
@@ -117,7 +120,7 @@ export function MeterLogScreen({ route }: ScreenProps<"MeterLog">): ReactElement
     return (
         <Screen title={t("meter.title")} subtitle={joinFacts(locale.categoryName(category), household.name)}>
             <WithHistory householdId={householdId}>
-                {lines.some(({ bill }) => bill.readings) ? (
+                {lines.some(({ dailyUse }) => dailyUse !== null) ? (
                     <List
                         data={lines}
                         renderItem={renderItem}

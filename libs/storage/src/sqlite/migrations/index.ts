@@ -6,4 +6,11 @@ import { ONE_CHANGE_PER_ACTION } from "./oneChangePerAction";
 export type Migration = readonly (string | ((driver: SqlDriver) => Promise<void>))[];
 
 // A released migration never changes: add another.
-export const MIGRATIONS: readonly Migration[] = [FIRST_SCHEMA, ONE_CHANGE_PER_ACTION];
+export const MIGRATIONS: readonly Migration[] = [
+    FIRST_SCHEMA,
+    ONE_CHANGE_PER_ACTION,
+    [
+        "ALTER TABLE bills ADD COLUMN statedUse INTEGER CHECK (statedUse >= 0)",
+        "ALTER TABLE payments ADD COLUMN recordedAt TEXT",
+    ],
+];
