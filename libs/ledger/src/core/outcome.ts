@@ -30,6 +30,7 @@ export type Refusal =
               | "archivedCategory"
               | "memberInUse"
               | "categoryInUse"
+              | "categoryNameTaken"
               | "memberOnDeletedBill"
               | "categoryOnDeletedBill"
               | "idTaken"
