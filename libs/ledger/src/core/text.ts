@@ -6,15 +6,6 @@ export function cleanText(text: string): string {
     return text.replace(/\r\n?/g, "\n").replace(UNSTORABLE, "").normalize("NFC").trim();
 }
 
-/** Drops case and accents. Vietnamese đ is a letter of its own, which decomposition leaves alone. */
-export function foldText(text: string): string {
-    return text
-        .toLowerCase()
-        .normalize("NFD")
-        .replace(/[\u0300-\u036f]/g, "")
-        .replace(/đ/g, "d");
-}
-
 export function compareText(left: string, right: string): number {
     return left < right ? -1 : left > right ? 1 : 0;
 }

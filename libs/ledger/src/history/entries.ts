@@ -2,7 +2,8 @@ import { newestFirst } from "../bills/series";
 import { dueOnBill } from "../bills/standing";
 import { groupBy } from "../core/lists";
 import type { Bill, Day, Payment, Share } from "../records";
-import { compareText, foldText } from "../core/text";
+import { foldText } from "../core/foldText";
+import { compareText } from "../core/text";
 
 interface EntryBase {
     key: string;

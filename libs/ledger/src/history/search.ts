@@ -1,4 +1,4 @@
-import { foldText } from "../core/text";
+import { foldText } from "../core/foldText";
 import type { Bill } from "../records";
 import type { HistoryEntry } from "./entries";
 
