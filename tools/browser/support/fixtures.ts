@@ -8,7 +8,7 @@ import { Keeper } from "./Keeper";
 const NOW = new Date("2025-03-10T12:00:00Z");
 
 /** Every test fails on a request to another origin, and on any console error. */
-export const test = base.extend<{ keeper: Keeper }, { origin: string }>({
+export const test = base.extend<{ keeper: Keeper; realClock: boolean }, { origin: string }>({
     origin: [
         // oxlint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find the fixtures needed
         async ({}, provide) => {
@@ -19,8 +19,10 @@ export const test = base.extend<{ keeper: Keeper }, { origin: string }>({
         { scope: "worker" },
     ],
     baseURL: ({ origin }, provide) => provide(origin),
+    // Playwright's clock also replaces each event's own time with the time at which it is read.
+    realClock: [false, { option: true }],
     keeper: [
-        async ({ context, page, origin }, provide) => {
+        async ({ context, page, origin, realClock }, provide) => {
             const faults: string[] = [];
             context.on("request", (request) => {
                 const url = new URL(request.url());
@@ -28,7 +30,7 @@ export const test = base.extend<{ keeper: Keeper }, { origin: string }>({
             });
             context.on("console", (message) => void (message.type() === "error" && faults.push(message.text())));
             context.on("weberror", (fault) => faults.push(String(fault.error())));
-            await context.clock.setSystemTime(NOW);
+            if (!realClock) await context.clock.setSystemTime(NOW);
             await provide(new Keeper(page));
             expect(faults).toEqual([]);
         },

@@ -18,6 +18,7 @@ import { ToastProvider } from "@/components/ui/Toast";
 import { retryOpening } from "@/device/database";
 import { sweepCache } from "@/device/files";
 import { KeyboardProvider } from "@/device/keyboard";
+import { TapGuard } from "@/device/TapGuard";
 import { RootStack } from "@/navigation/RootStack";
 import { LockGate } from "@/screens/lock/LockGate";
 import { CrashGuard } from "@/screens/recovery/CrashGuard";
@@ -70,15 +71,17 @@ export function App(): ReactElement | null {
         <GestureHandlerRootView>
             <SafeAreaProvider>
                 <KeyboardProvider>
-                    {"store" in launched ? (
-                        <Provider store={launched.store}>
-                            <OpenApp />
-                        </Provider>
-                    ) : (
-                        <Presentation {...defaultSettings(regionCurrency())}>
-                            <RecoveryScreen {...launched} onRetry={() => retryOpening(() => setLaunched(null))} />
-                        </Presentation>
-                    )}
+                    <TapGuard>
+                        {"store" in launched ? (
+                            <Provider store={launched.store}>
+                                <OpenApp />
+                            </Provider>
+                        ) : (
+                            <Presentation {...defaultSettings(regionCurrency())}>
+                                <RecoveryScreen {...launched} onRetry={() => retryOpening(() => setLaunched(null))} />
+                            </Presentation>
+                        )}
+                    </TapGuard>
                 </KeyboardProvider>
             </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { FAB } from "react-native-paper";
+import { actOnce } from "@/device/taps";
 import { GUTTER } from "@/theme";
 import { useSnackbarClearance } from "./Toast";
 
@@ -13,9 +14,11 @@ interface Props {
 
 export function AddButton({ label, onPress }: Props): ReactElement {
     useSnackbarClearance(FAB_HEIGHT + GUTTER);
-    return (
-        <FAB icon="plus" animated={false} accessibilityLabel={label} onPress={() => onPress()} style={styles.corner} />
-    );
+    function press(): void {
+        actOnce();
+        onPress();
+    }
+    return <FAB icon="plus" animated={false} accessibilityLabel={label} onPress={press} style={styles.corner} />;
 }
 
 const styles = StyleSheet.create({ corner: { position: "absolute", right: GUTTER, bottom: GUTTER } });

@@ -58,9 +58,12 @@ interface IconActionProps {
     disabled?: boolean;
 }
 
+/** These step through periods or bills, often several at a time. */
+const ARROWS: ReadonlySet<IconName> = new Set(["chevron-left", "chevron-right"]);
+
 export function IconAction({ icon, label, tone, ...props }: IconActionProps): ReactElement {
     return (
-        <Tappable {...props} aria-label={label} style={styles.round}>
+        <Tappable {...props} aria-label={label} repeats={ARROWS.has(icon)} style={styles.round}>
             <Icon name={icon} tone={tone} />
         </Tappable>
     );

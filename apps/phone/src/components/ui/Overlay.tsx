@@ -7,9 +7,11 @@ import {
     useEffectEvent,
     useState,
 } from "react";
-import { BackHandler, Platform, StyleSheet, View, type ViewStyle } from "react-native";
+import { BackHandler, Platform, Pressable, StyleSheet, View, type ViewStyle } from "react-native";
 import { Portal } from "react-native-paper";
 import { KeyboardAvoidingView } from "@/device/keyboard";
+import { actOnce } from "@/device/taps";
+import { useColors } from "@/theme";
 import { layout } from "./layout";
 
 // Dialogs are drawn inside the app's own tree. A native modal would stay on top of the lock screen.
@@ -52,7 +54,7 @@ export function Overlay({ children }: PropsWithChildren): ReactElement {
         <Portal>
             <OverlayHost>
                 <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-                    {/* Paper's dialog is placed absolutely, and would ignore the padding of its own parent. */}
+                    {/* The backdrop is placed absolutely, and would ignore the padding of its own parent. */}
                     <View style={styles.stage}>{children}</View>
                 </KeyboardAvoidingView>
             </OverlayHost>
@@ -72,6 +74,26 @@ export function HardwareBack({ onPress }: { onPress: () => void }): null {
         return () => subscription.remove();
     }, []);
     return null;
+}
+
+/** Dims the screen, and closes on a tap or Android's back button. Screen readers use the overlay's own buttons. */
+export function Backdrop({ onDismiss }: { onDismiss: () => void }): ReactElement {
+    const { backdrop } = useColors();
+    function press(): void {
+        actOnce();
+        onDismiss();
+    }
+    return (
+        <>
+            <HardwareBack onPress={onDismiss} />
+            <Pressable
+                aria-hidden
+                tabIndex={-1}
+                onPress={press}
+                style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
+            />
+        </>
+    );
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { SlideInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLocale } from "@/hooks/locale";
@@ -7,7 +7,7 @@ import { GUTTER, useColors } from "@/theme";
 import { IconAction } from "./Button";
 import type { DialogProps } from "./Dialog";
 import { layout } from "./layout";
-import { HardwareBack, Overlay } from "./Overlay";
+import { Backdrop, Overlay } from "./Overlay";
 import { Text } from "./Text";
 
 const SLIDE_UP = SlideInDown.duration(150);
@@ -23,13 +23,7 @@ export function Sheet({ title, onDismiss, actions, children }: PropsWithChildren
     const frame = { marginTop: insets.top + GUTTER, paddingBottom: insets.bottom, backgroundColor: colors.dialog };
     return (
         <Overlay>
-            <HardwareBack onPress={onDismiss} />
-            <Pressable
-                aria-hidden
-                tabIndex={-1}
-                onPress={onDismiss}
-                style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-            />
+            <Backdrop onDismiss={onDismiss} />
             <Animated.View
                 entering={SLIDE_UP}
                 role="dialog"

@@ -14,6 +14,7 @@ import {
 import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { useLocale } from "@/hooks/locale";
+import { actOnce } from "@/device/taps";
 import { TOUCH_TARGET, UNANIMATED } from "@/theme";
 
 const SHOWN_MS = { plain: 4000, withAction: 10_000 };
@@ -55,6 +56,10 @@ function ShownMessage({ message, lift, onDone }: ShownProps): ReactElement {
         // iOS has no live regions.
         if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(text);
     }, [text]);
+    function press(): void {
+        actOnce();
+        action?.run();
+    }
     return (
         <Snackbar
             visible
@@ -62,7 +67,7 @@ function ShownMessage({ message, lift, onDone }: ShownProps): ReactElement {
             theme={UNANIMATED}
             elevation={0}
             duration={action ? SHOWN_MS.withAction : SHOWN_MS.plain}
-            action={action && { label: action.label, onPress: () => action.run(), contentStyle: styles.action }}
+            action={action && { label: action.label, onPress: press, contentStyle: styles.action }}
             onDismiss={onDone}
             wrapperStyle={{ bottom: lift }}
             // Paper would let a tap through to whatever the snackbar hides.
