@@ -38,10 +38,10 @@ describe.each([
         ["vi", "12/28/2005", "Ngày này không tồn tại"],
         ["en", "29 Feb 2025", "There is no such date"],
         ["en", "1 Jan 1025", "The year must be from 1900 to 2199"],
-        ...["5/2/25", "5 Feb", "soon", "1 2 2025 4"].map((text) => [
+        ...["5/2/25", "Feb 2025", "2025-02", "soon", "1 2 2025 4"].map((text) => [
             "en",
             text,
-            "Enter a date with its full year, like 31 Mar 2025",
+            "Enter a date like 31 Mar 2025",
         ]),
     ])("in %s, reads %j", (language, text, meaning) => {
         const { value, error, choices } = readers[language].read(text);

@@ -1,6 +1,8 @@
 import {
     type Day,
+    dayField,
     dayNumberOf,
+    daysBetween,
     foldText,
     type Instant,
     type Month,
@@ -9,6 +11,7 @@ import {
     toDay,
     yearOf,
 } from "@splitter/ledger";
+import { withPlainDigits } from "./digits";
 import { type Language, translator } from "./translator";
 
 const LONGEST_TEXT = 40;
@@ -65,18 +68,38 @@ const smallNumber = (word: string): number => (/^\d{1,2}$/.test(word) ? Number(w
 const namedMonth = (word: string): number =>
     word.length < 3 ? 0 : ENGLISH_MONTHS.findIndex((name) => name.toLowerCase().startsWith(word)) + 1;
 
-/** Vietnamese puts the day first. English is written both ways, so 2/5/2025 is a question, not a guess. */
-export function readDate(text: string, language: Language): DateReading {
-    const words = foldText(text.length > LONGEST_TEXT ? "" : text)
+export type DateOrder = "dayFirst" | "monthFirst";
+
+export interface DateRules {
+    /** Without it, 2/5/2025 is a question. */
+    order: DateOrder | null;
+    /** A date with no year is the one nearest to this day. Without it, the year is required. */
+    near?: Day;
+}
+
+/** Far enough to reach a 29 February. Of two days equally near, the later comes first. */
+const YEARS_AROUND = [4, 3, 2, 1, 0, -1, -2, -3, -4];
+
+function nearestDay(month: number, dayNumber: number, near: Day): Day {
+    const distance = (day: Day): number => Math.abs(daysBetween(near, day));
+    const [nearest] = YEARS_AROUND.map((years) => toDay(yearOf(near) + years, month, dayNumber))
+        .filter((day) => dayField.safeParse(day).success)
+        .sort((left, right) => distance(left) - distance(right));
+    return nearest ?? toDay(yearOf(near), month, dayNumber);
+}
+
+export function readDate(text: string, { order, near }: DateRules): DateReading {
+    const words = foldText(withPlainDigits(text.length > LONGEST_TEXT ? "" : text))
         .replace(/\b(ngay|thang|thg|nam|of)\b/g, " ")
         .replace(/(\d)(st|nd|rd|th)\b/g, "$1")
         .split(/[\s/.,\-–]+/)
         .filter(Boolean);
     const [first = "", second = "", third = ""] = words;
-    const dated = (year: string, month: number, day: number): DateReading =>
-        words.length === 3 && isYear(year) && month && day
-            ? { day: toDay(Number(year), month, day) }
-            : { problem: "notADate" };
+    function dated(year: string, month: number, day: number): DateReading {
+        if (words.length > 3 || !month || !day) return { problem: "notADate" };
+        if (isYear(year)) return { day: toDay(Number(year), month, day) };
+        return !year && near ? { day: nearestDay(month, day, near) } : { problem: "notADate" };
+    }
 
     if (isYear(first)) return dated(first, smallNumber(second) || namedMonth(second), smallNumber(third));
     if (namedMonth(first)) return dated(third, namedMonth(first), smallNumber(second));
@@ -84,8 +107,8 @@ export function readDate(text: string, language: Language): DateReading {
 
     const [left, right] = [smallNumber(first), smallNumber(second)];
     const [dayFirst, monthFirst] = [dated(third, right, left), dated(third, left, right)];
-    if (language === "vi" || left > 12 || left === right) return dayFirst;
-    return right <= 12 && "day" in dayFirst && "day" in monthFirst
+    if (order === "dayFirst" || left > 12 || left === right) return dayFirst;
+    return !order && right <= 12 && "day" in dayFirst && "day" in monthFirst
         ? { problem: "ambiguousDate", days: [monthFirst.day, dayFirst.day] }
         : monthFirst;
 }

@@ -8,15 +8,16 @@ import {
     readingField,
     refusalOf,
 } from "@splitter/ledger";
-import { readDate } from "./dates";
+import { currencySpellings } from "./currencies";
+import { localDay, readDate } from "./dates";
 import type { Locale } from "./locale";
-import { readNumber, writeNumber } from "./numbers";
+import { type NumberReading, type NumberRules, readNumber, writeNumber } from "./numbers";
 import { describeRefusal, withDecimalsHint } from "./refusals";
 
 /** What a field's text means. A blank field has neither a value nor an error. */
 export interface FieldReading<Value> {
     value: Value | null;
-    /** The value as it was understood, to show under the field. */
+    /** The value as it was understood, where the text does not make that obvious. */
     echo?: string;
     error?: string;
     /** For ambiguous text: each meaning, written so that it reads only one way. */
@@ -41,27 +42,53 @@ function checked<Value>(schema: Schema<Value>, input: unknown, locale: Locale, e
         : { value: data ?? null, echo };
 }
 
-interface NumberKind {
-    decimals: number;
+interface NumberKind extends Omit<NumberRules, "decimalMark"> {
     leastDecimals?: number;
-    affixes?: string[];
     schema: Schema<number>;
     show?: (count: number) => string;
     explainDecimals?: (message: string) => string;
 }
 
+/** Few enough digits to take in at a glance, and no mark that could be taken for thousands. */
+const SHORT_FIGURE = /^\d{1,5}(?:([.,])\d{0,2})?$/;
+
 function numberReader(locale: Locale, kind: NumberKind): FieldReader<number> {
-    const { decimals, leastDecimals = 0, affixes, schema, show, explainDecimals = String } = kind;
-    const write: FieldReader<number>["write"] = (count) =>
-        typeof count === "number"
-            ? writeNumber(count, locale.language, { decimals, leastDecimals, grouped: false })
-            : "";
+    const { decimals, leastDecimals = 0, schema, show, explainDecimals = String } = kind;
+    const { marks, agreedMark } = locale;
+    const rules = { ...kind, decimalMark: agreedMark };
+
+    function write(count: number | null | undefined): string {
+        if (typeof count !== "number") return "";
+        const text = writeNumber(count, marks, { decimals, leastDecimals, grouped: false });
+        // Where the app and the device have different marks, 12,345 would be a question and 12,3450 is not.
+        return "counts" in readNumber(text, rules) ? `${text}0` : text;
+    }
+    function readCount(text: string): NumberReading {
+        const reading = readNumber(text, rules);
+        // Copied from the app together with its sign or unit, it means what it meant there.
+        const copied =
+            "counts" in reading && /[^\d.,]/.test(text) && reading.counts.find((count) => show?.(count) === text);
+        return copied ? { count: copied } : reading;
+    }
+    function isObvious(text: string, count: number): boolean {
+        const [short, mark = marks.decimal] = SHORT_FIGURE.exec(text) ?? [];
+        if (short) return mark === marks.decimal;
+        const ownSpellings = [true, false].map((grouped) =>
+            writeNumber(count, marks, { decimals, leastDecimals, grouped })
+        );
+        return text.includes(marks.decimal) && ownSpellings.includes(text);
+    }
+
     return {
         write,
-        read(text) {
-            if (!text.trim()) return { value: null };
-            const reading = readNumber(text, locale.language, decimals, affixes);
-            if ("count" in reading) return checked(schema, reading.count, locale, show?.(reading.count));
+        read(typed) {
+            const text = typed.trim();
+            if (!text) return { value: null };
+            const reading = readCount(text);
+            if ("count" in reading) {
+                const { count } = reading;
+                return checked(schema, count, locale, isObvious(text, count) ? undefined : show?.(count));
+            }
             const message = locale.t(`typing.${reading.problem}`, { count: decimals });
             return {
                 value: null,
@@ -73,12 +100,12 @@ function numberReader(locale: Locale, kind: NumberKind): FieldReader<number> {
 }
 
 export function moneyReader(locale: Locale, schema: Schema<number> = amountField): FieldReader<number> {
-    const { currencyCode, currencyDecimals: decimals, sign } = locale;
+    const { currencyCode, currencyDecimals: decimals } = locale;
     return numberReader(locale, {
         decimals,
         leastDecimals: decimals,
-        affixes:
-            currencyCode === "VND" ? ["VND", "VNĐ", "đồng", "đ"] : [currencyCode, `${currencyCode.slice(0, 2)}$`, sign],
+        affixes: currencySpellings(currencyCode),
+        millions: currencyCode === "VND",
         schema,
         show: locale.money,
         explainDecimals: (message) => withDecimalsHint(message, locale),
@@ -98,13 +125,17 @@ export const percentReader = (locale: Locale): FieldReader<number> =>
 export const wholeNumberReader = (locale: Locale, schema: Schema<number>): FieldReader<number> =>
     numberReader(locale, { decimals: 0, schema });
 
-export function dayReader(locale: Locale): FieldReader<Day> {
+/** A date typed without a year is the one nearest to `near`, or else to today. */
+export function dayReader(locale: Locale, near?: Day | null): FieldReader<Day> {
     return {
         write: (day) => (day ? locale.day(day) : ""),
         read(text) {
             if (!text.trim()) return { value: null };
-            const reading = readDate(text, locale.language);
-            if ("day" in reading) return checked(dayField, reading.day, locale, locale.day(reading.day));
+            const reading = readDate(text, { order: locale.dateOrder, near: near ?? localDay(new Date()) });
+            if ("day" in reading) {
+                const inFull = locale.day(reading.day);
+                return checked(dayField, reading.day, locale, inFull === text.trim() ? undefined : inFull);
+            }
             const error = locale.t(`typing.${reading.problem}`, { example: locale.day("2025-03-31") });
             return { value: null, error, choices: "days" in reading ? reading.days.map(locale.day) : undefined };
         },

@@ -1,8 +1,11 @@
 export * from "./billWords";
 export * from "./changeWords";
+export { type Conventions, deviceConventions } from "./conventions";
 export * from "./currencies";
-export { localDay, localTime } from "./dates";
+export { type DateOrder, type DateReading, type DateRules, localDay, localTime, readDate } from "./dates";
+export { withPlainDigits } from "./digits";
 export * from "./fieldReaders";
 export * from "./locale";
+export { type DecimalMark, type NumberReading, type NumberRules, readNumber } from "./numbers";
 export { describeFault, describeRefusal } from "./refusals";
 export * from "./translator";

@@ -9,6 +9,7 @@ import {
     UNIT_COST_EXTRA_DECIMALS,
 } from "@splitter/ledger";
 import type { TFunction } from "i18next";
+import { type AppConventions, appConventions, type Conventions } from "./conventions";
 import { currencySign } from "./currencies";
 import { createDateWriter, type DateWriter } from "./dates";
 import { writeNumber } from "./numbers";
@@ -18,8 +19,8 @@ import { type Language, translator } from "./translator";
 export const DASH = "—";
 const NO_BREAK = "\u00a0";
 
-/** Everything needed to show records in one language and currency. */
-export interface Locale extends DateWriter, Currency {
+/** Everything needed to show records in one language, currency and region. */
+export interface Locale extends DateWriter, Currency, AppConventions {
     language: Language;
     t: TFunction;
     sign: string;
@@ -45,14 +46,17 @@ export const joinFacts = (...facts: (string | null | undefined | false)[]): stri
 export function createLocale(
     language: Language,
     currency: Currency,
-    t: TFunction = translator.getFixedT(language)
+    t: TFunction = translator.getFixedT(language),
+    device?: Conventions
 ): Locale {
     const { currencyCode, currencyDecimals: decimals } = currency;
+    const conventions = appConventions(language, device);
+    const { marks } = conventions;
     const dates = createDateWriter(language);
     const sign = currencySign(currencyCode);
     const trimmed = (count: number, places: number): string =>
-        writeNumber(count, language, { decimals: places, leastDecimals: 0 });
-    const figure = (minor: number): string => writeNumber(minor, language, { decimals });
+        writeNumber(count, marks, { decimals: places, leastDecimals: 0 });
+    const figure = (minor: number): string => writeNumber(minor, marks, { decimals });
 
     function withSign(digits: string): string {
         if (language === "vi" || sign === "₫") return `${digits}${NO_BREAK}${sign}`;
@@ -76,6 +80,7 @@ export function createLocale(
     const costStyle = { decimals: decimals + UNIT_COST_EXTRA_DECIMALS, leastDecimals: decimals };
     return {
         ...dates,
+        ...conventions,
         currencyCode,
         currencyDecimals: decimals,
         language,
@@ -86,7 +91,7 @@ export function createLocale(
         compact,
         range,
         signedMoney: (minor) => `${minor > 0 ? "+" : ""}${money(minor)}`,
-        unitCost: (cost) => (cost === null ? DASH : withSign(writeNumber(cost, language, costStyle))),
+        unitCost: (cost) => (cost === null ? DASH : withSign(writeNumber(cost, marks, costStyle))),
         quantity: (thousandths, unit) => `${trimmed(thousandths, READING_DECIMALS)}${unit ? NO_BREAK + unit : ""}`,
         count: (whole) => trimmed(whole, 0),
         percent: (hundredths) => `${trimmed(hundredths, PERCENT_DECIMALS)}%`,

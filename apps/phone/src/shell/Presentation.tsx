@@ -1,6 +1,6 @@
 import type { Settings } from "@splitter/ledger";
-import { createLocale, resolveLanguage, translator } from "@splitter/locale";
-import { useLocales } from "expo-localization";
+import { type Conventions, createLocale, deviceConventions, resolveLanguage, translator } from "@splitter/locale";
+import { useCalendars, useLocales } from "expo-localization";
 import { StatusBar } from "expo-status-bar";
 import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,6 +18,15 @@ const PAPER_SETTINGS = {
     ),
 };
 
+function useDeviceConventions(): Conventions {
+    const [{ languageCode, regionCode, decimalSeparator, digitGroupingSeparator }] = useLocales();
+    const [{ firstWeekday }] = useCalendars();
+    return useMemo(
+        () => deviceConventions({ languageCode, regionCode, decimalSeparator, digitGroupingSeparator, firstWeekday }),
+        [languageCode, regionCode, decimalSeparator, digitGroupingSeparator, firstWeekday]
+    );
+}
+
 type Props = Pick<Settings, "theme" | "language" | "currencyCode" | "currencyDecimals">;
 
 /** Gives everything under it the theme, the language, the currency and today's date. */
@@ -31,9 +40,10 @@ export function Presentation({ children, ...settings }: PropsWithChildren<Props>
     const deviceLanguages = useLocales().map(({ languageCode }) => languageCode);
     const language = resolveLanguage(settings.language, deviceLanguages);
     const { t } = useTranslation("translation", { i18n: translator, lng: language });
+    const device = useDeviceConventions();
     const locale = useMemo(
-        () => createLocale(language, { currencyCode, currencyDecimals }, t),
-        [language, currencyCode, currencyDecimals, t]
+        () => createLocale(language, { currencyCode, currencyDecimals }, t, device),
+        [language, currencyCode, currencyDecimals, t, device]
     );
     useEffect(
         () => applySystemLook({ theme: choice, dark, background, language }),

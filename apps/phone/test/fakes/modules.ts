@@ -93,6 +93,10 @@ export const documentPicker = {
     },
 };
 
-export const localization = { getLocales: () => [phone.locale], useLocales: () => [phone.locale] };
+export const localization = {
+    getLocales: () => [phone.locale],
+    useLocales: () => [phone.locale],
+    useCalendars: () => [phone.calendar],
+};
 export const linking = { openSettings: async () => phone.settingsOpened++ };
 export const noCloudBackup = Platform.OS === "ios" ? { exclude: (path) => phone.excludedFromCloud.push(path) } : null;

@@ -8,7 +8,14 @@ export const phone = {} as ReturnType<typeof newPhone>;
 function newPhone() {
     return {
         root: mkdtempSync(join(tmpdir(), "phone ")),
-        locale: { languageCode: "en", currencyCode: "USD" },
+        locale: {
+            languageCode: "en",
+            regionCode: "US",
+            currencyCode: "USD",
+            decimalSeparator: ".",
+            digitGroupingSeparator: ",",
+        },
+        calendar: { firstWeekday: 1 },
         /** 0 is nothing, 1 a passcode, 3 biometrics. */
         securityLevel: 3,
         /** Prompts that wait for an answer. */

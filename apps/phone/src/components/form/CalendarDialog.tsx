@@ -15,6 +15,7 @@ for (const language of ["en", "vi"]) {
 
 /** Midnight does not exist on some days in some zones. */
 const NOON = 12;
+const MONDAY = 2;
 
 interface Props {
     title: string;
@@ -24,14 +25,15 @@ interface Props {
 }
 
 export function CalendarDialog({ title, day, onPick, onDismiss }: Props): ReactElement {
-    const { t, language } = useLocale();
+    const { t, language, firstWeekday } = useLocale();
     return (
         <Dialog title={title} onDismiss={onDismiss} actions={<Button label={t("common.cancel")} onPress={onDismiss} />}>
             <View style={styles.calendar}>
                 <Calendar
                     mode="single"
                     locale={language}
-                    startWeekOnMonday={language === "vi"}
+                    // The calendar starts on no other day than Sunday or Monday.
+                    startWeekOnMonday={firstWeekday === MONDAY}
                     startYear={LIMITS.firstYear}
                     endYear={LIMITS.lastYear}
                     date={localTime(day, NOON)}

@@ -1,5 +1,5 @@
 import type { Day } from "@splitter/ledger";
-import { dayReader } from "@splitter/locale";
+import { dayReader, type FieldReader } from "@splitter/locale";
 import { memo, type ReactElement, useMemo, useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { Keyboard } from "react-native";
@@ -12,15 +12,18 @@ import type { SchemaForm } from "./useSchemaForm";
 
 interface Props<Values extends FieldValues, Parsed> extends Pick<FieldProps<Values, Parsed>, "name" | "label"> {
     form: SchemaForm<Values, Parsed>;
+    /** The one that the form's schema uses, if a missing year comes from its other dates and not from today. */
+    reader?: FieldReader<Day>;
 }
 
 function TypedOrPickedDate<Values extends FieldValues, Parsed>({
     form,
+    reader: formReader,
     ...props
 }: Props<Values, Parsed>): ReactElement {
     const locale = useLocale();
     const today = useToday();
-    const reader = useMemo(() => dayReader(locale), [locale]);
+    const reader = useMemo(() => formReader ?? dayReader(locale), [formReader, locale]);
     const [shownDay, setShownDay] = useState<Day | null>(null);
     function open(): void {
         Keyboard.dismiss();

@@ -9,14 +9,15 @@ import { useToday } from "@/hooks/today";
 import { DateField } from "./DateField";
 import { FieldPair } from "./FieldPair";
 import { Dialog } from "@/components/ui/Dialog";
-import { type RangeForm, useRangeForm } from "./rangeForm";
+import { type RangeForm, useRangeForm, useRangeReaders } from "./rangeForm";
 
 export function RangeFields({ form }: { form: RangeForm }): ReactElement {
     const { t } = useLocale();
+    const readers = useRangeReaders(form);
     return (
         <FieldPair>
-            <DateField form={form} name="from" label={t("common.from")} />
-            <DateField form={form} name="to" label={t("common.to")} />
+            <DateField form={form} name="from" reader={readers.from} label={t("common.from")} />
+            <DateField form={form} name="to" reader={readers.to} label={t("common.to")} />
         </FieldPair>
     );
 }
