@@ -57,11 +57,38 @@ test("a currency brings its decimals, and with bills it asks", async ({ keeper, 
     await chooseCurrency(keeper, "vnd");
     await expect(keeper.control(/^Use the currency's decimals: 10,000\s₫/, "radio")).toBeVisible();
     await keeper.tap(/^Keep the figures: 100\.00\s₫ A bill can be at most 1,000,000\.00\s₫/, "radio");
+    await keeper.tap("Apply");
     await expect(keeper.control(/^Currency VND/)).toBeVisible();
     await expect(keeper.control("Decimal places 2")).toBeVisible();
     await keeper.choose(/^Decimal places/, /^10,000\s₫/);
+    await keeper.tap("Apply");
     await keeper.back();
     await expect(keeper.control(/^Flat 3B .*10,000\s₫/)).toBeVisible();
+});
+
+test("currency search lists its matches, likeliest first", async ({ keeper, page }) => {
+    await page.goto("/settings");
+    await keeper.tap(/^Currency/);
+    for (const [text, code] of Object.entries({ yen: "JPY", dollar: "USD", pound: "GBP" })) {
+        await keeper.enter({ "Find a currency": text });
+        await expect(page.getByRole("radio").first()).toContainText(code);
+        await expect(page.getByRole("radio").first()).toBeChecked();
+    }
+    await keeper.tap(/^EGP/, "radio");
+    await keeper.tap("Apply");
+    await expect(keeper.control(/^Currency EGP/)).toBeVisible();
+});
+
+test("other decimals wait for Apply, and can be undone", async ({ keeper }) => {
+    await keeper.startAt("/settings", records);
+    await keeper.choose(/^Decimal places/, /^\$10,000/);
+    await keeper.tap("Cancel");
+    await keeper.choose("Decimal places 2", /^\$10,000/);
+    await keeper.tap("Apply");
+    await expect(keeper.text("$100.00 now reads $10,000")).toBeVisible();
+    await expect(keeper.control("Decimal places 0")).toBeVisible();
+    await keeper.tap("Undo");
+    await expect(keeper.control("Decimal places 2")).toBeVisible();
 });
 
 test("members are edited, archived, unarchived and deleted, unless they have shares", async ({ keeper, page }) => {
