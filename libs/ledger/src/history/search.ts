@@ -1,6 +1,7 @@
 import { foldText } from "../core/foldText";
 import type { Bill } from "../records";
 import type { HistoryEntry } from "./entries";
+import { type AmountSpan, type SoughtTerm, termsOf } from "./soughtAmounts";
 
 interface Named {
     id: string;
@@ -12,41 +13,35 @@ export interface SearchContext {
     /** Categories and households, once for each name that they go by. */
     subjects: readonly Named[];
     currencyDecimals: number;
+    /** The currency's code and sign, which may be typed beside an amount. */
+    currencySigns?: readonly string[];
 }
 
 type AmountTest = (amountMinor: number) => boolean;
 
-/** Matches amounts whose figures begin with what has been typed so far, with either decimal mark. */
-function amountTest(word: string, decimals: number): AmountTest | null {
-    const groups = /^\D?(\d[\d.,]*)\D?$/.exec(word)?.[1]?.split(/[.,]/);
-    // A letter beside the figures makes it a name such as "3b", except for đồng's "đ".
-    if (!groups || /[a-ce-z]/.test(word)) return null;
-    const unit = 10 ** decimals;
-    const last = groups.at(-1) ?? "";
+type EntryTest = (entry: HistoryEntry) => boolean;
 
-    const mayBeWhole = groups.length === 1 || decimals === 0 || last.length === 3 || last === "";
-    const leading = mayBeWhole ? Number(groups.join("")) : -1;
-    const beginsWhole: AmountTest = (amountMinor) => {
-        let whole = Math.floor(amountMinor / unit);
-        while (whole > leading && whole > 9) whole = Math.floor(whole / 10);
-        return whole === leading;
+function amountTest(spans: readonly AmountSpan[]): AmountTest | null {
+    if (spans.length === 0) return null;
+    const rising = [...spans].sort(([left], [right]) => left - right);
+    // This runs for every entry on every key, so it allocates nothing and stops early.
+    return (amountMinor) => {
+        for (let at = 0; at < rising.length && rising[at]![0] <= amountMinor; at++) {
+            if (amountMinor < rising[at]![1]) return true;
+        }
+        return false;
     };
-    if (groups.length === 1 || last.length > decimals) return beginsWhole;
-
-    const step = 10 ** (decimals - last.length);
-    const lowest = Number(groups.slice(0, -1).join("")) * unit + Number(last) * step;
-    return (amountMinor) => (amountMinor >= lowest && amountMinor < lowest + step) || beginsWhole(amountMinor);
 }
 
 const hasAmount = (entry: HistoryEntry, test: AmountTest): boolean =>
     test(entry.amountMinor) ||
     (entry.kind === "bill" ? test(entry.bill.amountMinor) : entry.parts.some((part) => test(part.payment.amountMinor)));
 
-function wordTest(word: string, context: SearchContext): (entry: HistoryEntry) => boolean {
+function termTest({ text: word, spans }: SoughtTerm, context: SearchContext): EntryTest {
     const idsIn = (named: readonly Named[]): Set<string> =>
         new Set(named.filter(({ name }) => foldText(name).includes(word)).map(({ id }) => id));
     const [members, subjects] = [idsIn(context.members), idsIn(context.subjects)];
-    const isAmount = amountTest(word, context.currencyDecimals);
+    const isAmount = amountTest(spans);
     const isSubject = (bill: Bill): boolean => subjects.has(bill.categoryId) || subjects.has(bill.householdId);
     const hasSubject = (entry: HistoryEntry): boolean =>
         entry.kind === "bill" ? isSubject(entry.bill) : entry.parts.some((part) => isSubject(part.bill));
@@ -61,13 +56,19 @@ function wordTest(word: string, context: SearchContext): (entry: HistoryEntry) =
         entry.words.includes(word);
 }
 
+const allOf = (tests: EntryTest[]): EntryTest => tests.reduce((left, right) => (entry) => left(entry) && right(entry));
+
 /** Each word must be found in a note, a name, a category or an amount. Null when there is nothing to look for. */
-export function searchTest(text: string, context: SearchContext): ((entry: HistoryEntry) => boolean) | null {
-    // A currency sign standing alone comes with a pasted amount and means nothing by itself.
-    const words = foldText(text)
-        .split(/\s+/)
-        .filter((word) => !/^[$£¥\u20a0-\u20c0]?$/.test(word));
-    const tests = words.map((word) => wordTest(word, context));
-    if (tests.length <= 1) return tests[0] ?? null;
-    return (entry) => tests.every((test) => test(entry));
+export function searchTest(text: string, context: SearchContext): EntryTest | null {
+    const signs = (context.currencySigns ?? []).map(foldText);
+    const termsIn = (folded: string): SoughtTerm[] => termsOf(folded, context.currencyDecimals, signs);
+    const tests = termsIn(foldText(text)).map((term): EntryTest => {
+        const asOne = termTest(term, context);
+        if (!term.text.includes(" ")) return asOne;
+        // "12 120" may also be flat 12's bill of 120.
+        const words = term.text.split(" ").flatMap(termsIn);
+        const apart = allOf(words.map((word) => termTest(word, context)));
+        return (entry) => asOne(entry) || apart(entry);
+    });
+    return tests.length > 0 ? allOf(tests) : null;
 }
