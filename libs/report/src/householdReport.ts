@@ -1,6 +1,7 @@
 import {
     balancesByMember,
     type Bill,
+    type Category,
     type Day,
     type DayRange,
     type Directory,
@@ -23,6 +24,8 @@ export interface ReportSource extends Pick<Directory, "members" | "categories"> 
     household: Household;
     /** Newest first. */
     bills: readonly Bill[];
+    /** Categories whose bills were kept out of `bills`. */
+    leftOut?: readonly Category[];
     range: DayRange;
     today: Day;
 }
@@ -100,13 +103,18 @@ function billRows(bill: Bill, source: ReportSource, locale: Locale): Markup {
 
 export function householdReport(source: ReportSource, locale: Locale): PrintableDocument {
     const { t } = locale;
-    const { household, range, today } = source;
+    const { household, range, today, leftOut = [] } = source;
+    const names = leftOut.map(locale.categoryName).join(", ");
     const headings = [t("common.amount"), t("common.paid"), t("common.stillDue"), t("history.status")].map(figure);
     const rows = [...source.bills].reverse().map((bill) => billRows(bill, source, locale));
     return page(
         {
             title: household.name,
-            subtitles: [household.address, joinFacts(t("report.heading"), locale.range(range))],
+            subtitles: [
+                household.address,
+                joinFacts(t("report.heading"), locale.range(range)),
+                names && t("report.leftOut", { names }),
+            ],
             nameParts: [t("report.title"), household.name, range.from, range.to],
             today,
         },

@@ -34,6 +34,14 @@ it("lists totals by category and by member, then each bill with its readings, sh
     );
 });
 
+it("says which categories it leaves out", () => {
+    const leftOut = directory.categories.filter(({ id }) => id === WATER);
+    expect(textOf(householdReport({ ...source, bills: [bills[1]], leftOut }, locale))).toContain(
+        "Categories left out: Water"
+    );
+    expect(textOf(householdReport(source, locale))).not.toContain("left out");
+});
+
 it("shows a member their own lines only, from the opening balance to the closing one", () => {
     const text = textOf(statementReport({ ...source, member: ana, range: { from: "2025-02-01" } }, locale));
     expect(text).toContain(

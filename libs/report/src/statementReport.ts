@@ -4,7 +4,7 @@ import type { ReportSource } from "./householdReport";
 import type { Markup } from "./markup";
 import { figure, page, type PrintableDocument, remark, row, table } from "./page";
 
-type StatementSource = Omit<ReportSource, "members"> & { member: Member };
+type StatementSource = Omit<ReportSource, "members" | "leftOut"> & { member: Member };
 
 function lineRow(line: StatementLine, { categories }: StatementSource, locale: Locale): Markup {
     const { t, money } = locale;

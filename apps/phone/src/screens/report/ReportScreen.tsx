@@ -28,17 +28,18 @@ function ReportOptions({ household }: { household: Household }): ReactElement {
     const all = useLedger((state) => selectBills(state, household.id));
     const categories = useLedger((state) => selectBilledCategories(state, household.id));
     const members = useLedger((state) => selectMembersOf(state, household.id));
-    const [leftOut, setLeftOut] = useState<string[]>([]);
+    const [leftOutIds, setLeftOutIds] = useState<string[]>([]);
     const form = useRangeForm(rangeOfYear(yearOf(all[0]?.periodEnd ?? today)));
 
     const range = useTypedRange(form);
-    const includedIds = categories.map(({ id }) => id).filter((id) => !leftOut.includes(id));
+    const includedIds = categories.map(({ id }) => id).filter((id) => !leftOutIds.includes(id));
+    const leftOut = categories.filter(({ id }) => leftOutIds.includes(id));
     const bills = billsToReport(all, range, includedIds);
     const generate = form.handleSubmit(() =>
-        pdf.share(() => householdReport({ household, members, categories, bills, range, today }, locale))
+        pdf.share(() => householdReport({ household, members, categories, leftOut, bills, range, today }, locale))
     );
     return (
-        <>
+        <WithHistory householdId={household.id}>
             <RangeFields form={form} />
             {categories.length > 0 && <FormHeading title={t("report.categories")} />}
             {categories.map(({ id, ...category }) => (
@@ -47,7 +48,7 @@ function ReportOptions({ household }: { household: Household }): ReactElement {
                     label={locale.categoryName(category)}
                     checked={includedIds.includes(id)}
                     onChange={(checked) =>
-                        setLeftOut(checked ? leftOut.filter((other) => other !== id) : [...leftOut, id])
+                        setLeftOutIds(checked ? leftOutIds.filter((other) => other !== id) : [...leftOutIds, id])
                     }
                 />
             ))}
@@ -66,7 +67,7 @@ function ReportOptions({ household }: { household: Household }): ReactElement {
                     onPress={generate}
                 />
             </View>
-        </>
+        </WithHistory>
     );
 }
 
@@ -75,6 +76,8 @@ export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
     const households = useLedger(selectHouseholds);
     const [chosenId, setChosenId] = useState(route.params?.householdId);
     const household = findById(households, chosenId) ?? households[0];
+    // The options take their first dates from this one, and stay mounted while another household's history is read.
+    const openedWith = findById(households, route.params?.householdId) ?? households[0];
     return (
         <Screen title={t("report.title")}>
             {household ? (
@@ -85,7 +88,7 @@ export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
                         value={household.id}
                         onChange={setChosenId}
                     />
-                    <WithHistory householdId={household.id}>
+                    <WithHistory householdId={openedWith?.id}>
                         <ReportOptions household={household} />
                     </WithHistory>
                 </FormPage>
