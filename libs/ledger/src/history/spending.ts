@@ -57,6 +57,10 @@ export const monthsOfYear = (year: number): Month[] => Array.from({ length: 12 }
 export const percentOf = (part: number, whole: number): number | null =>
     whole === 0 ? null : scaleRounded(part, WHOLE_PERCENT, whole);
 
+/** In hundredths of a percent, but rounded straight to the tenths that are shown. Null when there was nothing before. */
+const changeOf = (current: number, previous: number): number | null =>
+    previous === 0 ? null : 10 * scaleRounded(current - previous, WHOLE_PERCENT / 10, previous);
+
 export interface Trend {
     currentMinor: number;
     previousMinor: number;
@@ -64,12 +68,15 @@ export interface Trend {
 }
 
 function trendOf(currentMinor = 0, previousMinor = 0): Trend {
-    return { currentMinor, previousMinor, change: percentOf(currentMinor - previousMinor, previousMinor) };
+    return { currentMinor, previousMinor, change: changeOf(currentMinor, previousMinor) };
 }
+
+const lastBilledIn = (book: SpendingBook, year: number): Month | undefined =>
+    book.billedMonths.findLast((billed) => yearOf(billed) === year);
 
 /** The year's last month with bills against the calendar month before it. */
 export function monthlyTrend(book: SpendingBook, year: number): (Trend & { month: Month; before: Month }) | null {
-    const month = book.billedMonths.findLast((billed) => yearOf(billed) === year);
+    const month = lastBilledIn(book, year);
     if (!month) return null;
     const before = shiftMonth(month, -1);
     return { month, before, ...trendOf(book.months.get(month)?.spentMinor, book.months.get(before)?.spentMinor) };
@@ -83,6 +90,10 @@ export interface YearReview extends Trend {
     /** The months of the year that lie between the first and the last bill on record. */
     months: Month[];
     averageMinor: number;
+    /** Those of the months, up to the year's last bill, that the change covers in both years. */
+    compared: Month[];
+    /** The month of the year's last bill, unless that is December. */
+    stopsIn: Month | null;
     /** How many of the compared months have bills, in this year and in the one before. */
     billedNow: number;
     billedBefore: number;
@@ -95,13 +106,17 @@ export function reviewYear(book: SpendingBook, year: number): YearReview {
     const first = book.billedMonths[0] ?? "";
     const last = book.billedMonths.at(-1) ?? "";
     const months = monthsOfYear(year).filter((month) => month >= first && month <= last);
+    const lastOfYear = lastBilledIn(book, year) ?? "";
+    const compared = months.filter((month) => month <= lastOfYear);
     const billedIn = (inYear: number): Spending[] =>
-        months.flatMap((month) => book.months.get(toMonth(inYear, monthNumberOf(month))) ?? []);
+        compared.flatMap((month) => book.months.get(toMonth(inYear, monthNumberOf(month))) ?? []);
     const [now, before] = [billedIn(year), billedIn(year - 1)];
 
     return {
         ...trendOf(spent(now), spent(before)),
         months,
+        compared,
+        stopsIn: lastOfYear && monthNumberOf(lastOfYear) < 12 ? lastOfYear : null,
         averageMinor: scaleRounded(spent(now), 1, Math.max(1, months.length)),
         billedNow: now.length,
         billedBefore: before.length,

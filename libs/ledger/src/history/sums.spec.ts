@@ -72,6 +72,18 @@ describe("spending", () => {
         expect(monthlyTrend(bookOf({ "2025-01": 100, "2025-03": 120 }), 2025).change).toBeNull();
     });
 
+    it("rounds a change once: 200.00 to 224.89 is 12.4 %", () => {
+        const book = bookOf({ "2024-12": 20_000, "2025-01": 22_489 });
+        expect([monthlyTrend(book, 2025).change, yearlyTrend(book, 2025).change]).toEqual([1240, 1240]);
+        expect(reviewYear(bookOf({ "2024-01": 20_000, "2025-01": 17_511 }), 2025).change).toBe(-1240);
+    });
+
+    it("says where a year's bills stop early, even when later years have bills", () => {
+        const book = bookOf({ "2021-06": 100, "2021-12": 100, "2022-06": 150, "2023-01": 100 });
+        expect(reviewYear(book, 2022)).toMatchObject({ stopsIn: "2022-06", change: 5000 });
+        expect(reviewYear(book, 2021).stopsIn).toBeNull();
+    });
+
     it("compares whole years for the trend, and the same months for the table", () => {
         const book = bookOf({ "2024-01": 100, "2024-02": 100, "2024-11": 400, "2025-01": 150, "2025-02": 150 });
         expect(yearlyTrend(book, 2025).change).toBe(-5000);

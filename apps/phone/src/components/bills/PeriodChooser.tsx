@@ -16,21 +16,29 @@ export function yearLabel(year: number, today: string, { t }: Locale): string {
     return year >= yearOf(today) ? t("calendar.soFar", { year }) : String(year);
 }
 
-interface PeriodChoice {
+/** What the user picked, whichever household is in view. The year is 0 until one is picked. */
+export interface PickedPeriod {
     mode: SpendingMode;
     setMode: (mode: SpendingMode) => void;
-    /** Those with bills, oldest first. */
-    years: number[];
-    /** The latest until another is chosen, and 0 when there are no bills. */
     year: number;
     setYear: (year: number) => void;
 }
 
-export function usePeriodChoice(book: SpendingBook): PeriodChoice {
+interface PeriodChoice extends PickedPeriod {
+    /** Those with bills, oldest first. */
+    years: number[];
+}
+
+export function usePickedPeriod(): PickedPeriod {
     const [mode, setMode] = useState<SpendingMode>("monthly");
-    const [chosen, setYear] = useState(0);
+    const [year, setYear] = useState(0);
+    return { mode, setMode, year, setYear };
+}
+
+/** The year is the picked one if it has bills, else the latest that has, and 0 when there are no bills. */
+export function periodChoiceIn(book: SpendingBook, picked: PickedPeriod): PeriodChoice {
     const years = billedYears(book);
-    return { mode, setMode, years, year: years.includes(chosen) ? chosen : (years.at(-1) ?? 0), setYear };
+    return { ...picked, years, year: years.includes(picked.year) ? picked.year : (years.at(-1) ?? 0) };
 }
 
 export function ModeSwitch({ mode, setMode }: PeriodChoice): ReactElement {

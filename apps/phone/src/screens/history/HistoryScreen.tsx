@@ -6,6 +6,7 @@ import { TabStrip } from "@/components/ui/Segments";
 import { useLocale } from "@/hooks/locale";
 import { useLedger } from "@/hooks/store";
 import { WithHistory } from "@/components/bills/Loading";
+import { usePickedPeriod } from "@/components/bills/PeriodChooser";
 import { Screen } from "@/components/ui/Screen";
 import type { ScreenProps } from "@/navigation/routes";
 import { ChangesView } from "./ChangesView";
@@ -21,6 +22,8 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">): Re
     const { t } = useLocale();
     const [view, setView] = useState<(typeof VIEWS)[number]>("entries");
     const [filter, setFilter] = useState<Filter>(route.params ?? {});
+    // Kept here, as the views are unmounted while another household's history is read.
+    const period = usePickedPeriod();
     const [text, setText] = useState<string | null>(null);
     // The typed letter shows at once, and the list follows. Not useDeferredValue: FlashList changes its own state
     // while it renders, so it must not be interrupted.
@@ -73,7 +76,7 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">): Re
                 )}
 
                 {view === "entries" && <EntriesView filter={filter} text={soughtText} onClear={clear} />}
-                {view === "spending" && <SpendingView householdId={householdId} />}
+                {view === "spending" && <SpendingView householdId={householdId} period={period} />}
                 {view === "meters" && <MetersView householdId={householdId} />}
                 {view === "changes" && <ChangesView householdId={householdId} />}
             </WithHistory>

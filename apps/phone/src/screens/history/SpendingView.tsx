@@ -6,6 +6,7 @@ import {
     rangeOfYear,
     reviewYear,
     type SpendingBook,
+    yearlyTrend,
 } from "@splitter/ledger";
 import { selectBilledCategories, selectSpendingBook } from "@splitter/state";
 import type { ReactElement } from "react";
@@ -17,16 +18,21 @@ import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 import { useLedger } from "@/hooks/store";
 import { useToday } from "@/hooks/today";
-import { ModeSwitch, usePeriodChoice, yearLabel, YearSelector } from "@/components/bills/PeriodChooser";
+import {
+    ModeSwitch,
+    periodChoiceIn,
+    type PickedPeriod,
+    yearLabel,
+    YearSelector,
+} from "@/components/bills/PeriodChooser";
+import { sameMonthsFigure } from "../stats/yearWords";
 import { type SpendingLine, SpendingTable } from "./SpendingTable";
 
 function YearFigures({ book, year }: { book: SpendingBook; year: number }): ReactElement {
     const locale = useLocale();
     const { t, money } = locale;
     const review = reviewYear(book, year);
-    const months = Array.from(new Set([review.months[0], review.months.at(-1)]), (month = "") =>
-        locale.shortMonth(month)
-    ).join("–");
+    const { change } = yearlyTrend(book, year);
     return (
         <>
             <Figures
@@ -37,16 +43,15 @@ function YearFigures({ book, year }: { book: SpendingBook; year: number }): Reac
                         value: money(review.averageMinor),
                         note: t("spending.averageOver", { count: review.months.length }),
                     },
-                    {
-                        label: t("spending.against", { months, year: year - 1 }),
-                        value: locale.change(review.change),
-                        note:
-                            review.change === null
-                                ? undefined
-                                : locale.signedMoney(review.currentMinor - review.previousMinor),
-                    },
+                    sameMonthsFigure(review, year, locale),
                 ]}
             />
+            {review.stopsIn && change !== null && (
+                <Text variant="caption" tone="muted">
+                    {t("spending.stopsEarly", { month: locale.monthInText(review.stopsIn) })}{" "}
+                    {t("spending.againstWholeYear", { year: year - 1, change: locale.change(change) })}
+                </Text>
+            )}
             {review.change !== null && review.billedNow !== review.billedBefore && (
                 <Text variant="caption" tone="caution">
                     {t("spending.uneven", { now: review.billedNow, before: review.billedBefore })}
@@ -56,14 +61,20 @@ function YearFigures({ book, year }: { book: SpendingBook; year: number }): Reac
     );
 }
 
-export function SpendingView({ householdId }: { householdId: string | undefined }): ReactElement {
+export function SpendingView({
+    householdId,
+    period,
+}: {
+    householdId: string | undefined;
+    period: PickedPeriod;
+}): ReactElement {
     const locale = useLocale();
     const { t } = locale;
     const today = useToday();
     const navigation = useNavigation();
     const book = useLedger((state) => selectSpendingBook(state, householdId));
     const categories = useLedger((state) => selectBilledCategories(state, householdId));
-    const choice = usePeriodChoice(book);
+    const choice = periodChoiceIn(book, period);
     const { mode, year, years } = choice;
     if (years.length === 0)
         return <EmptyState icon="table" title={t("household.noBills")} text={t("history.emptyText")} />;

@@ -2,6 +2,7 @@ import {
     type Category,
     monthlyTrend,
     percentOf,
+    reviewYear,
     type Spending,
     type SpendingBook,
     yearlyTrend,
@@ -22,13 +23,15 @@ import { CategoryBadge } from "@/components/bills/Badges";
 import {
     ModeSwitch,
     type SpendingMode,
-    usePeriodChoice,
+    periodChoiceIn,
+    usePickedPeriod,
     yearLabel,
     YearSelector,
 } from "@/components/bills/PeriodChooser";
 import { columnsOf } from "./columns";
 import { ConsumptionChart } from "./ConsumptionChart";
 import { SpendingChart } from "./SpendingChart";
+import { sameMonthsFigure } from "./yearWords";
 
 function TrendFigure({ book, mode, year }: { book: SpendingBook; mode: SpendingMode; year: number }): ReactElement {
     const locale = useLocale();
@@ -44,6 +47,21 @@ function TrendFigure({ book, mode, year }: { book: SpendingBook; mode: SpendingM
         previous: `${before} (${money(trend.previousMinor)})`,
     });
     return <Figures large figures={[{ label: t("stats.trend"), value: locale.change(trend.change), note }]} />;
+}
+
+/** Part of a year against the whole of the last would mislead on its own. */
+function EarlyStop({ book, year }: { book: SpendingBook; year: number }): ReactElement | null {
+    const locale = useLocale();
+    const review = reviewYear(book, year);
+    if (!review.stopsIn) return null;
+    return (
+        <>
+            <Text variant="caption" tone="caution">
+                {locale.t("spending.stopsEarly", { month: locale.monthInText(review.stopsIn) })}
+            </Text>
+            {review.change !== null && <Figures figures={[sameMonthsFigure(review, year, locale)]} />}
+        </>
+    );
 }
 
 function Comparison({
@@ -89,7 +107,7 @@ export function StatsTab({ householdId }: { householdId: string }): ReactElement
     const today = useToday();
     const book = useLedger((state) => selectSpendingBook(state, householdId));
     const billed = useLedger((state) => selectBilledCategories(state, householdId));
-    const choice = usePeriodChoice(book);
+    const choice = periodChoiceIn(book, usePickedPeriod());
     const { mode, year } = choice;
     const spending = book.years.get(year);
     if (!spending) return <EmptyState icon="chart-bar" title={t("household.noBills")} text={t("stats.emptyText")} />;
@@ -102,6 +120,7 @@ export function StatsTab({ householdId }: { householdId: string }): ReactElement
                 <ModeSwitch {...choice} />
                 <YearSelector {...choice} />
                 <TrendFigure book={book} mode={mode} year={year} />
+                {mode === "yearly" && <EarlyStop book={book} year={year} />}
             </View>
             <SpendingChart columns={columns} categories={categories} />
             <Comparison
