@@ -77,6 +77,73 @@ test("a transfer is one row that opens to its parts, and can be deleted as one",
     await expect(totals(keeper)).toContainText("5 payments ($280.30)");
 });
 
+test("a filtered transfer shows its other parts, and is deleted whole", async ({ keeper }) => {
+    const march = billIn("2025-03", { paid: [inTransfer] });
+    await keeper.startAt(OF_FLAT, snapshotOf([january, february, march]));
+    await keeper.choose("Category", "Electricity");
+    await keeper.tap(/^Ana paid Transfer for 2 bills/);
+    await expect(keeper.control(/^Water .*\$10\.00$/)).toBeVisible();
+    await keeper.tap("Delete these payments");
+    await keeper.tap("Clear");
+    await expect(totals(keeper)).toContainText("1 payment ($10.00)");
+    await keeper.choose("Status", "Overdue");
+    await expect(totals(keeper)).toHaveText(/1 billClear$/);
+});
+
+test("a category's filter stays in sight after its only bill is deleted", async ({ keeper }) => {
+    await keeper.startAt(OF_FLAT, records);
+    await keeper.choose("Category", "Water");
+    await keeper.tap(/^Water .*\$30\.00/);
+    await keeper.tap("Delete bill");
+    await keeper.tap("Delete");
+    await expect(keeper.text("Nothing matches")).toBeVisible();
+    await expect(keeper.control("Category: Water")).toBeVisible();
+});
+
+test("Statistics and Spending give the same two changes for a year that stops early", async ({ keeper, page }) => {
+    const amounts = Object.entries({ "2021-06": 20_000, "2021-12": 20_000, "2022-06": 22_489 });
+    await keeper.startAt(OF_FLAT, snapshotOf(amounts.map(([month, amountMinor]) => billIn(month, { amountMinor }))));
+    const sameMonths = keeper.group("Against Jan–Jun 2021: +12.4%: +$24.89");
+    await keeper.tap("Spending", "tab");
+    await expect(sameMonths).toBeVisible();
+    await expect(keeper.text("The year's bills stop in June 2022. Against all of 2021: −43.8%.")).toBeVisible();
+    await page.goto(`/households/${flat.id}/stats`);
+    await keeper.tap("Yearly", "radio");
+    await expect(keeper.group(/^Trend: −43\.8%/)).toBeVisible();
+    await expect(keeper.text("The year's bills stop in June 2022.")).toBeVisible();
+    await expect(sameMonths).toBeVisible();
+});
+
+test("Spending and Report keep their choices across households, and a PDF names what it leaves out", async ({
+    keeper,
+    page,
+}) => {
+    const water = billIn("2025-03", { householdId: cottage.id, between: [dee], categoryId: WATER });
+    await keeper.startAt(OF_FLAT, { ...records, bills: [...records.bills, water] });
+    await keeper.tap("Spending", "tab");
+    await keeper.tap("Yearly", "radio");
+    await keeper.choose("Household: Flat 3B", "Cottage");
+    await expect(keeper.control("Total, 2025 so far: $125.00")).toBeVisible();
+    await expect(keeper.control("Yearly", "radio")).toBeChecked();
+
+    await page.goto(OF_FLAT);
+    await keeper.tap("Report");
+    await keeper.enter({ From: "1 Feb 2025" });
+    await keeper.tap("Water", "checkbox");
+    await keeper.choose("Household: Flat 3B", "Cottage");
+    const [text] = await printedPages(page, await keeper.printedBy("Generate PDF"));
+    expect(text).toMatch(/^Cottage .*1 Feb – 31 Dec 2025 Categories left out: Water .*1 bill \$5\.00/);
+});
+
+test("a row shows the part of a long note that matched", async ({ keeper }) => {
+    const note = `${"Read at the door. ".repeat(9)}Ask the plumber Michał`;
+    await keeper.startAt(OF_FLAT, snapshotOf([billIn("2025-01", { note, paid: [{ note }] })]));
+    await keeper.tap("Search");
+    await keeper.control("Search", "searchbox").fill("michal");
+    await expect(keeper.control(/^Electricity .*…plumber Michał/)).toBeVisible();
+    await expect(keeper.control(/^Ana paid .*…plumber Michał/)).toBeVisible();
+});
+
 test("search finds notes, names, categories and amounts, whatever the case or accents", async ({ keeper, page }) => {
     await keeper.startAt(`${OF_FLAT}&kind=bill`, records);
     await keeper.tap("Search");

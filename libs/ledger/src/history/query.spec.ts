@@ -45,8 +45,9 @@ describe("history", () => {
         [{ kind: "bill", status: "unpaid" }, ["bill 600"]],
         [{ kind: "bill", status: "partial" }, ["bill 24090"]],
         [{ kind: "bill", status: "open" }, ["bill 600", "bill 24090"]],
-        [{ status: "paid" }, ["payment 125000", "bill 125000"]],
-        [{ kind: "bill", status: "overdue" }, ["bill 24090"]],
+        [{ status: "paid" }, ["bill 125000"]],
+        [{ kind: "payment", status: "paid" }, ["payment 125000"]],
+        [{ status: "overdue" }, ["bill 24090"]],
         [{ status: "overdue", memberId: ana.id }, []],
         [{ from: "2025-02-28", to: "2025-03-05" }, ["payment 133030", "bill 125000"]],
         [{ kind: "bill", order: "oldest" }, ["bill 24090", "bill 125000", "bill 600"]],
@@ -54,6 +55,14 @@ describe("history", () => {
         [{ kind: "bill", order: "smallest" }, ["bill 600", "bill 24090", "bill 125000"]],
     ])("filters by %j", (filter, rows) => {
         expect(found(filter)).toEqual(rows);
+    });
+
+    it("knows the whole of a transfer that a filter narrows, or whose parts lie on two days", () => {
+        const [narrowed] = query({ categoryId: WATER });
+        expect([narrowed.parts.length, narrowed.allParts.length]).toEqual([1, 2]);
+        const moved = billIn("2025-02", { paid: [{ ...inTransfer(100), paidOn: "2025-03-06" }] });
+        const [latest] = indexHistory([power, moved]).payments;
+        expect([latest.parts.length, latest.allParts.length]).toEqual([1, 2]);
     });
 
     it("gives a chosen member's own totals", () => {

@@ -65,23 +65,27 @@ function narrowPayment(entry: PaymentEntry, filter: HistoryFilter, today: Day): 
     return parts.length > 0 ? { ...entry, parts, amountMinor: sumOf(parts, (part) => part.payment.amountMinor) } : null;
 }
 
+/** A status is a bill's, so it lists the payments towards such bills only when payments are asked for. */
+export const listedKind = ({ kind, status }: HistoryFilter): HistoryFilter["kind"] => kind ?? (status && "bill");
+
 /** Newest first. On one day the payments come before the bills, as they usually follow them in time. */
 export function queryHistory(
     index: HistoryIndex,
     filter: HistoryFilter,
     context: SearchContext & { today: Day }
 ): HistoryEntry[] {
+    const kind = listedKind(filter);
     const found = searchTest(filter.text ?? "", context);
     const entries: HistoryEntry[] = [];
     const keep = (entry: HistoryEntry | null): void => {
         if (entry && inRange(entry.day, filter) && (!found || found(entry))) entries.push(entry);
     };
-    if (filter.kind !== "bill") for (const entry of index.payments) keep(narrowPayment(entry, filter, context.today));
-    if (filter.kind !== "payment") for (const entry of index.bills) keep(narrowBill(entry, filter, context.today));
+    if (kind !== "bill") for (const entry of index.payments) keep(narrowPayment(entry, filter, context.today));
+    if (kind !== "payment") for (const entry of index.bills) keep(narrowBill(entry, filter, context.today));
 
     if (filter.order === "largest") return entries.sort((left, right) => right.amountMinor - left.amountMinor);
     if (filter.order === "smallest") return entries.sort((left, right) => left.amountMinor - right.amountMinor);
-    if (!filter.kind) entries.sort((left, right) => compareText(right.day, left.day));
+    if (!kind) entries.sort((left, right) => compareText(right.day, left.day));
     return filter.order === "oldest" ? entries.reverse() : entries;
 }
 

@@ -1,4 +1,4 @@
-import { type Bill, isOverdue, statusOf, billUse } from "@splitter/ledger";
+import { type Bill, excerptOf, isOverdue, statusOf, billUse } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { Row } from "@/components/ui/Row";
@@ -22,9 +22,18 @@ interface Props {
     /** Left out where a heading gives the dates. */
     showsPeriod?: boolean;
     householdName?: string;
+    /** What is being searched for. */
+    sought?: string;
 }
 
-export function BillRow({ bill, amountMinor, dueMinor, showsPeriod = true, householdName }: Props): ReactElement {
+export function BillRow({
+    bill,
+    amountMinor,
+    dueMinor,
+    showsPeriod = true,
+    householdName,
+    sought = "",
+}: Props): ReactElement {
     const locale = useLocale();
     const { t, money } = locale;
     const today = useToday();
@@ -40,7 +49,8 @@ export function BillRow({ bill, amountMinor, dueMinor, showsPeriod = true, house
         showsPeriod && locale.period(bill),
         isWhole && use !== null && locale.quantity(use, category?.unit)
     );
-    const remark = joinFacts(!isWhole && t("history.shareOf", { amount: money(bill.amountMinor) }), bill.note);
+    const note = excerptOf(bill.note, sought) ?? bill.note;
+    const remark = joinFacts(!isWhole && t("history.shareOf", { amount: money(bill.amountMinor) }), note);
     return (
         <Row
             leading={<CategoryBadge category={category} />}
@@ -52,7 +62,7 @@ export function BillRow({ bill, amountMinor, dueMinor, showsPeriod = true, house
             onPress={() => openBill(bill.id)}
         >
             {remark ? (
-                <Text variant="detail" tone="muted" numberOfLines={1}>
+                <Text variant="detail" tone="muted" numberOfLines={sought ? 2 : 1}>
                     {remark}
                 </Text>
             ) : null}

@@ -22,5 +22,5 @@ export function ChoiceChip<Value>({ name, options, value, defaultLabel, onChange
         const answer = await ask<Value | undefined>({ title: name, answers, form: { chosen: value } });
         if (answer) onChange(answer.value);
     }
-    return <Chip chooses={name} label={chosen?.label ?? name} active={Boolean(chosen)} onPress={choose} />;
+    return <Chip chooses={name} label={chosen?.label ?? name} active={value !== undefined} onPress={choose} />;
 }

@@ -1,12 +1,13 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import {
     type HistoryEntry,
+    listedKind,
     type MonthHeading as Heading,
     queryHistory,
     totalsOf,
     withMonthHeadings,
 } from "@splitter/ledger";
-import { joinFacts } from "@splitter/locale";
+import { currencySign, joinFacts } from "@splitter/locale";
 import { selectCategories, selectHistoryIndex, selectHouseholds, selectMembers } from "@splitter/state";
 import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef } from "react";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -23,7 +24,15 @@ import { TotalsBar } from "./TotalsBar";
 
 type Item = HistoryEntry | Heading;
 
-function ItemRow({ item, namesHousehold }: { item: Item; namesHousehold: boolean }): ReactElement {
+function ItemRow({
+    item,
+    namesHousehold,
+    sought,
+}: {
+    item: Item;
+    namesHousehold: boolean;
+    sought: string;
+}): ReactElement {
     const { t, money } = useLocale();
     const names = useNames();
     if (item.kind === "month") {
@@ -36,13 +45,14 @@ function ItemRow({ item, namesHousehold }: { item: Item; namesHousehold: boolean
     }
     const bill = item.kind === "bill" ? item.bill : item.parts[0]?.bill;
     const householdName = namesHousehold ? names.household(bill?.householdId) : undefined;
-    if (item.kind === "payment") return <PaymentEntryRow entry={item} householdName={householdName} />;
+    if (item.kind === "payment") return <PaymentEntryRow entry={item} householdName={householdName} sought={sought} />;
     return (
         <BillRow
             bill={item.bill}
             amountMinor={item.amountMinor}
             dueMinor={item.dueMinor}
             householdName={householdName}
+            sought={sought}
         />
     );
 }
@@ -69,10 +79,12 @@ export const EntriesView = memo(function EntriesView({ filter, text, onClear }: 
         const translated = categories.map((category) => ({ id: category.id, name: locale.categoryName(category) }));
         // A household's name is searched only where the rows show it.
         const subjects = [...translated, ...categories, ...(namesHousehold ? households : [])];
+        const { currencyCode, currencyDecimals } = locale;
+        const currencySigns = [currencyCode, currencySign(currencyCode)];
         const entries = queryHistory(
             index,
             { ...filter, text },
-            { members, subjects, today, currencyDecimals: locale.currencyDecimals }
+            { members, subjects, today, currencyDecimals, currencySigns }
         );
         const byAmount = filter.order === "largest" || filter.order === "smallest";
         return { items: byAmount ? entries : withMonthHeadings(entries), totals: totalsOf(entries) };
@@ -88,8 +100,8 @@ export const EntriesView = memo(function EntriesView({ filter, text, onClear }: 
     }, [filter, text]);
 
     const renderItem = useCallback(
-        ({ item }: { item: Item }) => <ItemRow item={item} namesHousehold={namesHousehold} />,
-        [namesHousehold]
+        ({ item }: { item: Item }) => <ItemRow item={item} namesHousehold={namesHousehold} sought={text} />,
+        [namesHousehold, text]
     );
     const narrowed = text !== "" || Object.values(conditions).some(Boolean);
     const empty = narrowed ? (
@@ -99,7 +111,7 @@ export const EntriesView = memo(function EntriesView({ filter, text, onClear }: 
     );
     return (
         <>
-            <TotalsBar totals={totals} kind={filter.kind} onClear={narrowed ? onClear : undefined} />
+            <TotalsBar totals={totals} kind={listedKind(filter)} onClear={narrowed ? onClear : undefined} />
             <List<Item>
                 ref={list}
                 data={items}

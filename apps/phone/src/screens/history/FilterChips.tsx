@@ -1,5 +1,5 @@
 import type { HistoryFilter } from "@splitter/ledger";
-import { selectBilledCategories, selectHouseholds, selectMembersOf } from "@splitter/state";
+import { selectBilledCategories, selectCategories, selectHouseholds, selectMembersOf } from "@splitter/state";
 import { memo, type ReactElement } from "react";
 import { ChipRow } from "@/components/ui/Chip";
 import { useLocale } from "@/hooks/locale";
@@ -39,7 +39,11 @@ export const FilterChips = memo(function FilterChips({ filter, onChange }: Props
     const locale = useLocale();
     const { t } = locale;
     const names = useNames();
-    const categories = useLedger((state) => selectBilledCategories(state, filter.householdId));
+    const billed = useLedger((state) => selectBilledCategories(state, filter.householdId));
+    // The chosen category keeps its name on the chip after its last bill has gone.
+    const categories = useLedger(selectCategories).filter(
+        (category) => category.id === filter.categoryId || billed.includes(category)
+    );
     const members = useLedger((state) => selectMembersOf(state, filter.householdId));
     const homeOf = (id: string): string | undefined => (filter.householdId ? undefined : names.household(id));
 

@@ -1,5 +1,5 @@
 import { useRecyclingState } from "@shopify/flash-list";
-import type { PaymentEntry, PaymentPart } from "@splitter/ledger";
+import { excerptOf, type PaymentEntry, type PaymentPart } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
 import { deletePayments } from "@splitter/state";
 import type { ReactElement } from "react";
@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { layout } from "@/components/ui/layout";
 import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 import { useNames } from "@/hooks/names";
 import { PaymentBadge } from "@/components/bills/Badges";
@@ -16,26 +17,35 @@ import { useWrite } from "@/hooks/useWrite";
 /** Lines a transfer's parts up with the text of its row. */
 const INDENT = 52;
 
-function TransferParts({ parts }: { parts: PaymentPart[] }): ReactElement {
+/** A transfer is deleted whole, so the parts that its row does not count are shown too. */
+function TransferParts({ entry: { parts, allParts } }: { entry: PaymentEntry }): ReactElement {
     const { t, money, period } = useLocale();
     const names = useNames();
     const openBill = useOpenBill();
     const { run } = useWrite();
     const remove = deletePayments(
-        parts.map(({ bill }) => bill.id),
-        parts.map(({ payment }) => payment.id)
+        allParts.map(({ bill }) => bill.id),
+        allParts.map(({ payment }) => payment.id)
+    );
+    const others = allParts.filter((part) => !parts.includes(part));
+    const partRow = ({ bill, payment }: PaymentPart): ReactElement => (
+        <Row
+            key={payment.id}
+            title={names.categoryName(bill.categoryId)}
+            detail={period(bill)}
+            amount={money(payment.amountMinor)}
+            onPress={() => openBill(bill.id)}
+        />
     );
     return (
         <View style={{ paddingLeft: INDENT }}>
-            {parts.map(({ bill, payment }) => (
-                <Row
-                    key={payment.id}
-                    title={names.categoryName(bill.categoryId)}
-                    detail={period(bill)}
-                    amount={money(payment.amountMinor)}
-                    onPress={() => openBill(bill.id)}
-                />
-            ))}
+            {parts.map(partRow)}
+            {others.length > 0 && (
+                <Text variant="caption" tone="muted" style={layout.inset}>
+                    {t("history.restOfTransfer")}
+                </Text>
+            )}
+            {others.map(partRow)}
             <View style={[layout.wrap, { paddingLeft: 4 }]}>
                 <Button look="danger" label={t("transfer.delete")} onPress={() => run(remove, t("transfer.deleted"))} />
             </View>
@@ -46,9 +56,11 @@ function TransferParts({ parts }: { parts: PaymentPart[] }): ReactElement {
 export function PaymentEntryRow({
     entry,
     householdName,
+    sought,
 }: {
     entry: PaymentEntry;
     householdName?: string;
+    sought: string;
 }): ReactElement {
     const locale = useLocale();
     const { t } = locale;
@@ -57,6 +69,7 @@ export function PaymentEntryRow({
     const [unfolded, setUnfolded] = useRecyclingState(false, [entry.key]);
     const { parts } = entry;
     const { bill, payment } = parts[0]!;
+    const excerpt = parts.map((part) => excerptOf(part.payment.note, sought)).find(Boolean);
     const several = parts.length > 1;
     const subject = several
         ? t("transfer.row", { bills: t("common.bills", { count: parts.length }) })
@@ -66,14 +79,20 @@ export function PaymentEntryRow({
             <Row
                 leading={<PaymentBadge />}
                 title={t("payment.by", { name: names.member(entry.memberId) })}
-                detail={joinFacts(householdName, subject, payment.note)}
+                detail={joinFacts(householdName, subject, !excerpt && payment.note)}
                 amount={locale.money(entry.amountMinor)}
                 amountTone="paid"
                 status={locale.day(entry.day)}
                 expanded={several ? unfolded : undefined}
                 onPress={() => (several ? setUnfolded(!unfolded) : openBill(bill.id))}
-            />
-            {several && unfolded && <TransferParts parts={parts} />}
+            >
+                {excerpt ? (
+                    <Text variant="detail" tone="muted" numberOfLines={2}>
+                        {excerpt}
+                    </Text>
+                ) : null}
+            </Row>
+            {several && unfolded && <TransferParts entry={entry} />}
         </>
     );
 }
