@@ -4,6 +4,7 @@ export { type Conventions, deviceConventions } from "./conventions";
 export * from "./currencies";
 export { type DateOrder, type DateReading, type DateRules, localDay, localTime, readDate } from "./dates";
 export { withPlainDigits } from "./digits";
+export * from "./direction";
 export * from "./fieldReaders";
 export * from "./locale";
 export { type DecimalMark, type NumberReading, type NumberRules, readNumber } from "./numbers";

@@ -1,5 +1,5 @@
 import { type Bill, type Category, findById, monthOf, type Refusal } from "@splitter/ledger";
-import { describeRefusal } from "@splitter/locale";
+import { describeRefusal, isolateText } from "@splitter/locale";
 import { selectCategories, selectHouseholds, selectMembers } from "@splitter/state";
 import { createContext, type PropsWithChildren, type ReactElement, use, useMemo } from "react";
 import { useLocale } from "./locale";
@@ -32,7 +32,7 @@ export function NamesProvider({ children }: PropsWithChildren): ReactElement {
             category: (id) => findById(categories, id),
             categoryName,
             bill: ({ categoryId, periodEnd }) =>
-                `${categoryName(categoryId)}, ${locale.monthInText(monthOf(periodEnd))}`,
+                `${isolateText(categoryName(categoryId))}, ${locale.monthInText(monthOf(periodEnd))}`,
             refusal: (refusal) => describeRefusal(refusal, locale, member),
         };
     }, [locale, households, members, categories]);
