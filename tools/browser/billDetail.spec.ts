@@ -53,6 +53,19 @@ test("it says the same in Vietnamese", async ({ keeper }) => {
     );
 });
 
+test("it names no price change that the figures do not show", async ({ keeper }) => {
+    const bills = [
+        billIn("2024-12", { amountMinor: 1240, readings: readingsOf(0, 2) }),
+        billIn("2025-01", { amountMinor: 11_880, readings: readingsOf(2, 542) }),
+        billIn("2025-02", { amountMinor: 11_882, readings: readingsOf(542, 1082) }),
+    ];
+    await keeper.startAt(`/bills/${bills[2].id}`, snapshotOf(bills));
+    const why = keeper.group("Why it changed");
+    await expect(why).toContainText("Rounding$0.22 → $0.22+$0.02");
+    await keeper.tap("Previous bill");
+    await expect(why).toContainText(/\$106\.40 more.*2\skWh → 540\skWhOne bill's use per day is under a fifth/);
+});
+
 test("a flat fee is not blamed on days, and a zero share has nothing due", async ({ keeper }) => {
     const fees = ["2025-01", "2025-02"].map((month) => billIn(month, { categoryId: INTERNET, amountMinor: 2 }));
     await keeper.startAt(`/bills/${fees[1].id}`, snapshotOf(fees));

@@ -8,8 +8,9 @@ import {
     SLIGHT_GAP_DAYS,
     billUse,
     unitCost,
+    usesAreFarApart,
 } from "@splitter/ledger";
-import { DASH, type Locale } from "@splitter/locale";
+import { DASH, isolateText, type Locale } from "@splitter/locale";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { layout, Section } from "@/components/ui/layout";
@@ -18,8 +19,16 @@ import { Segments } from "@/components/ui/Segments";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 
-const directionOf = (difference: number): "up" | "down" | "same" =>
-    difference > 0 ? "up" : difference < 0 ? "down" : "same";
+type OldAndNew = [old: string, now: string];
+
+/** A difference too small to show in the figures is not called a rise or a fall. */
+function directionOf(minor: number, [old, now]: OldAndNew): "up" | "down" | "same" | "slight" {
+    if (minor === 0) return "same";
+    if (old === now) return "slight";
+    return minor > 0 ? "up" : "down";
+}
+
+const withArrow = (figures: OldAndNew): string => figures.map(isolateText).join(" → ");
 
 function describeDifference(minor: number, { t, money }: Locale): string {
     return minor === 0 ? t("why.same") : t(minor > 0 ? "why.more" : "why.less", { amount: money(Math.abs(minor)) });
@@ -45,7 +54,7 @@ function Causes({
     const locale = useLocale();
     const { t, quantity } = locale;
 
-    const oldAndNew = (describe: (bill: Bill) => string): string => `${describe(older)} → ${describe(newer)}`;
+    const oldAndNew = (describe: (bill: Bill) => string): OldAndNew => [describe(older), describe(newer)];
     const days = oldAndNew((bill) => t("common.days", { count: dayCount(bill) }));
     const metered = (billUse(older) ?? billUse(newer)) !== null;
     const inUnits = (use: number | null): string => (use === null ? DASH : quantity(use, unit));
@@ -54,9 +63,9 @@ function Causes({
         const use = oldAndNew((bill) => inUnits(billUse(bill)));
         return (
             <>
-                <Row title={t("why.days.same")} detail={days} />
-                {metered && <Row title={t("readings.consumption")} detail={use} />}
-                {metered && remark(t("why.unknown"))}
+                <Row title={t("why.days.same")} detail={withArrow(days)} />
+                {metered && <Row title={t("readings.consumption")} detail={withArrow(use)} />}
+                {metered && remark(t(usesAreFarApart(older, newer) ? "why.farApart" : "why.unknown"))}
             </>
         );
     }
@@ -71,14 +80,11 @@ function Causes({
     ] as const;
     return (
         <>
-            {parts.map(({ cause, minor, detail }) => (
-                <Row
-                    key={cause}
-                    title={t(`why.${cause}.${directionOf(minor)}`)}
-                    detail={detail}
-                    amount={locale.signedMoney(minor)}
-                />
-            ))}
+            {parts.map(({ cause, minor, detail }) => {
+                const direction = directionOf(minor, detail);
+                const title = direction === "slight" ? t("why.rounding") : t(`why.${cause}.${direction}`);
+                return <Row key={cause} title={title} detail={withArrow(detail)} amount={locale.signedMoney(minor)} />;
+            })}
             {remark(t("why.allIn"))}
             {[older, newer].some((bill) => bill.readings?.estimated) && remark(t("why.estimate"))}
         </>
