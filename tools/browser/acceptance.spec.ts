@@ -46,7 +46,10 @@ test("4. Percentage split", async ({ keeper }) => {
     await keeper.save({ Amount: "100", "Percentage for Ana": "50", "Percentage for Ben": "40" });
     await expect(keeper.text("Total 90%")).toBeVisible();
     await expect(keeper.text("The percentages add up to 90%. They must add up to 100%.")).toBeVisible();
-    await keeper.save({ "Percentage for Ben": "50" });
+    await keeper.enter({ "Percentage for Ben": "50" });
+    await expect(keeper.text("Total 100%")).toBeVisible();
+    await expect(keeper.text(/^The percentages add up/)).toHaveCount(0);
+    await keeper.save();
     await expect(keeper.control(/^Ben · 50% \$50\.00/)).toBeVisible();
 });
 

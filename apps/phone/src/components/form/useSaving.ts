@@ -1,5 +1,5 @@
 import type { Outcome, Refusal } from "@splitter/ledger";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import type { SchemaForm } from "./useSchemaForm";
 
@@ -16,6 +16,16 @@ export function useSaving<Values extends FieldValues, Parsed, Result extends Out
 ): Saving {
     const [refusal, setRefusal] = useState<Refusal | null>(null);
     const busy = useRef(false);
+
+    useEffect(() => {
+        // A refusal is about the values that were sent, and goes when they change. Typing mends no storage failure.
+        if (!refusal || refusal.code === "storageFailed") return undefined;
+        const refused = JSON.stringify(form.getValues());
+        function dropIfChanged(): void {
+            if (JSON.stringify(form.getValues()) !== refused) setRefusal(null);
+        }
+        return form.subscribe({ formState: { values: true }, callback: dropIfChanged });
+    }, [form, refusal]);
 
     async function save(input: Parsed): Promise<void> {
         if (busy.current) return;
