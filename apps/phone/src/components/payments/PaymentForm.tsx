@@ -9,8 +9,10 @@ import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 import { useLedgerDispatch } from "@/hooks/store";
+import { useToday } from "@/hooks/today";
 import { DateField } from "@/components/form/DateField";
 import { Field } from "@/components/form/Field";
+import { FormNotice } from "@/components/form/FormNotice";
 import { SaveFailure } from "@/components/form/SaveFailure";
 import { useDiscardQuestion, useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { useSaving } from "@/components/form/useSaving";
@@ -23,6 +25,8 @@ import { paymentFormSchema } from "./paymentFormSchema";
 interface Props {
     title: string;
     standing: string;
+    /** What to know before typing. */
+    notice?: string;
     initial: PaymentInput;
     /** The most that the amount can be. */
     roomMinor: number;
@@ -39,6 +43,7 @@ export function PaymentForm(props: Props): ReactElement {
     const { initial, roomMinor, amountReader, onClose } = props;
     const locale = useLocale();
     const { t } = locale;
+    const today = useToday();
     const dispatch = useLedgerDispatch();
     const { announce } = useWrite();
     const askToDiscard = useDiscardQuestion();
@@ -59,6 +64,7 @@ export function PaymentForm(props: Props): ReactElement {
     const { isDirty } = form.formState;
     useLeaveGuard(isDirty);
     const amountMinor = readers.amount.read(useWatch({ control: form.control, name: "amountMinor" })).value;
+    const paidOn = readers.day.read(useWatch({ control: form.control, name: "paidOn" })).value;
     const fits = amountMinor !== null && !moreThanDueRefusal(amountMinor, roomMinor);
 
     const saving = useSaving(
@@ -84,6 +90,7 @@ export function PaymentForm(props: Props): ReactElement {
                 <Text variant="detail" tone="muted" style={{ marginBottom: 12 }}>
                     {props.standing}
                 </Text>
+                {props.notice ? <FormNotice text={props.notice} /> : null}
                 <Field
                     control={form.control}
                     name="amountMinor"
@@ -93,6 +100,7 @@ export function PaymentForm(props: Props): ReactElement {
                     reader={readers.amount}
                 />
                 <DateField form={form} name="paidOn" label={t("common.date")} />
+                {paidOn !== null && paidOn > today && <FormNotice text={t("payment.inFuture")} />}
                 <Field control={form.control} name="note" label={t("common.note")} reader={readers.note} />
             </View>
             {props.children(fits ? amountMinor : null, leave)}

@@ -1,5 +1,5 @@
 import { type Bill, dueOnShare, type Payment, roomFor, type Share } from "@splitter/ledger";
-import { moneyReader } from "@splitter/locale";
+import { joinFacts, moneyReader } from "@splitter/locale";
 import { deletePayments, savePayment } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
 import { IconAction } from "@/components/ui/Button";
@@ -30,6 +30,9 @@ export function PaymentSheet({ bill, share, onClose }: Props): ReactElement {
     const amountReader = useMemo(() => moneyReader(locale), [locale]);
     const id = edited?.id ?? newPaymentId;
     const dueMinor = dueOnShare(share);
+    const roomMinor = roomFor(share, id);
+    const figures = { share: money(share.shareMinor), due: money(roomMinor) };
+    const whyNoRoom = t(share.payments.length > 0 ? "payment.sharePaid" : "payment.shareEmpty");
 
     function rowOf(payment: Payment, leave: (go: () => void) => unknown): ReactElement {
         const amount = money(payment.amountMinor);
@@ -39,7 +42,7 @@ export function PaymentSheet({ bill, share, onClose }: Props): ReactElement {
         }
         const actions = (
             <>
-                {!edited && (
+                {payment.id !== id && (
                     <IconAction
                         icon="pencil-outline"
                         label={t("payment.edit", { amount })}
@@ -54,16 +57,18 @@ export function PaymentSheet({ bill, share, onClose }: Props): ReactElement {
                 />
             </>
         );
-        return <Row key={payment.id} title={amount} detail={describePayment(payment, locale)} actions={actions} />;
+        const detail = joinFacts(payment.id === id && t("payment.beingEdited"), describePayment(payment, locale));
+        return <Row key={payment.id} title={amount} detail={detail} actions={actions} />;
     }
 
     return (
         <PaymentForm
             key={id}
             title={t(edited ? "payment.editTitle" : "payment.title", { name })}
-            standing={t("payment.standing", { share: money(share.shareMinor), due: money(dueMinor) })}
+            standing={t(edited ? "payment.standingWithout" : "payment.standing", figures)}
+            notice={roomMinor === 0 ? whyNoRoom : undefined}
             initial={edited ?? { amountMinor: dueMinor, paidOn: today, note: null }}
-            roomMinor={roomFor(share, id)}
+            roomMinor={roomMinor}
             amountReader={amountReader}
             write={(terms) => savePayment({ id, billId: bill.id, shareId: share.id }, terms)}
             doneText={({ amountMinor }) =>
