@@ -4,8 +4,11 @@ import { deletedBillsIn } from "../changes/log";
 import { findById } from "../core/lists";
 import { accept, type Outcome, refuse } from "../core/outcome";
 import { type Category, categorySchema, type Change, type Directory } from "../records";
+import { isSameName, visibleName } from "./names";
 
-export const categoryInputSchema = categorySchema.omit({ id: true, builtIn: true, archived: true });
+export const categoryInputSchema = categorySchema
+    .omit({ id: true, builtIn: true, archived: true })
+    .extend({ name: visibleName(categorySchema.shape.name) });
 export type CategoryInput = z.output<typeof categoryInputSchema>;
 
 /** Stored under these English names, and shown translated until they are renamed. */
@@ -20,9 +23,23 @@ export function seedCategories(newId: () => string): Category[] {
     return BUILT_IN_CATEGORIES.map((terms) => ({ id: newId(), ...terms, builtIn: true, archived: false }));
 }
 
+/** The other category that holds this name, as stored or as shown. Twins that are already stored keep their names. */
+export function categoryHoldingName(
+    { id, name }: Pick<Category, "id" | "name">,
+    categories: readonly Category[],
+    shownName: (category: Category) => string = (category) => category.name
+): Category | undefined {
+    const holders = categories.filter((other) => isSameName(other.name, name) || isSameName(shownName(other), name));
+    return findById(holders, id) ? undefined : (holders.find(({ archived }) => !archived) ?? holders[0]);
+}
+
 export function planCategory(id: string, input: CategoryInput, directory: Directory): Outcome {
     const category = findById(directory.categories, id) ?? { id, builtIn: false, archived: false };
-    return whenValid(categoryInputSchema, input, (terms) => accept({ categories: [{ ...category, ...terms }] }));
+    return whenValid(categoryInputSchema, input, (terms) =>
+        categoryHoldingName({ id, name: terms.name }, directory.categories)
+            ? refuse({ code: "categoryNameTaken" })
+            : accept({ categories: [{ ...category, ...terms }] })
+    );
 }
 
 export function planCategoryArchiving(id: string, archived: boolean, directory: Directory): Outcome {

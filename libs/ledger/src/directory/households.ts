@@ -4,8 +4,11 @@ import { whenValid } from "../records/fields";
 import { findById } from "../core/lists";
 import { accept, type Outcome, type Stamp } from "../core/outcome";
 import { type Directory, householdSchema } from "../records";
+import { visibleName } from "./names";
 
-export const householdInputSchema = householdSchema.omit({ id: true, createdAt: true, updatedAt: true });
+export const householdInputSchema = householdSchema
+    .omit({ id: true, createdAt: true, updatedAt: true })
+    .extend({ name: visibleName(householdSchema.shape.name) });
 export type HouseholdInput = z.output<typeof householdInputSchema>;
 
 export function planHousehold(id: string, input: HouseholdInput, directory: Directory, { now }: Stamp): Outcome {

@@ -5,9 +5,22 @@ import { deletedBillsIn } from "../changes/log";
 import { findById } from "../core/lists";
 import { accept, type Outcome, refuse, type Stamp } from "../core/outcome";
 import { type Change, type Directory, type Member, memberSchema } from "../records";
+import { isSameName, visibleName } from "./names";
 
-export const memberInputSchema = memberSchema.omit({ id: true, householdId: true, archived: true, createdAt: true });
+export const memberInputSchema = memberSchema
+    .omit({ id: true, householdId: true, archived: true, createdAt: true })
+    .extend({ name: visibleName(memberSchema.shape.name) });
 export type MemberInput = z.output<typeof memberInputSchema>;
+
+/** Another member of the household with this name. That is allowed, but worth a notice. */
+export function namesakeOf(
+    { id, householdId, name }: Pick<Member, "id" | "householdId" | "name">,
+    members: readonly Member[]
+): Member | undefined {
+    return members.find(
+        (other) => other.id !== id && other.householdId === householdId && isSameName(other.name, name)
+    );
+}
 
 export function planMember(
     { id, householdId }: Pick<Member, "id" | "householdId">,

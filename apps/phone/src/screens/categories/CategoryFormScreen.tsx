@@ -1,17 +1,20 @@
-import { type CategoryInput, categoryInputSchema, type Outcome, refuse } from "@splitter/ledger";
-import { textReader } from "@splitter/locale";
-import { countBills, saveCategory, selectCategory } from "@splitter/state";
+import { categoryHoldingName, type CategoryInput, categoryInputSchema, type Outcome, refuse } from "@splitter/ledger";
+import { joinFacts, textReader } from "@splitter/locale";
+import { archiveCategory, countBills, saveCategory, selectCategories, selectCategory } from "@splitter/state";
 import { failureOf } from "@splitter/storage";
 import { type ReactElement, useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useLocale } from "@/hooks/locale";
 import { useLedger, useLedgerDispatch } from "@/hooks/store";
 import { Field } from "@/components/form/Field";
+import { FormNotice } from "@/components/form/FormNotice";
 import { FormScreen } from "@/components/form/FormScreen";
-import { typed } from "@/components/form/schemaParts";
+import { ruleUnder, typed } from "@/components/form/schemaParts";
 import { useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { useSaving } from "@/components/form/useSaving";
 import { useSchemaForm } from "@/components/form/useSchemaForm";
+import { useWrite } from "@/hooks/useWrite";
+import { Button } from "@/components/ui/Button";
 import { useQuestions } from "@/components/ui/Questions";
 import { newId } from "@/device/identity";
 import type { ScreenProps } from "@/navigation/routes";
@@ -22,6 +25,8 @@ export function CategoryFormScreen({ route }: ScreenProps<"CategoryForm">): Reac
     const { t } = locale;
     const dispatch = useLedgerDispatch();
     const { confirm } = useQuestions();
+    const { run } = useWrite();
+    const categories = useLedger(selectCategories);
     const edited = useLedger((state) => selectCategory(state, route.params?.categoryId));
     const [id] = useState(() => edited?.id ?? newId());
     const readers = useMemo(() => {
@@ -29,8 +34,17 @@ export function CategoryFormScreen({ route }: ScreenProps<"CategoryForm">): Reac
         return { name: textReader(locale, name), unit: textReader(locale, unit) };
     }, [locale]);
     const schema = useMemo(
-        () => categoryInputSchema.extend({ name: typed(readers.name, locale), unit: typed(readers.unit, locale) }),
-        [readers, locale]
+        () =>
+            categoryInputSchema
+                .extend({ name: typed(readers.name, locale), unit: typed(readers.unit, locale) })
+                .check(
+                    ruleUnder("name", locale, ({ name }) =>
+                        name && categoryHoldingName({ id, name }, categories, locale.categoryName)
+                            ? { code: "categoryNameTaken" }
+                            : null
+                    )
+                ),
+        [readers, locale, id, categories]
     );
 
     const shownName = locale.categoryName(edited);
@@ -42,7 +56,9 @@ export function CategoryFormScreen({ route }: ScreenProps<"CategoryForm">): Reac
         color: look.color,
     });
     const { control } = form;
-    const [icon, color] = useWatch({ control, name: ["icon", "color"] });
+    const [typedName, icon, color] = useWatch({ control, name: ["name", "icon", "color"] });
+    const wanted = readers.name.read(typedName).value;
+    const holder = wanted ? categoryHoldingName({ id, name: wanted }, categories, locale.categoryName) : undefined;
 
     async function save(input: CategoryInput): Promise<Outcome | undefined> {
         if (edited && input.unit !== edited.unit) {
@@ -57,10 +73,20 @@ export function CategoryFormScreen({ route }: ScreenProps<"CategoryForm">): Reac
     }
     const leave = useLeaveGuard(form.formState.isDirty);
     const saving = useSaving(form, save, () => leave());
+    function unarchive(holderId: string): void {
+        leave();
+        void run(archiveCategory(holderId, false));
+    }
 
     return (
         <FormScreen title={t(edited ? "category.edit" : "category.new")} saving={saving}>
             <Field control={control} name="name" label={t("common.name")} reader={readers.name} autoFocus={!edited} />
+            {!edited && holder?.archived && (
+                <FormNotice
+                    text={joinFacts(locale.categoryName(holder), t("common.archived"))}
+                    action={<Button label={t("common.unarchive")} onPress={() => unarchive(holder.id)} />}
+                />
+            )}
             <Field
                 control={control}
                 name="unit"

@@ -1,10 +1,12 @@
-import { memberInputSchema } from "@splitter/ledger";
+import { memberInputSchema, namesakeOf } from "@splitter/ledger";
 import { percentReader, textReader } from "@splitter/locale";
-import { saveMember, selectMember } from "@splitter/state";
+import { saveMember, selectMember, selectMembers } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useLocale } from "@/hooks/locale";
 import { useLedger, useLedgerDispatch } from "@/hooks/store";
 import { Field } from "@/components/form/Field";
+import { FormNotice } from "@/components/form/FormNotice";
 import { FormScreen } from "@/components/form/FormScreen";
 import { typed, typedOrBlank } from "@/components/form/schemaParts";
 import { useLeaveGuard } from "@/components/form/useLeaveGuard";
@@ -40,6 +42,8 @@ export function MemberFormScreen({ route }: ScreenProps<"MemberForm">): ReactEle
         defaultWeight: readers.weight.write(edited?.defaultWeight),
     });
     const { control } = form;
+    const typedName = useWatch({ control, name: "name" });
+    const namesake = namesakeOf({ id, householdId, name: typedName }, useLedger(selectMembers));
     const leave = useLeaveGuard(form.formState.isDirty);
     const saving = useSaving(
         form,
@@ -50,6 +54,11 @@ export function MemberFormScreen({ route }: ScreenProps<"MemberForm">): ReactEle
     return (
         <FormScreen title={t(edited ? "member.edit" : "member.new")} saving={saving}>
             <Field control={control} name="name" label={t("common.name")} reader={readers.name} autoFocus={!edited} />
+            {namesake && (
+                <FormNotice
+                    text={t(namesake.archived ? "member.archivedNamesake" : "member.namesake", { name: namesake.name })}
+                />
+            )}
             <Field control={control} name="note" kind="paragraph" label={t("common.note")} reader={readers.note} />
             <Field
                 control={control}
