@@ -79,7 +79,7 @@ export function PaymentSheet({ bill, share, onClose }: Props): ReactElement {
             {(_, leave) =>
                 share.payments.length > 0 && (
                     <Section title={t("payment.earlier")}>
-                        {(edited ? [edited] : share.payments).map((payment) => rowOf(payment, leave))}
+                        {share.payments.map((payment) => rowOf(payment, leave))}
                     </Section>
                 )
             }
