@@ -130,7 +130,7 @@ test("Spending and Report keep their choices across households, and a PDF names 
     await keeper.tap("Report");
     await keeper.enter({ From: "1 Feb 2025" });
     await keeper.tap("Water", "checkbox");
-    await keeper.choose("Household: Flat 3B", "Cottage");
+    await keeper.pick("Household", "Cottage");
     const [text] = await printedPages(page, await keeper.printedBy("Generate PDF"));
     expect(text).toMatch(/^Cottage .*1 Feb – 31 Dec 2025 Categories left out: Water .*1 bill \$5\.00/);
 });
