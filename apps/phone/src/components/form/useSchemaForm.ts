@@ -1,7 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useRef } from "react";
+import { dequal } from "dequal/lite";
+import { useEffect, useLayoutEffect, useRef } from "react";
 import { type DefaultValues, type FieldPath, type FieldValues, useForm, type UseFormReturn } from "react-hook-form";
 import type * as z from "zod";
+import { followStored } from "./followStored";
+
+const KEEP_STATE = {
+    keepErrors: true,
+    keepTouched: true,
+    keepSubmitCount: true,
+    keepIsSubmitted: true,
+    keepFieldsRef: true,
+};
 
 /** A form that holds what is typed, and hands over what its schema makes of that. */
 export type SchemaForm<Values extends FieldValues, Parsed> = UseFormReturn<Values, unknown, Parsed>;
@@ -21,6 +31,16 @@ export function useSchemaForm<Values extends FieldValues, Parsed>(
         defaultValues: defaultValues as DefaultValues<Values>,
         resolver: zodResolver(schema, undefined, { mode: "sync" }),
     });
+    // An Undo can change a record while its form is open, and a save must not write the old values back.
+    const stored = useRef(defaultValues);
+    useLayoutEffect(() => {
+        if (dequal(stored.current, defaultValues)) return;
+        const values = followStored(form.getValues(), stored.current, defaultValues);
+        stored.current = defaultValues;
+        form.reset(defaultValues, { ...KEEP_STATE, keepValues: true });
+        form.reset(values, { ...KEEP_STATE, keepDefaultValues: true });
+    }, [form, defaultValues]);
+
     const lastErrors = useRef<Record<string, string> | null>(null);
     useEffect(() => {
         // `mode: "onChange"` would update only the field typed in, and a bare `trigger()` would redraw them all.
