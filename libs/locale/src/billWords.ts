@@ -42,6 +42,7 @@ export function describeNotice(notice: Notice, unit: string, locale: Locale): st
             return t("notice.overlaps", { period: locale.period(notice.other) });
         case "gapBefore":
         case "gapAfter":
+        case "earlyDueDate":
             return t(`notice.${notice.code}`, { count: notice.days });
         case "readingJump":
             return t("notice.readingJump", { reading: locale.quantity(notice.expected) });

@@ -7,8 +7,8 @@ const wordsFor = ({ writes }) => describeChange(writes.changes[0], createLocale(
 const paid = [{ transferId: idOf(8), paidOn: "2025-03-01", note: "Bank" }];
 const january = billIn("2025-01", { readings: readingsOf(400, 500), paid });
 const february = billIn("2025-02", { readings: readingsOf(500, 600), paid });
-const edited = (changes, nextBill) =>
-    planBillEdit(january, { terms: inputOf(january, changes), seenUpdatedAt: CREATED }, nextBill, directory, stamp);
+const edited = (changes, corrections) =>
+    planBillEdit(january, { terms: inputOf(january, changes), seenUpdatedAt: CREATED }, corrections, directory, stamp);
 
 it("gives old readings the unit that they had", () => {
     expect(wordsFor(edited({ categoryId: WATER, readings: readingsOf(4, 5) })).lines).toContain(
@@ -17,7 +17,9 @@ it("gives old readings the unit that they had", () => {
 });
 
 it("names the other bill that an action corrected", () => {
-    expect(wordsFor(edited({ readings: readingsOf(400, 590) }, february)).lines).toEqual([
+    expect(
+        wordsFor(edited({ readings: readingsOf(400, 590) }, [{ bill: february, readings: readingsOf(590, 600) }])).lines
+    ).toEqual([
         "Readings 400–500 kWh → 400–590 kWh",
         "Electricity · February 2025: Readings 500–600 kWh → 590–600 kWh",
     ]);

@@ -69,6 +69,7 @@ function editLines(
 }
 
 function stepLines(step: ChangeStep, change: Change, locale: Locale): string[] {
+    if (step.kind === "billAdded") return [];
     if (step.kind === "billDeleted") {
         const { bill } = step;
         const count = bill.shares.flatMap((share) => share.payments).length;

@@ -17,6 +17,8 @@ export function describeRefusal(
             return withDecimalsHint(t("refusal.amountTooLarge", { max: money(LIMITS.amountMinor) }), locale);
         case "readingTooLarge":
             return t("refusal.readingTooLarge", { max: locale.quantity(LIMITS.reading) });
+        case "useDiffers":
+            return t("refusal.useDiffers", { use: locale.quantity(refusal.use) });
         case "yearOutOfRange":
             return t("refusal.yearOutOfRange", { min: LIMITS.firstYear, max: LIMITS.lastYear });
         case "percentTotal":

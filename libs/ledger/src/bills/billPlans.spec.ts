@@ -16,8 +16,8 @@ import {
 } from "../testing";
 
 const add = (changes, within = directory) => planNewBill(billOf(), inputOf(billOf(), changes), within, stamp);
-const edit = (bill, changes, within = directory, nextBill?) =>
-    planBillEdit(bill, { terms: inputOf(bill, changes), seenUpdatedAt: bill.updatedAt }, nextBill, within, stamp);
+const edit = (bill, changes, within = directory, corrections?) =>
+    planBillEdit(bill, { terms: inputOf(bill, changes), seenUpdatedAt: bill.updatedAt }, corrections, within, stamp);
 const equally = (...members) => members.map(({ id }) => ({ memberId: id, weight: 1 }));
 const archiving = (id) => ({
     ...directory,
@@ -100,7 +100,7 @@ describe("an edit", () => {
             billOf({ readings: readingsOf(400, 500) }),
             { readings: readingsOf(400, 510) },
             directory,
-            nextBill
+            [{ bill: nextBill, readings: readingsOf(510, 600) }]
         );
         expect(writes.bills.map((bill) => bill.readings)).toEqual([readingsOf(400, 510), readingsOf(510, 600)]);
         expect(writes.changes.map(({ steps }) => steps.length)).toEqual([2]);

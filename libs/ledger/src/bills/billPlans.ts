@@ -5,7 +5,7 @@ import { accept, type Outcome, type Refusal, refuse, type Stamp } from "../core/
 import type { Bill, ChangeStep, EditableBill, Directory, Instant } from "../records";
 import { editablePartOf, planStoring, withEdits } from "./editing";
 import { type BillInput, billInputSchema } from "./billRules";
-import { withOpeningReading } from "./readings";
+import type { Correction } from "./corrections";
 import { allot, splitRefusal } from "./split";
 import { shareOf } from "./standing";
 
@@ -33,22 +33,9 @@ function whenAllotted(
     });
 }
 
-export function planNewBill(
-    { id, householdId }: Pick<Bill, "id" | "householdId">,
-    input: BillInput,
-    directory: Directory,
-    stamp: Stamp
-): Outcome {
-    return whenAllotted(input, undefined, directory, (wanted) => {
-        const { split: _split, ...fields } = wanted;
-        const blank = { id, householdId, ...fields, createdAt: stamp.now, updatedAt: stamp.now, shares: [] };
-        return planStoring(withEdits(blank, wanted, stamp), undefined, directory);
-    });
-}
-
-/** Edits the bills together, as one recorded change. */
-function planEdits(edits: [Bill, EditableBill][], directory: Directory, stamp: Stamp): Outcome {
-    const bills: Bill[] = [];
+/** Edits the bills together, as one recorded change. `added` is a new bill that is the cause of it. */
+function planEdits(edits: [Bill, EditableBill][], directory: Directory, stamp: Stamp, added?: Bill): Outcome {
+    const bills = added ? [added] : [];
     const steps: ChangeStep[] = [];
     for (const [bill, wanted] of edits) {
         const difference = differenceOf(editablePartOf(bill), wanted);
@@ -59,7 +46,28 @@ function planEdits(edits: [Bill, EditableBill][], directory: Directory, stamp: S
         bills.push(edited);
         steps.push({ kind: "billEdited", ...onBill(edited), ...difference });
     }
-    return accept(bills[0] ? { bills, changes: [recordChange(bills[0].householdId, steps, directory, stamp)] } : {});
+    if (!bills[0]) return accept({});
+    if (steps.length === 0) return accept({ bills });
+    if (added) steps.unshift({ kind: "billAdded", ...onBill(added) });
+    return accept({ bills, changes: [recordChange(bills[0].householdId, steps, directory, stamp)] });
+}
+
+const asEdit = ({ bill, readings }: Correction): [Bill, EditableBill] => [bill, { ...editablePartOf(bill), readings }];
+
+export function planNewBill(
+    { id, householdId }: Pick<Bill, "id" | "householdId">,
+    input: BillInput,
+    directory: Directory,
+    stamp: Stamp,
+    corrections: readonly Correction[] = []
+): Outcome {
+    return whenAllotted(input, undefined, directory, (wanted) => {
+        const { split: _split, ...fields } = wanted;
+        const blank = { id, householdId, ...fields, createdAt: stamp.now, updatedAt: stamp.now, shares: [] };
+        const bill = withEdits(blank, wanted, stamp);
+        const outcome = planStoring(bill, undefined, directory);
+        return outcome.ok ? planEdits(corrections.map(asEdit), directory, stamp, bill) : outcome;
+    });
 }
 
 export interface BillEdit {
@@ -68,22 +76,16 @@ export interface BillEdit {
     seenUpdatedAt: Instant;
 }
 
-/** `nextBill` is a later bill whose opening reading is corrected along with this bill's current one. */
 export function planBillEdit(
     bill: Bill,
     { terms, seenUpdatedAt }: BillEdit,
-    nextBill: Bill | undefined,
+    corrections: readonly Correction[] = [],
     directory: Directory,
     stamp: Stamp
 ): Outcome {
-    const outcome = whenAllotted(terms, bill, directory, (wanted) => {
-        const edits: [Bill, EditableBill][] = [[bill, wanted]];
-        if (nextBill?.readings && wanted.readings) {
-            const readings = withOpeningReading(nextBill.readings, wanted.readings.current);
-            edits.push([nextBill, { ...editablePartOf(nextBill), readings }]);
-        }
-        return planEdits(edits, directory, stamp);
-    });
+    const outcome = whenAllotted(terms, bill, directory, (wanted) =>
+        planEdits([[bill, wanted], ...corrections.map(asEdit)], directory, stamp)
+    );
     const isStale = outcome.ok && outcome.writes.bills && seenUpdatedAt !== bill.updatedAt;
     return isStale ? refuse({ code: "changedMeanwhile" }) : outcome;
 }

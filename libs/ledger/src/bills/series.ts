@@ -1,7 +1,7 @@
 import { daysBetween, monthOf, shiftDay } from "../calendar/days";
 import type { Bill, Day } from "../records";
 import { compareText } from "../core/text";
-import { openingReading, readingsRefusal, withOpeningReading } from "./readings";
+import { billUse } from "./readings";
 
 // A series is one household's bills of one category, newest first.
 
@@ -31,15 +31,10 @@ export function yearEarlierBill(series: readonly Bill[], bill: Bill): Bill | und
         .sort((left, right) => distance(left) - distance(right))[0];
 }
 
-/** Where the meter stood after the last bill with readings that ends no later than the given day. */
+/**
+ * Where the meter stood after the last bill with readings that ends no later than the given day. That is unknown once
+ * a later bill has counted use without readings.
+ */
 export function lastReadingBy(series: readonly Bill[], periodEnd: Day): number | null {
-    return series.find((bill) => bill.readings && bill.periodEnd <= periodEnd)?.readings?.current ?? null;
-}
-
-/** The next bill with readings, if it opens on this bill's current reading and could open on the corrected one. */
-export function nextBillToCorrect(series: readonly Bill[], bill: Bill, corrected: number): Bill | undefined {
-    if (!bill.readings || bill.readings.current === corrected) return undefined;
-    const nextBill = series.findLast((other) => other.readings && newestFirst(other, bill) < 0);
-    if (!nextBill?.readings || openingReading(nextBill.readings) !== bill.readings.current) return undefined;
-    return readingsRefusal(withOpeningReading(nextBill.readings, corrected)) ? undefined : nextBill;
+    return series.find((bill) => bill.periodEnd <= periodEnd && billUse(bill) !== null)?.readings?.current ?? null;
 }

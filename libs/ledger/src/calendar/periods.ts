@@ -1,5 +1,5 @@
 import type { Day, Household, Period } from "../records";
-import { dayCount, dayNumberOf, daysBetween, monthNumberOf, shiftDay, toDay, yearOf } from "./days";
+import { dayNumberOf, daysBetween, monthNumberOf, shiftDay, toDay, yearOf } from "./days";
 
 type Cycle = Pick<Household, "cycleStartDay" | "cycleLength" | "cycleStartMonth">;
 
@@ -24,32 +24,29 @@ export function cycleOn(cycle: Cycle, today: Day): Period {
     return { periodStart, periodEnd: shiftDay(periodStart, { months: bimonthly ? 2 : 1, days: -1 }) };
 }
 
-function lengthOf(period: Period): { months: number; days: number } {
-    const days = dayCount(period);
-    const months = Math.round(days / 30.44);
-    const whole = months > 0 && shiftDay(period.periodStart, { months, days: -1 }) === period.periodEnd;
-    return whole ? { months, days: 0 } : { months: 0, days };
-}
-
-/** The adjoining period of the same length. The due date keeps its distance from the period's end. */
-export function stepPeriod(period: DuePeriod, direction: 1 | -1): DuePeriod {
-    const { months, days } = lengthOf(period);
-    const periodStart =
-        direction === 1
-            ? shiftDay(period.periodEnd, { days: 1 })
-            : shiftDay(period.periodStart, { months: -months, days: -days });
-    const periodEnd =
-        direction === 1
-            ? shiftDay(periodStart, { months, days: days - 1 })
-            : shiftDay(period.periodStart, { days: -1 });
-    const dueDate = period.dueDate && shiftDay(periodEnd, { days: daysBetween(period.periodEnd, period.dueDate) });
-    return { periodStart, periodEnd, dueDate };
-}
-
 /** A few days between two bills are usual. More than this, and a whole period is probably missing. */
 export const SLIGHT_GAP_DAYS = 14;
 
 /** The days that neither period covers. */
 export function gapBetween(earlier: Period, later: Period): number {
     return Math.max(0, daysBetween(earlier.periodEnd, later.periodStart) - 1);
+}
+
+/** The days just before the period that none of the others covers. The first bill has no gap before it. */
+export function gapBefore(period: Period, others: readonly Period[]): number {
+    const earlier = others.filter(({ periodStart }) => periodStart < period.periodStart);
+    if (earlier.length === 0) return 0;
+    return gapBetween(
+        earlier.reduce((last, other) => (other.periodEnd > last.periodEnd ? other : last)),
+        period
+    );
+}
+
+export function gapAfter(period: Period, others: readonly Period[]): number {
+    const later = others.filter(({ periodEnd }) => periodEnd > period.periodEnd);
+    if (later.length === 0) return 0;
+    return gapBetween(
+        period,
+        later.reduce((first, other) => (other.periodStart < first.periodStart ? other : first))
+    );
 }

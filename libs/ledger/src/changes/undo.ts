@@ -1,7 +1,8 @@
+import { planBillDeletion } from "../bills/billPlans";
 import { editablePartOf, planStoring, withEdits } from "../bills/editing";
 import { shareOf } from "../bills/standing";
 import { findById } from "../core/lists";
-import { accept, type Outcome, refuse, type Stamp } from "../core/outcome";
+import { accept, combineWrites, type Outcome, refuse, type Stamp, type Writes } from "../core/outcome";
 import { fitRefusal, withPayment } from "../payments/paymentPlans";
 import type { Bill, Change, ChangeStep, Directory, Payment } from "../records";
 import { idsWithin, returningIds, undoableIds } from "./log";
@@ -15,6 +16,10 @@ function planReversal(
 ): Outcome {
     if (step.kind === "billDeleted") return planStoring(step.bill, undefined, directory, names);
     if (!bill) return refuse({ code: "billGone" });
+    if (step.kind === "billAdded") {
+        const isPaid = bill.shares.some((share) => share.payments.length > 0);
+        return isPaid ? refuse({ code: "paidSince" }) : planBillDeletion(bill, directory, stamp);
+    }
     if (step.kind === "billEdited") {
         return planStoring(withEdits(bill, { ...editablePartOf(bill), ...step.before }, stamp), bill, directory, names);
     }
@@ -50,10 +55,13 @@ export function planUndo(
         stored.filter((bill) => bill.householdId === change.householdId).map((bill) => [bill.id, bill])
     );
     const written = new Map<string, Bill>();
+    let rest: Writes = { changes: [{ ...change, undoneAt: stamp.now }] };
     for (const step of change.steps) {
         const outcome = planReversal(step, change, written.get(step.billId) ?? ours.get(step.billId), directory, stamp);
         if (!outcome.ok) return outcome;
-        for (const bill of outcome.writes.bills ?? []) written.set(bill.id, bill);
+        const { bills = [], ...others } = outcome.writes;
+        for (const bill of bills) written.set(bill.id, bill);
+        rest = combineWrites(rest, others);
     }
-    return accept({ bills: [...written.values()], changes: [{ ...change, undoneAt: stamp.now }] });
+    return accept({ ...rest, bills: [...written.values()] });
 }

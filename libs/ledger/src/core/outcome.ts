@@ -34,6 +34,7 @@ export type Refusal =
               | "memberOnDeletedBill"
               | "categoryOnDeletedBill"
               | "idTaken"
+              | "paidSince"
               | "gone"
               | "billGone"
               | "categoryGone"
@@ -42,6 +43,7 @@ export type Refusal =
               | "alreadyUndone";
       }
     | StorageFailure
+    | { code: "useDiffers"; use: number }
     | { code: "tooLong"; max: number }
     | { code: "outOfRange"; min: number; max: number }
     | { code: "percentTotal"; total: number }
@@ -66,3 +68,18 @@ export interface Stamp {
 
 export const accept = (writes: Writes): Outcome => ({ ok: true, writes });
 export const refuse = (refusal: Refusal): Outcome => ({ ok: false, refusal });
+
+/** Both sets of writes as one. Where both store a record, the second wins. */
+export function combineWrites(first: Writes, second: Writes): Writes {
+    const { settings: _settings, deleted, ...lists } = second;
+    const combined: Writes = { ...first, ...second };
+    for (const name of Object.keys(lists) as (keyof RecordLists)[]) {
+        const records = [...(first[name] ?? []), ...(second[name] ?? [])];
+        combined[name] = [...new Map(records.map((record) => [record.id, record])).values()] as never;
+    }
+    if (deleted) combined.deleted = { ...first.deleted };
+    for (const [name, ids] of Object.entries(deleted ?? {}) as [keyof RecordLists, string[]][]) {
+        combined.deleted = { ...combined.deleted, [name]: [...(first.deleted?.[name] ?? []), ...ids] };
+    }
+    return combined;
+}

@@ -20,6 +20,8 @@ function editOf<Schema extends z.ZodObject>(
 const onBill = z.object({ billId: idField, categoryId: idField, periodEnd: dayField });
 
 const stepSchema = z.discriminatedUnion("kind", [
+    // Recorded only when adding it changed other bills too.
+    onBill.extend({ kind: z.literal("billAdded") }),
     onBill.extend({ kind: z.literal("billEdited"), ...editOf(editableBillSchema) }),
     onBill.extend({ kind: z.literal("billDeleted"), bill: billSchema }),
     onBill.extend({

@@ -3,7 +3,9 @@ import {
     type Bill,
     type BillEdit,
     type BillInput,
+    type Correction,
     type Day,
+    findById,
     type Directory,
     type Outcome,
     type PaymentInput,
@@ -63,18 +65,38 @@ function writeBill(
     );
 }
 
+/** The plan gets the corrections on their bills as stored now, unless one has been edited since it was offered. */
+function writeCorrecting(
+    id: string,
+    offered: readonly Correction[],
+    plan: (bill: Bill | undefined, corrections: Correction[], turn: Turn) => Outcome
+): Thunk<UndoableOutcome> {
+    return writeBills({ ids: [id, ...offered.map(({ bill }) => bill.id)] }, (bills, turn) => {
+        const corrections = offered.flatMap(({ bill: seen, readings }) => {
+            const bill = findById(bills, seen.id);
+            return bill?.updatedAt === seen.updatedAt ? { bill, readings } : [];
+        });
+        return corrections.length < offered.length
+            ? refuse({ code: "changedMeanwhile" })
+            : plan(findById(bills, id), corrections, turn);
+    });
+}
+
 // New bills, payments and transfers get their ids when their forms open, so saving twice writes once.
 
-export const addBill = (identity: Pick<Bill, "id" | "householdId">, terms: BillInput): Thunk<UndoableOutcome> =>
-    writeBills({ ids: [identity.id] }, ([stored], { directory, stamp }) =>
-        stored ? accept({}) : planNewBill(identity, terms, directory, stamp)
+export const addBill = (
+    identity: Pick<Bill, "id" | "householdId">,
+    input: BillInput,
+    offered: readonly Correction[] = []
+): Thunk<UndoableOutcome> =>
+    writeCorrecting(identity.id, offered, (stored, corrections, { directory, stamp }) =>
+        stored ? accept({}) : planNewBill(identity, input, directory, stamp, corrections)
     );
 
-export const editBill = (id: string, edit: BillEdit, nextBillId?: string): Thunk<UndoableOutcome> =>
-    writeBills({ ids: [id] }, async ([bill], { directory, stamp, repository }) => {
-        const [nextBill] = nextBillId ? await repository.readBills({ ids: [nextBillId] }) : [];
-        return bill ? planBillEdit(bill, edit, nextBill, directory, stamp) : refuse({ code: "billGone" });
-    });
+export const editBill = (id: string, edit: BillEdit, offered: readonly Correction[] = []): Thunk<UndoableOutcome> =>
+    writeCorrecting(id, offered, (bill, corrections, { directory, stamp }) =>
+        bill ? planBillEdit(bill, edit, corrections, directory, stamp) : refuse({ code: "billGone" })
+    );
 
 export const deleteBill = (id: string): Thunk<UndoableOutcome> => writeBill(id, planBillDeletion);
 

@@ -16,7 +16,7 @@ const payment = { id: idOf(50), billId: january.id, shareId: january.shares[0].i
 const correctBoth = app.editBill(
     january.id,
     { terms: inputOf(january, { readings: readingsOf(400, 590), note: "secret" }), seenUpdatedAt: CREATED },
-    february.id
+    [{ bill: february, readings: readingsOf(590, 600) }]
 );
 
 let repository, store, dispatch;
@@ -56,6 +56,21 @@ describe("one action is one change", () => {
         await dispatch(app.deleteBill(later.id));
         expect((await dispatch(both.undo)).refusal.code).toBe("billGone");
         expect(bills()).toEqual([earlier]);
+    });
+
+    it("when a missed bill corrects the next one", async () => {
+        const missed = billIn("2025-01", { readings: readingsOf(500, 560) });
+        const { undo } = await dispatch(
+            app.addBill(missed, inputOf(missed), [{ bill: february, readings: readingsOf(560, 600) }])
+        );
+        expect(changes().map(({ steps }) => steps.map(({ kind }) => kind))).toEqual([["billAdded", "billEdited"]]);
+        const paid = await dispatch(
+            app.payInFull(missed.id, [app.selectBill(store.getState(), missed.id).shares[0].id], "2025-03-01")
+        );
+        expect((await dispatch(undo)).refusal.code).toBe("paidSince");
+        await dispatch(paid.undo);
+        await dispatch(undo);
+        expect(bills().map(({ readings }) => readings)).toEqual([february.readings, january.readings]);
     });
 
     it("when a transfer is deleted", async () => {

@@ -49,7 +49,10 @@ const correction = {
 
 const WRITES = {
     "a new bill": addBill({ id: idOf(50), householdId: flat.id }, inputOf(february, { note })),
-    "an edit of two bills": editBill(january.id, correction, february.id),
+    "an edit of two bills": editBill(january.id, correction, [{ bill: february, readings: readingsOf(510, 600) }]),
+    "a new bill that corrects another": addBill({ id: idOf(50), householdId: flat.id }, inputOf(february, { note }), [
+        { bill: february, readings: readingsOf(510, 600) },
+    ]),
     "a payment": savePayment({ id: idOf(51), billId: january.id, shareId: share.id }, payment),
     "an edit of a payment": savePayment({ id: share.payments[0].id, billId: january.id, shareId: share.id }, payment),
     "paying everyone": payInFull(
