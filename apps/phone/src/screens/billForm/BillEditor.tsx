@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { type Bill, type BillInput, nextBillToCorrect } from "@splitter/ledger";
+import { type BillInput, billInputSchema, outOfStepAfter } from "@splitter/ledger";
 import { addBill, editBill, type UndoableOutcome } from "@splitter/state";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { useLocale } from "@/hooks/locale";
@@ -9,7 +9,7 @@ import { FormScreen } from "@/components/form/FormScreen";
 import { PickerField } from "@/components/form/PickerField";
 import { useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { useSaving } from "@/components/form/useSaving";
-import { useQuestions } from "@/components/ui/Questions";
+
 import { useWrite } from "@/hooks/useWrite";
 import { newId } from "@/device/identity";
 import { Notices } from "./Notices";
@@ -17,6 +17,7 @@ import { PeriodSection } from "./PeriodSection";
 import { ReadingsSection } from "./ReadingsSection";
 import { SplitEditor } from "./SplitEditor";
 import { useBillForm } from "./useBillForm";
+import { useCorrectionQuestion } from "./useCorrectionQuestion";
 import type { BillSetting } from "./values";
 
 export function BillEditor({ setting }: { setting: BillSetting }): ReactElement {
@@ -24,7 +25,7 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
     const { t } = locale;
     const navigation = useNavigation();
     const dispatch = useLedgerDispatch();
-    const { ask } = useQuestions();
+
     const { announce } = useWrite();
     const { household, categories, edited, preceding } = setting;
     const [id] = useState(() => edited?.id ?? newId());
@@ -33,36 +34,23 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
     // The lower half is drawn after the upper, so that the form opens sooner.
     const settled = useDeferredValue(true, false);
 
-    async function saveEdit(bill: Bill, terms: BillInput): Promise<UndoableOutcome | undefined> {
-        const edit = { terms, seenUpdatedAt: bill.updatedAt };
-        const corrected = terms.categoryId === bill.categoryId ? terms.readings?.current : undefined;
-        const nextBill = corrected === undefined ? undefined : nextBillToCorrect(others, bill, corrected);
-        if (!nextBill) return dispatch(editBill(id, edit));
-        const answer = await ask({
-            title: t("readings.followTitle"),
-            text: t("readings.followQuestion", {
-                period: locale.period(nextBill),
-                old: locale.quantity(bill.readings?.current ?? 0),
-                corrected: locale.quantity(corrected ?? 0),
-            }),
-            answers: [
-                { value: undefined, label: t("readings.followNo") },
-                { value: nextBill.id, label: t("readings.followYes") },
-            ],
-        });
-        return answer && dispatch(editBill(id, edit, answer.value));
+    const askToCorrect = useCorrectionQuestion(billForm.unit);
+    async function save(terms: BillInput): Promise<UndoableOutcome | undefined> {
+        const corrections = await askToCorrect(outOfStepAfter(billInputSchema.parse(terms), edited, others));
+        if (!corrections) return undefined;
+        return dispatch(
+            edited
+                ? editBill(id, { terms, seenUpdatedAt: edited.updatedAt }, corrections)
+                : addBill({ id, householdId: household.id }, terms, corrections)
+        );
     }
 
     const leave = useLeaveGuard(form.formState.isDirty);
-    const saving = useSaving(
-        form,
-        (input) => (edited ? saveEdit(edited, input) : dispatch(addBill({ id, householdId: household.id }, input))),
-        (outcome) => {
-            // Back to the bill's page if the form came from one, and otherwise in the form's place.
-            leave(() => navigation.dispatch(StackActions.popTo("Bill", { billId: id })));
-            if (edited) announce(t("bill.edited"), outcome);
-        }
-    );
+    const saving = useSaving(form, save, (outcome) => {
+        // Back to the bill's page if the form came from one, and otherwise in the form's place.
+        leave(() => navigation.dispatch(StackActions.popTo("Bill", { billId: id })));
+        if (outcome.undo) announce(t("bill.edited"), outcome);
+    });
 
     return (
         <FormScreen title={t(edited ? "billForm.edit" : "billForm.new")} saving={saving}>
@@ -86,7 +74,7 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
             <Notices billForm={billForm} about="period" />
             <ReadingsSection billForm={billForm} />
             <Notices billForm={billForm} about="readings" />
-            {settled && <SplitEditor billForm={billForm} edited={edited} />}
+            {settled && <SplitEditor billForm={billForm} setting={setting} />}
             {settled && (
                 <Field
                     control={form.control}

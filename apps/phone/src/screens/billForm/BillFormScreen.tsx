@@ -27,10 +27,15 @@ export function BillFormScreen({ route, navigation }: ScreenProps<"BillForm">): 
         [allCategories, edited?.categoryId]
     );
 
-    if (!household || (isRead && billId && !edited)) return <NotFound />;
+    const setting = useMemo(
+        () => household && { household, members, categories, bills, edited, preceding, categoryId },
+        [household, members, categories, bills, edited, preceding, categoryId]
+    );
+
+    if (!setting || (isRead && billId && !edited)) return <NotFound />;
     const hasMembers = Boolean(edited) || members.some((member) => !member.archived);
     if (isRead && hasMembers && categories.length > 0) {
-        return <BillEditor setting={{ household, members, categories, bills, edited, preceding, categoryId }} />;
+        return <BillEditor setting={setting} />;
     }
     return (
         <Screen title={t(billId ? "billForm.edit" : "billForm.new")}>

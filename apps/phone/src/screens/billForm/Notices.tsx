@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Notice } from "@/components/ui/Notice";
 import { useLocale } from "@/hooks/locale";
 import { type BillForm, useValues } from "./useBillForm";
-import { type BillValues, periodOf, readingsOf } from "./values";
+import { type BillValues, meteringOf, periodOf } from "./values";
 
 const DATES = ["periodStart", "periodEnd"] as const;
 
@@ -15,9 +15,9 @@ const GROUPS: Record<
     { fields: readonly (keyof BillValues)[]; codes: Caution["code"][] }
 > = {
     amount: { fields: [...DATES, "amount"], codes: ["highAmount"] },
-    period: { fields: DATES, codes: ["repeats", "overlaps", "gapBefore", "gapAfter"] },
+    period: { fields: [...DATES, "dueDate"], codes: ["earlyDueDate", "repeats", "overlaps", "gapBefore", "gapAfter"] },
     readings: {
-        fields: [...DATES, "metered", "previous", "current", "replaced", "oldPrevious", "oldCurrent"],
+        fields: [...DATES, "metered", "previous", "current", "use", "replaced", "oldPrevious", "oldCurrent"],
         codes: ["readingJump", "highUse"],
     },
 };
@@ -32,8 +32,7 @@ export function Notices({ billForm, about }: { billForm: BillForm; about: keyof 
     const draft = {
         ...period,
         amountMinor: readers.money.read(values.amount).value,
-        statedUse: null,
-        readings: readingsOf(values, readers),
+        ...meteringOf(values, readers),
     };
     const notices = noticesFor(draft, others).filter(({ code }) => codes.includes(code));
     if (notices.length === 0) return null;

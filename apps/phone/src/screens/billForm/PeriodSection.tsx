@@ -1,5 +1,5 @@
-import { monthOf, stepPeriod } from "@splitter/ledger";
-import type { ReactElement } from "react";
+import { type DuePeriod, monthOf, stepPeriod } from "@splitter/ledger";
+import { type ReactElement, useRef } from "react";
 import { View } from "react-native";
 import { IconAction } from "@/components/ui/Button";
 import { layout } from "@/components/ui/layout";
@@ -17,9 +17,11 @@ export function PeriodSection({ billForm }: { billForm: BillForm }): ReactElemen
     const values = useValues(billForm, ["periodStart", "periodEnd", "dueDate"]);
     const period = periodOf(values, readers);
 
+    const trail = useRef<DuePeriod[]>([]);
     function step(direction: 1 | -1): void {
         if (!period) return;
-        const { dueDate, ...texts } = periodTexts(stepPeriod(period, direction), readers);
+        const { dueDate, ...texts } = periodTexts(stepPeriod(period, direction, trail.current), readers);
+        trail.current.unshift(period);
         // A due date that cannot be read stays as it was typed.
         change({ ...texts, dueDate: dueDate || values.dueDate });
     }

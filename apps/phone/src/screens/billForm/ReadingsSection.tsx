@@ -1,4 +1,4 @@
-import { dailyUse, pairRefusal, totalUse } from "@splitter/ledger";
+import { billUse, dailyUse, pairRefusal } from "@splitter/ledger";
 import { type ReactElement, useMemo, useState } from "react";
 import { useFormState } from "react-hook-form";
 import { View } from "react-native";
@@ -10,14 +10,15 @@ import { useLocale } from "@/hooks/locale";
 import { Field } from "@/components/form/Field";
 import { FieldPair } from "@/components/form/FieldPair";
 import { FormHeading } from "@/components/form/FormScreen";
-import { NO_READINGS, withDerivedReading, withMeterChange } from "./meterEntry";
+import { afterTyping, type TypedField, withMeterChange } from "./meterEntry";
 import { type BillForm, useValues } from "./useBillForm";
-import { type BillValues, pairOf, periodOf, readingsOf } from "./values";
+import { type BillValues, meteringOf, NO_READINGS, pairOf, periodOf } from "./values";
 
 const WATCHED = [
     "metered",
     "previous",
     "current",
+    "use",
     "estimated",
     "replaced",
     "oldPrevious",
@@ -64,15 +65,10 @@ export function ReadingsSection({ billForm }: { billForm: BillForm }): ReactElem
     const [unfolded, setUnfolded] = useState(values.estimated || values.replaced);
     const currentWasLeft = useFormState({ control: form.control, name: "current" }).touchedFields.current;
     const onTyped = useMemo(() => {
-        const follow = (patch: Partial<BillValues>): void =>
-            change(withDerivedReading(form.getValues(), patch, readers));
-        return {
-            previous: (previous: string) =>
-                follow({ previous, ...(!form.getValues("replaced") && { openingIsPrefilled: false }) }),
-            current: () => follow({ useLeads: false }),
-            use: () => follow({ useLeads: true }),
-            oldPrevious: () => change({ openingIsPrefilled: false }),
-        };
+        const follow = (field: TypedField) => (): void => change(afterTyping(form.getValues(), field, readers));
+        return Object.fromEntries(
+            (Object.keys(NO_READINGS.typed) as TypedField[]).map((field) => [field, follow(field)])
+        );
     }, [form, readers, change]);
 
     if (!values.metered) {
@@ -87,15 +83,16 @@ export function ReadingsSection({ billForm }: { billForm: BillForm }): ReactElem
     const pair = pairOf(values.previous, values.current, readers);
     const isLower = pair !== null && pairRefusal(pair) !== null;
     const stuck = !values.replaced && isLower && (currentWasLeft || !isUnfinished(values.previous, values.current));
-    const readings = readingsOf(values, readers);
+    const metering = meteringOf(values, readers);
     const period = periodOf(values, readers);
-    const use = readings && quantity(totalUse(readings), unit);
+    const used = billUse(metering);
+    const use = used === null ? null : quantity(used, unit);
     const summary =
-        readings &&
+        use &&
         period &&
         t("readings.summary", {
-            use: readings.oldMeter ? t("readings.bothMeters", { use }) : use,
-            daily: quantity(dailyUse({ ...period, readings, statedUse: null }) ?? 0, unit),
+            use: metering.readings?.oldMeter ? t("readings.bothMeters", { use }) : use,
+            daily: quantity(dailyUse({ ...period, ...metering }) ?? 0, unit),
         });
     const showsOptions = unfolded || stuck || values.replaced;
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type Bill, overpaidRefusal, scaleToWhole, shareOf, type SplitMethod } from "@splitter/ledger";
+import { isNewcomer, overpaidRefusal, scaleToWhole, shareOf, type SplitMethod } from "@splitter/ledger";
 import { DASH } from "@splitter/locale";
 import { selectSplitPreview, splitDrafted } from "@splitter/state";
 import { memo, type ReactElement, useLayoutEffect } from "react";
@@ -17,7 +17,7 @@ import { useLedger, useLedgerDispatch } from "@/hooks/store";
 import { Field } from "@/components/form/Field";
 import { FormHeading } from "@/components/form/FormScreen";
 import { type BillForm, useValues } from "./useBillForm";
-import { splitOf } from "./values";
+import { type BillSetting, splitOf } from "./values";
 
 const WATCHED = ["amount", "splitMethod", "split"] as const;
 const METHODS = ["equal", "percent", "fixed"] as const;
@@ -67,7 +67,8 @@ const SplitRow = memo(function SplitRow({
     );
 });
 
-export function SplitEditor({ billForm, edited }: { billForm: BillForm; edited: Bill | undefined }): ReactElement {
+export function SplitEditor({ billForm, setting }: { billForm: BillForm; setting: BillSetting }): ReactElement {
+    const { edited, preceding, members } = setting;
     const { t, money, percent } = useLocale();
     const names = useNames();
     const dispatch = useLedgerDispatch();
@@ -82,7 +83,8 @@ export function SplitEditor({ billForm, edited }: { billForm: BillForm; edited: 
         draft();
         return form.subscribe({ name: WATCHED, formState: { values: true }, callback: draft });
     }, [dispatch, form, readers, isFocused]);
-    const { shares = [], refusal, totalWeight = 0 } = useLedger((state) => selectSplitPreview(state, edited)) ?? {};
+    const preview = useLedger((state) => selectSplitPreview(state, edited));
+    const { shares = [], refusal } = preview ?? {};
     const overpaid = edited && shares.length > 0 ? overpaidRefusal(edited, shares) : null;
 
     function previewOf({ memberId, included }: (typeof split)[number]): string {
@@ -93,14 +95,15 @@ export function SplitEditor({ billForm, edited }: { billForm: BillForm; edited: 
     }
 
     function runningTotal(): string {
+        if (!preview) return "";
         if (splitMethod === "percent" && refusal?.code !== "noMembers")
-            return t("split.total", { total: percent(totalWeight) });
+            return t("split.total", { total: percent(preview.totalWeight) });
         if (refusal) return names.refusal(refusal);
         return splitMethod === "fixed" && shares.length > 0 ? t("split.assigned") : "";
     }
 
     function scale(): void {
-        const { parts } = splitOf(form.getValues(), readers);
+        const parts = splitOf(form.getValues(), readers)?.parts ?? [];
         const scaled = scaleToWhole(parts.map(({ weight }) => weight));
         parts.forEach(({ memberId }, at) => {
             const index = split.findIndex((row) => row.memberId === memberId);
@@ -117,6 +120,13 @@ export function SplitEditor({ billForm, edited }: { billForm: BillForm; edited: 
                 value={splitMethod}
                 onChange={(method) => change({ splitMethod: method })}
             />
+            {members
+                .filter((member) => preceding && !member.archived && isNewcomer(member, preceding))
+                .map(({ id }) => (
+                    <Text key={id} variant="detail" tone="caution">
+                        {t("split.newcomer", { name: names.member(id) })}
+                    </Text>
+                ))}
             {split.map((row, index) => (
                 <SplitRow
                     key={row.memberId}

@@ -1,57 +1,58 @@
-import { consumptionOf } from "@splitter/ledger";
-import { type BillValues, pairOf, type Readers } from "./values";
+import { completeMeterEntry, consumptionOf, METER_FIELDS } from "@splitter/ledger";
+import { type BillValues, type MeterValues, NO_READINGS, pairOf, type Readers } from "./values";
 
 // How the reading fields follow one another. Each function returns the values to change.
 
-type Patch = Partial<BillValues>;
+type Patch = Partial<MeterValues>;
+export type TypedField = keyof MeterValues["typed"];
 
-/** Fills in the current reading from a typed consumption, or else the consumption from the readings. */
-export function withDerivedReading(values: BillValues, patch: Patch, readers: Readers): Patch {
-    const { previous, current, use, useLeads } = { ...values, ...patch };
+/** Fills in the fields that hold nothing typed. The one being typed in is left alone, even while it is blank. */
+function completed(before: MeterValues, patch: Patch, readers: Readers, inUse?: TypedField): Patch {
+    const values = { ...before, ...patch };
     const { read, write } = readers.reading;
-    if (!useLeads) {
-        const pair = pairOf(previous, current, readers);
-        return { ...patch, use: write(pair && consumptionOf(pair) >= 0 ? consumptionOf(pair) : null) };
-    }
-    const used = read(use).value;
-    const from = previous.trim() ? read(previous).value : 0;
-    if (used === null || from === null) return { ...patch, current: "" };
-    // A previous reading that is being typed is left alone, even while it is blank.
-    const start = previous.trim() || "previous" in patch ? previous : write(0);
-    return { ...patch, previous: start, current: write(from + used) };
+    const oldMeter = values.replaced ? pairOf(values.oldPrevious, values.oldCurrent, readers) : null;
+    // Until the old meter's stretch is known, the use says nothing about the new one.
+    const isKnown = (field: TypedField): boolean => field !== "use" || !values.replaced || oldMeter !== null;
+    const typed = METER_FIELDS.filter((field) => values.typed[field] && isKnown(field));
+    const figures = completeMeterEntry({
+        typed: Object.fromEntries(typed.map((field) => [field, read(values[field]).value])),
+        offered: values.offered,
+        oldMeterUse: oldMeter ? Math.max(0, consumptionOf(oldMeter)) : 0,
+    });
+    const following = METER_FIELDS.filter((field) => field !== inUse && !(values.typed[field] && values[field].trim()));
+    return {
+        ...patch,
+        ...Object.fromEntries(following.map((field) => [field, write(isKnown(field) ? figures[field] : null)])),
+    };
 }
 
-export function withPrefill(values: BillValues, lastReading: number | null, readers: Readers): Patch {
-    if (!values.metered || !values.openingIsPrefilled) return {};
-    if (values.replaced) return { oldPrevious: readers.reading.write(lastReading) };
-    const startsAtZero = values.useLeads && values.use.trim() !== "";
-    return withDerivedReading(
-        values,
-        { previous: readers.reading.write(lastReading ?? (startsAtZero ? 0 : null)) },
-        readers
-    );
+export const afterTyping = (values: MeterValues, field: TypedField, readers: Readers): Patch =>
+    completed(values, { typed: { ...values.typed, [field]: true } }, readers, field);
+
+export function withPrefill(values: MeterValues, lastReading: number | null, readers: Readers): Patch {
+    if (!values.replaced) return completed(values, { offered: { ...values.offered, previous: lastReading } }, readers);
+    return values.typed.oldPrevious
+        ? {}
+        : completed(values, { oldPrevious: readers.reading.write(lastReading) }, readers);
 }
 
 /** The opening reading moves to the old meter, and the new one starts at zero; or back again. */
-export function withMeterChange(values: BillValues, replaced: boolean, readers: Readers): Patch {
-    const moved = replaced
-        ? { oldPrevious: values.previous, previous: readers.reading.write(0) }
-        : { previous: values.oldPrevious };
-    return withDerivedReading(values, { replaced, ...moved }, readers);
+export function withMeterChange(values: MeterValues, replaced: boolean, readers: Readers): Patch {
+    const { typed, offered } = values;
+    const { read, write } = readers.reading;
+    const moved: Patch = replaced
+        ? {
+              oldPrevious: typed.previous ? values.previous : write(offered.previous),
+              typed: { ...typed, oldPrevious: typed.previous, previous: false },
+              offered: { ...offered, previous: 0 },
+          }
+        : {
+              previous: values.oldPrevious,
+              typed: { ...typed, previous: typed.oldPrevious },
+              offered: { ...offered, previous: read(values.oldPrevious).value },
+          };
+    return completed(values, { replaced, ...moved }, readers);
 }
 
-export const NO_READINGS: Patch = {
-    metered: false,
-    previous: "",
-    current: "",
-    use: "",
-    estimated: false,
-    replaced: false,
-    oldPrevious: "",
-    oldCurrent: "",
-    openingIsPrefilled: true,
-    useLeads: false,
-};
-
 export const hasTypedReadings = (values: BillValues): boolean =>
-    values.metered && (!values.openingIsPrefilled || [values.current, values.use, values.oldCurrent].some(Boolean));
+    (Object.keys(NO_READINGS.typed) as TypedField[]).some((field) => values.typed[field] && values[field].trim());

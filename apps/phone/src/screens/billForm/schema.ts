@@ -2,15 +2,14 @@ import {
     type BillInput,
     billInputSchema,
     type DuePeriod,
-    pairRefusal,
     periodRefusal,
-    readingPair,
     type SplitMethod,
     type SplitPart,
 } from "@splitter/ledger";
 import type { Locale } from "@splitter/locale";
 import * as z from "zod";
 import { ruleUnder, typed, typedOrBlank } from "@/components/form/schemaParts";
+import { meterSchema } from "./meterSchema";
 import type { BillValues, Readers } from "./values";
 
 /** Reads its own fields of the form, and gives its part of the bill. A field that is out of view is not read. */
@@ -35,60 +34,6 @@ function period(readers: Readers, locale: Locale): Section<keyof DuePeriod> {
                 periodStart && periodEnd ? periodRefusal({ periodStart, periodEnd }) : null
             )
         );
-}
-
-/** Two readings come together, the lower first. */
-function pairRules<Name extends string>(
-    names: readonly [previous: Name, current: Name],
-    presence: "needed" | "optional",
-    locale: Locale
-): z.core.CheckFn<Record<Name, number | null>>[] {
-    type Pair = Record<Name, number | null>;
-    const [previous, current] = names;
-    const isNeeded = (values: Partial<Pair>): boolean =>
-        presence === "needed" || names.some((name) => values[name] !== null);
-    return [
-        ...names.map((name) =>
-            ruleUnder<Pair>(name, locale, (values) =>
-                values[name] === null && isNeeded(values) ? { code: "bothReadings" } : null
-            )
-        ),
-        ruleUnder<Pair>(current, locale, (values) => {
-            const pair = readingPair(values[previous] ?? null, values[current] ?? null);
-            return pair && pairRefusal(pair);
-        }),
-    ];
-}
-
-function readings(readers: Readers, locale: Locale): Section<"readings"> {
-    const reading = typedOrBlank(readers.reading);
-    const meter = {
-        metered: z.literal(true),
-        previous: reading,
-        current: reading,
-        use: reading,
-        estimated: z.boolean(),
-    };
-    const sameMeter = z
-        .object({ ...meter, replaced: z.literal(false) })
-        .check(...pairRules(["previous", "current"], "optional", locale));
-    const replacedMeter = z
-        .object({ ...meter, replaced: z.literal(true), oldPrevious: reading, oldCurrent: reading })
-        .check(
-            ...pairRules(["oldPrevious", "oldCurrent"], "needed", locale),
-            ...pairRules(["previous", "current"], "needed", locale)
-        );
-    return z
-        .discriminatedUnion("metered", [
-            z.object({ metered: z.literal(false) }),
-            z.discriminatedUnion("replaced", [sameMeter, replacedMeter]),
-        ])
-        .transform((values) => {
-            if (!values.metered) return { readings: null };
-            const pair = readingPair(values.previous, values.current);
-            const oldMeter = values.replaced ? readingPair(values.oldPrevious, values.oldCurrent) : null;
-            return { readings: pair && { ...pair, estimated: values.estimated, oldMeter } };
-        });
 }
 
 type SplitBy = z.ZodObject<{ splitMethod: z.ZodLiteral<SplitMethod>; split: z.ZodType<(SplitPart | null)[]> }>;
@@ -120,7 +65,7 @@ function split(readers: Readers): Section<"splitMethod" | "parts"> {
 /** Each section is checked whatever is wrong in the others. They are built at first use, so the form opens sooner. */
 export function billFormSchema(readers: Readers, locale: Locale): z.ZodType<BillInput, BillValues> {
     const bill: z.ZodType<BillInput> = z.lazy(() =>
-        basics(readers, locale).and(period(readers, locale)).and(readings(readers, locale)).and(split(readers))
+        basics(readers, locale).and(period(readers, locale)).and(meterSchema(readers, locale)).and(split(readers))
     );
     return bill as z.ZodType<BillInput, BillValues>;
 }

@@ -1,12 +1,13 @@
-import { type Bill, type BillInput, findById, lastReadingBy, seriesOf } from "@splitter/ledger";
+import { type Bill, billUse, type BillInput, findById, lastReadingBy, seriesOf } from "@splitter/ledger";
+import { dequal } from "dequal/lite";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { type SchemaForm, useSchemaForm } from "@/components/form/useSchemaForm";
 import { useLocale } from "@/hooks/locale";
 import { useToday } from "@/hooks/today";
-import { hasTypedReadings, NO_READINGS, withPrefill } from "./meterEntry";
+import { hasTypedReadings, withPrefill } from "./meterEntry";
 import { billFormSchema } from "./schema";
-import { type BillSetting, type BillValues, initialValues, type Readers, readersFor } from "./values";
+import { type BillSetting, type BillValues, initialValues, NO_READINGS, type Readers, readersFor } from "./values";
 
 export interface BillForm {
     form: SchemaForm<BillValues, BillInput>;
@@ -23,7 +24,11 @@ export function useBillForm(setting: BillSetting): BillForm {
     const { categories, bills, edited } = setting;
     const locale = useLocale();
     const today = useToday();
-    const [defaultValues] = useState(() => initialValues(setting, today, readersFor(locale, "")));
+    const [openedOn] = useState(today);
+    const defaultValues = useMemo(
+        () => initialValues(setting, openedOn, readersFor(locale, "")),
+        [setting, openedOn, locale]
+    );
     // Also kept outside the form, whose schema needs the category's unit to read a reading.
     const [categoryId, setCategoryId] = useState(defaultValues.categoryId);
     const unit = findById(categories, categoryId)?.unit ?? "";
@@ -32,7 +37,8 @@ export function useBillForm(setting: BillSetting): BillForm {
 
     const form = useSchemaForm(schema, defaultValues);
     const { control, getValues, setValue } = form;
-    const [periodEndText, metered] = useWatch({ control, name: ["periodEnd", "metered"] });
+    const [chosenId, periodEndText, metered] = useWatch({ control, name: ["categoryId", "periodEnd", "metered"] });
+    if (chosenId !== categoryId) setCategoryId(chosenId);
     const others = useMemo(
         () => seriesOf(bills, categoryId).filter(({ id }) => id !== edited?.id),
         [bills, categoryId, edited?.id]
@@ -41,16 +47,17 @@ export function useBillForm(setting: BillSetting): BillForm {
     const change: BillForm["change"] = useCallback(
         (patch) => {
             for (const [name, value] of Object.entries(patch) as [keyof BillValues, never][]) {
-                if (getValues(name) !== value) setValue(name, value, { shouldDirty: true });
+                if (!dequal(getValues(name), value)) setValue(name, value, { shouldDirty: true });
             }
         },
         [getValues, setValue]
     );
 
     const periodEnd = readers.day.read(periodEndText).value;
+    const takesPrefill = metered && (!edited || billUse(edited) === null);
     useEffect(() => {
-        if (periodEnd && metered) change(withPrefill(getValues(), lastReadingBy(others, periodEnd), readers));
-    }, [periodEnd, metered, others, readers, change, getValues]);
+        if (periodEnd && takesPrefill) change(withPrefill(getValues(), lastReadingBy(others, periodEnd), readers));
+    }, [periodEnd, takesPrefill, others, readers, change, getValues]);
 
     return useMemo(() => {
         function chooseCategory(id: string): void {
@@ -58,7 +65,6 @@ export function useBillForm(setting: BillSetting): BillForm {
             const hasUnit = Boolean(findById(categories, id)?.unit);
             const meter = edited || hasTypedReadings(getValues()) ? {} : { ...NO_READINGS, metered: hasUnit };
             change({ ...meter, categoryId: id });
-            setCategoryId(id);
         }
         return { form, readers, unit, others, change, chooseCategory };
     }, [form, readers, unit, others, change, categories, edited, getValues]);

@@ -1,7 +1,10 @@
 import {
     type Bill,
     type Category,
-    consumptionOf,
+    billUse,
+    joinsNextBill,
+    type MeterFigures,
+    type Metering,
     cycleOn,
     type Day,
     type DuePeriod,
@@ -13,7 +16,6 @@ import {
     periodRefusal,
     type ReadingPair,
     readingPair,
-    type Readings,
     readingsRefusal,
     seriesOf,
     shareField,
@@ -32,13 +34,7 @@ import {
 } from "@splitter/locale";
 import type { SplitDraft } from "@splitter/state";
 
-/** What is typed into the bill form. */
-export interface BillValues {
-    categoryId: string;
-    amount: string;
-    periodStart: string;
-    periodEnd: string;
-    dueDate: string;
+export interface MeterValues {
     metered: boolean;
     previous: string;
     current: string;
@@ -47,10 +43,31 @@ export interface BillValues {
     replaced: boolean;
     oldPrevious: string;
     oldCurrent: string;
-    /** True until the keeper types the opening reading: only a prefilled one is ever overwritten. */
-    openingIsPrefilled: boolean;
-    /** Whether the consumption or the current reading was typed last. The other one follows. */
-    useLeads: boolean;
+    /** The fields that the keeper has typed in, which are never overwritten. */
+    typed: Record<keyof MeterFigures | "oldPrevious" | "oldCurrent", boolean>;
+    offered: Pick<MeterFigures, "previous" | "current">;
+}
+
+export const NO_READINGS: MeterValues = {
+    metered: false,
+    previous: "",
+    current: "",
+    use: "",
+    estimated: false,
+    replaced: false,
+    oldPrevious: "",
+    oldCurrent: "",
+    typed: { previous: false, current: false, use: false, oldPrevious: false, oldCurrent: false },
+    offered: { previous: null, current: null },
+};
+
+/** What is typed into the bill form. */
+export interface BillValues extends MeterValues {
+    categoryId: string;
+    amount: string;
+    periodStart: string;
+    periodEnd: string;
+    dueDate: string;
     splitMethod: SplitMethod;
     split: { memberId: string; included: boolean; percent: string; fixed: string }[];
     note: string;
@@ -60,6 +77,8 @@ export interface Readers {
     money: FieldReader<number>;
     share: FieldReader<number>;
     percent: FieldReader<number>;
+    /** A percentage that may be over 100, for the running total and for scaling. */
+    weight: FieldReader<number>;
     reading: FieldReader<number>;
     day: FieldReader<Day>;
     note: FieldReader<string>;
@@ -70,6 +89,7 @@ export function readersFor(locale: Locale, unit: string): Readers {
         money: moneyReader(locale),
         share: moneyReader(locale, shareField),
         percent: percentReader(locale),
+        weight: percentReader(locale, shareField),
         reading: readingReader(locale, unit),
         day: dayReader(locale),
         note: textReader(locale, noteField),
@@ -105,35 +125,45 @@ function initialSplit({ members, edited, preceding }: BillSetting, readers: Read
         const fixedMinor = edited?.splitMethod === "fixed" ? (share?.fixedMinor ?? share?.shareMinor) : null;
         return {
             memberId: member.id,
-            included: !model || share !== undefined,
+            included: edited ? share !== undefined : !preceding || joinsNextBill(member, preceding),
             percent: readers.percent.write(share?.percent ?? member.defaultWeight),
             fixed: readers.share.write(fixedMinor),
         };
     });
 }
 
-export function initialValues(setting: BillSetting, today: Day, readers: Readers): BillValues {
-    const { household, categories, bills, edited, preceding } = setting;
-    const model = edited ?? preceding;
-    const category = findById(categories, model?.categoryId ?? setting.categoryId) ?? categories[0]!;
-    const period = edited ?? (preceding ? stepPeriod(preceding, 1) : { ...cycleOn(household, today), dueDate: null });
+function initialMeter(edited: Bill | undefined, prefill: number | null, { reading: { write } }: Readers): MeterValues {
     const readings = edited?.readings;
-    const prefill = edited ? null : lastReadingBy(seriesOf(bills, category.id), period.periodEnd);
-    const { write } = readers.reading;
+    const use = edited ? billUse(edited) : null;
+    const offered = { previous: readings?.previous ?? prefill, current: readings?.current ?? null };
     return {
-        categoryId: category.id,
-        amount: readers.money.write(edited?.amountMinor),
-        ...periodTexts(period, readers),
-        metered: edited ? Boolean(readings) : category.unit !== "" || prefill !== null,
-        previous: write(readings?.previous ?? prefill),
-        current: write(readings?.current),
-        use: write(readings && consumptionOf(readings)),
+        metered: use !== null || prefill !== null,
+        previous: write(offered.previous),
+        current: write(offered.current),
+        use: write(use),
         estimated: readings?.estimated ?? false,
         replaced: Boolean(readings?.oldMeter),
         oldPrevious: write(readings?.oldMeter?.previous),
         oldCurrent: write(readings?.oldMeter?.current),
-        openingIsPrefilled: !readings,
-        useLeads: false,
+        typed: { ...NO_READINGS.typed, use: use !== null && !readings },
+        offered,
+    };
+}
+
+export function initialValues(setting: BillSetting, today: Day, readers: Readers): BillValues {
+    const { household, categories, bills, edited, preceding } = setting;
+    const model = edited ?? preceding;
+    const category = findById(categories, model?.categoryId ?? setting.categoryId) ?? categories[0]!;
+    const series = seriesOf(bills, category.id);
+    const next = preceding && stepPeriod(preceding, 1, series.slice(series.indexOf(preceding) + 1));
+    const period = edited ?? next ?? { ...cycleOn(household, today), dueDate: null };
+    const meter = initialMeter(edited, edited ? null : lastReadingBy(series, period.periodEnd), readers);
+    return {
+        categoryId: category.id,
+        amount: readers.money.write(edited?.amountMinor),
+        ...periodTexts(period, readers),
+        ...meter,
+        metered: meter.metered || (!edited && category.unit !== ""),
         splitMethod: model?.splitMethod ?? "equal",
         split: initialSplit(setting, readers),
         note: edited?.note ?? "",
@@ -151,25 +181,27 @@ export function pairOf(previousText: string, currentText: string, { reading }: R
     return readingPair(reading.read(previousText).value, reading.read(currentText).value);
 }
 
-/** Null when there are none, or while they are incomplete or out of order. */
-export function readingsOf(values: BillValues, readers: Readers): Readings | null {
-    const pair = values.metered ? pairOf(values.previous, values.current, readers) : null;
+/** As far as it is complete and in order. */
+export function meteringOf(values: BillValues, readers: Readers): Metering {
+    const pair = pairOf(values.previous, values.current, readers);
     const oldMeter = values.replaced ? pairOf(values.oldPrevious, values.oldCurrent, readers) : null;
-    if (!pair || (values.replaced && !oldMeter)) return null;
-    const readings = { ...pair, estimated: values.estimated, oldMeter };
-    return readingsRefusal(readings) ? null : readings;
+    const readings = pair && (oldMeter || !values.replaced) ? { ...pair, estimated: values.estimated, oldMeter } : null;
+    return {
+        readings: readingsRefusal(readings) ? null : readings,
+        statedUse: pair ? null : readers.reading.read(values.use).value,
+    };
 }
 
+/** Null while a part cannot be read, as it must not count as 0. */
 export function splitOf(
     { amount, splitMethod, split }: Pick<BillValues, "amount" | "splitMethod" | "split">,
     readers: Readers
-): SplitDraft {
-    const weightOf = ({ percent, fixed }: BillValues["split"][number]): number => {
-        if (splitMethod === "equal") return 1;
-        return (splitMethod === "percent" ? readers.percent.read(percent) : readers.share.read(fixed)).value ?? 0;
-    };
-    const parts = split
-        .filter(({ included }) => included)
-        .map((row) => ({ memberId: row.memberId, weight: weightOf(row) }));
+): SplitDraft | null {
+    const parts: SplitDraft["parts"] = [];
+    for (const { memberId, percent, fixed } of split.filter(({ included }) => included)) {
+        const { value, error } = splitMethod === "percent" ? readers.weight.read(percent) : readers.share.read(fixed);
+        if (error && splitMethod !== "equal") return null;
+        parts.push({ memberId, weight: splitMethod === "equal" ? 1 : (value ?? 0) });
+    }
     return { amountMinor: readers.money.read(amount).value, splitMethod, parts };
 }
