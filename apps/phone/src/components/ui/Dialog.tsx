@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Dialog as PaperDialog } from "react-native-paper";
 import { GUTTER, useColors } from "@/theme";
-import { Backdrop, Overlay } from "./Overlay";
+import { actOnce } from "@/device/taps";
+import { layout } from "./layout";
+import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 
 export interface DialogProps {
@@ -11,22 +13,20 @@ export interface DialogProps {
     actions: ReactNode;
 }
 
-/** Shown while it is mounted. Paper's dialog gives its backdrop an English label that cannot be changed. */
+/** Mounted already visible and closed by unmounting, so nothing waits for Paper's fade. */
 export function Dialog({ title, onDismiss, actions, children }: PropsWithChildren<DialogProps>): ReactElement {
     const colors = useColors();
-    const { top, bottom } = useSafeAreaInsets();
     return (
         <Overlay>
-            <Backdrop onDismiss={onDismiss} />
-            <View style={[styles.centre, { marginTop: top, marginBottom: bottom }]}>
-                <View
-                    role="dialog"
-                    aria-modal
-                    aria-label={title}
-                    aria-live="polite"
-                    onAccessibilityEscape={() => onDismiss()}
-                    style={[styles.surface, { backgroundColor: colors.dialog }]}
-                >
+            <PaperDialog
+                visible
+                onDismiss={() => {
+                    actOnce();
+                    onDismiss();
+                }}
+                style={[styles.surface, { backgroundColor: colors.dialog }]}
+            >
+                <View role="dialog" aria-modal aria-label={title} style={layout.shrink}>
                     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
                         <Text role="heading" aria-level={2} variant="title">
                             {title}
@@ -35,14 +35,14 @@ export function Dialog({ title, onDismiss, actions, children }: PropsWithChildre
                     </ScrollView>
                     <View style={styles.actions}>{actions}</View>
                 </View>
-            </View>
+            </PaperDialog>
         </Overlay>
     );
 }
 
 const styles = StyleSheet.create({
-    centre: { flex: 1, justifyContent: "center", padding: GUTTER, pointerEvents: "box-none" },
-    surface: { flexShrink: 1, paddingTop: 24, borderRadius: 28 },
+    // On iOS the surface is two views: the outer takes `flexShrink`, and the inner `maxHeight`.
+    surface: { flexShrink: 1, maxHeight: "100%", marginHorizontal: GUTTER, marginVertical: GUTTER },
     body: { paddingHorizontal: 24, paddingBottom: 4, gap: 8 },
     actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: 4, padding: 12 },
 });
