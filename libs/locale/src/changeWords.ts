@@ -9,6 +9,7 @@ import {
     sumOf,
 } from "@splitter/ledger";
 import { describeReadings } from "./billWords";
+import { isolateText } from "./direction";
 import { joinFacts, type Locale } from "./locale";
 
 type Fields = Required<Omit<EditableBill, "split"> & PaymentInput>;
@@ -30,7 +31,7 @@ function splitLines(before: Allotment[], after: Allotment[], names: Record<strin
     };
     return Array.from(new Set([...before, ...after].map(({ memberId }) => memberId))).flatMap((memberId) => {
         const [old, now] = [shareIn(before, memberId), shareIn(after, memberId)];
-        return old === now ? [] : `${names[memberId] ?? ""} ${old} → ${now}`;
+        return old === now ? [] : `${isolateText(names[memberId] ?? "")} ${old} → ${now}`;
     });
 }
 
@@ -43,7 +44,11 @@ function editLines(
     const { before, after } = step;
     // Each side has the unit of the category that the bill was in.
     const readings = (value: Readings, { categoryId = step.categoryId }: Edit): string =>
-        [describeReadings(value, locale, "–"), units[categoryId], value.estimated && `(${t("readings.estimated")})`]
+        [
+            describeReadings(value, locale, "–"),
+            isolateText(units[categoryId] ?? ""),
+            value.estimated && `(${t("readings.estimated")})`,
+        ]
             .filter(Boolean)
             .join(" ");
     const writers: { [Field in keyof Fields]: (value: NonNullable<Fields[Field]>, side: Edit) => string } = {
@@ -56,7 +61,7 @@ function editLines(
         readings,
         statedUse: (use, { categoryId = step.categoryId }) => locale.quantity(use, units[categoryId]),
         splitMethod: (method) => t(`split.${method}`),
-        note: (note) => `“${note}”`,
+        note: (note) => `“${isolateText(note)}”`,
     };
     const lines = (Object.keys(writers) as (keyof Fields)[])
         .filter((field) => before[field] !== undefined && after[field] !== undefined)

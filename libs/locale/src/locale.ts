@@ -12,6 +12,7 @@ import type { TFunction } from "i18next";
 import { type AppConventions, appConventions, type Conventions } from "./conventions";
 import { currencySign } from "./currencies";
 import { createDateWriter, type DateWriter } from "./dates";
+import { isolateText } from "./direction";
 import { writeNumber } from "./numbers";
 import { type Language, translator } from "./translator";
 
@@ -41,7 +42,8 @@ export interface Locale extends DateWriter, Currency, AppConventions {
     categoryName(category: Pick<Category, "name" | "builtIn"> | undefined): string;
 }
 
-export const joinFacts = (...facts: (string | null | undefined | false)[]): string => facts.filter(Boolean).join(" · ");
+export const joinFacts = (...facts: (string | null | undefined | false)[]): string =>
+    facts.flatMap((fact) => (fact ? isolateText(fact) : [])).join(" · ");
 
 export function createLocale(
     language: Language,
@@ -92,7 +94,8 @@ export function createLocale(
         range,
         signedMoney: (minor) => `${minor > 0 ? "+" : ""}${money(minor)}`,
         unitCost: (cost) => (cost === null ? DASH : withSign(writeNumber(cost, marks, costStyle))),
-        quantity: (thousandths, unit) => `${trimmed(thousandths, READING_DECIMALS)}${unit ? NO_BREAK + unit : ""}`,
+        quantity: (thousandths, unit) =>
+            `${trimmed(thousandths, READING_DECIMALS)}${unit ? NO_BREAK + isolateText(unit) : ""}`,
         count: (whole) => trimmed(whole, 0),
         percent: (hundredths) => `${trimmed(hundredths, PERCENT_DECIMALS)}%`,
         change: (hundredths) => {

@@ -68,3 +68,10 @@ it("keeps all that users typed as text, in the page and in its name", () => {
     }
     expect(householdReport(source, locale).fileName).toBe("report-flat-3b-2025-01-01-2025-12-31");
 });
+
+it.each(["كهرباء", "Gas\u202e"])("keeps the category %j from reordering the period beside it", (name) => {
+    const odd = { ...source, member: ana, categories: directory.categories.map((category) => ({ ...category, name })) };
+    for (const report of [householdReport, statementReport]) {
+        expect(textOf(report(odd, locale))).toContain(`\u200e\u2068${name}\u2069 · 1 Feb – 28 Feb 2025`);
+    }
+});
