@@ -4,6 +4,7 @@ import { memo, type ReactElement, useMemo, useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { IconAction } from "@/components/ui/Button";
+import { actOnce } from "@/device/taps";
 import { useLocale } from "@/hooks/locale";
 import { useToday } from "@/hooks/today";
 import { CalendarDialog } from "./CalendarDialog";
@@ -30,6 +31,7 @@ function TypedOrPickedDate<Values extends FieldValues, Parsed>({
         setShownDay(reader.read(form.getValues(props.name)).value ?? today);
     }
     function pick(day: Day): void {
+        actOnce();
         form.setValue(props.name, reader.write(day) as never, { shouldDirty: true });
         setShownDay(null);
     }

@@ -1,4 +1,13 @@
-import { type Bill, billUse, dayCount, dueOnBill, monthOf, neighboursOf, yearEarlierBill } from "@splitter/ledger";
+import {
+    type Bill,
+    billUse,
+    dayCount,
+    dueOnBill,
+    gapBefore,
+    monthOf,
+    neighboursOf,
+    yearEarlierBill,
+} from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
 import { deleteBill, payInFull, selectSeries } from "@splitter/state";
 import { type ReactElement, type ReactNode, useDeferredValue, useMemo } from "react";
@@ -31,7 +40,13 @@ function Background({ bill, series }: { bill: Bill; series: Bill[] }): ReactElem
         <>
             {use !== null && <ReadingsCard bill={bill} use={use} unit={unit} />}
             {previous && (
-                <WhyItChanged bill={bill} previous={previous} yearEarlier={yearEarlierBill(series, bill)} unit={unit} />
+                <WhyItChanged
+                    bill={bill}
+                    previous={previous}
+                    uncoveredDays={gapBefore(bill, series)}
+                    yearEarlier={yearEarlierBill(series, bill)}
+                    unit={unit}
+                />
             )}
             <Timeline bill={bill} />
         </>

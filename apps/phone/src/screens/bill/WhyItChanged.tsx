@@ -4,7 +4,6 @@ import {
     type Comparison,
     dailyUse,
     dayCount,
-    gapBetween,
     SLIGHT_GAP_DAYS,
     billUse,
     unitCost,
@@ -95,16 +94,18 @@ interface Props {
     bill: Bill;
     previous: Bill;
     yearEarlier: Bill | undefined;
+    /** Just before the bill. */
+    uncoveredDays: number;
     unit: string;
 }
 
-export function WhyItChanged({ bill, previous, yearEarlier, unit }: Props): ReactElement {
+export function WhyItChanged({ bill, previous, yearEarlier, uncoveredDays, unit }: Props): ReactElement {
     const locale = useLocale();
     const { t } = locale;
     const [against, setAgainst] = useState<"previous" | "lastYear">("previous");
     const older = (against === "lastYear" && yearEarlier) || previous;
     const { differenceMinor, causes } = compareBills(older, bill);
-    const gapDays = older === previous ? gapBetween(previous, bill) : 0;
+    const gapDays = older === previous ? uncoveredDays : 0;
     const options = (["previous", "lastYear"] as const).map((value) => ({ value, label: t(`why.${value}`) }));
     return (
         <Section title={t("why.title")}>

@@ -48,10 +48,10 @@ export function PeriodSection({ billForm }: { billForm: BillForm }): ReactElemen
                 />
             </View>
             <FieldPair>
-                <DateField form={form} name="periodStart" label={t("billForm.periodStart")} />
-                <DateField form={form} name="periodEnd" label={t("billForm.periodEnd")} />
+                <DateField form={form} reader={readers.day} name="periodStart" label={t("billForm.periodStart")} />
+                <DateField form={form} reader={readers.day} name="periodEnd" label={t("billForm.periodEnd")} />
             </FieldPair>
-            <DateField form={form} name="dueDate" label={t("billForm.dueDate")} />
+            <DateField form={form} reader={readers.day} name="dueDate" label={t("billForm.dueDate")} />
         </>
     );
 }

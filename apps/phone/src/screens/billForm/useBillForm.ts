@@ -1,4 +1,14 @@
-import { type Bill, billUse, type BillInput, findById, lastReadingBy, seriesOf } from "@splitter/ledger";
+import {
+    type Bill,
+    billUse,
+    type Day,
+    dayField,
+    type BillInput,
+    findById,
+    lastReadingBy,
+    seriesOf,
+} from "@splitter/ledger";
+import { type Locale, readDate } from "@splitter/locale";
 import { dequal } from "dequal/lite";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
@@ -19,6 +29,12 @@ export interface BillForm {
     chooseCategory(categoryId: string): void;
 }
 
+function dayWithYear(texts: string[], { dateOrder }: Locale): Day | undefined {
+    return texts
+        .map((text) => readDate(text, { order: dateOrder }))
+        .flatMap((reading) => ("day" in reading && dayField.safeParse(reading.day).data) || [])[0];
+}
+
 /** The form and what its sections share. Each section watches its own fields, so a key redraws little. */
 export function useBillForm(setting: BillSetting): BillForm {
     const { categories, bills, edited } = setting;
@@ -29,15 +45,21 @@ export function useBillForm(setting: BillSetting): BillForm {
         () => initialValues(setting, openedOn, readersFor(locale, "")),
         [setting, openedOn, locale]
     );
-    // Also kept outside the form, whose schema needs the category's unit to read a reading.
+    // Also kept outside the form, whose schema needs the category's unit, and a day to take a missing year from.
+    const [near, setNear] = useState(() => dayWithYear([defaultValues.periodEnd], locale));
     const [categoryId, setCategoryId] = useState(defaultValues.categoryId);
     const unit = findById(categories, categoryId)?.unit ?? "";
-    const readers = useMemo(() => readersFor(locale, unit), [locale, unit]);
+    const readers = useMemo(() => readersFor(locale, unit, near), [locale, unit, near]);
     const schema = useMemo(() => billFormSchema(readers, locale), [readers, locale]);
 
     const form = useSchemaForm(schema, defaultValues);
     const { control, getValues, setValue } = form;
-    const [chosenId, periodEndText, metered] = useWatch({ control, name: ["categoryId", "periodEnd", "metered"] });
+    const [chosenId, metered, ...dateTexts] = useWatch({
+        control,
+        name: ["categoryId", "metered", "periodEnd", "periodStart", "dueDate"],
+    });
+    const nearNow = dayWithYear(dateTexts, locale) ?? near;
+    if (nearNow !== near) setNear(nearNow);
     if (chosenId !== categoryId) setCategoryId(chosenId);
     const others = useMemo(
         () => seriesOf(bills, categoryId).filter(({ id }) => id !== edited?.id),
@@ -53,7 +75,7 @@ export function useBillForm(setting: BillSetting): BillForm {
         [getValues, setValue]
     );
 
-    const periodEnd = readers.day.read(periodEndText).value;
+    const periodEnd = readers.day.read(dateTexts[0]).value;
     const takesPrefill = metered && (!edited || billUse(edited) === null);
     useEffect(() => {
         if (periodEnd && takesPrefill) change(withPrefill(getValues(), lastReadingBy(others, periodEnd), readers));

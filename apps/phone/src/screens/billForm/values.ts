@@ -84,14 +84,14 @@ export interface Readers {
     note: FieldReader<string>;
 }
 
-export function readersFor(locale: Locale, unit: string): Readers {
+export function readersFor(locale: Locale, unit: string, near?: Day): Readers {
     return {
         money: moneyReader(locale),
         share: moneyReader(locale, shareField),
         percent: percentReader(locale),
         weight: percentReader(locale, shareField),
         reading: readingReader(locale, unit),
-        day: dayReader(locale),
+        day: dayReader(locale, near),
         note: textReader(locale, noteField),
     };
 }
