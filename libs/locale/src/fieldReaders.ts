@@ -119,8 +119,8 @@ export function readingReader(locale: Locale, unit: string): FieldReader<number>
     return numberReader(locale, { decimals: READING_DECIMALS, affixes, schema: readingField, show });
 }
 
-export const percentReader = (locale: Locale): FieldReader<number> =>
-    numberReader(locale, { decimals: PERCENT_DECIMALS, affixes: ["%"], schema: percentField, show: locale.percent });
+export const percentReader = (locale: Locale, schema: Schema<number> = percentField): FieldReader<number> =>
+    numberReader(locale, { decimals: PERCENT_DECIMALS, affixes: ["%"], schema, show: locale.percent });
 
 export const wholeNumberReader = (locale: Locale, schema: Schema<number>): FieldReader<number> =>
     numberReader(locale, { decimals: 0, schema });
