@@ -71,6 +71,12 @@ describe("a backup", () => {
         expect(readBackup(variant).backup.snapshot).toEqual(restored(snapshot));
     });
 
+    it("keeps a consumption that has no readings", () => {
+        expect(readBackup(altered((file) => (file.bills[1].consumption = 12))).backup.snapshot.bills[1].statedUse).toBe(
+            12_000
+        );
+    });
+
     it("restores with only the specification's fields, an unknown icon and shares split another way", () => {
         const plain = altered((file) => {
             delete file.changes;

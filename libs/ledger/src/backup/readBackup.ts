@@ -26,6 +26,12 @@ function readRow<Row>(schema: z.ZodType<Row>, input: unknown, table: RowPlace["t
     throw new InvalidBackup({ code: "badRow", table, row, field, refusal: refusalOf(issue) });
 }
 
+/** With no readings to follow from, a bill's consumption is its stated use. */
+function takeLoneConsumption(bill: Record<string, unknown> | null): void {
+    if (typeof bill?.["consumption"] === "number" && typeof bill["currReading"] !== "number")
+        bill["statedUse"] ??= bill["consumption"];
+}
+
 /** Row by row, so that a huge damaged table stops at its first fault. */
 function readTables(file: Record<string, unknown>): Tables {
     const tables = {} as Tables;
@@ -34,6 +40,7 @@ function readTables(file: Record<string, unknown>): Tables {
         if (!Array.isArray(given)) throw new InvalidBackup({ code: "missingTable", table });
         const rows = table === "changes" ? upgradeFirstReleaseChanges(given, tables.categories) : given;
         const rescale = fromFileUnits(TABLE_SCHEMAS[table]);
+        if (table === "bills") rows.forEach(takeLoneConsumption);
         tables[table] = rows.map((row, index) =>
             readRow<unknown>(FILE_ROWS[table], rescale(row), table, index + 1)
         ) as never;

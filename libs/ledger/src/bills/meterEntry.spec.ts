@@ -70,6 +70,8 @@ describe("the neighbours of a saved bill", () => {
                 [110, 50],
             ],
         ],
+        ["a missed use alone", billIn("2025-02", { statedUse: 60_000 }), undefined, [march, january], [[110, 50]]],
+        ["a lower reading, across a month", reading("2025-01", 450, 490), january, [march], [[110, 120]]],
         ["a month that is still missing", reading("2025-03", 560, 610), undefined, [january], []],
         ["an edit that leaves the readings alone", february, february, [march, january], []],
     ])("are offered what they need after %s", (_, saved, stored, others, uses) => {

@@ -1,4 +1,4 @@
-import { type Bill, dueOnShare, type Payment, roomFor, type Share } from "@splitter/ledger";
+import { type Bill, dueOnShare, findById, type Payment, roomFor, type Share } from "@splitter/ledger";
 import { joinFacts, moneyReader } from "@splitter/locale";
 import { deletePayments, savePayment } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
@@ -26,7 +26,8 @@ export function PaymentSheet({ bill, share, onClose }: Props): ReactElement {
     const name = useNames().member(share.memberId);
     const { run } = useWrite();
     const [newPaymentId] = useState(newId);
-    const [edited, setEdited] = useState<Payment | null>(null);
+    const [editedId, setEditedId] = useState<string>();
+    const edited = findById(share.payments, editedId);
     const amountReader = useMemo(() => moneyReader(locale), [locale]);
     const id = edited?.id ?? newPaymentId;
     const dueMinor = dueOnShare(share);
@@ -46,7 +47,7 @@ export function PaymentSheet({ bill, share, onClose }: Props): ReactElement {
                     <IconAction
                         icon="pencil-outline"
                         label={t("payment.edit", { amount })}
-                        onPress={() => leave(() => setEdited(payment))}
+                        onPress={() => leave(() => setEditedId(payment.id))}
                     />
                 )}
                 <IconAction

@@ -120,11 +120,13 @@ export function ReadingsSection({ billForm }: { billForm: BillForm }): ReactElem
                         checked={values.replaced}
                         onChange={(replaced) => change(withMeterChange(form.getValues(), replaced, readers))}
                     />
-                    <CheckRow
-                        label={t("readings.isEstimated")}
-                        checked={values.estimated}
-                        onChange={(estimated) => change({ estimated })}
-                    />
+                    {metering.statedUse === null && (
+                        <CheckRow
+                            label={t("readings.isEstimated")}
+                            checked={values.estimated}
+                            onChange={(estimated) => change({ estimated })}
+                        />
+                    )}
                 </>
             )}
             <View style={[layout.wrap, { gap: 0 }]}>

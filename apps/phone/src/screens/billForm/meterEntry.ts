@@ -1,5 +1,5 @@
 import { completeMeterEntry, consumptionOf, METER_FIELDS } from "@splitter/ledger";
-import { type BillValues, type MeterValues, NO_READINGS, pairOf, type Readers } from "./values";
+import { type BillValues, type MeterValues, pairOf, type Readers } from "./values";
 
 // How the reading fields follow one another. Each function returns the values to change.
 
@@ -19,15 +19,19 @@ function completed(before: MeterValues, patch: Patch, readers: Readers, inUse?: 
         offered: values.offered,
         oldMeterUse: oldMeter ? Math.max(0, consumptionOf(oldMeter)) : 0,
     });
-    const following = METER_FIELDS.filter((field) => field !== inUse && !(values.typed[field] && values[field].trim()));
+    const following = METER_FIELDS.filter((field) => field !== inUse && !values.typed[field]);
     return {
         ...patch,
         ...Object.fromEntries(following.map((field) => [field, write(isKnown(field) ? figures[field] : null)])),
     };
 }
 
-export const afterTyping = (values: MeterValues, field: TypedField, readers: Readers): Patch =>
-    completed(values, { typed: { ...values.typed, [field]: true } }, readers, field);
+/** An emptied field follows the others again, but does not get its prefill back. */
+export function afterTyping(values: MeterValues, field: TypedField, readers: Readers): Patch {
+    const isTyped = values[field].trim() !== "";
+    const offered = !isTyped && field in values.offered ? { ...values.offered, [field]: null } : values.offered;
+    return completed(values, { offered, typed: { ...values.typed, [field]: isTyped } }, readers, field);
+}
 
 export function withPrefill(values: MeterValues, lastReading: number | null, readers: Readers): Patch {
     if (!values.replaced) return completed(values, { offered: { ...values.offered, previous: lastReading } }, readers);
@@ -54,5 +58,4 @@ export function withMeterChange(values: MeterValues, replaced: boolean, readers:
     return completed(values, { replaced, ...moved }, readers);
 }
 
-export const hasTypedReadings = (values: BillValues): boolean =>
-    (Object.keys(NO_READINGS.typed) as TypedField[]).some((field) => values.typed[field] && values[field].trim());
+export const hasTypedReadings = (values: BillValues): boolean => Object.values(values.typed).includes(true);

@@ -39,14 +39,14 @@ function period(readers: Readers, locale: Locale): Section<keyof DuePeriod> {
 type SplitBy = z.ZodObject<{ splitMethod: z.ZodLiteral<SplitMethod>; split: z.ZodType<(SplitPart | null)[]> }>;
 
 /** Whether the parts add up belongs to no field: the editor shows it as it goes, and the ledger refuses the save. */
-function split(readers: Readers): Section<"splitMethod" | "parts"> {
+function split(readers: Readers, locale: Locale): Section<"splitMethod" | "parts"> {
     const member = { included: z.literal(true), memberId: z.string() };
     const leftOut = z.object({ included: z.literal(false) }).transform(() => null);
     const rows = {
         equal: z.object(member).transform(({ memberId }) => ({ memberId, weight: 1 })),
         percent: z
-            .object({ ...member, percent: typedOrBlank(readers.percent) })
-            .transform(({ memberId, percent }) => ({ memberId, weight: percent ?? 0 })),
+            .object({ ...member, percent: typed(readers.percent, locale) })
+            .transform(({ memberId, percent }) => ({ memberId, weight: percent })),
         fixed: z
             .object({ ...member, fixed: typedOrBlank(readers.share) })
             .transform(({ memberId, fixed }) => ({ memberId, weight: fixed ?? 0 })),
@@ -65,7 +65,10 @@ function split(readers: Readers): Section<"splitMethod" | "parts"> {
 /** Each section is checked whatever is wrong in the others. They are built at first use, so the form opens sooner. */
 export function billFormSchema(readers: Readers, locale: Locale): z.ZodType<BillInput, BillValues> {
     const bill: z.ZodType<BillInput> = z.lazy(() =>
-        basics(readers, locale).and(period(readers, locale)).and(meterSchema(readers, locale)).and(split(readers))
+        basics(readers, locale)
+            .and(period(readers, locale))
+            .and(meterSchema(readers, locale))
+            .and(split(readers, locale))
     );
     return bill as z.ZodType<BillInput, BillValues>;
 }

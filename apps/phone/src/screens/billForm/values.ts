@@ -2,6 +2,7 @@ import {
     type Bill,
     type Category,
     billUse,
+    isNewcomer,
     joinsNextBill,
     type MeterFigures,
     type Metering,
@@ -126,7 +127,11 @@ function initialSplit({ members, edited, preceding }: BillSetting, readers: Read
         return {
             memberId: member.id,
             included: edited ? share !== undefined : !preceding || joinsNextBill(member, preceding),
-            percent: readers.percent.write(share?.percent ?? member.defaultWeight),
+            // A newcomer with no weight must be given one, or would join for nothing.
+            percent:
+                preceding && isNewcomer(member, preceding) && member.defaultWeight === 0
+                    ? ""
+                    : readers.percent.write(share?.percent ?? member.defaultWeight),
             fixed: readers.share.write(fixedMinor),
         };
     });

@@ -29,7 +29,8 @@ function ReportOptions({ household }: { household: Household }): ReactElement {
     const categories = useLedger((state) => selectBilledCategories(state, household.id));
     const members = useLedger((state) => selectMembersOf(state, household.id));
     const [leftOutIds, setLeftOutIds] = useState<string[]>([]);
-    const form = useRangeForm(rangeOfYear(yearOf(all[0]?.periodEnd ?? today)));
+    const [firstRange] = useState(() => rangeOfYear(yearOf(all[0]?.periodEnd ?? today)));
+    const form = useRangeForm(firstRange);
 
     const range = useTypedRange(form);
     const includedIds = categories.map(({ id }) => id).filter((id) => !leftOutIds.includes(id));
