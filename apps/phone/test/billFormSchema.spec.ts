@@ -26,6 +26,7 @@ test("the typed texts become the ledger's input", () => {
         note: " cash ",
     });
     expect(data).toEqual({
+        statedUse: null,
         categoryId: categories[0].id,
         amountMinor: 9050,
         periodStart: "2025-02-01",
