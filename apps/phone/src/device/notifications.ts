@@ -13,6 +13,8 @@ export interface PlannedNotification {
 }
 
 const CHANNEL_ID = "due-dates";
+/** A time that has passed cannot be scheduled. */
+const SHORTLY_MS = 5000;
 const scheduling = new Mutex();
 
 // Without a handler, a reminder that falls due while the app is open is not shown.
@@ -20,15 +22,20 @@ Notifications.setNotificationHandler({
     handleNotification: async () => ({
         shouldShowBanner: true,
         shouldShowList: true,
-        shouldPlaySound: false,
+        // Android shows no banner for a silent notification.
+        shouldPlaySound: Platform.OS === "android",
         shouldSetBadge: false,
     }),
 });
 
-async function ensureChannel(name: string): Promise<void> {
-    if (Platform.OS !== "android") return;
-    const importance = Notifications.AndroidImportance.DEFAULT;
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance });
+/** Gives no id if the channel cannot be made, as in Expo Go. Android then uses its fallback channel. */
+async function ensureChannel(name: string): Promise<string | undefined> {
+    if (Platform.OS !== "android") return undefined;
+    const importance = Notifications.AndroidImportance.HIGH;
+    return Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance }).then(
+        () => CHANNEL_ID,
+        () => undefined
+    );
 }
 
 /** Android reports "denied" before it has ever asked, so only `canAskAgain` tells a refusal. */
@@ -50,36 +57,43 @@ export const openNotificationSettings = (): Promise<void> => openSettings();
 /** It holds the instant, so a change of time zone also replaces a notification. */
 const fingerprintOf = ({ at, title, body }: PlannedNotification): string => [at.getTime(), title, body].join("\n");
 
-/** Cancels what is no longer wanted and adds what is missing. */
-export function alignNotifications(planned: readonly PlannedNotification[], channelName: string): Promise<void> {
-    return scheduling.runExclusive(async () => {
-        const missing = new Map(planned.map((notification) => [notification.billId, notification]));
-        for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
-            const wanted = missing.get(identifier);
-            if (wanted && content.data?.["fingerprint"] === fingerprintOf(wanted)) missing.delete(identifier);
-            else await Notifications.cancelScheduledNotificationAsync(identifier);
-        }
-        if (missing.size > 0) await ensureChannel(channelName);
-        // One that fails, as when its time has just passed, must not stop the others.
-        await Promise.allSettled(
-            Array.from(missing.values(), (wanted) =>
-                Notifications.scheduleNotificationAsync({
-                    identifier: wanted.billId,
-                    content: {
-                        title: wanted.title,
-                        body: wanted.body,
-                        sound: true,
-                        data: { fingerprint: fingerprintOf(wanted) },
-                    },
-                    trigger: {
-                        type: Notifications.SchedulableTriggerInputTypes.DATE,
-                        date: wanted.at,
-                        channelId: CHANNEL_ID,
-                    },
-                })
-            )
-        );
+function schedule(wanted: PlannedNotification, channelId: string | undefined): Promise<string> {
+    const { billId, title, body, at } = wanted;
+    const date = at.getTime() > Date.now() ? at : new Date(Date.now() + SHORTLY_MS);
+    return Notifications.scheduleNotificationAsync({
+        identifier: billId,
+        content: { title, body, sound: true, data: { fingerprint: fingerprintOf(wanted) } },
+        trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId },
     });
+}
+
+type Aligner = (planned: readonly PlannedNotification[], channelName: string) => Promise<void>;
+
+/**
+ * The aligner cancels what is no longer wanted and adds what is missing. One whose time has passed is kept if the
+ * device has not delivered it yet, and is never added. Make one for each launch.
+ */
+export function createNotificationAligner(): Aligner {
+    // A force-stop clears Android's alarms and keeps its list, so a launch sets them all again.
+    let trustsList = Platform.OS !== "android";
+    return (planned, channelName) =>
+        scheduling.runExclusive(async () => {
+            const pending = new Map<string, unknown>();
+            for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+                if (planned.some(({ billId }) => billId === identifier))
+                    pending.set(identifier, content.data?.["fingerprint"]);
+                else await Notifications.cancelScheduledNotificationAsync(identifier);
+            }
+            const missing = planned.filter((wanted) =>
+                pending.has(wanted.billId)
+                    ? !trustsList || pending.get(wanted.billId) !== fingerprintOf(wanted)
+                    : wanted.at.getTime() > Date.now()
+            );
+            const channelId = missing.length > 0 ? await ensureChannel(channelName) : undefined;
+            // One that fails must not stop the others.
+            await Promise.allSettled(missing.map((wanted) => schedule(wanted, channelId)));
+            trustsList = true;
+        });
 }
 
 /** Also reports the tap that launched the app. Returns a function that stops listening. */

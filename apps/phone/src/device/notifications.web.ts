@@ -5,5 +5,5 @@ import type { NotificationAccess } from "./notifications";
 export const notificationAccess = async (): Promise<NotificationAccess> => "unavailable";
 export const askForNotifications = notificationAccess;
 export const openNotificationSettings = async (): Promise<void> => undefined;
-export const alignNotifications = async (): Promise<void> => undefined;
+export const createNotificationAligner = () => async (): Promise<void> => undefined;
 export const onNotificationTap = (): (() => void) => () => undefined;

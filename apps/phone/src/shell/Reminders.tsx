@@ -1,12 +1,14 @@
-import { dueOnBill, REMINDER_HOUR, wantedReminders } from "@splitter/ledger";
+import { dueOnBill, type LocalClock, REMINDER_HOUR, wantedReminders } from "@splitter/ledger";
 import { localDay, localTime } from "@splitter/locale";
 import { selectSettings, selectUnpaidBills } from "@splitter/state";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useLocale } from "@/hooks/locale";
 import { useNames } from "@/hooks/names";
 import { useLedger } from "@/hooks/store";
 import { nowAndOnForeground } from "@/device/foreground";
-import { alignNotifications } from "@/device/notifications";
+import { createNotificationAligner } from "@/device/notifications";
+
+const localOf: LocalClock["localOf"] = (at) => ({ day: localDay(new Date(at)), hour: new Date(at).getHours() });
 
 /** Brings the device's notifications into line after every change, and on each return to the foreground. */
 export function Reminders(): null {
@@ -14,18 +16,15 @@ export function Reminders(): null {
     const names = useNames();
     const bills = useLedger(selectUnpaidBills);
 
-    const { remindersOn, remindDaysBefore, faceLock } = useLedger(selectSettings);
+    const { remindersOn, remindDaysBefore, remindersSetAt, faceLock } = useLedger(selectSettings);
+    const [alignNotifications] = useState(createNotificationAligner);
 
     useEffect(() => {
         const { t } = locale;
         return nowAndOnForeground(() => {
-            const now = new Date();
-            const wanted = wantedReminders(
-                bills,
-                { remindersOn, remindDaysBefore },
-                { today: localDay(now), hour: now.getHours() }
-            );
-            const planned = wanted.map(({ bill, dueDate, remindOn }) => {
+            const clock = { now: new Date().toISOString(), localOf };
+            const { coming, passed } = wantedReminders(bills, { remindersOn, remindDaysBefore, remindersSetAt }, clock);
+            const planned = [...passed, ...coming].map(({ bill, dueDate, remindOn }) => {
                 const facts = {
                     category: names.categoryName(bill.categoryId),
                     household: names.household(bill.householdId),
@@ -42,6 +41,6 @@ export function Reminders(): null {
             // If the system refuses, the next change or return to the foreground tries again.
             alignNotifications(planned, t("reminder.channel")).catch(() => undefined);
         });
-    }, [bills, names, locale, remindersOn, remindDaysBefore, faceLock]);
+    }, [bills, names, locale, remindersOn, remindDaysBefore, remindersSetAt, faceLock, alignNotifications]);
     return null;
 }

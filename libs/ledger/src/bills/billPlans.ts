@@ -63,7 +63,15 @@ export function planNewBill(
 ): Outcome {
     return whenAllotted(input, undefined, directory, (wanted) => {
         const { split: _split, ...fields } = wanted;
-        const blank = { id, householdId, ...fields, createdAt: stamp.now, updatedAt: stamp.now, shares: [] };
+        const blank = {
+            id,
+            householdId,
+            ...fields,
+            createdAt: stamp.now,
+            updatedAt: stamp.now,
+            dueDateMovedAt: null,
+            shares: [],
+        };
         const bill = withEdits(blank, wanted, stamp);
         const outcome = planStoring(bill, undefined, directory);
         return outcome.ok ? planEdits(corrections.map(asEdit), directory, stamp, bill) : outcome;

@@ -6,7 +6,15 @@ import { allotmentsOf, overpaidRefusal } from "./split";
 import { shareOf } from "./standing";
 
 export function editablePartOf(bill: Bill): EditableBill {
-    const { id: _id, householdId: _home, createdAt: _created, updatedAt: _updated, shares: _shares, ...entered } = bill;
+    const {
+        id: _id,
+        householdId: _home,
+        createdAt: _created,
+        updatedAt: _updated,
+        dueDateMovedAt: _moved,
+        shares: _shares,
+        ...entered
+    } = bill;
     return { ...entered, split: allotmentsOf(bill) };
 }
 
@@ -16,7 +24,8 @@ export function withEdits(bill: Bill, { split, ...fields }: EditableBill, { now,
         const share = shareOf(bill, allotment.memberId);
         return { id: share?.id ?? newId(), ...allotment, payments: share?.payments ?? [] };
     });
-    return { ...bill, ...fields, shares, updatedAt: now };
+    const dueDateMovedAt = fields.dueDate === bill.dueDate ? bill.dueDateMovedAt : now;
+    return { ...bill, ...fields, shares, dueDateMovedAt, updatedAt: now };
 }
 
 function referenceRefusal(bill: Bill, directory: Directory, names: Record<string, string>): Refusal | null {

@@ -3,9 +3,14 @@ import { locksOnReturn, needsBackupNudge, shiftDay, wantedReminders } from "..";
 import { billOf, snapshotOf } from "../testing";
 
 const days = (bills, remindDaysBefore, hour = 8, remindersOn = true) =>
-    wantedReminders(bills, { remindersOn, remindDaysBefore }, { today: "2025-03-07", hour }).map(
-        ({ remindOn }) => remindOn
-    );
+    wantedReminders(
+        bills,
+        { remindersOn, remindDaysBefore },
+        {
+            now: `2025-03-07T0${hour}:00:00.000Z`,
+            localOf: (at) => ({ day: at.slice(0, 10), hour: Number(at.slice(11, 13)) }),
+        }
+    ).coming.map(({ remindOn }) => remindOn);
 
 describe("reminders", () => {
     const due = billOf({ dueDate: "2025-03-10" });
@@ -17,6 +22,16 @@ describe("reminders", () => {
             [],
             [],
         ]);
+    });
+
+    it("fall at the next 09:00, up to the due day, for a bill entered or moved too late", () => {
+        const late = "2025-03-07T09:00:00.000Z";
+        const bills = [
+            { ...due, createdAt: late },
+            { ...due, dueDateMovedAt: late },
+            { ...due, createdAt: late, dueDate: "2025-03-07" },
+        ];
+        expect(days(bills, 7, 9)).toEqual(["2025-03-08", "2025-03-08"]);
     });
 
     it("leave out paid bills and those without a due date, and everything when off", () => {

@@ -14,14 +14,16 @@ export function defaultSettings(currency: Currency): Settings {
         faceLock: false,
         remindersOn: false,
         remindDaysBefore: 3,
+        remindersSetAt: null,
         lastBackupAt: null,
         unbackedSince: null,
         backupNudgeDismissedAt: null,
     };
 }
 
-export function planSettings(settings: Settings, patch: Partial<Settings>): Outcome {
+export function planSettings(settings: Settings, patch: Partial<Settings>, now: Instant): Outcome {
     const changed = { ...settings, ...patch };
+    if (patch.remindersOn || changed.remindDaysBefore !== settings.remindDaysBefore) changed.remindersSetAt = now;
     return whenValid(settingsSchema, changed, () => accept({ settings: changed }));
 }
 

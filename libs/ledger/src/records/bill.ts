@@ -33,6 +33,8 @@ export const billSchema = z.object({
     ...enteredBillSchema.shape,
     createdAt: instantField,
     updatedAt: instantField,
+    /** When an edit last moved the due date. */
+    dueDateMovedAt: optional(instantField),
     shares: z.array(shareSchema),
 });
 export type Bill = z.output<typeof billSchema>;

@@ -10,6 +10,8 @@ export const settingsSchema = z.object({
     faceLock: z.boolean(),
     remindersOn: z.boolean(),
     remindDaysBefore: wholeNumber(0, LIMITS.remindDaysBefore),
+    /** When reminders were last turned on, or given another notice. */
+    remindersSetAt: optional(instantField),
     lastBackupAt: optional(instantField),
     /** When the first change that no backup holds was made. */
     unbackedSince: optional(instantField),

@@ -58,4 +58,4 @@ export const checkDeletion = (record: Deletable): Thunk<Outcome> =>
     });
 
 export const changeSettings = (patch: Partial<Settings>): Thunk<Outcome> =>
-    write(({ settings }) => planSettings(settings, patch));
+    write(({ settings, stamp }) => planSettings(settings, patch, stamp.now));

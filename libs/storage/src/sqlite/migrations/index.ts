@@ -13,4 +13,5 @@ export const MIGRATIONS: readonly Migration[] = [
         "ALTER TABLE bills ADD COLUMN statedUse INTEGER CHECK (statedUse >= 0)",
         "ALTER TABLE payments ADD COLUMN recordedAt TEXT",
     ],
+    ["ALTER TABLE bills ADD COLUMN dueDateMovedAt TEXT", "ALTER TABLE settings ADD COLUMN remindersSetAt TEXT"],
 ];
