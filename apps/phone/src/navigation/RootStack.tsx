@@ -10,6 +10,7 @@ import { type ReactElement, useEffect, useMemo, useState } from "react";
 import { useTheme } from "react-native-paper";
 import { useLocale } from "@/hooks/locale";
 import { OverlayHost } from "@/components/ui/Overlay";
+import { useQuestions } from "@/components/ui/Questions";
 import { onNotificationTap } from "@/device/notifications";
 import { BackupScreen } from "@/screens/backup/BackupScreen";
 import { BillScreen } from "@/screens/bill/BillScreen";
@@ -53,6 +54,7 @@ export function RootStack(): ReactElement {
     const { t } = useLocale();
     const { dark, colors } = useTheme();
     const container = useNavigationContainerRef<Routes>();
+    const questions = useQuestions();
     const [ready, setReady] = useState(false);
     const theme = useMemo(() => {
         const base = dark ? DarkTheme : DefaultTheme;
@@ -60,13 +62,14 @@ export function RootStack(): ReactElement {
     }, [dark, colors]);
 
     // Pushed on top, so a half-filled form underneath is kept. With the lock on, this happens behind it.
-    useEffect(
-        () =>
-            ready
-                ? onNotificationTap((billId) => container.dispatch(StackActions.push("Bill", { billId })))
-                : undefined,
-        [ready, container]
-    );
+    useEffect(() => {
+        if (!ready) return undefined;
+        return onNotificationTap((billId) => {
+            // Over the reminder's bill, a question about another would be taken for one about it.
+            questions.cancel();
+            container.dispatch(StackActions.push("Bill", { billId }));
+        });
+    }, [ready, container, questions]);
 
     return (
         <NavigationContainer

@@ -27,7 +27,12 @@ interface Props {
 export function CalendarDialog({ title, day, onPick, onDismiss }: Props): ReactElement {
     const { t, language, firstWeekday } = useLocale();
     return (
-        <Dialog title={title} onDismiss={onDismiss} actions={<Button label={t("common.cancel")} onPress={onDismiss} />}>
+        <Dialog
+            scrollsItself
+            title={title}
+            onDismiss={onDismiss}
+            actions={<Button label={t("common.cancel")} onPress={onDismiss} />}
+        >
             <View style={styles.calendar}>
                 <Calendar
                     mode="single"
@@ -44,4 +49,4 @@ export function CalendarDialog({ title, day, onPick, onDismiss }: Props): ReactE
     );
 }
 
-const styles = StyleSheet.create({ calendar: { height: 410, marginHorizontal: -24 } });
+const styles = StyleSheet.create({ calendar: { height: 410, flexShrink: 1, marginHorizontal: -24 } });

@@ -6,6 +6,7 @@ import { TextInput } from "react-native-paper";
 import { Button } from "@/components/ui/Button";
 import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 export interface FieldProps<Values extends FieldValues, Parsed> {
     control: Control<Values, unknown, Parsed>;
@@ -50,6 +51,7 @@ function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Value
     // Half-typed text is not an error yet, and neither is a blank field until Save is pressed.
     const isFinished = (value !== null && !unfinished) || choices || (isTouched && text !== "");
     const error = isFinished || formState.submitCount > savesBeforeShown ? problem?.message : undefined;
+    useAnnouncement(error && `${label}: ${error}`);
     const help = error ?? [echo && `= ${echo}`, hint].filter(Boolean).join("\n");
     const { onTyped } = props;
     const type = useCallback(

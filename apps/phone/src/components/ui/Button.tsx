@@ -71,6 +71,7 @@ export function IconAction({ icon, label, tone, ...props }: IconActionProps): Re
 
 const styles = StyleSheet.create({
     button: {
+        flexShrink: 1,
         flexDirection: "row",
         alignItems: "center",
         justifyContent: "center",

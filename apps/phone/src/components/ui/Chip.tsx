@@ -2,6 +2,7 @@ import { type PropsWithChildren, type ReactElement, useEffect, useRef } from "re
 import { ScrollView, StyleSheet, View } from "react-native";
 import { GUTTER, useColors } from "@/theme";
 import { Icon } from "./Icon";
+import { layout } from "./layout";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
@@ -26,7 +27,7 @@ export function Chip({ label, active, onPress, chooses }: Props): ReactElement {
         >
             <View style={[styles.chip, { backgroundColor: fill, borderColor: active ? fill : colors.outline }]}>
                 {active && !chooses ? <Icon name="check" size={18} tone="plain" /> : null}
-                <Text variant="label" tone={active ? "plain" : "muted"}>
+                <Text variant="label" tone={active ? "plain" : "muted"} style={layout.shrink}>
                     {label}
                 </Text>
                 {chooses ? <Icon name="menu-down" size={18} /> : null}
@@ -56,7 +57,7 @@ export function ChipRow({ rewindOn, children }: PropsWithChildren<{ rewindOn?: n
 }
 
 const styles = StyleSheet.create({
-    target: { justifyContent: "center", borderRadius: 8 },
+    target: { flexShrink: 1, justifyContent: "center", borderRadius: 8 },
     chip: {
         flexDirection: "row",
         alignItems: "center",

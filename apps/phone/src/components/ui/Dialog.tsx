@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Dialog as PaperDialog } from "react-native-paper";
 import { GUTTER, useColors } from "@/theme";
 import { actOnce } from "@/device/taps";
+import { useIsInFront } from "@/hooks/inFront";
 import { layout } from "./layout";
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
@@ -13,13 +14,28 @@ export interface DialogProps {
     actions: ReactNode;
 }
 
+interface Props extends DialogProps {
+    /** For content with a virtual list, which must not sit in a ScrollView. */
+    scrollsItself?: boolean;
+}
+
 /** Mounted already visible and closed by unmounting, so nothing waits for Paper's fade. */
-export function Dialog({ title, onDismiss, actions, children }: PropsWithChildren<DialogProps>): ReactElement {
+export function Dialog({ title, onDismiss, actions, scrollsItself, children }: PropsWithChildren<Props>): ReactElement {
+    // A visible dialog takes Android's back button, even from a screen that lies over its own.
+    const isInFront = useIsInFront();
+    const body = (
+        <>
+            <Text role="heading" aria-level={2} variant="title">
+                {title}
+            </Text>
+            {children}
+        </>
+    );
     const colors = useColors();
     return (
         <Overlay>
             <PaperDialog
-                visible
+                visible={isInFront}
                 onDismiss={() => {
                     actOnce();
                     onDismiss();
@@ -27,12 +43,13 @@ export function Dialog({ title, onDismiss, actions, children }: PropsWithChildre
                 style={[styles.surface, { backgroundColor: colors.dialog }]}
             >
                 <View role="dialog" aria-modal aria-label={title} style={layout.shrink}>
-                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                        <Text role="heading" aria-level={2} variant="title">
-                            {title}
-                        </Text>
-                        {children}
-                    </ScrollView>
+                    {scrollsItself ? (
+                        <View style={[styles.body, layout.shrink]}>{body}</View>
+                    ) : (
+                        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                            {body}
+                        </ScrollView>
+                    )}
                     <View style={styles.actions}>{actions}</View>
                 </View>
             </PaperDialog>

@@ -47,6 +47,6 @@ export function Figures({
 }
 
 const styles = StyleSheet.create({
-    figures: { flexDirection: "row", flexWrap: "wrap", columnGap: 16, rowGap: 8 },
+    figures: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", columnGap: 16, rowGap: 8 },
     figure: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type Ref, useLayoutEffect, useRef } from "react";
-import { View, type ViewProps } from "react-native";
+import { Platform, View, type ViewProps } from "react-native";
 import { layout } from "./layout";
 
 interface Item {
@@ -14,8 +14,8 @@ const kindOf = ({ kind }: Item): string => kind ?? "row";
 // By default the list holds on to its first visible row, which would hide a row added above it.
 const UNANCHORED = { disabled: true };
 
-/** About one row beyond each edge. Every further one is drawn again on each key in Search. */
-const DRAW_DISTANCE = 80;
+/** In a browser, about one row beyond each edge. A phone keeps the default, or a fling would show blank rows. */
+const DRAW_DISTANCE = Platform.select({ web: 80 });
 
 /** By default the first screenful is drawn and measured two rows at a time. */
 const FIRST_DRAW = { initialDrawBatchSize: 6 };

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/theme";
 import { Icon } from "./Icon";
 import { layout } from "./layout";
@@ -15,6 +16,7 @@ interface Props {
 
 export function Notice({ kind, text, cause, action }: Props): ReactElement {
     const colors = useColors();
+    useAnnouncement(cause ? `${text} ${cause}` : text);
     const isError = kind === "error";
     const tone = isError ? "danger" : "caution";
     return (

@@ -12,6 +12,7 @@ import { Portal } from "react-native-paper";
 import { KeyboardAvoidingView } from "@/device/keyboard";
 import { actOnce } from "@/device/taps";
 import { useColors } from "@/theme";
+import { useIsInFront } from "@/hooks/inFront";
 import { layout } from "./layout";
 
 // Dialogs are drawn inside the app's own tree. A native modal would stay on top of the lock screen.
@@ -62,17 +63,18 @@ export function Overlay({ children }: PropsWithChildren): ReactElement {
     );
 }
 
-/** Takes Android's back button. Of several, the one mounted last gets it. */
+/** Takes Android's back button while its screen is in front. Of several, the one mounted last gets it. */
 export function HardwareBack({ onPress }: { onPress: () => void }): null {
     const press = useEffectEvent(onPress);
+    const isInFront = useIsInFront();
     useEffect(() => {
-        if (Platform.OS !== "android") return undefined;
+        if (Platform.OS !== "android" || !isInFront) return undefined;
         const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
             press();
             return true;
         });
         return () => subscription.remove();
-    }, []);
+    }, [isInFront]);
     return null;
 }
 

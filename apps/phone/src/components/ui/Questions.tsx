@@ -26,6 +26,8 @@ interface Questions {
     ask<Value>(question: Question<Value>): Promise<Answer<Value> | undefined>;
     /** One sentence, and one button that does something hard to take back. */
     confirm(title: string, label: string, cancelLabel?: string): Promise<boolean>;
+    /** Cancels the open question, if there is one. */
+    cancel(): void;
 }
 
 type Pending = Question<unknown> & { resolve: (answer?: Answer<unknown>) => void };
@@ -94,6 +96,7 @@ export function QuestionsProvider({ children }: PropsWithChildren): ReactElement
             });
         return {
             ask,
+            cancel: () => open?.resolve(),
             confirm: async (title, label, cancelLabel) =>
                 Boolean(await ask({ title, cancelLabel, answers: [{ value: true, label, danger: true }] })),
         };

@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
     status: { textAlign: "right" },
     withActions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
     besideActions: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * PixelRatio.getFontScale(), paddingRight: 4 },
-    actions: { flexDirection: "row", alignItems: "center", marginLeft: "auto", paddingRight: 4 },
+    actions: { maxWidth: "100%", flexDirection: "row", alignItems: "center", marginLeft: "auto", paddingRight: 4 },
 });

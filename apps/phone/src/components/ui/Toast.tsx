@@ -1,19 +1,11 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { sumOf } from "@splitter/ledger";
 import type { Locale } from "@splitter/locale";
-import {
-    createContext,
-    type PropsWithChildren,
-    type ReactElement,
-    use,
-    useCallback,
-    useEffect,
-    useMemo,
-    useState,
-} from "react";
-import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
+import { createContext, type PropsWithChildren, type ReactElement, use, useCallback, useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { useLocale } from "@/hooks/locale";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { actOnce } from "@/device/taps";
 import { TOUCH_TARGET, UNANIMATED } from "@/theme";
 
@@ -52,10 +44,7 @@ function ShownMessage({ message, lift, onDone }: ShownProps): ReactElement {
     const { t } = useLocale();
     const { action } = message;
     const text = typeof message.text === "string" ? message.text : message.text(t);
-    useEffect(() => {
-        // iOS has no live regions.
-        if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(text);
-    }, [text]);
+    useAnnouncement(text);
     function press(): void {
         actOnce();
         action?.run();

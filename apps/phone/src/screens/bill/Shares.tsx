@@ -6,7 +6,7 @@ import { memo, type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
-import { Section } from "@/components/ui/layout";
+import { layout, Section } from "@/components/ui/layout";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
@@ -73,7 +73,7 @@ export function Shares({ bill }: { bill: Bill }): ReactElement {
     const [openId, setOpenId] = useState<string>();
     const open = findById(bill.shares, openId);
     const method = (
-        <Text variant="detail" tone="muted">
+        <Text variant="detail" tone="muted" style={layout.shrink}>
             {t(`split.${bill.splitMethod}`)}
         </Text>
     );

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { IconAction } from "@/components/ui/Button";
 import { layout } from "@/components/ui/layout";
+import { HardwareBack } from "@/components/ui/Overlay";
 import { useLocale } from "@/hooks/locale";
 import { REGULAR_FONT, TOUCH_TARGET, useColors } from "@/theme";
 
@@ -17,6 +18,7 @@ export function SearchBar({ text, onChange, onClose }: Props): ReactElement {
     const colors = useColors();
     return (
         <View style={[layout.line, layout.fill]}>
+            <HardwareBack onPress={onClose} />
             <IconAction icon="close" label={t("history.closeSearch")} onPress={onClose} />
             <TextInput
                 autoFocus

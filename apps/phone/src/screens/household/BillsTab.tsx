@@ -55,7 +55,7 @@ function Arrears({ householdId }: { householdId: string }): ReactElement {
             {figures.map(({ label, value, status, tone }) => (
                 <Tappable
                     key={status}
-                    style={[layout.block, { flexGrow: 1 }]}
+                    style={[layout.block, { flexGrow: 1, flexShrink: 1 }]}
                     onPress={() => navigation.navigate("History", { householdId, kind: "bill", status })}
                 >
                     <Figures large figures={[{ label, value: money(value), tone }]} />

@@ -79,7 +79,14 @@ function Comparison({
         .filter(({ minor }) => minor > 0)
         .sort((left, right) => right.minor - left.minor);
     return (
-        <Section title={title} aside={<Text variant="label">{locale.money(spending.spentMinor)}</Text>}>
+        <Section
+            title={title}
+            aside={
+                <Text variant="label" style={layout.shrink}>
+                    {locale.money(spending.spentMinor)}
+                </Text>
+            }
+        >
             {rows.map(({ category, minor }) => (
                 <Row
                     key={category.id}
