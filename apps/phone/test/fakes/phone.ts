@@ -24,6 +24,7 @@ function newPhone() {
         permission: { granted: false, canAskAgain: true },
         grantsPermission: true,
         channels: new Set(),
+        channelsReject: false,
         scheduled: new Map(),
         lastResponse: null,
         tapListeners: new Set(),
