@@ -40,6 +40,7 @@ const config: ExpoConfig = {
     slug: "bill-splitter",
     version: "1.0.0",
     platforms: ["ios", "android", "web"],
+    orientation: "portrait",
     userInterfaceStyle: "automatic",
     icon: "./assets/icon.png",
     updates: { enabled: false },
@@ -60,6 +61,8 @@ const config: ExpoConfig = {
         // Plugins apply in reverse, so this one must stand before expo-notifications.
         "./plugins/withoutPushEntitlement",
         ["expo-notifications", { icon: "./assets/notification.png", color: BLUE }],
+        // Built with Xcode 27, an app without a scene manifest does not start.
+        ["expo-build-properties", { ios: { enableSceneSupport: true } }],
         ["expo-local-authentication", { faceIDPermission: "Face ID unlocks your bills." }],
         ["expo-localization", { supportedLocales: ["en", "vi"] }],
         ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 220, backgroundColor: BLUE }],

@@ -65,6 +65,27 @@ describe("a release build", () => {
         ]);
     });
 
+    test("leaves Android's phone-to-phone transfer on, which only extraction rules turn off", () => {
+        expect(config.android.manifest.manifest.application[0].$).not.toHaveProperty("android:dataExtractionRules");
+    });
+
+    test("has on iOS the scene manifest that it needs to start", () => {
+        expect(config.ios.infoPlist.UIApplicationSceneManifest).toMatchObject({
+            UIApplicationSupportsMultipleScenes: false,
+            UISceneConfigurations: {
+                UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: "EXExpoAppSceneDelegate" }],
+            },
+        });
+    });
+
+    test("holds phones upright, and lets an iPad turn", () => {
+        const { infoPlist } = config.ios;
+        const [mainActivity] = config.android.manifest.manifest.application[0].activity;
+        expect(mainActivity.$["android:screenOrientation"]).toBe("portrait");
+        expect(infoPlist.UISupportedInterfaceOrientations).toEqual(["UIInterfaceOrientationPortrait", "UIInterfaceOrientationPortraitUpsideDown"]);
+        expect(infoPlist["UISupportedInterfaceOrientations~ipad"]).toHaveLength(4);
+    });
+
     test("links on iOS the module that keeps the database out of iCloud", () => {
         const { modules } = expoJson("autolinking", ["resolve", "--platform", "apple"]);
         expect(JSON.stringify(modules.find(({ packageName }) => packageName === "no-cloud-backup"))).toContain(
