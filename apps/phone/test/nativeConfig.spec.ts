@@ -82,7 +82,10 @@ describe("a release build", () => {
         const { infoPlist } = config.ios;
         const [mainActivity] = config.android.manifest.manifest.application[0].activity;
         expect(mainActivity.$["android:screenOrientation"]).toBe("portrait");
-        expect(infoPlist.UISupportedInterfaceOrientations).toEqual(["UIInterfaceOrientationPortrait", "UIInterfaceOrientationPortraitUpsideDown"]);
+        expect(infoPlist.UISupportedInterfaceOrientations).toEqual([
+            "UIInterfaceOrientationPortrait",
+            "UIInterfaceOrientationPortraitUpsideDown",
+        ]);
         expect(infoPlist["UISupportedInterfaceOrientations~ipad"]).toHaveLength(4);
     });
 

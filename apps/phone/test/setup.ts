@@ -34,6 +34,7 @@ jest.mock("expo-localization", () => require("./fakes/modules").localization);
 jest.mock("expo-linking", () => require("./fakes/modules").linking);
 jest.mock("expo-file-system", () => require("./fakes/fileSystem"));
 jest.mock("expo-notifications", () => require("./fakes/notifications"));
+jest.mock("expo-navigation-bar", () => ({ NavigationBar: { setStyle: jest.fn() } }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock("expo", () => ({
