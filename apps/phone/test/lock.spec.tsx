@@ -58,6 +58,19 @@ test("nothing shows at launch, in the switcher, or after the clock has gone back
     expect(readable()).toEqual(LOCK_SCREEN);
 });
 
+test("a recreated activity is locked, and hidden in the switcher again", async () => {
+    await launchAndUnlock();
+    Object.assign(phone, { hasActivity: false, hiddenInSwitcher: false });
+    screen.unmount();
+    phone.hasActivity = true;
+    await launch();
+    await find("Unlock");
+    expect(readable()).toEqual(LOCK_SCREEN);
+    expect(phone.hiddenInSwitcher).toBe(true);
+    await answerPrompt(PASSED);
+    expect(readable()).toContain("Flat 3B");
+});
+
 test("an open sheet is hidden too, and comes back half-filled", async () => {
     await launchAndUnlock();
     await tap(/Flat 3B/);

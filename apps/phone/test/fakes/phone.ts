@@ -20,7 +20,11 @@ function newPhone() {
         securityLevel: 3,
         /** Prompts that wait for an answer. */
         prompts: [],
+        /** On Android, a flag of the activity's window, which is lost with it. */
         hiddenInSwitcher: false,
+        hasActivity: true,
+        /** Kept by expo-screen-capture in JavaScript, so they outlive an activity. */
+        captureTags: new Set(),
         permission: { granted: false, canAskAgain: true },
         grantsPermission: true,
         channels: new Set(),
@@ -31,7 +35,9 @@ function newPhone() {
         settingsOpened: 0,
         shared: [],
         shareFails: false,
+        /** What the file that the user picks holds. With null, they cancel. */
         pickedText: null,
+        openHandles: 0,
         excludedFromCloud: [],
         drivers: [],
         openDatabases: new Set(),

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useEffect } from "react";
+import { type PropsWithChildren, type ReactElement, useEffect, useId } from "react";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -8,7 +8,7 @@ import { useLocale } from "@/hooks/locale";
 import { useLedger } from "@/hooks/store";
 import { useColors } from "@/theme";
 import { Backstage, HardwareBack } from "@/components/ui/Overlay";
-import { hideInSwitcher } from "@/device/switcherPrivacy";
+import { hideInSwitcher, showInSwitcher } from "@/device/switcherPrivacy";
 import { useLock } from "./useLock";
 
 /** The app stays mounted behind the lock, so that unlocking returns to a half-filled form just as it was. */
@@ -17,10 +17,14 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
     const colors = useColors();
     const enabled = useLedger((state) => state.settings.faceLock);
     const { locked, covered, unlock } = useLock(enabled);
+    const tag = useId();
     useEffect(() => {
+        if (!enabled) return undefined;
         // If the system refuses, the cover below still hides the app when it leaves the front.
-        hideInSwitcher(enabled).catch(() => undefined);
-    }, [enabled]);
+        hideInSwitcher(tag).catch(() => undefined);
+        // This rejects once Android's activity has gone, but still lets go of the tag.
+        return () => void showInSwitcher(tag).catch(() => undefined);
+    }, [enabled, tag]);
     useEffect(() => {
         if (locked) Keyboard.dismiss();
     }, [locked]);
