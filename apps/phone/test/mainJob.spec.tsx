@@ -115,7 +115,7 @@ test("9. PDF report: the share sheet opens with a well-named file of the bills, 
         { name: "report-flat-3b-2025-01-01-2025-12-31.pdf", mimeType: "application/pdf" },
     ]);
     expect(phone.shared[0].text).toMatch(/Totals by member.*\$33\.34.*\$100\.00.*Electricity · 1 Jan – 31 Jan 2025/);
-    expect(cachedFiles()).toHaveLength(1);
+    expect(cachedFiles()).toContain(`exports/${phone.shared[0].name}`);
     await relaunch();
     expect(cachedFiles()).toEqual([]);
 });

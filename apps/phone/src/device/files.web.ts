@@ -1,5 +1,5 @@
 import type { PrintableDocument } from "@splitter/report";
-import { type PickedFile, pickWith } from "./pickedFile";
+import { type FileUse, type PickedAccess, type PickedText, pickWith, readText } from "./pickedFile";
 
 const DOWNLOAD_START_MS = 60_000;
 
@@ -27,16 +27,26 @@ export async function sharePdf({ fileName, html }: PrintableDocument): Promise<v
     document.title = title;
 }
 
-export function pickTextFile(): Promise<PickedFile> {
-    return pickWith(({ file, uri }) => {
+const bytesOf = async (blob: Blob): Promise<Uint8Array> => new Uint8Array(await blob.arrayBuffer());
+
+const pickedAccess: PickedAccess = {
+    copyToCacheDirectory: false,
+    open({ file }) {
         if (!file) throw new Error("The picker gave no file");
         return {
             size: file.size,
-            bytes: async () => new Uint8Array(await file.arrayBuffer()),
-            release: () => URL.revokeObjectURL(uri),
+            bytes: () => bytesOf(file),
+            readRange: (offset, length) => bytesOf(file.slice(offset, offset + length)),
         };
-    });
+    },
+    release: ({ uri }) => URL.revokeObjectURL(uri),
+};
+
+export function pickFile<Result>(use: FileUse<Result>): Promise<Result | "cancelled"> {
+    return pickWith(pickedAccess, use);
 }
+
+export const pickTextFile = (): Promise<PickedText> => pickFile(readText);
 
 export function sweepCache(): void {
     // A browser keeps no copies of what was picked or saved.

@@ -1,17 +1,29 @@
 import fs from "node:fs";
-import { basename, join } from "node:path";
+import { basename, dirname, join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
+import { Platform } from "react-native";
 import { phone } from "./phone";
 
 // expo-file-system over a temporary folder. As on a phone, it takes only URIs, `create` throws if the thing exists,
-// and `delete` if it does not.
+// and `delete` if it does not. As in Expo Go, only the project's own folders are allowed. A content URI is never
+// checked, so deleting one deletes the user's file.
+
+const PROVIDER = "content://downloads/document/";
+const OWN_FOLDERS = ["cache", "documents"];
+
+export const FileMode = { ReadOnly: "r" };
 
 class Entry {
     constructor(base, ...names) {
-        this.path = join(fileURLToPath(base.uri ?? base), ...names);
+        const uri = base.uri ?? base;
+        this.uri = uri.startsWith(PROVIDER) ? uri : pathToFileURL(join(fileURLToPath(uri), ...names)).href;
     }
-    get uri() {
-        return pathToFileURL(this.path).href;
+    get path() {
+        if (this.uri.startsWith(PROVIDER)) return downloadPath(this.uri.slice(PROVIDER.length));
+        const path = fileURLToPath(this.uri);
+        if (!OWN_FOLDERS.some((name) => path.startsWith(join(phone.root, name))))
+            throw new Error("Missing permission for accessing the file.");
+        return path;
     }
     get name() {
         return basename(this.path);
@@ -40,8 +52,8 @@ export class File extends Entry {
     create() {
         fs.writeFileSync(this.path, "", { flag: "wx" });
     }
-    write(text) {
-        fs.writeFileSync(this.path, text);
+    write(text, { encoding = "utf8" } = {}) {
+        fs.writeFileSync(this.path, text, encoding);
     }
     async text() {
         return fs.readFileSync(this.path, "utf8");
@@ -49,9 +61,16 @@ export class File extends Entry {
     async bytes() {
         return new Uint8Array(fs.readFileSync(this.path));
     }
-    async move(target) {
-        fs.linkSync(this.path, target.path);
-        this.delete();
+    open() {
+        const content = fs.readFileSync(this.path);
+        phone.openHandles++;
+        return {
+            offset: 0,
+            readBytes(length) {
+                return new Uint8Array(content.subarray(this.offset, (this.offset += length)));
+            },
+            close: () => phone.openHandles--,
+        };
     }
 }
 
@@ -69,10 +88,20 @@ export const Paths = {
     },
 };
 
-/** A file that a native module leaves in the cache under a name of its own. */
-export function cachedFile(folder, name, text) {
-    new Directory(Paths.cache, folder).create({ idempotent: true });
-    const file = new File(Paths.cache, folder, name);
-    file.write(text);
-    return file;
+function put(path, text) {
+    fs.mkdirSync(dirname(path), { recursive: true });
+    fs.writeFileSync(path, text);
+    return pathToFileURL(path).href;
+}
+
+/** The URI of a file that a native module leaves in the cache. On Android that is Expo Go's, not the project's. */
+export const cachedFile = (folder, name, text) =>
+    put(join(phone.root, Platform.OS === "android" ? "expo-go-cache" : "cache", folder, name), text);
+
+export const downloadPath = (name) => join(phone.root, "Download", name);
+
+/** The URI by which Android gives out a file of the user's own. */
+export function downloadedFile(name, text) {
+    put(downloadPath(name), text);
+    return PROVIDER + name;
 }

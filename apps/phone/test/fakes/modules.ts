@@ -2,7 +2,7 @@ import { existsSync, mkdirSync, rmSync } from "node:fs";
 import { basename, join } from "node:path";
 import { openNodeDriver, withFaults } from "@splitter/storage/testing";
 import { Platform } from "react-native";
-import { cachedFile, File } from "./fileSystem";
+import { cachedFile, downloadedFile, File } from "./fileSystem";
 import { phone } from "./phone";
 
 // The smaller Expo modules. Each fails in the ways that its native code does.
@@ -59,13 +59,24 @@ export const authentication = {
 
 const onlyOn = (platform, hidden) => async () => {
     if (Platform.OS !== platform) throw new Error(`Not for ${Platform.OS}`);
+    if (platform === "android" && !phone.hasActivity) throw new Error("The current activity is no longer available");
     phone.hiddenInSwitcher = hidden;
 };
 export const screenCapture = {
     enableAppSwitcherProtectionAsync: onlyOn("ios", true),
     disableAppSwitcherProtectionAsync: onlyOn("ios", false),
-    preventScreenCaptureAsync: onlyOn("android", true),
-    allowScreenCaptureAsync: onlyOn("android", false),
+    async preventScreenCaptureAsync(tag = "default") {
+        if (phone.captureTags.has(tag)) return;
+        phone.captureTags.add(tag);
+        await onlyOn("android", true)().catch((error) => {
+            phone.captureTags.delete(tag);
+            throw error;
+        });
+    },
+    async allowScreenCaptureAsync(tag = "default") {
+        phone.captureTags.delete(tag);
+        if (phone.captureTags.size === 0) await onlyOn("android", false)();
+    },
 };
 
 let sheetIsOpen = false;
@@ -82,14 +93,22 @@ export const sharing = {
 
 /** The "PDF" holds the HTML, so that a test can read what was printed. */
 export const print = {
-    printToFileAsync: async ({ html }) => ({ uri: cachedFile("Print", `${Math.random()}.pdf`, html).uri }),
+    printToFileAsync: async ({ html, base64 }) => ({
+        uri: cachedFile("Print", `${Math.random()}.pdf`, html),
+        base64: base64 ? Buffer.from(html).toString("base64") : undefined,
+    }),
 };
 
 export const documentPicker = {
-    async getDocumentAsync({ type }) {
+    async getDocumentAsync({ type, copyToCacheDirectory = true }) {
         // Android labels JSON as a byte stream, and greys it out in a picker that asks for JSON.
         if (phone.pickedText === null || type !== "*/*") return { canceled: true, assets: null };
-        return { canceled: false, assets: [{ uri: cachedFile("DocumentPicker", "picked", phone.pickedText).uri }] };
+        const name = "picked.json";
+        const original = downloadedFile(name, phone.pickedText);
+        // iOS never gives out the original.
+        const copies = copyToCacheDirectory || Platform.OS === "ios";
+        const uri = copies ? cachedFile("DocumentPicker", `${Math.random()}.json`, phone.pickedText) : original;
+        return { canceled: false, assets: [{ name, uri }] };
     },
 };
 
