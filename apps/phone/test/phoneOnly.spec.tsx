@@ -40,6 +40,7 @@ test("Back closes each sheet, dialog and Search, one at a time", async () => {
     }
     await tap("Settings");
     await expectClosedBy("Cancel", /^Currency/);
+    await expectClosedBy("Cancel", /^Decimal places/);
     await back("Back");
     await tap("History");
     await expectClosedBy("Cancel", "Dates");
@@ -73,6 +74,8 @@ test("Back leaves the bill that a reminder opened, and not the sheet and calenda
     await back("Back");
     expect(screen.queryByText("Due in 10 days")).toBeNull();
     expect(overlays()).toEqual(["Payment from Ana", "Date"]);
+    await back("Cancel");
+    expect(overlays()).toEqual(["Payment from Ana"]);
 });
 
 test("VoiceOver is told of a form's errors", async () => {

@@ -177,3 +177,14 @@ test("one tapped while the app is locked over an open sheet waits, and the sheet
     await tap("Back");
     expect(await field("Amount")).toHaveDisplayValue("12");
 });
+
+test("a bill that is entered too late is reminded at the next 09:00", async () => {
+    at(10, 12);
+    await launch(withSettings({ remindersOn: true }, []));
+    await tap(/Flat 3B/);
+    await tap("Add bill");
+    await save({ Amount: "120", "Due date (optional)": "12 Mar" });
+    await eventually(() =>
+        expect([...phone.scheduled.values()].map(({ trigger }) => trigger.date)).toEqual([nineOn(11)])
+    );
+});

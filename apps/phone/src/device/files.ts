@@ -57,10 +57,10 @@ async function readRange(file: File, offset: number, length: number): Promise<Ui
 
 const pickedAccess: PickedAccess = {
     copyToCacheDirectory: PICKS_A_COPY,
-    open({ uri }) {
+    open({ uri, size }) {
         const file = new File(uri);
         return {
-            size: file.size,
+            size: size || file.size,
             bytes: () => file.bytes(),
             readRange: (offset, length) => readRange(file, offset, length),
         };

@@ -48,10 +48,11 @@ export function restoreBackup(
     { snapshot }: Backup,
     { confirmLock, wasLocked, onProgress }: RestoreOptions
 ): Thunk<RestoreOutcome> {
-    return async (dispatch, getState, { repository, turns }) => {
+    return async (dispatch, getState, { repository, turns, now }) => {
         const faceLock =
             wasLocked || getState().settings.faceLock || (snapshot.settings.faceLock && (await confirmLock()));
         const settings = { ...snapshot.settings, faceLock };
+        if (settings.remindersOn && !getState().settings.remindersOn) settings.remindersSetAt = now();
         return turns.runExclusive(async () => {
             try {
                 await repository.replaceAll({ ...snapshot, settings }, onProgress);

@@ -51,7 +51,7 @@ function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Value
     // Half-typed text is not an error yet, and neither is a blank field until Save is pressed.
     const isFinished = (value !== null && !unfinished) || choices || (isTouched && text !== "");
     const error = isFinished || formState.submitCount > savesBeforeShown ? problem?.message : undefined;
-    useAnnouncement(error && `${label}: ${error}`);
+    useAnnouncement(error && `${label}: ${error}`, formState.submitCount);
     const help = error ?? [echo && `= ${echo}`, hint].filter(Boolean).join("\n");
     const { onTyped } = props;
     const type = useCallback(

@@ -12,6 +12,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Segments } from "@/components/ui/Segments";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useNames } from "@/hooks/names";
 import { useLedger, useLedgerDispatch } from "@/hooks/store";
 import { Field } from "@/components/form/Field";
@@ -101,6 +102,8 @@ export function SplitEditor({ billForm, setting }: { billForm: BillForm; setting
         if (refusal) return names.refusal(refusal);
         return splitMethod === "fixed" && shares.length > 0 ? t("split.assigned") : "";
     }
+
+    useAnnouncement(refusal ? runningTotal() : undefined);
 
     function scale(): void {
         const parts = splitOf(form.getValues(), readers)?.parts ?? [];
