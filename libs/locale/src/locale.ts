@@ -32,6 +32,8 @@ export interface Locale extends DateWriter, Currency, AppConventions {
     figure(minor: number): string;
     unitCost(cost: number | null): string;
     quantity(thousandths: number, unit?: string): string;
+    /** A quantity that was worked out, such as use per day, to the three or so digits that a person reads. */
+    rough(thousandths: number, unit?: string): string;
     count(whole: number): string;
     percent(hundredths: number): string;
     /** A rise or fall, to one decimal. */
@@ -79,6 +81,8 @@ export function createLocale(
         return to ? t("calendar.until", { day: dates.day(to) }) : t("history.anyTime");
     }
 
+    const quantity: Locale["quantity"] = (thousandths, unit) =>
+        `${trimmed(thousandths, READING_DECIMALS)}${unit ? NO_BREAK + isolateText(unit) : ""}`;
     const costStyle = { decimals: decimals + UNIT_COST_EXTRA_DECIMALS, leastDecimals: decimals };
     return {
         ...dates,
@@ -94,8 +98,12 @@ export function createLocale(
         range,
         signedMoney: (minor) => `${minor > 0 ? "+" : ""}${money(minor)}`,
         unitCost: (cost) => (cost === null ? DASH : withSign(writeNumber(cost, marks, costStyle))),
-        quantity: (thousandths, unit) =>
-            `${trimmed(thousandths, READING_DECIMALS)}${unit ? NO_BREAK + isolateText(unit) : ""}`,
+        quantity,
+        rough: (thousandths, unit) => {
+            const step =
+                10 ** Math.min(READING_DECIMALS, Math.max(thousandths < 100 ? 0 : 1, String(thousandths).length - 3));
+            return quantity(scaleRounded(thousandths, 1, step) * step, unit);
+        },
         count: (whole) => trimmed(whole, 0),
         percent: (hundredths) => `${trimmed(hundredths, PERCENT_DECIMALS)}%`,
         change: (hundredths) => {

@@ -1,5 +1,5 @@
 import { dayCount } from "../calendar/days";
-import { scaleRounded } from "../core/arithmetic";
+import { scaleDown, scaleRounded } from "../core/arithmetic";
 import { READING_DECIMALS } from "../core/limits";
 import type { Refusal } from "../core/outcome";
 import type { Bill, Period, ReadingPair, Readings } from "../records";
@@ -24,9 +24,10 @@ export type Metering = Pick<Bill, "readings" | "statedUse">;
 export const billUse = ({ readings, statedUse }: Metering): number | null =>
     readings ? totalUse(readings) : statedUse;
 
+/** Cut off rather than rounded, so that it is rounded only once, when it is shown. */
 export function dailyUse(bill: Metering & Period): number | null {
     const use = billUse(bill);
-    return use && scaleRounded(use, 1, dayCount(bill));
+    return use && scaleDown(use, 1, dayCount(bill));
 }
 
 /** The whole amount, fixed charges included, over the use. Null when nothing was used. */

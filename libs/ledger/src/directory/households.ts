@@ -7,13 +7,13 @@ import { type Directory, householdSchema } from "../records";
 import { visibleName } from "./names";
 
 export const householdInputSchema = householdSchema
-    .omit({ id: true, createdAt: true, updatedAt: true })
+    .omit({ id: true, dismissals: true, createdAt: true, updatedAt: true })
     .extend({ name: visibleName(householdSchema.shape.name) });
 export type HouseholdInput = z.output<typeof householdInputSchema>;
 
 export function planHousehold(id: string, input: HouseholdInput, directory: Directory, { now }: Stamp): Outcome {
-    const createdAt = findById(directory.households, id)?.createdAt ?? now;
+    const stored = findById(directory.households, id) ?? { id, dismissals: [], createdAt: now };
     return whenValid(householdInputSchema, input, (terms) =>
-        accept({ households: [{ id, ...terms, createdAt, updatedAt: now }] })
+        accept({ households: [{ ...stored, ...terms, updatedAt: now }] })
     );
 }

@@ -29,6 +29,8 @@ export const TABLE_MAP: {
         cycleStartDay: "integer",
         cycleLength: "text",
         cycleStartMonth: "integer",
+        howToPay: "text",
+        dismissals: "json",
         createdAt: "text",
         updatedAt: "text",
     },

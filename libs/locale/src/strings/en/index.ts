@@ -4,6 +4,7 @@ import billForm from "./billForm.json" with { type: "json" };
 import changes from "./changes.json" with { type: "json" };
 import common from "./common.json" with { type: "json" };
 import history from "./history.json" with { type: "json" };
+import home from "./home.json" with { type: "json" };
 import households from "./households.json" with { type: "json" };
 import payments from "./payments.json" with { type: "json" };
 import refusals from "./refusals.json" with { type: "json" };
@@ -18,6 +19,7 @@ export const en = {
     ...changes,
     ...common,
     ...history,
+    ...home,
     ...households,
     ...payments,
     ...refusals,

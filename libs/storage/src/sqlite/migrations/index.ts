@@ -14,4 +14,9 @@ export const MIGRATIONS: readonly Migration[] = [
         "ALTER TABLE payments ADD COLUMN recordedAt TEXT",
     ],
     ["ALTER TABLE bills ADD COLUMN dueDateMovedAt TEXT", "ALTER TABLE settings ADD COLUMN remindersSetAt TEXT"],
+    [
+        "ALTER TABLE households ADD COLUMN howToPay TEXT",
+        "ALTER TABLE households ADD COLUMN dismissals TEXT NOT NULL DEFAULT '[]'",
+        "CREATE INDEX billsBySeries ON bills (householdId, categoryId, periodEnd)",
+    ],
 ];
