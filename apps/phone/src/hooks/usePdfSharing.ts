@@ -6,11 +6,13 @@ import { nextPaint } from "@/device/nextPaint";
 import { useLocale } from "./locale";
 import { useFailureToast } from "./useFailureToast";
 
-export function usePdfSharing(): { busy: boolean; share(compose: () => PrintableDocument): Promise<void> } {
+type Compose = () => PrintableDocument | Promise<PrintableDocument>;
+
+export function usePdfSharing(): { busy: boolean; share(compose: Compose): Promise<void> } {
     const { t } = useLocale();
     const showFailure = useFailureToast();
     const [busy, setBusy] = useState(false);
-    async function share(compose: () => PrintableDocument): Promise<void> {
+    async function share(compose: Compose): Promise<void> {
         setBusy(true);
         await nextPaint()
             .then(compose)

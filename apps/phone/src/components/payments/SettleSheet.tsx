@@ -2,10 +2,12 @@ import { type Member, openSharesOf, totalDue, transferAmountField } from "@split
 import { moneyReader } from "@splitter/locale";
 import { selectUnpaidBills, settle } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
+import { Button } from "@/components/ui/Button";
 import { newId } from "@/device/identity";
 import { useLocale } from "@/hooks/locale";
 import { useLedger } from "@/hooks/store";
 import { useToday } from "@/hooks/today";
+import { useStatementSharing } from "@/hooks/useStatementSharing";
 import { PaymentForm } from "./PaymentForm";
 import { TransferSpread } from "./TransferSpread";
 
@@ -14,7 +16,8 @@ export function SettleSheet({ member, onClose }: { member: Member; onClose: () =
     const locale = useLocale();
     const { t, money } = locale;
     const today = useToday();
-    const [transferId] = useState(newId);
+    const sharing = useStatementSharing();
+const [transferId] = useState(newId);
     const unpaid = useLedger((state) => selectUnpaidBills(state, member.householdId));
     const open = useMemo(() => openSharesOf(unpaid, member.id), [unpaid, member.id]);
     const amountReader = useMemo(() => moneyReader(locale, transferAmountField), [locale]);
@@ -33,7 +36,9 @@ export function SettleSheet({ member, onClose }: { member: Member; onClose: () =
             doneText={({ amountMinor }) => t("payment.made", { name: member.name, amount: money(amountMinor) })}
             onClose={onClose}
         >
-            {(amountMinor) => <TransferSpread amountMinor={amountMinor ?? 0} open={open} />}
+            {(amountMinor) => (<>
+<Button icon="file-send-outline" label={t("request.send")} busy={sharing.busy} onPress={() => sharing.send(member)} />
+<TransferSpread amountMinor={amountMinor ?? 0} open={open} /></>)}
         </PaymentForm>
     );
 }

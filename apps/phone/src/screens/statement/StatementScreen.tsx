@@ -8,11 +8,9 @@ import {
     totalDue,
 } from "@splitter/ledger";
 import { describeBalance, joinFacts } from "@splitter/locale";
-import { statementReport } from "@splitter/report";
 import {
     selectBills,
-    selectCategories,
-    selectHistoryIsRead,
+    
     selectHousehold,
     selectMember,
     selectUnpaidBills,
@@ -27,10 +25,9 @@ import { List } from "@/components/ui/List";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 import { useLedger } from "@/hooks/store";
-import { useToday } from "@/hooks/today";
 import { DateRangeChip } from "@/components/form/DateRange";
 import { SettleSheet } from "@/components/payments/SettleSheet";
-import { usePdfSharing } from "@/hooks/usePdfSharing";
+import { useStatementSharing } from "@/hooks/useStatementSharing";
 import { NotFound, WithHistory } from "@/components/bills/Loading";
 import { Screen } from "@/components/ui/Screen";
 import type { ScreenProps } from "@/navigation/routes";
@@ -109,30 +106,23 @@ function Overview({ member, statement, range, onRangeChange }: OverviewProps): R
 }
 
 export function StatementScreen({ route, navigation }: ScreenProps<"Statement">): ReactElement {
-    const locale = useLocale();
-    const { t } = locale;
-    const today = useToday();
-    const pdf = usePdfSharing();
+    const { t } = useLocale();
+const sharing = useStatementSharing();
     const { memberId } = route.params;
     const member = useLedger((state) => selectMember(state, memberId));
     const household = useLedger((state) => selectHousehold(state, member?.householdId));
-    const isRead = useLedger((state) => selectHistoryIsRead(state, household?.id));
     const bills = useLedger((state) => selectBills(state, household?.id));
-    const categories = useLedger(selectCategories);
     const [range, setRange] = useState<DayRange>({});
     const statement = useMemo(() => statementOf(bills, memberId, range), [bills, memberId, range]);
     const newestFirst = useMemo(() => [...statement.lines].reverse(), [statement]);
     if (!member || !household) return <NotFound />;
 
-    const send = (): unknown =>
-        pdf.share(() => statementReport({ household, member, categories, bills, range, today }, locale));
     const actions = (
         <>
             <IconAction
                 icon="file-send-outline"
                 label={t("statement.send")}
-                disabled={!isRead || pdf.busy}
-                onPress={send}
+                disabled={sharing.busy} onPress={() => sharing.send(member, range)}
             />
             <IconAction
                 icon="pencil-outline"
