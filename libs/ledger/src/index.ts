@@ -49,3 +49,5 @@ export type { BackupFault, BackupTable, RowPlace } from "./backup/faults";
 export * from "./records";
 export { checkReferences } from "./backup/consistency";
 export type { StorageFailure } from "./core/storageFailure";
+export * from "./round/billsToEnter";
+export * from "./round/owing";

@@ -7,3 +7,5 @@ export * from "./thunks/bills";
 export * from "./thunks/changes";
 export * from "./thunks/directory";
 export * from "./thunks/loading";
+export * from "./roundSelectors";
+export * from "./thunks/dismissals";

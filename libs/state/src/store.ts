@@ -12,6 +12,7 @@ import { Mutex } from "async-mutex";
 import { billsReducer } from "./slices/bills";
 import { changesReducer } from "./slices/changes";
 import { directory } from "./slices/directory";
+import { seriesTailsReducer } from "./slices/seriesTails";
 import { settings } from "./slices/settings";
 import { splitPreview } from "./slices/splitPreview";
 
@@ -24,7 +25,14 @@ export interface Services {
 /** `turns` lets one write or load run at a time, from its first read to its update of the store. */
 type ThunkServices = Services & { turns: Mutex };
 
-const reducer = combineReducers({ settings, directory, bills: billsReducer, changes: changesReducer, splitPreview });
+const reducer = combineReducers({
+    settings,
+    directory,
+    bills: billsReducer,
+    changes: changesReducer,
+    seriesTails: seriesTailsReducer,
+    splitPreview,
+});
 
 export type LedgerState = ReturnType<typeof reducer>;
 export type LedgerDispatch = ThunkDispatch<LedgerState, ThunkServices, UnknownAction>;

@@ -72,6 +72,12 @@ describe.each([
         expect(await repository.countBills(query)).toEqual({ bills: bills.length, payments });
     });
 
+    it("reads the latest bills of each series", async () => {
+        const [february, april] = [billIn("2025-02"), billIn("2025-04")];
+        await repository.commit({ bills: [february, april] });
+        expect(await repository.readBills({ latestOfEachSeries: 2 })).toEqual([march, january, away, april]);
+    });
+
     it("reads changes by household", async () => {
         expect(await repository.readChanges({ householdId: cottage.id })).toEqual([]);
         expect(await repository.readChanges({ householdId: flat.id })).toEqual([change]);

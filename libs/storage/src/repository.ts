@@ -11,6 +11,8 @@ export interface BillQuery extends DayRange {
     transferId?: string;
     notFullyPaid?: true;
     lastAdded?: true;
+    /** This many of each household and category, those whose periods end latest. */
+    latestOfEachSeries?: number;
 }
 
 export interface ChangeQuery {

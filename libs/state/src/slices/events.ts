@@ -7,3 +7,4 @@ export const historyRead = createAction<{ householdId: string; bills: Bill[] }>(
 export const changesRead = createAction<Change[]>("changes/read");
 /** The very rows that the repository has just committed. */
 export const writesCommitted = createAction<Writes>("writes/committed");
+export const seriesTailsRead = createAction<Bill[]>("seriesTails/read");

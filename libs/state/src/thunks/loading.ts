@@ -1,7 +1,7 @@
-import { type Currency, defaultSettings, deletedBillsIn, seedCategories } from "@splitter/ledger";
+import { type Currency, defaultSettings, deletedBillsIn, seedCategories, SERIES_TAIL } from "@splitter/ledger";
 import type { BillCount, BillQuery } from "@splitter/storage";
 import { selectBill } from "../selectors";
-import { changesRead, historyRead, ledgerOpened } from "../slices/events";
+import { changesRead, historyRead, ledgerOpened, seriesTailsRead } from "../slices/events";
 import type { Thunk } from "../store";
 
 /** The first launch stores the settings and the built-in categories together, so they are seeded once. */
@@ -15,6 +15,14 @@ export function openLedger(regionCurrency: Currency): Thunk<void> {
             }
             const directory = await repository.readDirectory();
             dispatch(ledgerOpened({ settings, directory, unpaid: await repository.readBills({ notFullyPaid: true }) }));
+        });
+}
+
+export function loadSeriesTails(): Thunk<void> {
+    return (dispatch, getState, { repository, turns }) =>
+        turns.runExclusive(async () => {
+            if (getState().seriesTails.needsReading)
+                dispatch(seriesTailsRead(await repository.readBills({ latestOfEachSeries: SERIES_TAIL })));
         });
 }
 

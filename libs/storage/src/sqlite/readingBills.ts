@@ -18,6 +18,12 @@ const CONDITIONS: Record<keyof BillQuery, string> = {
     memberId: "id IN (SELECT billId FROM shares WHERE memberId = ?)",
     transferId: "id IN (SELECT billId FROM shares JOIN payments ON shareId = shares.id WHERE transferId = ?)",
     notFullyPaid: "id IN (SELECT billId FROM shares WHERE status <> 'paid')",
+    latestOfEachSeries: `position IN (
+        SELECT latest.position FROM households CROSS JOIN categories CROSS JOIN bills AS latest ON latest.position IN (
+            SELECT position FROM bills WHERE householdId = households.id AND categoryId = categories.id
+            ORDER BY periodEnd DESC, position DESC LIMIT ?
+        )
+    )`,
     lastAdded: "position = (SELECT max(position) FROM bills)",
 };
 

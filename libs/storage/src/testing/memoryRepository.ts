@@ -21,6 +21,14 @@ const EMPTY = Object.fromEntries(TABLE_NAMES.map((name) => [name, []])) as unkno
 
 const paymentsOn = (bill: Bill): { transferId: string | null }[] => bill.shares.flatMap((share) => share.payments);
 
+const laterInSeries = (bill: Bill, index: number, all: Bill[]): number =>
+    all.filter(
+        (other, at) =>
+            other.householdId === bill.householdId &&
+            other.categoryId === bill.categoryId &&
+            (other.periodEnd === bill.periodEnd ? at > index : other.periodEnd > bill.periodEnd)
+    ).length;
+
 function matches(bill: Bill, query: BillQuery): boolean {
     return (
         (!query.ids || query.ids.includes(bill.id)) &&
@@ -63,7 +71,10 @@ export function createMemoryRepository(): Repository {
     const matching = (query: BillQuery): Bill[] =>
         wholeBills(tables)
             .slice(query.lastAdded ? -1 : 0)
-            .filter((bill) => matches(bill, query));
+            .filter(
+                (bill, index, all) =>
+                    laterInSeries(bill, index, all) < (query.latestOfEachSeries ?? Infinity) && matches(bill, query)
+            );
     return {
         readSettings: async () => tables.settings ?? null,
         readDirectory: async () => {

@@ -1,0 +1,15 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { billsToEnter, type Day, debtorsOf, dueWithinAWeek } from "@splitter/ledger";
+import { selectCategories, selectHouseholds } from "./selectors";
+import type { LedgerState } from "./store";
+
+const todayOf = (_: LedgerState, today: Day): Day => today;
+const allUnpaid = (state: LedgerState): LedgerState["bills"]["unpaid"] => state.bills.unpaid;
+
+export const selectSeriesTails = (state: LedgerState): LedgerState["seriesTails"] => state.seriesTails;
+export const selectDebtors = createSelector([allUnpaid, todayOf], debtorsOf);
+export const selectDueSoon = createSelector([allUnpaid, todayOf], dueWithinAWeek);
+export const selectBillsToEnter = createSelector(
+    [selectSeriesTails, selectHouseholds, selectCategories, todayOf],
+    ({ bills }, households, categories, today) => billsToEnter(bills, { households, categories }, today)
+);
