@@ -7,6 +7,7 @@ import { layout } from "@/components/ui/layout";
 import { useLocale } from "@/hooks/locale";
 import { useToday } from "@/hooks/today";
 import { DateField } from "./DateField";
+import { EnterContext } from "./enterKey";
 import { FieldPair } from "./FieldPair";
 import { Dialog } from "@/components/ui/Dialog";
 import { type RangeForm, useRangeForm, useRangeReaders } from "./rangeForm";
@@ -48,7 +49,9 @@ function RangeDialog({ range, onChange, onDismiss }: Props & { onDismiss: () => 
                 <Button look="tonal" label={t("history.lastYear")} onPress={() => apply(rangeOfYear(year - 1))} />
                 <Button look="tonal" label={t("history.anyTime")} onPress={() => apply({ from: null, to: null })} />
             </View>
-            <RangeFields form={form} />
+            <EnterContext value={form.handleSubmit(apply)}>
+                <RangeFields form={form} />
+            </EnterContext>
         </Dialog>
     );
 }

@@ -1,12 +1,14 @@
 import type { FieldReader } from "@splitter/locale";
-import { type ComponentProps, memo, type ReactElement, type ReactNode, useCallback, useId, useState } from "react";
+import { memo, type ReactElement, type ReactNode, use, useCallback, useId, useState } from "react";
 import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
 import { Platform, StyleSheet, View } from "react-native";
-import { TextInput } from "react-native-paper";
 import { Button } from "@/components/ui/Button";
 import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+
+import { EnterContext } from "./enterKey";
+import { TextBox } from "./TextBox";
 
 export interface FieldProps<Values extends FieldValues, Parsed> {
     control: Control<Values, unknown, Parsed>;
@@ -21,25 +23,18 @@ export interface FieldProps<Values extends FieldValues, Parsed> {
     hint?: string;
     /** For a row in a list, where the label is only read out. */
     compact?: boolean;
+    large?: boolean;
     autoFocus?: boolean;
+    /** Makes the keyboard's return key "Next". */
+    onNext?: () => void;
     onTyped?: (text: string) => void;
     /** A control inside the field's right edge. */
     trailing?: ReactNode;
 }
 
-/** On a phone a multiline field does this by itself. */
-const GROWS_WITH_TEXT = Platform.select<object>({ web: { fieldSizing: "content" } });
-
-// Paper's input is the dearest part of a form, and most changes to a form's state leave it as it was.
-const Input = memo(function Input({
-    affix,
-    ...props
-}: ComponentProps<typeof TextInput> & { affix?: string }): ReactElement {
-    return <TextInput {...props} right={affix ? <TextInput.Affix text={affix} /> : undefined} />;
-});
-
 function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Values, Parsed>): ReactElement {
     const { control, name, label, reader, kind = "text", affix, unfinished, hint, compact } = props;
+    const onEnter = use(EnterContext);
     const helpId = useId();
     const { field, fieldState, formState } = useController({ control, name });
     const { ref, onBlur, onChange } = field;
@@ -64,17 +59,17 @@ function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Value
 
     return (
         <View>
-            <Input
+            <TextBox
                 ref={ref}
                 value={text}
                 onChangeText={type}
                 onBlur={onBlur}
                 label={compact ? undefined : label}
                 aria-label={label}
-                aria-invalid={Boolean(error)}
+
                 aria-describedby={helpId}
                 accessibilityHint={help}
-                error={Boolean(error)}
+                invalid={Boolean(error)}
                 inputMode={kind === "number" ? "decimal" : "text"}
                 multiline={kind === "paragraph"}
                 selectTextOnFocus={kind === "number" || kind === "date"}
@@ -82,18 +77,18 @@ function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Value
                 autoComplete="off"
                 autoFocus={props.autoFocus}
                 affix={affix}
-                style={compact && styles.compact}
-                contentStyle={
-                    kind === "paragraph" ? GROWS_WITH_TEXT : props.trailing ? styles.besideControl : undefined
-                }
+                large={props.large}
+                trailing={props.trailing}
+                enterKeyHint={props.onNext && "next"}
+                submitBehavior={props.onNext && "submit"}
+                onSubmitEditing={props.onNext ?? (Platform.OS === "web" && kind !== "paragraph" ? onEnter : undefined)}
             />
-            {props.trailing ? <View style={styles.trailing}>{props.trailing}</View> : null}
             <Text
                 nativeID={helpId}
                 role={error ? "alert" : undefined}
                 variant="caption"
                 tone={error ? "danger" : "muted"}
-                style={!compact && styles.help}
+                style={help ? styles.help : !compact && styles.space}
             >
                 {help}
             </Text>
@@ -112,9 +107,7 @@ function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Value
 export const Field = memo(LedgerField) as typeof LedgerField;
 
 const styles = StyleSheet.create({
-    compact: { height: 48 },
-    help: { minHeight: 26, paddingHorizontal: 16, paddingTop: 3, paddingBottom: 7 },
+    help: { paddingHorizontal: 12, paddingTop: 3, paddingBottom: 7 },
+    space: { height: 12 },
     choices: { paddingBottom: 12 },
-    trailing: { position: "absolute", top: 4, right: 0 },
-    besideControl: { paddingRight: 40 },
 });

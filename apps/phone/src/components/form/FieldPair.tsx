@@ -1,16 +1,19 @@
 import { Children, type PropsWithChildren, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-/** Enough for a date and its calendar button. */
-const FIELD_WIDTH = 156;
+/** Enough for a date and its calendar button, and for a reading and its unit. */
+const LEAST_WIDTH = { dates: 156, numbers: 132 };
 
 /** Side by side where there is room, and one above the other on a narrow phone or with large text. */
-export function FieldPair({ children }: PropsWithChildren): ReactElement {
+export function FieldPair({
+    of = "dates",
+    children,
+}: PropsWithChildren<{ of?: keyof typeof LEAST_WIDTH }>): ReactElement {
     const { fontScale } = useWindowDimensions();
     return (
         <View style={styles.pair}>
             {Children.map(children, (child) => (
-                <View style={[styles.half, { flexBasis: FIELD_WIDTH * fontScale }]}>{child}</View>
+                <View style={[styles.half, { flexBasis: LEAST_WIDTH[of] * fontScale }]}>{child}</View>
             ))}
         </View>
     );

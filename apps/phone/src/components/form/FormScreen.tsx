@@ -6,6 +6,7 @@ import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 import { GUTTER } from "@/theme";
 import { Screen } from "@/components/ui/Screen";
+import { EnterContext } from "./enterKey";
 import { SaveFailure } from "./SaveFailure";
 import type { Saving } from "./useSaving";
 
@@ -50,7 +51,9 @@ export function FormScreen({ title, saving, actions, children }: PropsWithChildr
     return (
         <Screen title={title} actions={bar}>
             <SaveFailure saving={saving} />
-            <FormPage>{children}</FormPage>
+            <EnterContext value={saving.submit}>
+                <FormPage>{children}</FormPage>
+            </EnterContext>
         </Screen>
     );
 }

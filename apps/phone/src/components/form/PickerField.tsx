@@ -76,12 +76,12 @@ export function PickerField({ label, options, value, onChange }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-    spacing: { marginBottom: 26 },
+    spacing: { marginBottom: 12 },
     field: {
         flexDirection: "row",
         alignItems: "center",
         minHeight: 56,
-        paddingLeft: 16,
+        paddingLeft: 12,
         paddingRight: 12,
         paddingVertical: 6,
         borderTopLeftRadius: 4,

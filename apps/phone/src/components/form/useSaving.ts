@@ -1,5 +1,5 @@
 import type { Outcome, Refusal } from "@splitter/ledger";
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import type { SchemaForm } from "./useSchemaForm";
 
@@ -36,5 +36,11 @@ export function useSaving<Values extends FieldValues, Parsed, Result extends Out
         if (result?.ok) onSaved(result);
         else setRefusal(result?.refusal ?? null);
     }
-    return { refusal, submit: () => void form.handleSubmit(save)() };
+    // One function for the form's life, as every field is handed it.
+    const latestSave = useRef(save);
+    useEffect(() => {
+        latestSave.current = save;
+    });
+    const submit = useCallback(() => void form.handleSubmit(latestSave.current)(), [form]);
+    return { refusal, submit };
 }

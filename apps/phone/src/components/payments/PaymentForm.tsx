@@ -11,6 +11,7 @@ import { useLocale } from "@/hooks/locale";
 import { useLedgerDispatch } from "@/hooks/store";
 import { useToday } from "@/hooks/today";
 import { DateField } from "@/components/form/DateField";
+import { EnterContext } from "@/components/form/enterKey";
 import { Field } from "@/components/form/Field";
 import { FormNotice } from "@/components/form/FormNotice";
 import { SaveFailure } from "@/components/form/SaveFailure";
@@ -86,23 +87,25 @@ export function PaymentForm(props: Props): ReactElement {
             actions={<Button look="filled" label={t("common.save")} onPress={saving.submit} />}
         >
             <SaveFailure saving={saving} />
-            <View style={layout.inset}>
-                <Text variant="detail" tone="muted" style={{ marginBottom: 12 }}>
-                    {props.standing}
-                </Text>
-                {props.notice ? <FormNotice text={props.notice} /> : null}
-                <Field
-                    control={form.control}
-                    name="amountMinor"
-                    kind="number"
-                    label={t("common.amount")}
-                    affix={locale.sign}
-                    reader={readers.amount}
-                />
-                <DateField form={form} name="paidOn" label={t("common.date")} />
-                {paidOn !== null && paidOn > today && <FormNotice text={t("payment.inFuture")} />}
-                <Field control={form.control} name="note" label={t("common.note")} reader={readers.note} />
-            </View>
+            <EnterContext value={saving.submit}>
+                <View style={layout.inset}>
+                    <Text variant="detail" tone="muted" style={{ marginBottom: 12 }}>
+                        {props.standing}
+                    </Text>
+                    {props.notice ? <FormNotice text={props.notice} /> : null}
+                    <Field
+                        control={form.control}
+                        name="amountMinor"
+                        kind="number"
+                        label={t("common.amount")}
+                        affix={locale.sign}
+                        reader={readers.amount}
+                    />
+                    <DateField form={form} name="paidOn" label={t("common.date")} />
+                    {paidOn !== null && paidOn > today && <FormNotice text={t("payment.inFuture")} />}
+                    <Field control={form.control} name="note" label={t("common.note")} reader={readers.note} />
+                </View>
+            </EnterContext>
             {props.children(fits ? amountMinor : null, leave)}
         </Sheet>
     );

@@ -17,7 +17,7 @@ export function SettleSheet({ member, onClose }: { member: Member; onClose: () =
     const { t, money } = locale;
     const today = useToday();
     const sharing = useStatementSharing();
-const [transferId] = useState(newId);
+    const [transferId] = useState(newId);
     const unpaid = useLedger((state) => selectUnpaidBills(state, member.householdId));
     const open = useMemo(() => openSharesOf(unpaid, member.id), [unpaid, member.id]);
     const amountReader = useMemo(() => moneyReader(locale, transferAmountField), [locale]);
@@ -36,9 +36,17 @@ const [transferId] = useState(newId);
             doneText={({ amountMinor }) => t("payment.made", { name: member.name, amount: money(amountMinor) })}
             onClose={onClose}
         >
-            {(amountMinor) => (<>
-<Button icon="file-send-outline" label={t("request.send")} busy={sharing.busy} onPress={() => sharing.send(member)} />
-<TransferSpread amountMinor={amountMinor ?? 0} open={open} /></>)}
+            {(amountMinor) => (
+                <>
+                    <Button
+                        icon="file-send-outline"
+                        label={t("request.send")}
+                        busy={sharing.busy}
+                        onPress={() => sharing.send(member)}
+                    />
+                    <TransferSpread amountMinor={amountMinor ?? 0} open={open} />
+                </>
+            )}
         </PaymentForm>
     );
 }
