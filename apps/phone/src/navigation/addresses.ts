@@ -1,4 +1,4 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import { getPathFromState, type LinkingOptions } from "@react-navigation/native";
 import { Platform } from "react-native";
 import type { Routes } from "./routes";
 
@@ -6,6 +6,8 @@ import type { Routes } from "./routes";
 export const addresses: LinkingOptions<Routes> = {
     enabled: Platform.OS === "web",
     prefixes: [],
+    // A bill has one address, however it was reached.
+    getPathFromState: (state, options) => getPathFromState(state, options).replace("?justAdded=yes", ""),
     config: {
         initialRouteName: "Home",
         screens: {

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { HistoryFilter } from "@splitter/ledger";
+import type { Day, HistoryFilter } from "@splitter/ledger";
 
 export type HouseholdTabs = { Bills: undefined; Members: undefined; Stats: undefined };
 
@@ -11,8 +11,9 @@ export type Routes = {
     MemberForm: { householdId: string; memberId?: string };
     Statement: { memberId: string };
     /** Edits `billId`, continues from `afterBillId`, or else starts a bill in the current cycle. */
-    BillForm: { householdId: string; billId?: string; afterBillId?: string; categoryId?: string };
-    Bill: { billId: string };
+    BillForm: { householdId: string; billId?: string; afterBillId?: string; skipThrough?: Day; categoryId?: string };
+    /** `justAdded` makes it offer the next bill to enter. */
+    Bill: { billId: string; justAdded?: "yes" };
     History: (HistoryFilter & { householdId?: string }) | undefined;
     MeterLog: { householdId: string; categoryId: string };
     Report: { householdId?: string } | undefined;

@@ -1,6 +1,6 @@
 import type { Currency } from "@splitter/ledger";
 import { deviceCurrency } from "@splitter/locale";
-import { createLedgerStore, type LedgerStore, openLedger, restoreBackup } from "@splitter/state";
+import { createLedgerStore, type LedgerStore, loadSeriesTails, openLedger, restoreBackup } from "@splitter/state";
 import { createLedgerDatabase, failureOf, NewerDatabaseError } from "@splitter/storage";
 import { getLocales } from "expo-localization";
 import { claimDatabase, databaseFiles } from "@/device/database";
@@ -33,6 +33,8 @@ export async function launch(onLaunch: (launched: Launch) => void): Promise<void
         await open();
         wasLocked = (await repository.readSettings())?.faceLock ?? false;
         await store.dispatch(openLedger(regionCurrency()));
+        // Home reads them again if this fails, and says why.
+        await store.dispatch(loadSeriesTails()).catch(() => undefined);
         onLaunch({ store });
     } catch (error) {
         await close();

@@ -38,7 +38,7 @@ export function NotFound(): ReactElement {
 }
 
 /** Runs the read while it is mounted, and says why if it fails. */
-function Reading({ read, onDone }: { read: Thunk<void>; onDone?: () => void }): ReactElement {
+export function Reading({ read, onDone }: { read: Thunk<void>; onDone?: () => void }): ReactElement {
     const { t } = useLocale();
     const colors = useColors();
     const dispatch = useLedgerDispatch();

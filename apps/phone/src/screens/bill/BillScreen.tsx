@@ -24,13 +24,14 @@ import { useQuestions } from "@/components/ui/Questions";
 import { Screen } from "@/components/ui/Screen";
 import { useWrite } from "@/hooks/useWrite";
 import type { ScreenProps } from "@/navigation/routes";
+import { NextToEnter } from "./NextToEnter";
 import { ReadingsCard } from "./ReadingsCard";
 import { Shares } from "./Shares";
 import { Summary } from "./Summary";
 import { Timeline } from "./Timeline";
 import { WhyItChanged } from "./WhyItChanged";
 
-type Props = Pick<ScreenProps<"Bill">, "navigation"> & { bill: Bill };
+type Props = Pick<ScreenProps<"Bill">, "navigation"> & { bill: Bill; justAdded: boolean };
 
 function Background({ bill, series }: { bill: Bill; series: Bill[] }): ReactElement {
     const unit = useNames().category(bill.categoryId)?.unit ?? "";
@@ -53,7 +54,7 @@ function Background({ bill, series }: { bill: Bill; series: Bill[] }): ReactElem
     );
 }
 
-function BillPage({ bill, navigation }: Props): ReactElement {
+function BillPage({ bill, justAdded, navigation }: Props): ReactElement {
     const locale = useLocale();
     const { t } = locale;
     const today = useToday();
@@ -129,6 +130,7 @@ function BillPage({ bill, navigation }: Props): ReactElement {
                         />
                     )}
                 </View>
+                {justAdded && <NextToEnter householdId={householdId} />}
                 <Shares bill={bill} />
                 {background}
             </ScrollPage>
@@ -138,6 +140,8 @@ function BillPage({ bill, navigation }: Props): ReactElement {
 
 export function BillScreen({ route, navigation }: ScreenProps<"Bill">): ReactElement {
     return (
-        <WithBill billId={route.params.billId}>{(bill) => <BillPage bill={bill} navigation={navigation} />}</WithBill>
+        <WithBill billId={route.params.billId}>
+            {(bill) => <BillPage bill={bill} justAdded={Boolean(route.params.justAdded)} navigation={navigation} />}
+        </WithBill>
     );
 }

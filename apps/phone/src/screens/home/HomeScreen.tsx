@@ -1,15 +1,19 @@
 import { loadHistories, selectHouseholds } from "@splitter/state";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { AddButton } from "@/components/ui/AddButton";
 import { Button, IconAction } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { ScrollPage } from "@/components/ui/layout";
+import { layout, ScrollPage } from "@/components/ui/layout";
 import { useLocale } from "@/hooks/locale";
 import { useLedger, useLedgerDispatch } from "@/hooks/store";
 import { Screen } from "@/components/ui/Screen";
 import type { ScreenProps } from "@/navigation/routes";
 import { BackupNudge } from "./BackupNudge";
 import { HouseholdCard } from "./HouseholdCard";
+import { Round } from "./Round";
+
+const MOST_CARDS_ON_TOP = 4;
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
     const { t } = useLocale();
@@ -47,13 +51,18 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
                         <Button label={t("home.restore")} onPress={() => navigation.navigate("Backup")} />
                     </EmptyState>
                 )}
-                {households.map((household) => (
-                    <HouseholdCard
-                        key={household.id}
-                        household={household}
-                        onPress={() => openHousehold(household.id)}
-                    />
-                ))}
+                {/* Many cards would push what needs doing out of sight. */}
+                {households.length > MOST_CARDS_ON_TOP && <Round />}
+                <View style={layout.block}>
+                    {households.map((household) => (
+                        <HouseholdCard
+                            key={household.id}
+                            household={household}
+                            onPress={() => openHousehold(household.id)}
+                        />
+                    ))}
+                </View>
+                {households.length > 0 && households.length <= MOST_CARDS_ON_TOP && <Round />}
             </ScrollPage>
             <AddButton label={t("home.add")} onPress={create} />
         </Screen>

@@ -1,0 +1,99 @@
+import {
+    loadSeriesTails,
+    selectBillsToEnter,
+    selectDebtors,
+    selectDueSoon,
+    selectHouseholds,
+    selectMember,
+    selectSeriesTails,
+} from "@splitter/state";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { dueOnBill } from "@splitter/ledger";
+import { BillRow } from "@/components/bills/BillRow";
+import { BillToEnterRow } from "@/components/bills/BillToEnterRow";
+import { Reading } from "@/components/bills/Loading";
+import { SettleSheet } from "@/components/payments/SettleSheet";
+import { Icon } from "@/components/ui/Icon";
+import { layout } from "@/components/ui/layout";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/locale";
+import { useNames } from "@/hooks/names";
+import { useLedger } from "@/hooks/store";
+import { useToday } from "@/hooks/today";
+import { DebtorRow } from "./DebtorRow";
+import { DismissButton } from "./DismissButton";
+import { FirstStepRow } from "./FirstStepRow";
+import { FoldedSection } from "./FoldedSection";
+
+const READ_TAILS = loadSeriesTails();
+
+/** What needs doing, across all households. */
+export function Round(): ReactElement {
+    const { t } = useLocale();
+    const today = useToday();
+    const names = useNames();
+    const households = useLedger(selectHouseholds);
+    const tails = useLedger(selectSeriesTails);
+    const toEnter = useLedger((state) => selectBillsToEnter(state, today));
+    const debtors = useLedger((state) => selectDebtors(state, today));
+    const dueSoon = useLedger((state) => selectDueSoon(state, today));
+    const [settlingId, setSettlingId] = useState<string>();
+    const settling = useLedger((state) => selectMember(state, settlingId));
+    const several = households.length > 1;
+    const unstarted = tails.needsReading
+        ? []
+        : households.filter(({ id }) => !tails.bills.some((bill) => bill.householdId === id));
+    const isDone = !tails.needsReading && [unstarted, toEnter, debtors, dueSoon].every((list) => list.length === 0);
+    return (
+        <>
+            <FoldedSection
+                title={t("home.getStarted")}
+                items={unstarted}
+                renderRow={(household) => <FirstStepRow key={household.id} household={household} />}
+            />
+            <FoldedSection
+                title={t("home.toEnter")}
+                items={toEnter}
+                renderRow={(item) => (
+                    <BillToEnterRow key={item.preceding.id} {...item} actions={<DismissButton {...item} />} />
+                )}
+            />
+            <FoldedSection
+                title={t("home.whoOwes")}
+                items={debtors}
+                renderRow={(debtor) => (
+                    <DebtorRow
+                        key={debtor.memberId}
+                        debtor={debtor}
+                        namesHousehold={several}
+                        onSettle={() => setSettlingId(debtor.memberId)}
+                    />
+                )}
+            />
+            <FoldedSection
+                title={t("home.dueSoon")}
+                items={dueSoon}
+                renderRow={(bill) => (
+                    <BillRow
+                        key={bill.id}
+                        bill={bill}
+                        amountMinor={bill.amountMinor}
+                        dueMinor={dueOnBill(bill)}
+                        householdName={several ? names.household(bill.householdId) : undefined}
+                    />
+                )}
+            />
+            {tails.needsReading && <Reading read={READ_TAILS} />}
+            {isDone && (
+                <View style={[layout.line, layout.block]}>
+                    <Icon name="check-circle-outline" size={20} tone="paid" />
+                    <Text tone="muted" style={layout.shrink}>
+                        {t("home.allDone")}
+                    </Text>
+                </View>
+            )}
+            {settling && <SettleSheet member={settling} onClose={() => setSettlingId(undefined)} />}
+        </>
+    );
+}
