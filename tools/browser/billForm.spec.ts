@@ -54,12 +54,13 @@ test("the period steps in one tap, and the prefilled reading follows it until on
     await keeper.startAt(FORM, snapshotOf([january, billIn("2025-03", { readings: readingsOf(600, 700) })]));
     await expect(keeper.text("Counts in March 2025")).toBeVisible();
     await expect(keeper.text(/^Another bill of this category already covers exactly this period/)).toBeVisible();
+    await keeper.tap("Change dates");
     await keeper.tap("Previous period");
     await expect(keeper.field("Period end")).toHaveValue("28 Feb 2025");
     await expect(keeper.field("Previous reading")).toHaveValue("500");
-    await keeper.pick("Category", "Water");
+    await keeper.tap("Water", "radio");
     await expect(keeper.field("Previous reading")).toHaveValue("");
-    await keeper.pick("Category", "Electricity");
+    await keeper.tap("Electricity", "radio");
     await expect(keeper.field("Previous reading")).toHaveValue("500");
     await keeper.enter({ "Previous reading": "510" });
     await keeper.tap("Next period");
@@ -75,6 +76,7 @@ test("the period steps in one tap, and the prefilled reading follows it until on
 
 test("dates can be picked or typed, in the device's order and without a year", async ({ keeper, page }) => {
     await keeper.startAt(FORM, snapshotOf());
+    await keeper.tap("Change dates");
     await keeper.enter({ "Period end": "2/1/2025" });
 
     await expect(keeper.text("The end must be on or after the start")).toBeVisible();
@@ -92,10 +94,10 @@ test("typing the consumption fills in the current reading, or else is stored alo
     await keeper.startAt(FORM, snapshotOf([january]));
     await keeper.enter({ Consumption: "42,5" });
     await expect(keeper.field("Current reading")).toHaveValue("542.5");
-    await keeper.pick("Category", "Water");
+    await keeper.tap("Water", "radio");
     await expect(keeper.field("Current reading")).toHaveValue("");
     await page.goto(FORM);
-    await keeper.pick("Category", "Water");
+    await keeper.tap("Water", "radio");
     await keeper.save({ Amount: "9", Consumption: "7" });
     await expect(keeper.group("Meter readings")).toContainText(/No readings.*Consumption7\sm³/);
     await keeper.tap("Add next bill");
@@ -132,6 +134,7 @@ test("notices warn without blocking", async ({ keeper, page }) => {
         "doesn't continue from the last bill, which ended at 500.",
         "Use per day is over three times",
     ]);
+    await keeper.tap("Change dates");
     await keeper.enter({ "Period start": "30 Jan 2025" });
     await expect(keeper.text("This period overlaps the bill for 1 Jan – 31 Jan 2025.")).toBeVisible();
     await keeper.save();

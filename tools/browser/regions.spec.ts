@@ -61,6 +61,7 @@ for (const { locale, code, amount, readings, asks, due, shown, startsOnMonday = 
 
         test("a bill is saved as it was meant, and the calendar follows the region", async ({ keeper, page }) => {
             await openBillForm(keeper, code);
+            await keeper.tap("Change dates");
             await keeper.tap("Pick Period end from a calendar");
             const leftOf = async (day) =>
                 (await page.getByTestId(`react-native-paper-dates-day-2025-2-${day}`).boundingBox()).x;

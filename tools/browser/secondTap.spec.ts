@@ -111,6 +111,7 @@ test("quick taps elsewhere, on arrows and on checkboxes all count", async ({ kee
     await touchInTurn([keeper.control("Pay in full for Ben"), keeper.control("Pay in full for Ana")], 200);
     await expect(keeper.group("Paid: $100.00")).toBeVisible();
     await keeper.tap("Edit bill");
+    await keeper.tap("Change dates");
     const arrow = keeper.control("Next period");
     await touchInTurn([arrow, arrow, arrow], 80);
     await expect(keeper.field("Period start")).toHaveValue("1 Apr 2025");

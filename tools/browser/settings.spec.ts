@@ -115,6 +115,7 @@ test("a bi-monthly household chooses the months in which its cycles start", asyn
     await keeper.tap("Feb, Apr, Jun…", "radio");
     await keeper.save();
     await keeper.tap("Add bill");
+    await keeper.tap("Change dates");
     await expect(keeper.field("Period start")).toHaveValue("5 Feb 2025");
     await expect(keeper.text("Counts in April 2025")).toBeVisible();
 });

@@ -5,6 +5,7 @@ import { expect, test } from "./support/fixtures";
 async function startInApril2024(keeper, amount, previous, current) {
     const { t } = keeper;
     await keeper.tap(t("billForm.add"));
+    await keeper.tap(t("billForm.changeDates"));
     for (let step = 0; step < 11; step++) await keeper.tap(t("billForm.previousPeriod"));
     await keeper.save({
         [t("common.amount")]: amount,

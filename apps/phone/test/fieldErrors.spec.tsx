@@ -1,7 +1,7 @@
 import { billIn, readingsOf, snapshotOf } from "@splitter/ledger/testing";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { useController } from "react-hook-form";
-import { field, fill, launch, pick, save, settle, tap } from "./keeper";
+import { field, fill, launch, save, settle, tap } from "./keeper";
 
 // Each field calls this once whenever it is drawn.
 jest.mock("react-hook-form", () => {
@@ -25,6 +25,7 @@ async function leave(label) {
 test("half-typed text is no error until its field is left, and a blank field none until Save", async () => {
     await openHousehold();
     await tap("Add bill");
+    await tap("Change dates");
     await fill({ "Current reading": "6", "Due date (optional)": "2025-02-30" });
     await leave("Amount");
     expect(errors()).toEqual([]);
@@ -40,12 +41,13 @@ test("half-typed text is no error until its field is left, and a blank field non
 test("a conflict shows at once, and goes whichever field mends it", async () => {
     await openHousehold();
     await tap("Add bill");
+    await tap("Change dates");
     await fill({ "Current reading": "450", "Period start": "1 May 2025" });
     expect(errors()).toEqual(["The end must be on or after the start", LOWER]);
     await fill({ "Previous reading": "440 kWh", "Period start": "1 Mar 2025" });
     await leave("Previous reading");
     expect(errors()).toEqual([]);
-    await pick("Category", "Water");
+    await tap("Water", "radio");
     expect(errors()).toEqual(["Enter a number, using digits only"]);
 });
 

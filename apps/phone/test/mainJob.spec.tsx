@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { billIn, snapshotOf } from "@splitter/ledger/testing";
 import { screen } from "@testing-library/react-native";
 import { phone } from "./fakes/phone";
-import { control, doubleTap, eventually, field, fill, find, launch, pick, relaunch, save, stored, tap } from "./keeper";
+import { control, doubleTap, eventually, field, fill, find, launch, relaunch, save, stored, tap } from "./keeper";
 
 const cachedFiles = () =>
     readdirSync(join(phone.root, "cache"), { recursive: true }).filter((name) => name.includes("/"));
@@ -20,7 +20,8 @@ test("the main job: a household, a bill with readings, its split, its payments, 
     }
     await tap("Bills", "tab");
     await tap("Add bill");
-    await pick("Category", "Water");
+    await tap("Water", "radio");
+    await tap("Change dates");
     expect(await field("Period start")).toHaveDisplayValue("5 Mar 2025");
     await save({ Amount: "100,00", "Previous reading": "437.588", "Current reading": "441.763" });
     expect(await find("4.175 m³")).toBeOnTheScreen();

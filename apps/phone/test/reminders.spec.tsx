@@ -51,6 +51,7 @@ test("reminders follow the settings, the language, each payment and the bill's e
     await tap("Electricity");
     await tap("Pay in full for Ana");
     await tap("Edit bill");
+    await tap("Change dates");
     await save({ "Due date (optional)": "25 Mar 2025" });
     await expectReminders([[nineOn(23), TITLE, "$80.00 is still due by 25 Mar 2025."]]);
     await tap("Mark everyone paid");
@@ -183,6 +184,7 @@ test("a bill that is entered too late is reminded at the next 09:00", async () =
     await launch(withSettings({ remindersOn: true }, []));
     await tap(/Flat 3B/);
     await tap("Add bill");
+    await tap("Change dates");
     await save({ Amount: "120", "Due date (optional)": "12 Mar" });
     await eventually(() =>
         expect([...phone.scheduled.values()].map(({ trigger }) => trigger.date)).toEqual([nineOn(11)])

@@ -34,6 +34,7 @@ export async function tour(keeper: Keeper, records: Snapshot, look: (name: strin
     await keeper.tap(t("bill.edit"));
     await keeper.enter({ [t("common.note")]: t("home.emptyText") });
     await open("bill-form", t("split.fixed"), "radio");
+    await keeper.tap(t("billForm.changeDates"));
     await open("calendar", t("calendar.pick", { label: t("billForm.periodEnd") }));
     await keeper.tap(t("common.cancel"));
     await keeper.tap(t(`split.${bill.splitMethod}`), "radio");

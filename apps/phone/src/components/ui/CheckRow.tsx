@@ -12,6 +12,8 @@ interface Props {
     role?: "checkbox" | "radio";
     /** Under the label. */
     children?: ReactNode;
+    /** At the end of the line. */
+    aside?: ReactNode;
 }
 
 const ICONS = {
@@ -19,7 +21,7 @@ const ICONS = {
     radio: ["radiobox-blank", "radiobox-marked"],
 } as const;
 
-export function CheckRow({ label, checked, onChange, role = "checkbox", children }: Props): ReactElement {
+export function CheckRow({ label, checked, onChange, role = "checkbox", children, aside }: Props): ReactElement {
     return (
         <Tappable role={role} aria-checked={checked} onPress={() => onChange(!checked)} style={styles.row}>
             <Icon name={ICONS[role][checked ? 1 : 0]} tone={checked ? "accent" : "muted"} />
@@ -27,6 +29,7 @@ export function CheckRow({ label, checked, onChange, role = "checkbox", children
                 <Text>{label}</Text>
                 {children}
             </View>
+            {aside}
         </Tappable>
     );
 }

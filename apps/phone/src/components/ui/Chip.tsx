@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useRef } from "react";
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { GUTTER, useColors } from "@/theme";
 import { Icon } from "./Icon";
@@ -12,21 +12,25 @@ interface Props {
     onPress: () => void;
     /** What the chip chooses, if it opens a list. Without this it is one choice among its neighbours. */
     chooses?: string;
+    /** Takes the place of the tick. */
+    icon?: ReactNode;
+    /** It does something, and is no choice. */
+    acts?: boolean;
 }
 
-export function Chip({ label, active, onPress, chooses }: Props): ReactElement {
+export function Chip({ label, active, onPress, chooses, icon, acts }: Props): ReactElement {
     const colors = useColors();
     const fill = active ? colors.secondaryContainer : "transparent";
     return (
         <Tappable
-            role={chooses ? "button" : "radio"}
-            aria-checked={chooses ? undefined : active}
+            role={chooses || acts ? "button" : "radio"}
+            aria-checked={chooses || acts ? undefined : active}
             aria-label={chooses && chooses !== label ? `${chooses}: ${label}` : label}
             onPress={onPress}
             style={styles.target}
         >
             <View style={[styles.chip, { backgroundColor: fill, borderColor: active ? fill : colors.outline }]}>
-                {active && !chooses ? <Icon name="check" size={18} tone="plain" /> : null}
+                {icon ?? (active && !chooses ? <Icon name="check" size={18} tone="plain" /> : null)}
                 <Text variant="label" tone={active ? "plain" : "muted"} style={layout.shrink}>
                     {label}
                 </Text>

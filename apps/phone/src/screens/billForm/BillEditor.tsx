@@ -1,17 +1,17 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { type BillInput, billInputSchema, outOfStepAfter } from "@splitter/ledger";
 import { addBill, editBill, type UndoableOutcome } from "@splitter/state";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 import { useLocale } from "@/hooks/locale";
 import { useLedgerDispatch } from "@/hooks/store";
 import { Field } from "@/components/form/Field";
 import { FormScreen } from "@/components/form/FormScreen";
-import { PickerField } from "@/components/form/PickerField";
 import { useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { useSaving } from "@/components/form/useSaving";
 
 import { useWrite } from "@/hooks/useWrite";
 import { newId } from "@/device/identity";
+import { CategoryChips } from "./CategoryChips";
 import { Notices } from "./Notices";
 import { PeriodSection } from "./PeriodSection";
 import { ReadingsSection } from "./ReadingsSection";
@@ -27,12 +27,10 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
     const dispatch = useLedgerDispatch();
 
     const { announce } = useWrite();
-    const { household, categories, edited, preceding } = setting;
+    const { household, categories, edited } = setting;
     const [id] = useState(() => edited?.id ?? newId());
     const billForm = useBillForm(setting);
     const { form, readers, others } = billForm;
-    // The lower half is drawn after the upper, so that the form opens sooner.
-    const settled = useDeferredValue(true, false);
 
     const askToCorrect = useCorrectionQuestion(billForm.unit);
     async function save(terms: BillInput): Promise<UndoableOutcome | undefined> {
@@ -45,21 +43,18 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
         );
     }
 
+    const focusReading = useCallback(() => form.setFocus("current"), [form]);
     const leave = useLeaveGuard(form.formState.isDirty);
     const saving = useSaving(form, save, (outcome) => {
         // Back to the bill's page if the form came from one, and otherwise in the form's place.
-        leave(() => navigation.dispatch(StackActions.popTo("Bill", { billId: id })));
+        leave(() =>
+            navigation.dispatch(StackActions.popTo("Bill", { billId: id, ...(!edited && { justAdded: "yes" }) }))
+        );
         if (outcome.undo) announce(t("bill.edited"), outcome);
     });
 
     return (
         <FormScreen title={t(edited ? "billForm.edit" : "billForm.new")} saving={saving}>
-            <PickerField
-                label={t("common.category")}
-                options={categories.map((category) => ({ value: category.id, label: locale.categoryName(category) }))}
-                value={form.getValues("categoryId")}
-                onChange={billForm.chooseCategory}
-            />
             <Field
                 control={form.control}
                 name="amount"
@@ -67,23 +62,22 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
                 label={t("common.amount")}
                 affix={locale.sign}
                 reader={readers.money}
-                autoFocus={Boolean(preceding)}
+                large
+                autoFocus={!edited}
+                onNext={form.getValues("metered") ? focusReading : undefined}
             />
             <Notices billForm={billForm} about="amount" />
-            <PeriodSection billForm={billForm} />
-            <Notices billForm={billForm} about="period" />
+            <CategoryChips
+                categories={categories}
+                chosenId={form.getValues("categoryId")}
+                onChoose={billForm.chooseCategory}
+            />
             <ReadingsSection billForm={billForm} />
             <Notices billForm={billForm} about="readings" />
-            {settled && <SplitEditor billForm={billForm} setting={setting} />}
-            {settled && (
-                <Field
-                    control={form.control}
-                    name="note"
-                    kind="paragraph"
-                    label={t("common.note")}
-                    reader={readers.note}
-                />
-            )}
+            <PeriodSection billForm={billForm} offersToContinue={!edited && !setting.preceding} />
+            <Notices billForm={billForm} about="period" />
+            {form.getValues("split").length > 1 && <SplitEditor billForm={billForm} setting={setting} />}
+            <Field control={form.control} name="note" kind="paragraph" label={t("common.note")} reader={readers.note} />
         </FormScreen>
     );
 }

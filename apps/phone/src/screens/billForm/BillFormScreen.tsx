@@ -1,4 +1,4 @@
-import { findById } from "@splitter/ledger";
+import { dayField, findById } from "@splitter/ledger";
 import { selectBills, selectCategories, selectHistoryIsRead, selectHousehold, selectMembersOf } from "@splitter/state";
 import { type ReactElement, useMemo } from "react";
 import { Button } from "@/components/ui/Button";
@@ -15,6 +15,7 @@ import { BillEditor } from "./BillEditor";
 export function BillFormScreen({ route, navigation }: ScreenProps<"BillForm">): ReactElement {
     const { t } = useLocale();
     const { householdId, billId, afterBillId, categoryId } = route.params;
+    const skipThrough = dayField.safeParse(route.params.skipThrough).data;
     const household = useLedger((state) => selectHousehold(state, householdId));
     const isRead = useLedger((state) => selectHistoryIsRead(state, householdId));
     const members = useLedger((state) => selectMembersOf(state, householdId));
@@ -28,8 +29,8 @@ export function BillFormScreen({ route, navigation }: ScreenProps<"BillForm">): 
     );
 
     const setting = useMemo(
-        () => household && { household, members, categories, bills, edited, preceding, categoryId },
-        [household, members, categories, bills, edited, preceding, categoryId]
+        () => household && { household, members, categories, bills, edited, preceding, skipThrough, categoryId },
+        [household, members, categories, bills, edited, preceding, skipThrough, categoryId]
     );
 
     if (!setting || (isRead && billId && !edited)) return <NotFound />;

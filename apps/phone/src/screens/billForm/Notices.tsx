@@ -37,7 +37,7 @@ export function Notices({ billForm, about }: { billForm: BillForm; about: keyof 
     const notices = noticesFor(draft, others).filter(({ code }) => codes.includes(code));
     if (notices.length === 0) return null;
     return (
-        <View style={{ gap: 8, marginBottom: 16 }}>
+        <View style={{ gap: 8, marginBottom: 6 }}>
             {notices.map((notice) => (
                 <Notice key={notice.code} kind="caution" text={describeNotice(notice, unit, locale)} />
             ))}

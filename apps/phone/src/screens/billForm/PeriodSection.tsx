@@ -1,34 +1,34 @@
-import { type DuePeriod, monthOf, stepPeriod } from "@splitter/ledger";
-import { type ReactElement, useRef } from "react";
-import { View } from "react-native";
-import { IconAction } from "@/components/ui/Button";
+import { type DuePeriod, monthOf, periodAfter, stepPeriod } from "@splitter/ledger";
+import { type ReactElement, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { DateField } from "@/components/form/DateField";
+import { FieldPair } from "@/components/form/FieldPair";
+import { Button, IconAction } from "@/components/ui/Button";
+import { Chip } from "@/components/ui/Chip";
+import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
-import { DateField } from "@/components/form/DateField";
-import { FieldPair } from "@/components/form/FieldPair";
 import { type BillForm, useValues } from "./useBillForm";
 import { periodOf, periodTexts } from "./values";
 
-export function PeriodSection({ billForm }: { billForm: BillForm }): ReactElement {
-    const locale = useLocale();
-    const { t } = locale;
-    const { form, readers, change } = billForm;
-    const values = useValues(billForm, ["periodStart", "periodEnd", "dueDate"]);
-    const period = periodOf(values, readers);
+interface DatesProps {
+    billForm: BillForm;
+    period: DuePeriod | null;
+    onChange: (period: DuePeriod) => void;
+}
 
+function DateFields({ billForm: { form, readers }, period, onChange }: DatesProps): ReactElement {
+    const { t, monthInText } = useLocale();
     const trail = useRef<DuePeriod[]>([]);
     function step(direction: 1 | -1): void {
         if (!period) return;
-        const { dueDate, ...texts } = periodTexts(stepPeriod(period, direction, trail.current), readers);
+        onChange(stepPeriod(period, direction, trail.current));
         trail.current.unshift(period);
-        // A due date that cannot be read stays as it was typed.
-        change({ ...texts, dueDate: dueDate || values.dueDate });
     }
-
     return (
         <>
-            <View style={[layout.line, { marginTop: -8, marginBottom: 4 }]}>
+            <View style={layout.line}>
                 <IconAction
                     icon="chevron-left"
                     label={t("billForm.previousPeriod")}
@@ -37,7 +37,7 @@ export function PeriodSection({ billForm }: { billForm: BillForm }): ReactElemen
                 />
                 <Text variant="label" tone="accent" aria-live="polite" style={[layout.fill, layout.centred]}>
                     {period
-                        ? t("billForm.countsIn", { month: locale.monthInText(monthOf(period.periodEnd)) })
+                        ? t("billForm.countsIn", { month: monthInText(monthOf(period.periodEnd)) })
                         : t("billForm.period")}
                 </Text>
                 <IconAction
@@ -55,3 +55,67 @@ export function PeriodSection({ billForm }: { billForm: BillForm }): ReactElemen
         </>
     );
 }
+
+export function PeriodSection({
+    billForm,
+    offersToContinue,
+}: {
+    billForm: BillForm;
+    offersToContinue: boolean;
+}): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const {
+        readers,
+        others: [last, ...earlier],
+        change,
+    } = billForm;
+    const values = useValues(billForm, ["periodStart", "periodEnd", "dueDate"]);
+    const [unfolded, setUnfolded] = useState(false);
+    const period = periodOf(values, readers);
+    const following = offersToContinue && last && periodAfter([last, ...earlier]);
+
+    function show(chosen: DuePeriod): void {
+        const { dueDate, ...texts } = periodTexts(chosen, readers);
+        // A due date that cannot be read stays as it was typed.
+        change({ ...texts, dueDate: dueDate || values.dueDate });
+    }
+
+    return (
+        <>
+            {unfolded || !period ? (
+                <DateFields billForm={billForm} period={period} onChange={show} />
+            ) : (
+                <View style={[layout.line, styles.folded]}>
+                    <Icon name="calendar" />
+                    <View style={styles.dates}>
+                        <Text>{locale.period(period)}</Text>
+                        <Text variant="detail" tone="muted">
+                            {period.dueDate
+                                ? t("bill.dueOn", { day: locale.day(period.dueDate) })
+                                : t("transfer.noDueDate")}
+                        </Text>
+                    </View>
+                    <Button label={t("billForm.changeDates")} onPress={() => setUnfolded(true)} />
+                </View>
+            )}
+            {following &&
+                (following.periodStart !== period?.periodStart || following.periodEnd !== period.periodEnd) && (
+                    <View style={layout.wrap}>
+                        <Chip
+                            acts
+                            active
+                            icon={<Icon name="calendar-arrow-right" size={18} tone="plain" />}
+                            label={t("billForm.continue", { period: locale.period(following) })}
+                            onPress={() => show(following)}
+                        />
+                    </View>
+                )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    folded: { gap: 12, marginRight: -12 },
+    dates: { flexGrow: 1, flexShrink: 1 },
+});

@@ -40,7 +40,7 @@ const isUnfinished = (previous: string, current: string): boolean => current.len
 function ReadingPairFields({ billForm, values, names, onTyped }: PairProps): ReactElement {
     const { t } = useLocale();
     return (
-        <FieldPair>
+        <FieldPair of="numbers">
             {names.map((name) => (
                 <Field
                     key={name}
@@ -59,7 +59,7 @@ function ReadingPairFields({ billForm, values, names, onTyped }: PairProps): Rea
 }
 
 export function ReadingsSection({ billForm }: { billForm: BillForm }): ReactElement {
-    const { t, quantity } = useLocale();
+    const { t, quantity, rough } = useLocale();
     const { form, readers, unit, change } = billForm;
     const values = useValues(billForm, WATCHED);
     const [unfolded, setUnfolded] = useState(values.estimated || values.replaced);
@@ -73,7 +73,7 @@ export function ReadingsSection({ billForm }: { billForm: BillForm }): ReactElem
 
     if (!values.metered) {
         return (
-            <View style={layout.wrap}>
+            <View style={[layout.wrap, { marginLeft: -12 }]}>
                 <Button icon="counter" label={t("readings.add")} onPress={() => change({ metered: true })} />
             </View>
         );
@@ -92,13 +92,13 @@ export function ReadingsSection({ billForm }: { billForm: BillForm }): ReactElem
         period &&
         t("readings.summary", {
             use: metering.readings?.oldMeter ? t("readings.bothMeters", { use }) : use,
-            daily: quantity(dailyUse({ ...period, ...metering }) ?? 0, unit),
+            daily: rough(dailyUse({ ...period, ...metering }) ?? 0, unit),
         });
     const showsOptions = unfolded || stuck || values.replaced;
 
     return (
         <>
-            <FormHeading title={t(values.replaced ? "readings.oldMeter" : "readings.title")} />
+            {values.replaced && <FormHeading title={t("readings.oldMeter")} />}
             {values.replaced && <ReadingPairFields {...newMeter} names={["oldPrevious", "oldCurrent"]} />}
             {values.replaced && <FormHeading title={t("readings.newMeter")} />}
             <ReadingPairFields {...newMeter} />
@@ -129,7 +129,9 @@ export function ReadingsSection({ billForm }: { billForm: BillForm }): ReactElem
                     )}
                 </>
             )}
-            <View style={[layout.wrap, { gap: 0 }]}>
+            <View
+                style={[layout.line, { gap: 0, marginLeft: -12, marginBottom: -4, marginTop: showsOptions ? 0 : -8 }]}
+            >
                 {!showsOptions && <Button label={t("readings.options")} onPress={() => setUnfolded(true)} />}
                 <Button label={t("readings.skip")} onPress={() => change(NO_READINGS)} />
             </View>

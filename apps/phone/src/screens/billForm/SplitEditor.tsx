@@ -1,11 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
-import { isNewcomer, overpaidRefusal, scaleToWhole, shareOf, type SplitMethod } from "@splitter/ledger";
+import { isNewcomer, overpaidRefusal, scaleToWhole, shareOf, type SplitMethod, WHOLE_PERCENT } from "@splitter/ledger";
 import { DASH } from "@splitter/locale";
 import { selectSplitPreview, splitDrafted } from "@splitter/state";
 import { memo, type ReactElement, useLayoutEffect } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { Button } from "@/components/ui/Button";
+import { Button, IconAction } from "@/components/ui/Button";
 import { CheckRow } from "@/components/ui/CheckRow";
 import { layout } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
@@ -16,7 +16,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useNames } from "@/hooks/names";
 import { useLedger, useLedgerDispatch } from "@/hooks/store";
 import { Field } from "@/components/form/Field";
-import { FormHeading } from "@/components/form/FormScreen";
+
 import { type BillForm, useValues } from "./useBillForm";
 import { type BillSetting, splitOf } from "./values";
 
@@ -30,6 +30,8 @@ interface RowProps {
     method: SplitMethod;
     /** The member's share, after their old one if an edit changes it. */
     preview: string;
+    /** The part that would make the split add up, if there is one. */
+    withRest?: string;
 }
 
 const SplitRow = memo(function SplitRow({
@@ -38,18 +40,39 @@ const SplitRow = memo(function SplitRow({
     name,
     method,
     preview,
+    withRest,
 }: RowProps): ReactElement {
     const { t, sign } = useLocale();
     const { field: included } = useController({ control: form.control, name: `split.${index}.included` });
+    const share = (
+        <Text
+            variant={method === "equal" ? "title" : "label"}
+            tone={included.value ? "plain" : "muted"}
+            style={layout.shrink}
+        >
+            {preview}
+        </Text>
+    );
     return (
         <View style={styles.row}>
             <View style={layout.fill}>
-                <CheckRow label={name} checked={included.value} onChange={included.onChange}>
-                    <Text variant="label" tone={included.value ? "plain" : "muted"}>
-                        {preview}
-                    </Text>
+                <CheckRow
+                    label={name}
+                    checked={included.value}
+                    onChange={included.onChange}
+                    aside={method === "equal" && share}
+                >
+                    {method !== "equal" && share}
                 </CheckRow>
             </View>
+            {withRest !== undefined && method !== "equal" && (
+                <IconAction
+                    icon="arrow-collapse-right"
+                    tone="accent"
+                    label={t("split.giveRest", { name })}
+                    onPress={() => form.setValue(`split.${index}.${method}`, withRest, { shouldDirty: true })}
+                />
+            )}
             {included.value && method !== "equal" && (
                 <View style={styles.weight}>
                     <Field
@@ -95,6 +118,18 @@ export function SplitEditor({ billForm, setting }: { billForm: BillForm; setting
         return old === undefined || old === share?.shareMinor ? now : `${money(old)} → ${now}`;
     }
 
+    function withRestFor({ included, percent: typedPercent, fixed }: (typeof split)[number]): string | undefined {
+        const [reader, text] = splitMethod === "percent" ? [readers.weight, typedPercent] : [readers.share, fixed];
+        const left =
+            refusal?.code === "fixedTotal"
+                ? refusal.leftMinor
+                : refusal?.code === "percentTotal"
+                  ? WHOLE_PERCENT - refusal.total
+                  : 0;
+        const part = (reader.read(text).value ?? 0) + left;
+        return included && left !== 0 && part > 0 ? reader.write(part) : undefined;
+    }
+
     function runningTotal(): string {
         if (!preview) return "";
         if (splitMethod === "percent" && refusal?.code !== "noMembers")
@@ -116,7 +151,6 @@ export function SplitEditor({ billForm, setting }: { billForm: BillForm; setting
 
     return (
         <View style={styles.editor}>
-            <FormHeading title={t("split.title")} />
             <Segments
                 label={t("split.title")}
                 options={METHODS.map((value) => ({ value, label: t(`split.${value}`) }))}
@@ -138,6 +172,7 @@ export function SplitEditor({ billForm, setting }: { billForm: BillForm; setting
                     name={names.member(row.memberId)}
                     method={splitMethod}
                     preview={previewOf(row)}
+                    withRest={withRestFor(row)}
                 />
             ))}
             <View style={layout.spread}>
@@ -152,7 +187,7 @@ export function SplitEditor({ billForm, setting }: { billForm: BillForm; setting
 }
 
 const styles = StyleSheet.create({
-    editor: { gap: 4, marginTop: 8, marginBottom: 16 },
+    editor: { gap: 2, marginBottom: 16 },
     row: { flexDirection: "row", alignItems: "center", gap: 8 },
-    weight: { width: "46%" },
+    weight: { width: "38%" },
 });

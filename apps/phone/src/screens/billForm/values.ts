@@ -22,7 +22,7 @@ import {
     shareField,
     shareOf,
     type SplitMethod,
-    stepPeriod,
+    periodAfter,
 } from "@splitter/ledger";
 import {
     dayReader,
@@ -107,6 +107,8 @@ export interface BillSetting {
     edited?: Bill;
     /** The bill that "Add next bill" continues from. */
     preceding?: Bill;
+    /** The last day of the periods after it that have no bill. */
+    skipThrough?: Day;
     categoryId?: string;
 }
 
@@ -118,12 +120,16 @@ export function periodTexts(
 }
 
 /** An edited bill keeps its own order and its archived members. Anyone else comes after them, in list order. */
-function initialSplit({ members, edited, preceding }: BillSetting, readers: Readers): BillValues["split"] {
+function initialSplit(
+    { members, edited, preceding }: BillSetting,
+    sameAmountAs: Bill | undefined,
+    readers: Readers
+): BillValues["split"] {
     const model = edited ?? preceding;
     const kept = edited?.shares.flatMap(({ memberId }) => findById(members, memberId) ?? []) ?? [];
     return [...kept, ...members.filter((member) => !member.archived && !kept.includes(member))].map((member) => {
         const share = model && shareOf(model, member.id);
-        const fixedMinor = edited?.splitMethod === "fixed" ? (share?.fixedMinor ?? share?.shareMinor) : null;
+        const fixedMinor = sameAmountAs?.splitMethod === "fixed" ? (share?.fixedMinor ?? share?.shareMinor) : null;
         return {
             memberId: member.id,
             included: edited ? share !== undefined : !preceding || joinsNextBill(member, preceding),
@@ -160,17 +166,22 @@ export function initialValues(setting: BillSetting, today: Day, readers: Readers
     const model = edited ?? preceding;
     const category = findById(categories, model?.categoryId ?? setting.categoryId) ?? categories[0]!;
     const series = seriesOf(bills, category.id);
-    const next = preceding && stepPeriod(preceding, 1, series.slice(series.indexOf(preceding) + 1));
+    const earlier = preceding ? series.slice(series.indexOf(preceding) + 1) : [];
+    const next = preceding && periodAfter([preceding, ...earlier], setting.skipThrough);
+    // A flat fee repeats.
+    const sameAmountAs = edited ?? (preceding?.amountMinor === earlier[0]?.amountMinor ? preceding : undefined);
+    const split = initialSplit(setting, sameAmountAs, readers);
     const period = edited ?? next ?? { ...cycleOn(household, today), dueDate: null };
     const meter = initialMeter(edited, edited ? null : lastReadingBy(series, period.periodEnd), readers);
     return {
         categoryId: category.id,
-        amount: readers.money.write(edited?.amountMinor),
+        amount: readers.money.write(sameAmountAs?.amountMinor),
         ...periodTexts(period, readers),
         ...meter,
         metered: meter.metered || (!edited && category.unit !== ""),
-        splitMethod: model?.splitMethod ?? "equal",
-        split: initialSplit(setting, readers),
+        // A household of one has no split editor.
+        splitMethod: (split.length > 1 && model?.splitMethod) || "equal",
+        split: split.length > 1 ? split : split.map((row) => ({ ...row, included: true })),
         note: edited?.note ?? "",
     };
 }

@@ -8,13 +8,7 @@ import {
     totalDue,
 } from "@splitter/ledger";
 import { describeBalance, joinFacts } from "@splitter/locale";
-import {
-    selectBills,
-    
-    selectHousehold,
-    selectMember,
-    selectUnpaidBills,
-} from "@splitter/state";
+import { selectBills, selectHousehold, selectMember, selectUnpaidBills } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
 import { View } from "react-native";
 import { Divider } from "react-native-paper";
@@ -107,7 +101,7 @@ function Overview({ member, statement, range, onRangeChange }: OverviewProps): R
 
 export function StatementScreen({ route, navigation }: ScreenProps<"Statement">): ReactElement {
     const { t } = useLocale();
-const sharing = useStatementSharing();
+    const sharing = useStatementSharing();
     const { memberId } = route.params;
     const member = useLedger((state) => selectMember(state, memberId));
     const household = useLedger((state) => selectHousehold(state, member?.householdId));
@@ -122,7 +116,8 @@ const sharing = useStatementSharing();
             <IconAction
                 icon="file-send-outline"
                 label={t("statement.send")}
-                disabled={sharing.busy} onPress={() => sharing.send(member, range)}
+                disabled={sharing.busy}
+                onPress={() => sharing.send(member, range)}
             />
             <IconAction
                 icon="pencil-outline"
