@@ -52,7 +52,7 @@ test("all that a member owes is settled in two taps", async ({ keeper, page }) =
 
 test("the period steps in one tap, and the prefilled reading follows it until one is typed", async ({ keeper }) => {
     await keeper.startAt(FORM, snapshotOf([january, billIn("2025-03", { readings: readingsOf(600, 700) })]));
-    await expect(keeper.text("Counts in March 2025")).toBeVisible();
+    await expect(keeper.text("1 Mar – 31 Mar 2025")).toBeVisible();
     await expect(keeper.text(/^Another bill of this category already covers exactly this period/)).toBeVisible();
     await keeper.tap("Change dates");
     await keeper.tap("Previous period");
@@ -130,9 +130,10 @@ test("notices warn without blocking", async ({ keeper, page }) => {
     await keeper.enter({ Amount: "360.01", "Previous reading": "499", "Current reading": "900" });
     await expect(page.getByRole("status")).toContainText([
         "over three times the highest recent bill ($120.00)",
-        "No bill covers the 28 days before this period.",
+
         "doesn't continue from the last bill, which ended at 500.",
         "Use per day is over three times",
+        "No bill covers the 28 days before this period.",
     ]);
     await keeper.tap("Change dates");
     await keeper.enter({ "Period start": "30 Jan 2025" });
