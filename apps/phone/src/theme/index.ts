@@ -97,6 +97,12 @@ function themeOf(base: MD3Theme, palette: typeof LIGHT): AppTheme {
 export const lightTheme = themeOf(MD3LightTheme, LIGHT);
 export const darkTheme = themeOf(MD3DarkTheme, DARK);
 
+/** The calendar paints a raised surface behind its arrows, which must match the dialog that it lies on. */
+export function flatOnDialog(theme: AppTheme): AppTheme {
+    const { dialog, elevation } = theme.colors;
+    return { ...theme, colors: { ...theme.colors, surface: dialog, elevation: { ...elevation, level3: dialog } } };
+}
+
 /** For a part of Paper that shows a result, which should not wait for a fade. */
 export const UNANIMATED = { animation: { scale: 0 } };
 
