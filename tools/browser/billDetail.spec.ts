@@ -33,7 +33,7 @@ test("a bill's page says where it stands, what was used and why it changed", asy
     await expect(keeper.text("Due in 3 days")).toBeVisible();
     await expect(keeper.control("Paid", "progressbar")).toHaveAttribute("aria-valuenow", "12");
     await expect(keeper.control(/^Ana .*\$30\.00 · 28 Feb 2025 · cash/)).toBeVisible();
-    await expect(keeper.group("Meter readings")).toContainText(/99 → 275.*176\skWh.*5\.677\skWh.*\$1\.3688/);
+    await expect(keeper.group("Meter readings")).toContainText(/99 → 275.*176\skWh.*5\.68\skWh.*\$1\.37$/);
     const why = keeper.group("Why it changed");
     await expect(why).toContainText(
         /\$87\.66 more.*Fewer days.*−\$9\.29More use per day.*\+\$128\.48Lower cost per unit.*−\$31\.53/

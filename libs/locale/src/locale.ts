@@ -31,11 +31,14 @@ export interface Locale extends DateWriter, Currency, AppConventions {
     /** Money without the currency's sign. */
     figure(minor: number): string;
     unitCost(cost: number | null): string;
+    /** A cost per unit to three digits, or to the smallest coin if that is finer. */
+    roughCost(cost: number | null): string;
     quantity(thousandths: number, unit?: string): string;
     /** A quantity that was worked out, such as use per day, to the three or so digits that a person reads. */
     rough(thousandths: number, unit?: string): string;
     count(whole: number): string;
-    percent(hundredths: number): string;
+    /** With as many decimals as any of the list that it stands `among`. */
+    percent(hundredths: number, among?: readonly number[]): string;
     /** A rise or fall, to one decimal. */
     change(hundredths: number | null): string;
     /** A short label for a chart's axis. */
@@ -46,6 +49,16 @@ export interface Locale extends DateWriter, Currency, AppConventions {
 
 export const joinFacts = (...facts: (string | null | undefined | false)[]): string =>
     facts.flatMap((fact) => (fact ? isolateText(fact) : [])).join(" · ");
+
+const READ_DIGITS = 3;
+
+/** Rounds away the digits after the first three, within the given limits. */
+function toReadDigits(count: number, leastDropped: number, mostDropped: number): number {
+    const step = 10 ** Math.min(mostDropped, Math.max(leastDropped, String(count).length - READ_DIGITS));
+    return scaleRounded(count, 1, step) * step;
+}
+
+const decimalsOfPercent = (hundredths: number): number => (hundredths % 10 ? 2 : hundredths % 100 ? 1 : 0);
 
 export function createLocale(
     language: Language,
@@ -84,6 +97,14 @@ export function createLocale(
     const quantity: Locale["quantity"] = (thousandths, unit) =>
         `${trimmed(thousandths, READING_DECIMALS)}${unit ? NO_BREAK + isolateText(unit) : ""}`;
     const costStyle = { decimals: decimals + UNIT_COST_EXTRA_DECIMALS, leastDecimals: decimals };
+    const unitCost: Locale["unitCost"] = (cost) =>
+        cost === null ? DASH : withSign(writeNumber(cost, marks, costStyle));
+
+    function percent(hundredths: number, among: readonly number[] = []): string {
+        const leastDecimals = Math.max(0, ...among.map(decimalsOfPercent));
+        return `${writeNumber(hundredths, marks, { decimals: PERCENT_DECIMALS, leastDecimals })}%`;
+    }
+
     return {
         ...dates,
         ...conventions,
@@ -97,15 +118,13 @@ export function createLocale(
         compact,
         range,
         signedMoney: (minor) => `${minor > 0 ? "+" : ""}${money(minor)}`,
-        unitCost: (cost) => (cost === null ? DASH : withSign(writeNumber(cost, marks, costStyle))),
+        unitCost,
+        roughCost: (cost) => unitCost(cost === null ? null : toReadDigits(cost, 0, UNIT_COST_EXTRA_DECIMALS)),
         quantity,
-        rough: (thousandths, unit) => {
-            const step =
-                10 ** Math.min(READING_DECIMALS, Math.max(thousandths < 100 ? 0 : 1, String(thousandths).length - 3));
-            return quantity(scaleRounded(thousandths, 1, step) * step, unit);
-        },
+        rough: (thousandths, unit) =>
+            quantity(toReadDigits(thousandths, thousandths < 100 ? 0 : 1, READING_DECIMALS), unit),
         count: (whole) => trimmed(whole, 0),
-        percent: (hundredths) => `${trimmed(hundredths, PERCENT_DECIMALS)}%`,
+        percent,
         change: (hundredths) => {
             if (hundredths === null) return DASH;
             const tenths = scaleRounded(hundredths, 1, 10);

@@ -53,13 +53,9 @@ export const billedYears = (book: SpendingBook): number[] =>
 
 export const monthsOfYear = (year: number): Month[] => Array.from({ length: 12 }, (_, at) => toMonth(year, at + 1));
 
-/** In hundredths of a percent. Null when the whole is zero. */
+/** In hundredths of a percent, but rounded straight to the tenths that are shown. Null when the whole is zero. */
 export const percentOf = (part: number, whole: number): number | null =>
-    whole === 0 ? null : scaleRounded(part, WHOLE_PERCENT, whole);
-
-/** In hundredths of a percent, but rounded straight to the tenths that are shown. Null when there was nothing before. */
-const changeOf = (current: number, previous: number): number | null =>
-    previous === 0 ? null : 10 * scaleRounded(current - previous, WHOLE_PERCENT / 10, previous);
+    whole === 0 ? null : 10 * scaleRounded(part, WHOLE_PERCENT / 10, whole);
 
 export interface Trend {
     currentMinor: number;
@@ -68,7 +64,7 @@ export interface Trend {
 }
 
 function trendOf(currentMinor = 0, previousMinor = 0): Trend {
-    return { currentMinor, previousMinor, change: changeOf(currentMinor, previousMinor) };
+    return { currentMinor, previousMinor, change: percentOf(currentMinor - previousMinor, previousMinor) };
 }
 
 const lastBilledIn = (book: SpendingBook, year: number): Month | undefined =>

@@ -23,6 +23,9 @@ export interface RowProps {
     expanded?: boolean;
 }
 
+/** Larger text gets more lines, so that it shows as many words. */
+const TITLE_LINES = Math.ceil(2 * PixelRatio.getFontScale());
+
 /** Icon on the left, name over muted detail, amount on the right over its status. */
 export function Row(props: RowProps): ReactElement {
     const { leading, title, detail, children, amount, amountTone, status, actions, onPress, expanded } = props;
@@ -32,7 +35,7 @@ export function Row(props: RowProps): ReactElement {
             {/* The figures drop to a line of their own when large text leaves the words too little room. */}
 
             <View style={styles.words}>
-                <Text>{title}</Text>
+                <Text numberOfLines={TITLE_LINES}>{title}</Text>
                 {detail ? (
                     <Text variant="detail" tone="muted">
                         {detail}

@@ -7,7 +7,8 @@ import { Snackbar } from "react-native-paper";
 import { useLocale } from "@/hooks/locale";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { actOnce } from "@/device/taps";
-import { TOUCH_TARGET, UNANIMATED } from "@/theme";
+import { TOUCH_TARGET, UNANIMATED, useColors } from "@/theme";
+import { Text } from "./Text";
 
 const SHOWN_MS = { plain: 4000, withAction: 10_000 };
 
@@ -42,6 +43,7 @@ interface ShownProps {
 
 function ShownMessage({ message, lift, onDone }: ShownProps): ReactElement {
     const { t } = useLocale();
+    const { inverseOnSurface } = useColors();
     const { action } = message;
     const text = typeof message.text === "string" ? message.text : message.text(t);
     useAnnouncement(text);
@@ -62,7 +64,10 @@ function ShownMessage({ message, lift, onDone }: ShownProps): ReactElement {
             // Paper would let a tap through to whatever the snackbar hides.
             pointerEvents="auto"
         >
-            {text}
+            {/* Paper's own text would grow with a long word, and push the action off the screen. */}
+            <Text variant="detail" style={{ color: inverseOnSurface }}>
+                {text}
+            </Text>
         </Snackbar>
     );
 }

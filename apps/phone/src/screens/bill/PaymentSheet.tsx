@@ -5,6 +5,7 @@ import { type ReactElement, useMemo, useState } from "react";
 import { IconAction } from "@/components/ui/Button";
 import { Section } from "@/components/ui/layout";
 import { Row } from "@/components/ui/Row";
+import { shorten } from "@/components/ui/shorten";
 import { useLocale } from "@/hooks/locale";
 import { useNames } from "@/hooks/names";
 import { useToday } from "@/hooks/today";
@@ -23,7 +24,7 @@ export function PaymentSheet({ bill, share, onClose }: Props): ReactElement {
     const locale = useLocale();
     const { t, money } = locale;
     const today = useToday();
-    const name = useNames().member(share.memberId);
+    const name = shorten(useNames().member(share.memberId));
     const { run } = useWrite();
     const [newPaymentId] = useState(newId);
     const [editedId, setEditedId] = useState<string>();

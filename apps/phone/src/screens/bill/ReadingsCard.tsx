@@ -35,10 +35,10 @@ export function ReadingsCard({ bill, use, unit }: { bill: Bill; use: number; uni
                 <Figures
                     figures={[
                         { label: t("readings.consumption"), value: quantity(use, unit) },
-                        { label: t("readings.perDay"), value: quantity(dailyUse(bill) ?? 0, unit) },
+                        { label: t("readings.perDay"), value: locale.rough(dailyUse(bill) ?? 0, unit) },
                         {
                             label: t("readings.unitCost", { unit: unit || t("readings.unit") }),
-                            value: locale.unitCost(unitCost(bill)),
+                            value: locale.roughCost(unitCost(bill)),
                         },
                     ]}
                 />

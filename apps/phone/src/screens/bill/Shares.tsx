@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { layout, Section } from "@/components/ui/layout";
 import { Row } from "@/components/ui/Row";
+import { shorten } from "@/components/ui/shorten";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 import { useNames } from "@/hooks/names";
@@ -20,10 +21,11 @@ import { PaymentSheet } from "./PaymentSheet";
 interface RowProps {
     billId: string;
     share: Share;
+    percent: string | null;
     onOpen: (shareId: string) => void;
 }
 
-const ShareRow = memo(function ShareRow({ billId, share, onOpen }: RowProps): ReactElement {
+const ShareRow = memo(function ShareRow({ billId, share, percent, onOpen }: RowProps): ReactElement {
     const locale = useLocale();
     const { t, money } = locale;
     const today = useToday();
@@ -31,7 +33,7 @@ const ShareRow = memo(function ShareRow({ billId, share, onOpen }: RowProps): Re
     const { run } = useWrite();
     const dueMinor = dueOnShare(share);
     const pay = (): unknown =>
-        run(payInFull(billId, [share.id], today), t("payment.made", { name, amount: money(dueMinor) }));
+        run(payInFull(billId, [share.id], today), t("payment.made", { name: shorten(name), amount: money(dueMinor) }));
     const action =
         dueMinor > 0 ? (
             <Button label={t("bill.pay")} fullLabel={t("bill.payInFullFor", { name })} onPress={pay} />
@@ -43,7 +45,7 @@ const ShareRow = memo(function ShareRow({ billId, share, onOpen }: RowProps): Re
     const partial = shareStatus(share) === "partial";
     return (
         <Row
-            title={joinFacts(name, share.percent !== null && locale.percent(share.percent))}
+            title={percent ? joinFacts(shorten(name), percent) : name}
             detail={
                 partial
                     ? joinFacts(
@@ -59,7 +61,7 @@ const ShareRow = memo(function ShareRow({ billId, share, onOpen }: RowProps): Re
             onPress={() => onOpen(share.id)}
         >
             {share.payments.map((payment) => (
-                <Text key={payment.id} variant="caption" tone="muted">
+                <Text key={payment.id} variant="caption" tone="muted" numberOfLines={2}>
                     {joinFacts(money(payment.amountMinor), describePayment(payment, locale))}
                 </Text>
             ))}
@@ -69,7 +71,8 @@ const ShareRow = memo(function ShareRow({ billId, share, onOpen }: RowProps): Re
 }, dequal);
 
 export function Shares({ bill }: { bill: Bill }): ReactElement {
-    const { t } = useLocale();
+    const { t, percent } = useLocale();
+    const percents = bill.shares.flatMap((share) => share.percent ?? []);
     const [openId, setOpenId] = useState<string>();
     const open = findById(bill.shares, openId);
     const method = (
@@ -80,7 +83,13 @@ export function Shares({ bill }: { bill: Bill }): ReactElement {
     return (
         <Section title={t("bill.shares")} aside={method}>
             {bill.shares.map((share) => (
-                <ShareRow key={share.id} billId={bill.id} share={share} onOpen={setOpenId} />
+                <ShareRow
+                    key={share.id}
+                    billId={bill.id}
+                    share={share}
+                    percent={share.percent === null ? null : percent(share.percent, percents)}
+                    onOpen={setOpenId}
+                />
             ))}
             {open && <PaymentSheet bill={bill} share={open} onClose={() => setOpenId(undefined)} />}
         </Section>

@@ -4,6 +4,7 @@ import { selectChanges } from "@splitter/state";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { layout, Section } from "@/components/ui/layout";
+import { shorten } from "@/components/ui/shorten";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 import { useNames } from "@/hooks/names";
@@ -20,7 +21,7 @@ function EventWords({ event }: { event: TimelineEvent }): ReactElement {
         return (
             <Text>
                 {t("payment.made", {
-                    name: names.member(event.memberId),
+                    name: shorten(names.member(event.memberId)),
                     amount: locale.money(event.payment.amountMinor),
                 })}
             </Text>

@@ -27,6 +27,10 @@ function directionOf(minor: number, [old, now]: OldAndNew): "up" | "down" | "sam
     return minor > 0 ? "up" : "down";
 }
 
+/** The last digits show only when the difference lies in them. */
+const toldApart = (rough: OldAndNew, exact: OldAndNew): OldAndNew =>
+    rough[0] === rough[1] && exact[0] !== exact[1] ? exact : rough;
+
 const withArrow = (figures: OldAndNew): string => figures.map(isolateText).join(" → ");
 
 function describeDifference(minor: number, { t, money }: Locale): string {
@@ -73,9 +77,19 @@ function Causes({
         {
             cause: "use",
             minor: causes.useMinor,
-            detail: oldAndNew((bill) => inUnits(dailyUse(bill))),
+            detail: toldApart(
+                oldAndNew((bill) => locale.rough(dailyUse(bill) ?? 0, unit)),
+                oldAndNew((bill) => inUnits(dailyUse(bill)))
+            ),
         },
-        { cause: "price", minor: causes.priceMinor, detail: oldAndNew((bill) => locale.unitCost(unitCost(bill))) },
+        {
+            cause: "price",
+            minor: causes.priceMinor,
+            detail: toldApart(
+                oldAndNew((bill) => locale.roughCost(unitCost(bill))),
+                oldAndNew((bill) => locale.unitCost(unitCost(bill)))
+            ),
+        },
     ] as const;
     return (
         <>

@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ScrollPage } from "@/components/ui/layout";
 import { Row } from "@/components/ui/Row";
+import { shorten } from "@/components/ui/shorten";
 import { useLocale } from "@/hooks/locale";
 import { useNames } from "@/hooks/names";
 import { useLedger } from "@/hooks/store";
@@ -30,7 +31,10 @@ export function MetersView({ householdId: shownId }: { householdId: string | und
                         key={key}
                         leading={<CategoryBadge category={category} />}
                         title={locale.categoryName(category)}
-                        detail={joinFacts(names.household(householdId), t("common.bills", { count: bills.length }))}
+                        detail={joinFacts(
+                            shorten(names.household(householdId)),
+                            t("common.bills", { count: bills.length })
+                        )}
                         amount={locale.quantity(readings?.current ?? billUse(bills[0]!) ?? 0, category?.unit)}
                         status={joinFacts(!readings && t("readings.consumption"), locale.day(periodEnd))}
                         onPress={() => navigation.navigate("MeterLog", { householdId, categoryId })}

@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { layout } from "@/components/ui/layout";
 import { Row } from "@/components/ui/Row";
+import { shorten } from "@/components/ui/shorten";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 import { useNames } from "@/hooks/names";
@@ -78,17 +79,17 @@ export function PaymentEntryRow({
         <>
             <Row
                 leading={<PaymentBadge />}
-                title={t("payment.by", { name: names.member(entry.memberId) })}
-                detail={joinFacts(householdName, subject, !excerpt && payment.note)}
+                title={t("payment.by", { name: shorten(names.member(entry.memberId)) })}
+                detail={joinFacts(householdName && shorten(householdName), subject)}
                 amount={locale.money(entry.amountMinor)}
                 amountTone="paid"
                 status={locale.day(entry.day)}
                 expanded={several ? unfolded : undefined}
                 onPress={() => (several ? setUnfolded(!unfolded) : openBill(bill.id))}
             >
-                {excerpt ? (
-                    <Text variant="detail" tone="muted" numberOfLines={2}>
-                        {excerpt}
+                {excerpt || payment.note ? (
+                    <Text variant="detail" tone="muted" numberOfLines={excerpt ? 2 : 1}>
+                        {excerpt || payment.note}
                     </Text>
                 ) : null}
             </Row>

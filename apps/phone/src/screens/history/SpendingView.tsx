@@ -35,9 +35,9 @@ function YearFigures({ book, year }: { book: SpendingBook; year: number }): Reac
     const { change } = yearlyTrend(book, year);
     return (
         <>
+            <Figures large figures={[{ label: t("common.total"), value: money(review.currentMinor) }]} />
             <Figures
                 figures={[
-                    { label: t("common.total"), value: money(review.currentMinor) },
                     {
                         label: t("spending.average"),
                         value: money(review.averageMinor),

@@ -42,7 +42,7 @@ function DailyUseChart({ lines, category }: { lines: MeterLogLine[]; category: C
     }));
     const spoken = recent.map(
         ({ bill, dailyUse }) =>
-            `${locale.day(bill.periodEnd)}: ${dailyUse === null ? DASH : locale.quantity(dailyUse, category.unit)}`
+            `${locale.day(bill.periodEnd)}: ${dailyUse === null ? DASH : locale.rough(dailyUse, category.unit)}`
     );
     return (
         <>
@@ -77,8 +77,8 @@ function LogRow({
     const { readings } = bill;
     const use = billUse(bill);
     const rates = t("meter.rates", {
-        daily: quantity(dailyUse ?? 0, unit),
-        cost: locale.unitCost(unitCost(bill)),
+        daily: locale.rough(dailyUse ?? 0, unit),
+        cost: locale.roughCost(unitCost(bill)),
         unit: unit || t("readings.unit"),
     });
     const marks = joinFacts(
@@ -124,7 +124,9 @@ export function MeterLogScreen({ route }: ScreenProps<"MeterLog">): ReactElement
                     <List
                         data={lines}
                         renderItem={renderItem}
-                        ListHeaderComponent={<DailyUseChart lines={lines} category={category} />}
+                        ListHeaderComponent={
+                            lines.length > 1 ? <DailyUseChart lines={lines} category={category} /> : null
+                        }
                     />
                 ) : (
                     <EmptyState icon="counter" title={t("meter.empty")} text={t("meter.emptyText")} />

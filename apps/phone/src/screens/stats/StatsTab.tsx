@@ -78,6 +78,7 @@ function Comparison({
         .map((category) => ({ category, minor: spending.byCategory.get(category.id)?.spentMinor ?? 0 }))
         .filter(({ minor }) => minor > 0)
         .sort((left, right) => right.minor - left.minor);
+    const percents = rows.map(({ minor }) => percentOf(minor, spending.spentMinor) ?? 0);
     return (
         <Section
             title={title}
@@ -87,13 +88,13 @@ function Comparison({
                 </Text>
             }
         >
-            {rows.map(({ category, minor }) => (
+            {rows.map(({ category, minor }, index) => (
                 <Row
                     key={category.id}
                     leading={<CategoryBadge category={category} />}
                     title={locale.categoryName(category)}
                     amount={locale.money(minor)}
-                    status={locale.percent(percentOf(minor, spending.spentMinor) ?? 0)}
+                    status={locale.percent(percents[index]!, percents)}
                 >
                     <View style={{ width: 96, marginTop: 4 }}>
                         <ProgressBar
