@@ -33,7 +33,7 @@ export function Dialog({ title, onDismiss, actions, scrollsItself, children }: P
     );
     const colors = useColors();
     return (
-        <Overlay>
+        <Overlay onEscape={onDismiss}>
             <PaperDialog
                 visible={isInFront}
                 onDismiss={() => {
@@ -44,13 +44,13 @@ export function Dialog({ title, onDismiss, actions, scrollsItself, children }: P
             >
                 <View role="dialog" aria-modal aria-label={title} style={layout.shrink}>
                     {scrollsItself ? (
-                        <View style={[styles.body, layout.shrink]}>{body}</View>
+                        <View style={[styles.body, styles.closeBody]}>{body}</View>
                     ) : (
                         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
                             {body}
                         </ScrollView>
                     )}
-                    <View style={styles.actions}>{actions}</View>
+                    <View style={[styles.actions, scrollsItself && styles.closeActions]}>{actions}</View>
                 </View>
             </PaperDialog>
         </Overlay>
@@ -62,4 +62,7 @@ const styles = StyleSheet.create({
     surface: { flexShrink: 1, maxHeight: "100%", marginHorizontal: GUTTER, marginVertical: GUTTER },
     body: { paddingHorizontal: 24, paddingBottom: 4, gap: 8 },
     actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: 4, padding: 12 },
+    // What cannot scroll with the dialog needs all the height of a small phone.
+    closeBody: { flexShrink: 1, paddingBottom: 0, gap: 0 },
+    closeActions: { paddingTop: 0, paddingBottom: 8 },
 });

@@ -9,9 +9,11 @@ import {
 } from "react";
 import { BackHandler, Platform, Pressable, StyleSheet, View, type ViewStyle } from "react-native";
 import { Portal } from "react-native-paper";
+import { onEscapeKey } from "@/device/escapeKey";
 import { KeyboardAvoidingView } from "@/device/keyboard";
 import { actOnce } from "@/device/taps";
 import { useColors } from "@/theme";
+import { CoveredContext } from "@/hooks/covered";
 import { useIsInFront } from "@/hooks/inFront";
 import { layout } from "./layout";
 
@@ -44,8 +46,19 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
     );
 }
 
+function useEscapeKey(onEscape: () => void): void {
+    const isCovered = use(CoveredContext);
+    const isInView = useIsInFront() && !isCovered;
+    const takeKey = useEffectEvent(() => {
+        if (isInView) onEscape();
+        return isInView;
+    });
+    useEffect(() => onEscapeKey(() => takeKey()), []);
+}
+
 /** A stage above the keyboard for a dialog or sheet, shown for as long as it is mounted. */
-export function Overlay({ children }: PropsWithChildren): ReactElement {
+export function Overlay({ onEscape, children }: PropsWithChildren<{ onEscape: () => void }>): ReactElement {
+    useEscapeKey(onEscape);
     const count = use(CountOverlay);
     useEffect(() => {
         count((open) => open + 1);

@@ -22,7 +22,7 @@ export function Sheet({ title, onDismiss, actions, children }: PropsWithChildren
     const insets = useSafeAreaInsets();
     const frame = { marginTop: insets.top + GUTTER, paddingBottom: insets.bottom, backgroundColor: colors.dialog };
     return (
-        <Overlay>
+        <Overlay onEscape={onDismiss}>
             <Backdrop onDismiss={onDismiss} />
             <Animated.View
                 entering={SLIDE_UP}
