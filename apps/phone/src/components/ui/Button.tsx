@@ -8,7 +8,8 @@ import { Text, type Tone } from "./Text";
 interface Props {
     label: string;
     onPress: () => void;
-    look?: "text" | "tonal" | "filled" | "danger";
+    /** A screen has one filled button. "danger" is red text, and "destructive" is the same on a tinted ground. */
+    look?: keyof typeof TONES;
     icon?: IconName;
     /** For screen readers, where the label alone does not say what it acts on. */
     fullLabel?: string;
@@ -18,14 +19,20 @@ interface Props {
     grows?: boolean;
 }
 
-const TONES = { text: "accent", tonal: "plain", filled: "onAccent", danger: "danger" } as const;
+const TONES = { text: "accent", tonal: "plain", filled: "onAccent", danger: "danger", destructive: "danger" } as const;
 
 /** Unlike Paper's button, its label wraps, so large text and long translations are never cut off. */
 export function Button({ label, onPress, look = "text", icon, fullLabel, disabled, busy, grows }: Props): ReactElement {
     const colors = useColors();
     const tone = TONES[look];
 
-    const fill = { filled: colors.primary, tonal: colors.secondaryContainer, text: null, danger: null }[look];
+    const fill = {
+        filled: colors.primary,
+        tonal: colors.secondaryContainer,
+        destructive: colors.errorContainer,
+        text: null,
+        danger: null,
+    }[look];
     return (
         <Tappable
             onPress={onPress}

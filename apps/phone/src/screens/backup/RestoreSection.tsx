@@ -72,7 +72,7 @@ export function RestoreSection({ restore, device, backUpFirst }: Props): ReactEl
                         <Notice kind="caution" text={t("backup.warning")} />
                         {backUpFirst}
                         <Button
-                            look="filled"
+                            look="destructive"
                             label={t("backup.replace")}
                             disabled={progress !== null}
                             onPress={() => replace(reading.backup)}
