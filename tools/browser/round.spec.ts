@@ -55,6 +55,13 @@ test("three households' bills for the month take 30 actions", async ({ keeper, p
         for (const { name } of households) {
             for (const category of ["Electricity", "Water", "Internet"]) {
                 await keeper.tap(`${category} · February 2025 ${name}`);
+                await expect
+                    .poll(() =>
+                        keeper
+                            .field("Amount")
+                            .evaluate((input) => input.value.slice(input.selectionStart, input.selectionEnd))
+                    )
+                    .toBe(category === "Internet" ? "59.99" : "");
                 await keeper.save(category === "Internet" ? {} : { Amount: "70", "Current reading": "610" });
             }
         }

@@ -73,7 +73,7 @@ test("the next bill keeps its days and takes in a newcomer, and any weights scal
     await expect(keeper.text("Total 480%")).toBeVisible();
     await keeper.tap("Scale to 100");
     await keeper.save();
-    await expect(keeper.group("Shares")).toContainText(/25%.*18\.75%.*37\.5%.*18\.75%/);
+    await expect(keeper.group("Shares")).toContainText(/25\.00%.*18\.75%.*37\.50%.*18\.75%/);
     await expect(keeper.text("26 Jan – 25 Feb 2025 · 31 days")).toBeVisible();
     await expect(keeper.group("Due date: 1 Mar 2025")).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { billsToEnter, type Day, debtorsOf, dueWithinAWeek } from "@splitter/ledger";
-import { selectCategories, selectHouseholds } from "./selectors";
+import { selectCategories, selectHouseholds, selectMembers } from "./selectors";
 import type { LedgerState } from "./store";
 
 const todayOf = (_: LedgerState, today: Day): Day => today;
@@ -10,6 +10,7 @@ export const selectSeriesTails = (state: LedgerState): LedgerState["seriesTails"
 export const selectDebtors = createSelector([allUnpaid, todayOf], debtorsOf);
 export const selectDueSoon = createSelector([allUnpaid, todayOf], dueWithinAWeek);
 export const selectBillsToEnter = createSelector(
-    [selectSeriesTails, selectHouseholds, selectCategories, todayOf],
-    ({ bills }, households, categories, today) => billsToEnter(bills, { households, categories }, today)
+    [selectSeriesTails, selectHouseholds, selectMembers, selectCategories, todayOf],
+    ({ bills }, households, members, categories, today) =>
+        billsToEnter(bills, { households, members, categories }, today)
 );

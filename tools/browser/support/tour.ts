@@ -19,6 +19,7 @@ export async function tour(keeper: Keeper, records: Snapshot, look: (name: strin
     }
 
     await visit("home", "/", household.name);
+    await open("new-household", t("home.add"));
     await visit("new-bill", `/households/${household.id}/bill-form`, t("billForm.changeDates"));
     await visit("bills", `/households/${household.id}/bills`, t("common.all"));
     await open("stats", t("household.stats"), "tab");

@@ -28,28 +28,48 @@ export function periodAfter(series: readonly [DuePeriod, ...DuePeriod[]], skipTh
 
 const isInternet = ({ builtIn, name, icon }: Category): boolean => name === "Internet" || (builtIn && icon === "wifi");
 
-function recurs(category: Category, latest: Bill, earlier: Bill | undefined): boolean {
+export const setsRhythm = (bill: Bill): boolean => dayCount(bill) >= SHORTEST_PERIOD_DAYS;
+
+function recurs(category: Category, series: readonly Bill[]): boolean {
     if (category.unit !== "" || isInternet(category)) return true;
-    return earlier !== undefined && Math.abs(daysBetween(earlier.periodEnd, latest.periodStart)) <= SLIGHT_GAP_DAYS;
+    return series.some((later) =>
+        series.some(
+            (earlier) =>
+                earlier.periodEnd < later.periodEnd &&
+                Math.abs(daysBetween(earlier.periodEnd, later.periodStart)) <= SLIGHT_GAP_DAYS
+        )
+    );
 }
 
+/** The oldest first, which may be a period that was missed between two bills. */
 function nextIn(series: Bill[], { dismissals }: Household, category: Category, today: Day): BillToEnter[] {
-    const [preceding, ...earlier] = series;
     const through = dismissals.find(({ categoryId }) => categoryId === category.id)?.through;
-    if (!preceding || category.archived || through === null || !recurs(category, preceding, earlier[0])) return [];
-    const period = periodAfter([preceding, ...earlier], through);
-    const daysLate = daysBetween(period.periodEnd, today);
-    return daysLate > 0 && daysLate <= Math.max(PATIENCE_DAYS, dayCount(period)) ? [{ preceding, period }] : [];
+    if (category.archived || through === null || !recurs(category, series)) return [];
+    return series
+        .flatMap((preceding, at) => {
+            const period = periodAfter([preceding, ...series.slice(at + 1)], through);
+            const daysLate = daysBetween(period.periodEnd, today);
+            const isCovered = series
+                .slice(0, at)
+                .some((later) => daysBetween(period.periodStart, later.periodStart) < dayCount(period) / 2);
+            return !isCovered && daysLate > 0 && daysLate <= Math.max(PATIENCE_DAYS, dayCount(period))
+                ? { preceding, period }
+                : [];
+        })
+        .slice(-1);
 }
 
 /** For each household and category that recurs, the next period if it has ended with no bill. In list order. */
 export function billsToEnter(
     latest: readonly Bill[],
-    { households, categories }: Omit<Directory, "members">,
+    { households, members, categories }: Directory,
     today: Day
 ): BillToEnter[] {
-    const regular = latest.filter((bill) => dayCount(bill) >= SHORTEST_PERIOD_DAYS).sort(newestFirst);
-    return households.flatMap((household) =>
+    const regular = latest.filter(setsRhythm).sort(newestFirst);
+    const livedIn = households.filter(({ id }) =>
+        members.some((member) => member.householdId === id && !member.archived)
+    );
+    return livedIn.flatMap((household) =>
         categories.flatMap((category) => {
             const series = regular.filter(
                 (bill) => bill.householdId === household.id && bill.categoryId === category.id

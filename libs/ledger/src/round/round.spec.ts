@@ -21,6 +21,13 @@ it.each([
     ["nothing in the middle of a quarter", [lasting("2024-10-01", "2024-12-31")], "2025-03-10", []],
     ["the next quarter", [lasting("2024-10-01", "2024-12-31")], "2025-04-02", ["2025-01-01 2025-03-31"]],
     ["a missed month first", [january], "2025-04-10", ["2025-02-01 2025-02-28"]],
+    ["a month that was skipped", [january, billIn("2025-03")], "2025-04-10", ["2025-02-01 2025-02-28"]],
+    [
+        "a fee again after a repair beside it",
+        [other("2024-12"), other("2025-01"), other("2025-01")],
+        "2025-03-10",
+        ["2025-02-01 2025-02-28"],
+    ],
     ["the month after it next", [january, february], "2025-04-10", ["2025-03-01 2025-03-31"]],
     ["nothing for a series that has stopped", [january], "2025-07-01", []],
     ["a yearly bill for a year", [lasting("2023-01-01", "2023-12-31")], "2025-07-01", ["2024-01-01 2024-12-31"]],

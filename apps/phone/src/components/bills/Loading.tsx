@@ -38,7 +38,15 @@ export function NotFound(): ReactElement {
 }
 
 /** Runs the read while it is mounted, and says why if it fails. */
-export function Reading({ read, onDone }: { read: Thunk<void>; onDone?: () => void }): ReactElement {
+export function Reading({
+    read,
+    onDone,
+    quietly,
+}: {
+    read: Thunk<void>;
+    onDone?: () => void;
+    quietly?: boolean;
+}): ReactNode {
     const { t } = useLocale();
     const colors = useColors();
     const dispatch = useLedgerDispatch();
@@ -49,12 +57,14 @@ export function Reading({ read, onDone }: { read: Thunk<void>; onDone?: () => vo
     }, [dispatch, read, onDone, failure]);
     if (!failure)
         return (
-            <ActivityIndicator
-                size="large"
-                color={colors.primary}
-                aria-label={t("common.loading")}
-                style={styles.spinner}
-            />
+            !quietly && (
+                <ActivityIndicator
+                    size="large"
+                    color={colors.primary}
+                    aria-label={t("common.loading")}
+                    style={styles.spinner}
+                />
+            )
         );
     return (
         <ScrollPage>

@@ -48,7 +48,9 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
     const saving = useSaving(form, save, (outcome) => {
         // Back to the bill's page if the form came from one, and otherwise in the form's place.
         leave(() =>
-            navigation.dispatch(StackActions.popTo("Bill", { billId: id, ...(!edited && { justAdded: "yes" }) }))
+            navigation.dispatch(
+                StackActions.popTo("Bill", { billId: id, ...(!edited && { justAdded: "yes" }) }, { merge: true })
+            )
         );
         if (outcome.undo) announce(t("bill.edited"), outcome);
     });

@@ -32,7 +32,9 @@ export function CategoryChips({ categories, chosenId, onChoose }: Props): ReactE
                 <Chip
                     key={id}
                     label={locale.categoryName(category)}
-                    icon={isIconName(icon) ? <Icon name={icon} size={18} color={color} /> : undefined}
+                    icon={
+                        id !== chosenId && isIconName(icon) ? <Icon name={icon} size={18} color={color} /> : undefined
+                    }
                     active={id === chosenId}
                     onPress={() => onChoose(id)}
                 />

@@ -1,4 +1,4 @@
-import { type DuePeriod, monthOf, periodAfter, stepPeriod } from "@splitter/ledger";
+import { type DuePeriod, monthOf, periodAfter, SERIES_TAIL, setsRhythm, stepPeriod } from "@splitter/ledger";
 import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { DateField } from "@/components/form/DateField";
@@ -65,12 +65,9 @@ export function PeriodSection({
 }): ReactElement {
     const locale = useLocale();
     const { t } = locale;
-    const {
-        readers,
-        others: [last, ...earlier],
-        change,
-    } = billForm;
+    const { readers, others, change } = billForm;
     const values = useValues(billForm, ["periodStart", "periodEnd", "dueDate"]);
+    const [last, ...earlier] = others.slice(0, SERIES_TAIL).filter(setsRhythm);
     const [unfolded, setUnfolded] = useState(false);
     const period = periodOf(values, readers);
     const following = offersToContinue && last && periodAfter([last, ...earlier]);
@@ -104,7 +101,7 @@ export function PeriodSection({
                     <View style={layout.wrap}>
                         <Chip
                             acts
-                            active
+                            active={false}
                             icon={<Icon name="calendar-arrow-right" size={18} tone="plain" />}
                             label={t("billForm.continue", { period: locale.period(following) })}
                             onPress={() => show(following)}

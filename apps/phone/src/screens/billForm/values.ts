@@ -19,6 +19,7 @@ import {
     readingPair,
     readingsRefusal,
     seriesOf,
+    setsRhythm,
     shareField,
     shareOf,
     type SplitMethod,
@@ -166,7 +167,7 @@ export function initialValues(setting: BillSetting, today: Day, readers: Readers
     const model = edited ?? preceding;
     const category = findById(categories, model?.categoryId ?? setting.categoryId) ?? categories[0]!;
     const series = seriesOf(bills, category.id);
-    const earlier = preceding ? series.slice(series.indexOf(preceding) + 1) : [];
+    const earlier = preceding ? series.slice(series.indexOf(preceding) + 1).filter(setsRhythm) : [];
     const next = preceding && periodAfter([preceding, ...earlier], setting.skipThrough);
     // A flat fee repeats.
     const sameAmountAs = edited ?? (preceding?.amountMinor === earlier[0]?.amountMinor ? preceding : undefined);

@@ -13,7 +13,7 @@ export function FirstStepRow({ household: { id: householdId, name } }: { househo
     const { t } = useLocale();
     const colors = useColors();
     const navigation = useNavigation();
-    const hasMembers = useLedger((state) => selectMembersOf(state, householdId).length > 0);
+    const hasMembers = useLedger((state) => selectMembersOf(state, householdId).some((member) => !member.archived));
     return (
         <Row
             leading={

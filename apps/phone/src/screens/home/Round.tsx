@@ -41,10 +41,11 @@ export function Round(): ReactElement {
     const [settlingId, setSettlingId] = useState<string>();
     const settling = useLedger((state) => selectMember(state, settlingId));
     const several = households.length > 1;
-    const unstarted = tails.needsReading
+    const isUnread = tails.needsReading && tails.bills.length === 0;
+    const unstarted = isUnread
         ? []
         : households.filter(({ id }) => !tails.bills.some((bill) => bill.householdId === id));
-    const isDone = !tails.needsReading && [unstarted, toEnter, debtors, dueSoon].every((list) => list.length === 0);
+    const isDone = !isUnread && [unstarted, toEnter, debtors, dueSoon].every((list) => list.length === 0);
     return (
         <>
             <FoldedSection
@@ -84,7 +85,7 @@ export function Round(): ReactElement {
                     />
                 )}
             />
-            {tails.needsReading && <Reading read={READ_TAILS} />}
+            {tails.needsReading && <Reading quietly read={READ_TAILS} />}
             {isDone && (
                 <View style={[layout.line, layout.block]}>
                     <Icon name="check-circle-outline" size={20} tone="paid" />
