@@ -20,6 +20,7 @@ tr, .together { break-inside: avoid; }
 th, td { padding: 3pt 5pt; text-align: left; vertical-align: top; overflow-wrap: break-word; }
 th { border-bottom: 1pt solid #1565c0; color: #1565c0; }
 td { border-bottom: 0.5pt solid #dde1e8; }
+.lead { margin-top: 14pt; font-size: 16pt; font-weight: bold; }
 .figure { text-align: right; white-space: nowrap; }
 .strong td { font-weight: bold; border-top: 1pt solid #73777f; }
 .muted { color: #53575f; font-weight: normal; }

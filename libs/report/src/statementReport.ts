@@ -1,15 +1,14 @@
-import { findById, isPaidAhead, type Member, type StatementLine, statementOf } from "@splitter/ledger";
+import { isPaidAhead, type StatementLine, statementOf } from "@splitter/ledger";
 import { describeBalance, joinFacts, type Locale } from "@splitter/locale";
-import type { ReportSource } from "./householdReport";
 import type { Markup } from "./markup";
 import { figure, page, type PrintableDocument, remark, row, table } from "./page";
+import { paymentRequest } from "./paymentRequest";
+import { billSubject, type StatementSource } from "./statementSource";
 
-type StatementSource = Omit<ReportSource, "members" | "leftOut"> & { member: Member };
-
-function lineRow(line: StatementLine, { categories }: StatementSource, locale: Locale): Markup {
+function lineRow(line: StatementLine, source: StatementSource, locale: Locale): Markup {
     const { t, money } = locale;
     const { bill, payment } = line;
-    const subject = joinFacts(locale.categoryName(findById(categories, bill.categoryId)), locale.period(bill));
+    const subject = billSubject(bill, source, locale);
     const detail = payment
         ? joinFacts(t(isPaidAhead(line) ? "statement.paidAhead" : "statement.payment"), payment.note)
         : t("history.shareOf", { amount: money(bill.amountMinor) });
@@ -19,7 +18,7 @@ function lineRow(line: StatementLine, { categories }: StatementSource, locale: L
     return row([figure(locale.day(line.day)), [subject, remark(detail)], ...amounts, balance]);
 }
 
-/** Shows one member's own shares and payments, and nothing of the others'. */
+/** A request to pay, then one member's own shares and payments, and nothing of the others'. */
 export function statementReport(source: StatementSource, locale: Locale): PrintableDocument {
     const { t, money } = locale;
     const { household, member, range, today } = source;
@@ -37,14 +36,18 @@ export function statementReport(source: StatementSource, locale: Locale): Printa
     return page(
         {
             title: member.name,
-            subtitles: [
-                joinFacts(t("statement.title"), household.name, locale.range(range)),
-                `${t("statement.closing")}: ${describeBalance(statement.closingMinor, locale)}`,
-            ],
+            subtitles: [joinFacts(t("statement.title"), household.name)],
             nameParts: [t("statement.title"), member.name, range.from, range.to ?? today],
             today,
         },
-        table(t("statement.lines"), [figure(t("common.date")), t("report.entry"), ...headings], rows),
+        [
+            paymentRequest(source, locale),
+            table(
+                joinFacts(t("statement.lines"), locale.range(range)),
+                [figure(t("common.date")), t("report.entry"), ...headings],
+                rows
+            ),
+        ],
         locale
     );
 }
