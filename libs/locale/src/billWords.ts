@@ -3,12 +3,14 @@ import {
     type Day,
     daysBetween,
     dueOnBill,
+    dueOnShare,
     type Notice,
     type ReadingPair,
     type Readings,
     type Share,
     shareStatus,
     statusOf,
+    yearOf,
 } from "@splitter/ledger";
 import type { Locale } from "./locale";
 
@@ -21,6 +23,19 @@ export function describeDeadline(bill: Bill, today: Day, { t }: Locale): string 
     const days = daysBetween(today, bill.dueDate);
     if (days === 0) return t("status.dueToday");
     return t(days > 0 ? "status.dueIn" : "status.overdueBy", { count: Math.abs(days) });
+}
+
+/** The year is left out when it is this one. */
+export function describeDueDate(dueDate: Day, today: Day, { t, day }: Locale): string {
+    const written = day(dueDate);
+    return t("bill.dueOn", { day: yearOf(dueDate) === yearOf(today) ? written.replace(/\W\d{4}$/, "") : written });
+}
+
+/** Counts only members who have something to pay. With just one, the bill's status says it all. */
+export function describePaidCount(bill: Bill, { t }: Locale): string | null {
+    const owing = bill.shares.filter(({ shareMinor }) => shareMinor > 0);
+    const paid = owing.filter((share) => dueOnShare(share) === 0).length;
+    return owing.length > 1 ? t("payment.paidCount", { paid, total: owing.length }) : null;
 }
 
 /** The old meter's stretch comes first, if there is one. */

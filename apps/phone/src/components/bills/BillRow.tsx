@@ -1,12 +1,13 @@
 import { type Bill, excerptOf, isOverdue, statusOf, billUse } from "@splitter/ledger";
-import { joinFacts } from "@splitter/locale";
+import { describeDueDate, describePaidCount, joinFacts } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { Row } from "@/components/ui/Row";
-import { Text, type Tone } from "@/components/ui/Text";
+import type { Tone } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 import { useNames } from "@/hooks/names";
 import { useToday } from "@/hooks/today";
 import { CategoryBadge } from "./Badges";
+import { RowNote } from "./RowNote";
 import { useOpenBill } from "@/hooks/useOpenBill";
 
 export function toneOf(bill: Bill, dueMinor: number, today: string): Tone {
@@ -49,6 +50,10 @@ export function BillRow({
         showsPeriod && locale.period(bill),
         isWhole && use !== null && locale.quantity(use, category?.unit)
     );
+    const progress = joinFacts(
+        bill.dueDate && describeDueDate(bill.dueDate, today, locale),
+        isWhole && describePaidCount(bill, locale)
+    );
     const note = excerptOf(bill.note, sought) ?? bill.note;
     const remark = joinFacts(!isWhole && t("history.shareOf", { amount: money(bill.amountMinor) }), note);
     return (
@@ -61,11 +66,8 @@ export function BillRow({
             statusTone={tone}
             onPress={() => openBill(bill.id)}
         >
-            {remark ? (
-                <Text variant="detail" tone="muted" numberOfLines={sought ? 2 : 1}>
-                    {remark}
-                </Text>
-            ) : null}
+            {dueMinor > 0 && <RowNote text={progress} lines={2} />}
+            <RowNote text={remark} lines={sought ? 2 : 1} />
         </Row>
     );
 }

@@ -11,6 +11,7 @@ import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 import { useLedger } from "@/hooks/store";
 import { MemberBadge } from "@/components/bills/Badges";
+import { RowNote } from "@/components/bills/RowNote";
 import { SettleSheet } from "@/components/payments/SettleSheet";
 import { useRecordMenu } from "@/hooks/useRecordMenu";
 import { NoMembers } from "./NoMembers";
@@ -64,12 +65,12 @@ export function MembersTab({ householdId }: { householdId: string }): ReactEleme
                 title={name}
                 detail={joinFacts(
                     member.archived && t("common.archived"),
-                    member.defaultWeight > 0 && percent(member.defaultWeight),
-                    member.note
+                    member.defaultWeight > 0 && percent(member.defaultWeight)
                 )}
                 actions={actions}
                 onPress={() => navigation.navigate("Statement", { memberId: id })}
             >
+                <RowNote text={member.note} />
                 <Text variant="label" tone={dueMinor > 0 ? "plain" : "paid"}>
                     {dueMinor > 0 ? t("member.owes", { amount: money(dueMinor) }) : t("member.settled")}
                 </Text>

@@ -5,6 +5,7 @@ import { Row } from "@/components/ui/Row";
 import { useLocale } from "@/hooks/locale";
 import { useNames } from "@/hooks/names";
 import { CategoryBadge, PaymentBadge } from "@/components/bills/Badges";
+import { RowNote } from "@/components/bills/RowNote";
 import { useOpenBill } from "@/hooks/useOpenBill";
 
 export function StatementLineRow({ line }: { line: StatementLine }): ReactElement {
@@ -25,13 +26,14 @@ export function StatementLineRow({ line }: { line: StatementLine }): ReactElemen
             }
             detail={joinFacts(
                 locale.day(line.day),
-                payment ? names.bill(bill) : t("history.shareOf", { amount: locale.money(bill.amountMinor) }),
-                payment?.note
+                payment ? names.bill(bill) : t("history.shareOf", { amount: locale.money(bill.amountMinor) })
             )}
             amount={locale.signedMoney(payment ? -amountMinor : amountMinor)}
             amountTone={payment ? "paid" : "plain"}
             status={balanceMinor < 0 ? balance : t("statement.balanceOf", { amount: balance })}
             onPress={() => openBill(bill.id)}
-        />
+        >
+            <RowNote text={payment?.note} />
+        </Row>
     );
 }

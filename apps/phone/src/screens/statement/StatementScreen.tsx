@@ -51,7 +51,11 @@ function Overview({ member, statement, range, onRangeChange }: OverviewProps): R
     return (
         <>
             <View style={layout.block}>
-                {about ? <Text tone="muted">{about}</Text> : null}
+                {about ? (
+                    <Text tone="muted" numberOfLines={2}>
+                        {about}
+                    </Text>
+                ) : null}
                 <View style={layout.spread}>
                     <Figures
                         large
