@@ -22,6 +22,9 @@ export function namesakeOf(
     );
 }
 
+export const firstRepeatedName = (names: readonly string[]): string | undefined =>
+    names.find((name, index) => names.slice(index + 1).some((other) => isSameName(other, name)));
+
 export function planMember(
     { id, householdId }: Pick<Member, "id" | "householdId">,
     input: MemberInput,

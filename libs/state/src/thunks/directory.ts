@@ -1,6 +1,7 @@
 import {
     accept,
     type CategoryInput,
+    type HouseholdExtras,
     type HouseholdInput,
     type Member,
     type MemberInput,
@@ -19,8 +20,8 @@ import type { Repository } from "@splitter/storage";
 import type { Thunk } from "../store";
 import { write } from "./write";
 
-export const saveHousehold = (id: string, terms: HouseholdInput): Thunk<Outcome> =>
-    write(({ directory, stamp }) => planHousehold(id, terms, directory, stamp));
+export const saveHousehold = (id: string, terms: HouseholdInput, extras?: HouseholdExtras): Thunk<Outcome> =>
+    write(({ directory, stamp }) => planHousehold(id, terms, directory, stamp, extras));
 
 export const deleteHousehold = (id: string): Thunk<Outcome> => write(() => accept({ deleted: { households: [id] } }));
 

@@ -1,5 +1,4 @@
-import { cycleOn, householdInputSchema, startMonthOn } from "@splitter/ledger";
-import { textReader, wholeNumberReader } from "@splitter/locale";
+import { cycleOn, startMonthOn } from "@splitter/ledger";
 import { deleteHousehold, saveHousehold, selectHousehold } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
@@ -12,7 +11,6 @@ import { useLedger, useLedgerDispatch } from "@/hooks/store";
 import { useToday } from "@/hooks/today";
 import { Field } from "@/components/form/Field";
 import { FormScreen } from "@/components/form/FormScreen";
-import { typed, typedOrBlank } from "@/components/form/schemaParts";
 import { useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { useSaving } from "@/components/form/useSaving";
 import { useSchemaForm } from "@/components/form/useSchemaForm";
@@ -20,6 +18,9 @@ import { useQuestions } from "@/components/ui/Questions";
 import { useWrite } from "@/hooks/useWrite";
 import { newId } from "@/device/identity";
 import type { ScreenProps } from "@/navigation/routes";
+import { DismissedCategories } from "./DismissedCategories";
+import { householdFormSchema, householdReaders } from "./householdFormSchema";
+import { MemberNameFields } from "./MemberNameFields";
 
 export function HouseholdFormScreen({ route, navigation }: ScreenProps<"HouseholdForm">): ReactElement {
     const locale = useLocale();
@@ -30,30 +31,8 @@ export function HouseholdFormScreen({ route, navigation }: ScreenProps<"Househol
     const { run } = useWrite();
     const edited = useLedger((state) => selectHousehold(state, route.params?.householdId));
     const [id] = useState(() => edited?.id ?? newId());
-    const readers = useMemo(() => {
-        const { name, address, cycleStartDay } = householdInputSchema.shape;
-        return {
-            name: textReader(locale, name),
-            address: textReader(locale, address),
-            day: wholeNumberReader(locale, cycleStartDay),
-        };
-    }, [locale]);
-    const schema = useMemo(
-        () =>
-            householdInputSchema
-                .extend({
-                    name: typed(readers.name, locale),
-                    address: typedOrBlank(readers.address),
-                    cycleStartDay: typed(readers.day, locale),
-                    // Null until chosen, while it follows the start day.
-                    cycleStartMonth: householdInputSchema.shape.cycleStartMonth.nullable(),
-                })
-                .transform((input) => ({
-                    ...input,
-                    cycleStartMonth: input.cycleStartMonth ?? startMonthOn(input.cycleStartDay, today),
-                })),
-        [readers, locale, today]
-    );
+    const readers = useMemo(() => householdReaders(locale), [locale]);
+    const schema = useMemo(() => householdFormSchema(readers, locale, today), [readers, locale, today]);
 
     const form = useSchemaForm(schema, {
         name: edited?.name ?? "",
@@ -61,6 +40,9 @@ export function HouseholdFormScreen({ route, navigation }: ScreenProps<"Househol
         cycleStartDay: readers.day.write(edited?.cycleStartDay ?? 1),
         cycleLength: edited?.cycleLength ?? "monthly",
         cycleStartMonth: edited?.cycleLength === "bimonthly" ? edited.cycleStartMonth : null,
+        howToPay: edited?.howToPay ?? "",
+        members: edited ? [] : [{ name: "" }],
+        askAgain: [],
     });
     const { control, setValue } = form;
     const [dayText, cycleLength, chosenMonth] = useWatch({
@@ -74,7 +56,7 @@ export function HouseholdFormScreen({ route, navigation }: ScreenProps<"Househol
     const leave = useLeaveGuard(form.formState.isDirty);
     const saving = useSaving(
         form,
-        (input) => dispatch(saveHousehold(id, input)),
+        ({ terms, extras }) => dispatch(saveHousehold(id, terms, extras)),
         () => leave()
     );
     async function remove(): Promise<void> {
@@ -94,6 +76,7 @@ export function HouseholdFormScreen({ route, navigation }: ScreenProps<"Househol
             }
         >
             <Field control={control} name="name" label={t("common.name")} reader={readers.name} autoFocus={!edited} />
+            {!edited && <MemberNameFields control={control} reader={readers.memberName} />}
             <Field
                 control={control}
                 name="address"
@@ -108,7 +91,7 @@ export function HouseholdFormScreen({ route, navigation }: ScreenProps<"Househol
                 label={t("household.cycleStartDay")}
                 reader={readers.day}
             />
-            <View style={{ gap: 12 }}>
+            <View style={{ gap: 12, marginBottom: 24 }}>
                 <Segments
                     label={t("household.cycleLength")}
                     options={(["monthly", "bimonthly"] as const).map((value) => ({
@@ -140,6 +123,15 @@ export function HouseholdFormScreen({ route, navigation }: ScreenProps<"Househol
                     </Text>
                 )}
             </View>
+            <Field
+                control={control}
+                name="howToPay"
+                kind="paragraph"
+                label={t("household.howToPay")}
+                hint={t("household.howToPayHint")}
+                reader={readers.howToPay}
+            />
+            {edited && <DismissedCategories control={control} household={edited} />}
         </FormScreen>
     );
 }
