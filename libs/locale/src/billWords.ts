@@ -64,6 +64,6 @@ export function describeNotice(notice: Notice, unit: string, locale: Locale): st
         case "highAmount":
             return t("notice.highAmount", { amount: locale.money(notice.highest) });
         case "highUse":
-            return t("notice.highUse", { use: locale.quantity(notice.highest, unit) });
+            return t("notice.highUse", { use: locale.rough(notice.highest, unit) });
     }
 }

@@ -76,7 +76,13 @@ export function HouseholdFormScreen({ route, navigation }: ScreenProps<"Househol
             }
         >
             <Field control={control} name="name" label={t("common.name")} reader={readers.name} autoFocus={!edited} />
-            {!edited && <MemberNameFields control={control} reader={readers.memberName} />}
+            {!edited && (
+                <MemberNameFields
+                    focus={(index) => form.setFocus(`members.${index}.name`)}
+                    control={control}
+                    reader={readers.memberName}
+                />
+            )}
             <Field
                 control={control}
                 name="address"

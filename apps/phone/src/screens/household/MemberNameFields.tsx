@@ -10,10 +10,11 @@ import type { HouseholdControl } from "./householdFormSchema";
 interface Props {
     control: HouseholdControl;
     reader: FieldReader<string>;
+    focus: (index: number) => void;
 }
 
 /** Typing in the last field adds a blank one, so a member costs no tap of its own. */
-export function MemberNameFields({ control, reader }: Props): ReactElement {
+export function MemberNameFields({ control, reader, focus }: Props): ReactElement {
     const { t } = useLocale();
     const { fields, append } = useFieldArray({ control, name: "members" });
     const repeated = firstRepeatedName(
@@ -29,6 +30,7 @@ export function MemberNameFields({ control, reader }: Props): ReactElement {
                     name={`members.${index}.name`}
                     label={t("member.numbered", { number: index + 1 })}
                     reader={reader}
+                    onNext={index === last ? undefined : () => focus(index + 1)}
                     hint={index === last ? t("household.membersHint") : undefined}
                     onTyped={index === last ? () => append({ name: "" }, { shouldFocus: false }) : undefined}
                 />
