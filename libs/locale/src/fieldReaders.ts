@@ -13,6 +13,7 @@ import { localDay, readDate } from "./dates";
 import type { Locale } from "./locale";
 import { type NumberReading, type NumberRules, readNumber, writeNumber } from "./numbers";
 import { describeRefusal, withDecimalsHint } from "./refusals";
+import { hasOperator, readSum } from "./sums";
 
 /** What a field's text means. A blank field has neither a value nor an error. */
 export interface FieldReading<Value> {
@@ -22,12 +23,14 @@ export interface FieldReading<Value> {
     error?: string;
     /** For ambiguous text: each meaning, written so that it reads only one way. */
     choices?: string[];
+    isSum?: boolean;
 }
 
 export interface FieldReader<Value> {
     read(text: string): FieldReading<Value>;
     /** The text to prefill, which `read` gives back unchanged. */
     write(value: Value | null | undefined): string;
+    takesSums?: boolean;
 }
 
 /** One of the ledger's field schemas. */
@@ -101,15 +104,39 @@ function numberReader(locale: Locale, kind: NumberKind): FieldReader<number> {
 
 export function moneyReader(locale: Locale, schema: Schema<number> = amountField): FieldReader<number> {
     const { currencyCode, currencyDecimals: decimals } = locale;
-    return numberReader(locale, {
+    const rules = {
         decimals,
-        leastDecimals: decimals,
+        decimalMark: locale.agreedMark,
         affixes: currencySpellings(currencyCode),
         millions: currencyCode === "VND",
+    };
+    const single = numberReader(locale, {
+        ...rules,
+        leastDecimals: decimals,
         schema,
         show: locale.money,
         explainDecimals: (message) => withDecimalsHint(message, locale),
     });
+    function isSum(text: string): boolean {
+        if (!hasOperator(text)) return false;
+        // An operator may belong to one number, as in -5 or Peru's S/ 85.
+        const reading = readNumber(text, rules);
+        return "problem" in reading && ["notANumber", "tooLong"].includes(reading.problem);
+    }
+
+    return {
+        takesSums: true,
+        write: single.write,
+        read(typed) {
+            const text = typed.trim();
+            if (!isSum(text)) return single.read(text);
+            const sum = readSum(text, rules, locale.marks);
+            if ("count" in sum)
+                return { ...checked(schema, sum.count, locale), echo: locale.money(sum.count), isSum: true };
+            const error = locale.t(`typing.${sum.problem}`, { count: sum.limit ?? decimals });
+            return { value: null, error, choices: sum.choices, isSum: true };
+        },
+    };
 }
 
 export function readingReader(locale: Locale, unit: string): FieldReader<number> {

@@ -1,14 +1,26 @@
 import type { FieldReader } from "@splitter/locale";
-import { memo, type ReactElement, type ReactNode, use, useCallback, useId, useState } from "react";
+import {
+    memo,
+    type ReactElement,
+    type ReactNode,
+    use,
+    useCallback,
+    useId,
+    useImperativeHandle,
+    useRef,
+    useState,
+} from "react";
 import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, type TextInput, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { EnterContext } from "./enterKey";
+import { SumKeys, SumKeysToggle } from "./SumKeys";
 import { TextBox } from "./TextBox";
+import { useSumKeys } from "./useSumKeys";
 
 export interface FieldProps<Values extends FieldValues, Parsed> {
     control: Control<Values, unknown, Parsed>;
@@ -42,12 +54,15 @@ function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Value
     const [savesBeforeShown] = useState(formState.submitCount);
 
     const text: string = field.value;
-    const { value, echo, choices } = reader.read(text);
+    const { value, echo, choices, isSum, error: unreadable } = reader.read(text);
     // Half-typed text is not an error yet, and neither is a blank field until Save is pressed.
     const isFinished = (value !== null && !unfinished) || choices || (isTouched && text !== "");
     const error = isFinished || formState.submitCount > savesBeforeShown ? problem?.message : undefined;
     useAnnouncement(error && `${label}: ${error}`, formState.submitCount);
-    const help = error ?? [echo && `= ${echo}`, hint].filter(Boolean).join("\n");
+    const result = echo && `= ${echo}`;
+    // What a sum lacks is said while it is typed, so that leaving the field changes only the line's colour.
+    const lines = isSum ? [result, error ?? unreadable ?? hint] : error ? [error] : [result, hint];
+    const help = lines.filter(Boolean).join("\n");
     const { onTyped } = props;
     const type = useCallback(
         (typed: string) => {
@@ -56,14 +71,22 @@ function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Value
         },
         [onChange, onTyped]
     );
+    const input = useRef<TextInput>(null);
+    useImperativeHandle(ref, () => input.current, []);
+    const sum = useSumKeys(input, text, type);
+    const offersSum = reader.takesSums && sum.focused;
 
     return (
         <View>
             <TextBox
-                ref={ref}
+                {...(reader.takesSums && sum.inputProps)}
+                ref={input}
                 value={text}
                 onChangeText={type}
-                onBlur={onBlur}
+                onBlur={() => {
+                    sum.leave();
+                    onBlur();
+                }}
                 label={compact ? undefined : label}
                 aria-label={label}
 
@@ -72,17 +95,23 @@ function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Value
                 invalid={Boolean(error)}
                 inputMode={kind === "number" ? "decimal" : "text"}
                 multiline={kind === "paragraph"}
-                selectTextOnFocus={kind === "number" || kind === "date"}
+                selectTextOnFocus={(kind === "number" && !sum.open) || kind === "date"}
                 autoCorrect={kind === "paragraph"}
                 autoComplete="off"
                 autoFocus={props.autoFocus}
-                affix={affix}
+                affix={compact && offersSum ? undefined : affix}
                 large={props.large}
-                trailing={props.trailing}
+                trailing={
+                    <>
+                        {offersSum && <SumKeysToggle open={sum.open} onPress={sum.toggle} />}
+                        {props.trailing}
+                    </>
+                }
                 enterKeyHint={props.onNext && "next"}
                 submitBehavior={props.onNext && "submit"}
                 onSubmitEditing={props.onNext ?? (Platform.OS === "web" && kind !== "paragraph" ? onEnter : undefined)}
             />
+            {sum.open && <SumKeys onKey={sum.insert} />}
             <Text
                 nativeID={helpId}
                 role={error ? "alert" : undefined}
