@@ -51,3 +51,5 @@ export { checkReferences } from "./backup/consistency";
 export type { StorageFailure } from "./core/storageFailure";
 export * from "./round/billsToEnter";
 export * from "./round/owing";
+export * from "./bills/working";
+export * from "./directory/stays";

@@ -11,8 +11,9 @@ import {
 import { describeReadings } from "./billWords";
 import { isolateText } from "./direction";
 import { joinFacts, type Locale } from "./locale";
+import { describePart } from "./workingWords";
 
-type Fields = Required<Omit<EditableBill, "split"> & PaymentInput>;
+type Fields = Required<Omit<EditableBill, "split" | "working"> & PaymentInput>;
 type Edit = Partial<EditableBill & PaymentInput>;
 
 export interface ChangeWords {
@@ -60,7 +61,7 @@ function editLines(
         paidOn: locale.day,
         readings,
         statedUse: (use, { categoryId = step.categoryId }) => locale.quantity(use, units[categoryId]),
-        splitMethod: (method) => t(`split.${method}`),
+        splitMethod: (method, { working }) => t(`split.${working?.kind ?? method}`),
         note: (note) => `“${isolateText(note)}”`,
     };
     const lines = (Object.keys(writers) as (keyof Fields)[])
@@ -70,7 +71,22 @@ function editLines(
                 side[field] === null ? t("common.none") : writers[field](side[field] as never, side);
             return `${t(`change.fields.${field}`)} ${write(before)} → ${write(after)}`;
         });
-    return [...lines, ...splitLines(before.split ?? [], after.split ?? [], names, locale)];
+    const partIn = (side: Edit, memberId: string): string =>
+        describePart(
+            side.working,
+            memberId,
+            { unit: units[side.categoryId ?? step.categoryId] ?? "", link: "–" },
+            locale
+        ) ?? t("common.none");
+    const memberIds = new Set(
+        [before, after].flatMap(({ working }) => working?.parts.map(({ memberId }) => memberId) ?? [])
+    );
+    const workingLines = [...memberIds].flatMap((id) =>
+        partIn(before, id) === partIn(after, id)
+            ? []
+            : `${joinFacts(names[id])} ${partIn(before, id)} → ${partIn(after, id)}`
+    );
+    return [...lines, ...workingLines, ...splitLines(before.split ?? [], after.split ?? [], names, locale)];
 }
 
 function stepLines(step: ChangeStep, change: Change, locale: Locale): string[] {

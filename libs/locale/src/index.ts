@@ -10,3 +10,4 @@ export * from "./locale";
 export { type DecimalMark, type NumberReading, type NumberRules, readNumber } from "./numbers";
 export { describeFault, describeRefusal } from "./refusals";
 export * from "./translator";
+export * from "./workingWords";

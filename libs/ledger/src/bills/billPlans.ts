@@ -8,6 +8,7 @@ import { type BillInput, billInputSchema } from "./billRules";
 import type { Correction } from "./corrections";
 import { allot, splitRefusal } from "./split";
 import { shareOf } from "./standing";
+import { withWorkedSplit, workingRefusal } from "./working";
 
 /** Archived members and categories stay on the bills that have them, and join no others. */
 function archiveRefusal(terms: BillInput, edited: Bill | undefined, directory: Directory): Refusal | null {
@@ -26,8 +27,9 @@ function whenAllotted(
     directory: Directory,
     next: (wanted: EditableBill) => Outcome
 ): Outcome {
-    return whenValid(billInputSchema, input, (terms) => {
-        const refusal = splitRefusal(terms) ?? archiveRefusal(terms, edited, directory);
+    return whenValid(billInputSchema, input, (given) => {
+        const terms = withWorkedSplit(given);
+        const refusal = workingRefusal(terms) ?? splitRefusal(terms) ?? archiveRefusal(terms, edited, directory);
         const { parts: _parts, ...fields } = terms;
         return refusal ? refuse(refusal) : next({ ...fields, split: allot(terms, edited) });
     });

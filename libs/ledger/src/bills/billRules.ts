@@ -5,6 +5,7 @@ import type { Refusal } from "../core/outcome";
 import { type Bill, enteredBillSchema, type Period } from "../records";
 import { readingsRefusal } from "./readings";
 import { overpaidRefusal } from "./split";
+import { workingRefusal } from "./working";
 
 /** What the keeper decides about a bill. */
 export const billInputSchema = enteredBillSchema.extend({
@@ -15,11 +16,24 @@ export type BillInput = z.input<typeof billInputSchema>;
 export const periodRefusal = ({ periodStart, periodEnd }: Period): Refusal | null =>
     periodEnd < periodStart ? { code: "periodOrder" } : null;
 
+const membersOf = (parts: { memberId: string }[]): string =>
+    parts
+        .map(({ memberId }) => memberId)
+        .sort()
+        .join();
+
 /** What must hold for every stored bill, whether it was typed, brought back or read from a backup. */
 export function billRefusal(bill: Bill): Refusal | null {
     if (bill.shares.length === 0) return { code: "noMembers" };
     if (new Set(bill.shares.map((share) => share.memberId)).size < bill.shares.length) return { code: "memberTwice" };
     if (sumOf(bill.shares, (share) => share.shareMinor) !== bill.amountMinor) return { code: "sharesMissAmount" };
     if (bill.readings && bill.statedUse !== null) return { code: "malformed" };
-    return periodRefusal(bill) ?? readingsRefusal(bill.readings) ?? overpaidRefusal(bill, bill.shares);
+    if (bill.working && (bill.splitMethod !== "fixed" || membersOf(bill.working.parts) !== membersOf(bill.shares)))
+        return { code: "malformed" };
+    return (
+        periodRefusal(bill) ??
+        workingRefusal(bill) ??
+        readingsRefusal(bill.readings) ??
+        overpaidRefusal(bill, bill.shares)
+    );
 }

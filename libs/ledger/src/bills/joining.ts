@@ -1,9 +1,12 @@
-import type { Bill, Member } from "../records";
+import { daysLivedIn } from "../directory/stays";
+import type { Bill, Member, Period } from "../records";
 import { shareOf } from "./standing";
 
-/** Added since that bill was entered, and so not left out of it on purpose. */
+/** Not yet added or not living there at the time of that bill, and so not left out of it on purpose. */
 export const isNewcomer = (member: Member, preceding: Bill): boolean =>
-    member.createdAt > preceding.createdAt && !shareOf(preceding, member.id);
+    !shareOf(preceding, member.id) && (member.createdAt > preceding.createdAt || daysLivedIn(member, preceding) === 0);
 
-export const joinsNextBill = (member: Member, preceding: Bill): boolean =>
-    shareOf(preceding, member.id) !== undefined || isNewcomer(member, preceding);
+/** Whether a new bill for the period takes the member in, archived or not. */
+export const joinsBill = (member: Member, period: Period, preceding?: Bill): boolean =>
+    daysLivedIn(member, period) > 0 &&
+    (!preceding || shareOf(preceding, member.id) !== undefined || isNewcomer(member, preceding));

@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 import {
     billUse,
     completeMeterEntry,
-    joinsNextBill,
+    joinsBill,
     lastReadingBy,
     meterLogOf,
     newestFirst,
@@ -150,5 +150,5 @@ it("notices a due date long before its period, but not one paid in advance", () 
 
 it("takes a newcomer onto the next bill, but not someone who was left out", () => {
     const members = [ana, ben, { ...chi, createdAt: stamp.now }];
-    expect(members.map((member) => joinsNextBill(member, billOf({ between: [ana] })))).toEqual([true, false, true]);
+    expect(members.map((member) => joinsBill(member, march, billOf({ between: [ana] })))).toEqual([true, false, true]);
 });

@@ -34,6 +34,9 @@ export type Refusal =
               | "memberOnDeletedBill"
               | "categoryOnDeletedBill"
               | "idTaken"
+              | "stayOrder"
+              | "noDays"
+              | "noUse"
               | "paidSince"
               | "gone"
               | "billGone"
@@ -44,7 +47,7 @@ export type Refusal =
       }
     | StorageFailure
     | { code: "useDiffers"; use: number }
-    | { code: "tooLong"; max: number }
+    | { code: "tooLong" | "tooManyDays"; max: number }
     | { code: "outOfRange"; min: number; max: number }
     | { code: "percentTotal"; total: number }
     | { code: "fixedTotal"; leftMinor: number }

@@ -37,6 +37,8 @@ export function planHousehold(
         name,
         note: null,
         defaultWeight: 0,
+        movedIn: null,
+        movedOut: null,
         archived: false,
         createdAt: now,
     });

@@ -6,11 +6,12 @@ import { findById } from "../core/lists";
 import { accept, type Outcome, refuse, type Stamp } from "../core/outcome";
 import { type Change, type Directory, type Member, memberSchema } from "../records";
 import { isSameName, visibleName } from "./names";
+import { stayRefusal } from "./stays";
 
 export const memberInputSchema = memberSchema
     .omit({ id: true, householdId: true, archived: true, createdAt: true })
     .extend({ name: visibleName(memberSchema.shape.name) });
-export type MemberInput = z.output<typeof memberInputSchema>;
+export type MemberInput = z.input<typeof memberInputSchema>;
 
 /** Another member of the household with this name. That is allowed, but worth a notice. */
 export function namesakeOf(
@@ -33,7 +34,10 @@ export function planMember(
 ): Outcome {
     if (!findById(directory.households, householdId)) return refuse({ code: "gone" });
     const member = findById(directory.members, id) ?? { id, householdId, archived: false, createdAt: now };
-    return whenValid(memberInputSchema, input, (terms) => accept({ members: [{ ...member, ...terms }] }));
+    return whenValid(memberInputSchema, input, (terms) => {
+        const refusal = stayRefusal(terms);
+        return refusal ? refuse(refusal) : accept({ members: [{ ...member, ...terms }] });
+    });
 }
 
 export function planMemberArchiving(id: string, archived: boolean, directory: Directory): Outcome {

@@ -6,6 +6,7 @@ import { compareText } from "../core/text";
 export interface StatementLine {
     key: string;
     day: Day;
+    memberId: string;
     bill: Bill;
     /** Null on the line that charges the share. */
     payment: Payment | null;
@@ -34,10 +35,18 @@ export function statementOf(bills: readonly Bill[], memberId: string, { from, to
         const share = shareOf(bill, memberId);
         if (!share) continue;
         const { id: key, shareMinor } = share;
-        charges.push({ key, day: bill.periodEnd, bill, payment: null, amountMinor: shareMinor, balanceMinor: 0 });
+        charges.push({
+            key,
+            day: bill.periodEnd,
+            memberId,
+            bill,
+            payment: null,
+            amountMinor: shareMinor,
+            balanceMinor: 0,
+        });
         for (const payment of share.payments) {
             const { id, paidOn, amountMinor } = payment;
-            payments.push({ key: id, day: paidOn, bill, payment, amountMinor, balanceMinor: 0 });
+            payments.push({ key: id, day: paidOn, memberId, bill, payment, amountMinor, balanceMinor: 0 });
         }
     }
 

@@ -1,16 +1,8 @@
 import * as z from "zod";
 import { amountField, dayField, idField, instantField, noteField, optional, readingField } from "./fields";
+import { readingsSchema } from "./readings";
 import { allotmentSchema, shareSchema } from "./share";
-
-const readingPairSchema = z.object({ previous: readingField, current: readingField });
-export type ReadingPair = z.output<typeof readingPairSchema>;
-
-const readingsSchema = readingPairSchema.extend({
-    estimated: z.boolean(),
-    /** The last stretch of a meter that was replaced or rolled over during the period. */
-    oldMeter: optional(readingPairSchema),
-});
-export type Readings = z.output<typeof readingsSchema>;
+import { workingSchema } from "./working";
 
 /** What the keeper enters and is stored as it is. Saves, recorded edits and backups all follow a field added here. */
 export const enteredBillSchema = z.object({
@@ -23,6 +15,7 @@ export const enteredBillSchema = z.object({
     /** The use of a bill that shows no readings. */
     statedUse: optional(readingField),
     splitMethod: z.enum(["equal", "percent", "fixed"]),
+    working: optional(workingSchema),
     note: noteField,
 });
 

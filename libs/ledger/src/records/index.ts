@@ -10,3 +10,5 @@ export * from "./settings";
 export * from "./share";
 export type * from "./snapshot";
 export type * from "./time";
+export * from "./readings";
+export * from "./working";

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { LIMITS } from "../core/limits";
-import { idField, instantField, noteField, percentField, requiredText } from "./fields";
+import { dayField, idField, instantField, noteField, optional, percentField, requiredText } from "./fields";
 
 export const memberSchema = z.object({
     id: idField,
@@ -8,6 +8,9 @@ export const memberSchema = z.object({
     name: requiredText(LIMITS.memberName),
     note: noteField,
     defaultWeight: percentField,
+    /** Their first and last day in the household, both included. */
+    movedIn: optional(dayField),
+    movedOut: optional(dayField),
     archived: z.boolean(),
     createdAt: instantField,
 });

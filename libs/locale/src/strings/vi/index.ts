@@ -11,6 +11,7 @@ import refusals from "./refusals.json" with { type: "json" };
 import reports from "./reports.json" with { type: "json" };
 import settings from "./settings.json" with { type: "json" };
 import typing from "./typing.json" with { type: "json" };
+import working from "./working.json" with { type: "json" };
 
 export const vi = {
     ...backup,
@@ -26,4 +27,5 @@ export const vi = {
     ...reports,
     ...settings,
     ...typing,
+    ...working,
 };

@@ -19,4 +19,9 @@ export const MIGRATIONS: readonly Migration[] = [
         "ALTER TABLE households ADD COLUMN dismissals TEXT NOT NULL DEFAULT '[]'",
         "CREATE INDEX billsBySeries ON bills (householdId, categoryId, periodEnd)",
     ],
+    [
+        "ALTER TABLE members ADD COLUMN movedIn TEXT",
+        "ALTER TABLE members ADD COLUMN movedOut TEXT",
+        "ALTER TABLE bills ADD COLUMN working TEXT",
+    ],
 ];
