@@ -16,7 +16,7 @@ import {
     sumOf,
     billUse,
 } from "@splitter/ledger";
-import { DASH, describeReadings, describeShareStatus, joinFacts, type Locale } from "@splitter/locale";
+import { DASH, describeReadings, describeShareStatus, describeWorking, joinFacts, type Locale } from "@splitter/locale";
 import { type Markup, markup } from "./markup";
 import { figure, page, type PrintableDocument, remark, row, table } from "./page";
 
@@ -65,17 +65,22 @@ function memberTotals({ bills, members }: ReportSource, locale: Locale): Markup 
     return table(t("report.byMember"), [t("common.member"), ...headings], [rows, total]);
 }
 
-function shareRow(share: Share, { members }: ReportSource, locale: Locale): Markup {
+function shareRow(share: Share, bill: Bill, { members, categories }: ReportSource, locale: Locale): Markup {
     const name = joinFacts(
         findById(members, share.memberId)?.name,
-        share.percent !== null && locale.percent(share.percent)
+        share.percent !== null &&
+            locale.percent(
+                share.percent,
+                bill.shares.flatMap(({ percent }) => percent ?? [])
+            )
     );
     const payments = share.payments.map(({ paidOn, amountMinor, note }) =>
         joinFacts(locale.t("bill.sharePaid", { paid: locale.money(amountMinor) }), locale.day(paidOn), note)
     );
+    const working = describeWorking(bill, share.memberId, findById(categories, bill.categoryId)?.unit, locale);
     const amounts = standing(share.shareMinor, dueOnShare(share), locale);
     return row([
-        markup`<span class="typed">${name}</span>${payments.map(remark)}`,
+        markup`<span class="typed">${name}</span>${remark(working)}${payments.map(remark)}`,
         ...amounts,
         figure(describeShareStatus(share, locale)),
     ]);
@@ -98,7 +103,7 @@ function billRows(bill: Bill, source: ReportSource, locale: Locale): Markup {
     const dueMinor = dueOnBill(bill);
     const status = figure(t(`status.${statusOf(amountMinor, dueMinor)}`));
     const heading = row([title, ...standing(amountMinor, dueMinor, locale), status], "strong");
-    return markup`<tbody class="together">${heading}${bill.shares.map((share) => shareRow(share, source, locale))}</tbody>`;
+    return markup`<tbody class="together">${heading}${bill.shares.map((share) => shareRow(share, bill, source, locale))}</tbody>`;
 }
 
 export function householdReport(source: ReportSource, locale: Locale): PrintableDocument {

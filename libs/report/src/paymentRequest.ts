@@ -2,13 +2,13 @@ import { isOverdue, type OpenShare, openSharesOf, totalDue } from "@splitter/led
 import { DASH, joinFacts, type Locale } from "@splitter/locale";
 import { type Content, type Markup, markup } from "./markup";
 import { figure, remark, row, table } from "./page";
-import { billSubject, type StatementSource } from "./statementSource";
+import { billSubject, shareDetail, type StatementSource } from "./statementSource";
 
 function shareRow({ bill, share, dueMinor }: OpenShare, source: StatementSource, locale: Locale): Markup {
     const { t, money } = locale;
     const paidMinor = share.shareMinor - dueMinor;
     const detail = joinFacts(
-        t("history.shareOf", { amount: money(bill.amountMinor) }),
+        shareDetail(bill, source, locale),
         paidMinor > 0 && t("bill.sharePaid", { paid: money(paidMinor) })
     );
     const deadline = joinFacts(

@@ -3,7 +3,7 @@ import { describeBalance, joinFacts, type Locale } from "@splitter/locale";
 import type { Markup } from "./markup";
 import { figure, page, type PrintableDocument, remark, row, table } from "./page";
 import { paymentRequest } from "./paymentRequest";
-import { billSubject, type StatementSource } from "./statementSource";
+import { billSubject, shareDetail, type StatementSource } from "./statementSource";
 
 function lineRow(line: StatementLine, source: StatementSource, locale: Locale): Markup {
     const { t, money } = locale;
@@ -11,7 +11,7 @@ function lineRow(line: StatementLine, source: StatementSource, locale: Locale): 
     const subject = billSubject(bill, source, locale);
     const detail = payment
         ? joinFacts(t(isPaidAhead(line) ? "statement.paidAhead" : "statement.payment"), payment.note)
-        : t("history.shareOf", { amount: money(bill.amountMinor) });
+        : shareDetail(bill, source, locale);
     const amount = figure(money(line.amountMinor));
     const amounts = payment ? ["", amount] : [amount, ""];
     const balance = figure(describeBalance(line.balanceMinor, locale));

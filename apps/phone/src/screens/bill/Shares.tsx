@@ -1,9 +1,10 @@
-import { type Bill, dueOnShare, findById, type Share, shareStatus } from "@splitter/ledger";
-import { describeShareStatus, joinFacts } from "@splitter/locale";
+import { type Bill, dueOnShare, findById, type Share, shareStatus, splitModeOf } from "@splitter/ledger";
+import { describeShareStatus, describeWorking, joinFacts } from "@splitter/locale";
 import { payInFull } from "@splitter/state";
 import { dequal } from "dequal/lite";
 import { memo, type ReactElement, useState } from "react";
 import { View } from "react-native";
+import { RowNote } from "@/components/bills/RowNote";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { layout, Section } from "@/components/ui/layout";
@@ -22,10 +23,11 @@ interface RowProps {
     billId: string;
     share: Share;
     percent: string | null;
+    working: string | null;
     onOpen: (shareId: string) => void;
 }
 
-const ShareRow = memo(function ShareRow({ billId, share, percent, onOpen }: RowProps): ReactElement {
+const ShareRow = memo(function ShareRow({ billId, share, percent, working, onOpen }: RowProps): ReactElement {
     const locale = useLocale();
     const { t, money } = locale;
     const today = useToday();
@@ -60,6 +62,7 @@ const ShareRow = memo(function ShareRow({ billId, share, percent, onOpen }: RowP
             actions={action}
             onPress={() => onOpen(share.id)}
         >
+            <RowNote text={working} lines={3} />
             {share.payments.map((payment) => (
                 <Text key={payment.id} variant="caption" tone="muted" numberOfLines={2}>
                     {joinFacts(money(payment.amountMinor), describePayment(payment, locale))}
@@ -71,13 +74,15 @@ const ShareRow = memo(function ShareRow({ billId, share, percent, onOpen }: RowP
 }, dequal);
 
 export function Shares({ bill }: { bill: Bill }): ReactElement {
-    const { t, percent } = useLocale();
+    const locale = useLocale();
+    const { t, percent } = locale;
+    const unit = useNames().category(bill.categoryId)?.unit;
     const percents = bill.shares.flatMap((share) => share.percent ?? []);
     const [openId, setOpenId] = useState<string>();
     const open = findById(bill.shares, openId);
     const method = (
         <Text variant="detail" tone="muted" style={layout.shrink}>
-            {t(`split.${bill.splitMethod}`)}
+            {t(`split.${splitModeOf(bill)}`)}
         </Text>
     );
     return (
@@ -88,6 +93,7 @@ export function Shares({ bill }: { bill: Bill }): ReactElement {
                     billId={bill.id}
                     share={share}
                     percent={share.percent === null ? null : percent(share.percent, percents)}
+                    working={describeWorking(bill, share.memberId, unit, locale)}
                     onOpen={setOpenId}
                 />
             ))}

@@ -1,14 +1,17 @@
-import { memberInputSchema, namesakeOf } from "@splitter/ledger";
-import { percentReader, textReader } from "@splitter/locale";
+import { memberInputSchema, namesakeOf, stayRefusal } from "@splitter/ledger";
+import { dayReader, percentReader, textReader } from "@splitter/locale";
 import { saveMember, selectMember, selectMembers } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useLocale } from "@/hooks/locale";
 import { useLedger, useLedgerDispatch } from "@/hooks/store";
+import { DateField } from "@/components/form/DateField";
 import { Field } from "@/components/form/Field";
+import { FieldPair } from "@/components/form/FieldPair";
+import { Text } from "@/components/ui/Text";
 import { FormNotice } from "@/components/form/FormNotice";
 import { FormScreen } from "@/components/form/FormScreen";
-import { typed, typedOrBlank } from "@/components/form/schemaParts";
+import { ruleUnder, typed, typedOrBlank } from "@/components/form/schemaParts";
 import { useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { useSaving } from "@/components/form/useSaving";
 import { useSchemaForm } from "@/components/form/useSchemaForm";
@@ -28,11 +31,15 @@ export function MemberFormScreen({ route }: ScreenProps<"MemberForm">): ReactEle
     }, [locale]);
     const schema = useMemo(
         () =>
-            memberInputSchema.extend({
-                name: typed(readers.name, locale),
-                note: typedOrBlank(readers.note),
-                defaultWeight: typedOrBlank(readers.weight).transform((weight) => weight ?? 0),
-            }),
+            memberInputSchema
+                .extend({
+                    name: typed(readers.name, locale),
+                    note: typedOrBlank(readers.note),
+                    defaultWeight: typedOrBlank(readers.weight).transform((weight) => weight ?? 0),
+                    movedIn: typedOrBlank(dayReader(locale)),
+                    movedOut: typedOrBlank(dayReader(locale)),
+                })
+                .check(ruleUnder("movedOut", locale, stayRefusal)),
         [readers, locale]
     );
 
@@ -40,6 +47,8 @@ export function MemberFormScreen({ route }: ScreenProps<"MemberForm">): ReactEle
         name: edited?.name ?? "",
         note: edited?.note ?? "",
         defaultWeight: readers.weight.write(edited?.defaultWeight),
+        movedIn: dayReader(locale).write(edited?.movedIn),
+        movedOut: dayReader(locale).write(edited?.movedOut),
     });
     const { control } = form;
     const typedName = useWatch({ control, name: "name" });
@@ -69,6 +78,13 @@ export function MemberFormScreen({ route }: ScreenProps<"MemberForm">): ReactEle
                 hint={t("member.weightHint")}
                 reader={readers.weight}
             />
+            <FieldPair>
+                <DateField form={form} name="movedIn" label={t("member.movedIn")} />
+                <DateField form={form} name="movedOut" label={t("member.movedOut")} />
+            </FieldPair>
+            <Text variant="caption" tone="muted">
+                {t("member.stayHint")}
+            </Text>
         </FormScreen>
     );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Member } from "@splitter/ledger";
-import { joinFacts } from "@splitter/locale";
+import { hasLeft, type Member } from "@splitter/ledger";
+import { describeStay, joinFacts } from "@splitter/locale";
 import { archiveMember, selectMembersOf, selectOpenBalances } from "@splitter/state";
 import { type ReactElement, useState } from "react";
 import { AddButton } from "@/components/ui/AddButton";
@@ -9,6 +9,8 @@ import { ScrollPage } from "@/components/ui/layout";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
+import { useToday } from "@/hooks/today";
+import { useWrite } from "@/hooks/useWrite";
 import { useLedger } from "@/hooks/store";
 import { MemberBadge } from "@/components/bills/Badges";
 import { RowNote } from "@/components/bills/RowNote";
@@ -32,7 +34,10 @@ function useMemberMenu(): (member: Member) => Promise<void> {
 }
 
 export function MembersTab({ householdId }: { householdId: string }): ReactElement {
-    const { t, money, percent } = useLocale();
+    const locale = useLocale();
+    const { t, money, percent } = locale;
+    const today = useToday();
+    const { run } = useWrite();
     const navigation = useNavigation();
     const openMenu = useMemberMenu();
     const members = useLedger((state) => selectMembersOf(state, householdId));
@@ -49,6 +54,13 @@ export function MembersTab({ householdId }: { householdId: string }): ReactEleme
                         label={t("transfer.settle")}
                         fullLabel={t("transfer.settleFor", { name })}
                         onPress={() => setSettling(member)}
+                    />
+                )}
+                {dueMinor === 0 && !member.archived && hasLeft(member, today) && (
+                    <Button
+                        label={t("common.archive")}
+                        fullLabel={t("working.archiveLeaver", { name })}
+                        onPress={() => run(archiveMember(id, true))}
                     />
                 )}
                 <IconAction
@@ -70,6 +82,7 @@ export function MembersTab({ householdId }: { householdId: string }): ReactEleme
                 actions={actions}
                 onPress={() => navigation.navigate("Statement", { memberId: id })}
             >
+                <RowNote text={describeStay(member, locale)} lines={2} />
                 <RowNote text={member.note} />
                 <Text variant="label" tone={dueMinor > 0 ? "plain" : "paid"}>
                     {dueMinor > 0 ? t("member.owes", { amount: money(dueMinor) }) : t("member.settled")}

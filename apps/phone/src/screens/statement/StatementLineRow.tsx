@@ -1,5 +1,5 @@
 import { isPaidAhead, type StatementLine } from "@splitter/ledger";
-import { describeBalance, joinFacts } from "@splitter/locale";
+import { describeBalance, describeWorking, joinFacts } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { Row } from "@/components/ui/Row";
 import { useLocale } from "@/hooks/locale";
@@ -33,7 +33,11 @@ export function StatementLineRow({ line }: { line: StatementLine }): ReactElemen
             status={balanceMinor < 0 ? balance : t("statement.balanceOf", { amount: balance })}
             onPress={() => openBill(bill.id)}
         >
-            <RowNote text={payment?.note} />
+            {payment ? (
+                <RowNote text={payment.note} />
+            ) : (
+                <RowNote lines={3} text={describeWorking(bill, line.memberId, category?.unit, locale)} />
+            )}
         </Row>
     );
 }
