@@ -114,9 +114,10 @@ test("the form shows four shares at once, continues a quarter, and keeps its tex
         snapshotOf([quarter], { members: [ana, ben, chi, { ...ana, id: idOf(14), name: "Dee" }] })
     );
     await expect(keeper.field("Amount")).toBeFocused();
-    await page.keyboard.type("100\n");
+    await keeper.enter({ Amount: "100" });
+    await page.keyboard.press("Enter");
     await expect(keeper.field("Current reading")).toBeFocused();
-    await page.keyboard.type("45");
+    await keeper.enter({ "Current reading": "45" });
     await expect(keeper.field("Consumption")).toHaveValue("25");
     await keeper.tap("Continue: 1 Jan – 31 Mar 2025");
     await expect(keeper.control("Dee $25.00", "checkbox")).toBeInViewport({ ratio: 1 });

@@ -7,7 +7,7 @@ test("a real reading below an estimate stays as typed, and the estimate is corre
     const estimate = billIn("2025-02", { readings: readingsOf(600, 700, { estimated: true }) });
     await keeper.startAt(`/households/${flat.id}/bill-form`, snapshotOf([estimate]));
     for (const text of ["7", ""]) await keeper.enter({ "Current reading": text });
-    await keeper.field("Consumption").pressSequentially("40");
+    for (const text of ["4", "40"]) await keeper.enter({ Consumption: text });
     await expect(keeper.field("Current reading")).toHaveValue("740");
     await keeper.enter({ Amount: "40", "Current reading": "690", Consumption: "40" });
     await expect(keeper.field("Previous reading")).toHaveValue("650");

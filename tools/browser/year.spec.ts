@@ -58,7 +58,7 @@ test.describe("a Vietnamese flat", () => {
     });
 });
 
-test("a US house keeps a year in which someone moves out mid-month and pays up later", async ({ keeper, page }) => {
+test("a US house keeps a year in which someone is taken off the bills and pays up later", async ({ keeper, page }) => {
     await page.goto("/");
     await keeper.createHousehold("Elm Street", ["Ana", "Ben", "Chi"]);
     await startInApril2024(keeper, "$90", "0", "500");

@@ -2,7 +2,8 @@ import { billInputSchema } from "@splitter/ledger";
 import { ana, ben, flat, snapshotOf } from "@splitter/ledger/testing";
 import { createLocale, translator } from "@splitter/locale";
 import { billFormSchema } from "@/screens/billForm/schema";
-import { initialValues, readersFor } from "@/screens/billForm/values";
+import { initialValues } from "@/screens/billForm/initialValues";
+import { readersFor } from "@/screens/billForm/values";
 
 const locale = createLocale("en", { currencyCode: "USD", currencyDecimals: 2 }, translator.getFixedT("en"));
 const readers = readersFor(locale, "kWh");
@@ -22,11 +23,12 @@ test("the typed texts become the ledger's input", () => {
         previous: "0",
         current: "30,5",
         splitMethod: "percent",
-        split: [row(ana, { percent: "100" }), row(ben)],
+        split: [row(ana, { percent: "100" }), row(ben, { percent: "0" })],
         note: " cash ",
     });
     expect(data).toEqual({
         statedUse: null,
+        working: null,
         categoryId: categories[0].id,
         amountMinor: 9050,
         periodStart: "2025-02-01",

@@ -26,6 +26,8 @@ export interface FieldProps<Values extends FieldValues, Parsed> {
     control: Control<Values, unknown, Parsed>;
     name: FieldPathByValue<Values, string>;
     label: string;
+    /** For screen readers, where the label alone does not say whose it is. */
+    fullLabel?: string;
     reader: FieldReader<unknown>;
     kind?: "text" | "paragraph" | "number" | "date";
     /** The currency or unit. */
@@ -88,7 +90,7 @@ function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Value
                     onBlur();
                 }}
                 label={compact ? undefined : label}
-                aria-label={label}
+                aria-label={props.fullLabel ?? label}
 
                 aria-describedby={helpId}
                 accessibilityHint={help}

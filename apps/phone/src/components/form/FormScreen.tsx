@@ -10,8 +10,8 @@ import { EnterContext } from "./enterKey";
 import { SaveFailure } from "./SaveFailure";
 import type { Saving } from "./useSaving";
 
-/** Leaves room for the line under a field. */
-const ABOVE_KEYBOARD = 48;
+/** Leaves room for the line and the operator keys under a field. */
+const ABOVE_KEYBOARD = 128;
 
 export function FormPage({ children }: PropsWithChildren): ReactElement {
     return (

@@ -8,7 +8,7 @@ const rowIn = (rows: unknown, memberId: string): unknown =>
 
 /** What the form should hold once the record beneath it has changed: what was typed, and else the new values. */
 export function followStored<Value>(shown: Value, was: Value, now: Value): Value {
-    if (dequal(shown, was)) return now;
+    if (was === undefined || shown === undefined || dequal(shown, was)) return now;
     if (dequal(was, now) || !isNested(shown) || !isNested(was) || !isNested(now)) return shown;
     if (!Array.isArray(now)) {
         return Object.fromEntries(

@@ -15,7 +15,8 @@ import { CategoryChips } from "./CategoryChips";
 import { Notices } from "./Notices";
 import { PeriodSection } from "./PeriodSection";
 import { ReadingsSection } from "./ReadingsSection";
-import { SplitEditor } from "./SplitEditor";
+import { ArchivedResidents } from "./split/ArchivedResidents";
+import { SplitEditor } from "./split/SplitEditor";
 import { useBillForm } from "./useBillForm";
 import { useCorrectionQuestion } from "./useCorrectionQuestion";
 import type { BillSetting } from "./values";
@@ -78,6 +79,7 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
             <Notices billForm={billForm} about="readings" />
             <PeriodSection billForm={billForm} offersToContinue={!edited && !setting.preceding} />
             <Notices billForm={billForm} about="period" />
+            <ArchivedResidents billForm={billForm} setting={setting} />
             {form.getValues("split").length > 1 && <SplitEditor billForm={billForm} setting={setting} />}
             <Field control={form.control} name="note" kind="paragraph" label={t("common.note")} reader={readers.note} />
         </FormScreen>

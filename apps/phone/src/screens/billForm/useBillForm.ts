@@ -10,14 +10,17 @@ import {
 } from "@splitter/ledger";
 import { type Locale, readDate } from "@splitter/locale";
 import { dequal } from "dequal/lite";
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { type SchemaForm, useSchemaForm } from "@/components/form/useSchemaForm";
 import { useLocale } from "@/hooks/locale";
 import { useToday } from "@/hooks/today";
+import { followStored } from "@/components/form/followStored";
+import { initialValues } from "./initialValues";
 import { hasTypedReadings, withPrefill } from "./meterEntry";
 import { billFormSchema } from "./schema";
-import { type BillSetting, type BillValues, initialValues, NO_READINGS, type Readers, readersFor } from "./values";
+import { initialSplit } from "./split/initialSplit";
+import { type BillSetting, type BillValues, NO_READINGS, type Readers, readersFor } from "./values";
 
 export interface BillForm {
     form: SchemaForm<BillValues, BillInput>;
@@ -80,6 +83,29 @@ export function useBillForm(setting: BillSetting): BillForm {
     useEffect(() => {
         if (periodEnd && takesPrefill) change(withPrefill(getValues(), lastReadingBy(others, periodEnd), readers));
     }, [periodEnd, takesPrefill, others, readers, change, getValues]);
+
+    // Who takes part, for how many days and from which readings all follow the period, where nothing was typed.
+    const periodStart = readers.day.read(dateTexts[1]).value;
+    const offeredSplit = useRef({
+        splitMethod: defaultValues.splitMethod,
+        byPercent: defaultValues.byPercent,
+        split: defaultValues.split,
+    });
+    useEffect(() => {
+        if (!periodStart || !periodEnd || periodEnd < periodStart) return;
+        const was = offeredSplit.current;
+        const now = initialSplit(setting, { periodStart, periodEnd }, others, readers);
+        if (dequal(was, now)) return;
+        offeredSplit.current = now;
+        const { split, ...mode } = followStored(getValues(), was, now);
+        change({
+            ...mode,
+            split: split.map((row) => ({
+                ...row,
+                meter: { ...row.meter, ...withPrefill(row.meter, row.meter.offered.previous, readers) },
+            })),
+        });
+    }, [setting, periodStart, periodEnd, others, readers, change, getValues]);
 
     return useMemo(() => {
         function chooseCategory(id: string): void {

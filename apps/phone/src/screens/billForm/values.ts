@@ -2,16 +2,11 @@ import {
     type Bill,
     type Category,
     billUse,
-    isNewcomer,
-    joinsNextBill,
     type MeterFigures,
     type Metering,
-    cycleOn,
     type Day,
     type DuePeriod,
-    findById,
     type Household,
-    lastReadingBy,
     type Member,
     noteField,
     periodRefusal,
@@ -21,9 +16,8 @@ import {
     seriesOf,
     setsRhythm,
     shareField,
-    shareOf,
-    type SplitMethod,
-    periodAfter,
+    type SplitMode,
+    daysField,
 } from "@splitter/ledger";
 import {
     dayReader,
@@ -33,8 +27,8 @@ import {
     percentReader,
     readingReader,
     textReader,
+    wholeNumberReader,
 } from "@splitter/locale";
-import type { SplitDraft } from "@splitter/state";
 
 export interface MeterValues {
     metered: boolean;
@@ -63,15 +57,30 @@ export const NO_READINGS: MeterValues = {
     offered: { previous: null, current: null },
 };
 
+export interface SplitRowValues {
+    memberId: string;
+    included: boolean;
+    percent: string;
+    fixed: string;
+    days: string;
+    meter: MeterValues;
+}
+
+export interface SplitValues {
+    splitMethod: SplitMode;
+    /** Whether a split by days also goes by the percentages. */
+    byPercent: boolean;
+    split: SplitRowValues[];
+}
+
 /** What is typed into the bill form. */
-export interface BillValues extends MeterValues {
+export interface BillValues extends MeterValues, SplitValues {
     categoryId: string;
     amount: string;
     periodStart: string;
     periodEnd: string;
     dueDate: string;
-    splitMethod: SplitMethod;
-    split: { memberId: string; included: boolean; percent: string; fixed: string }[];
+
     note: string;
 }
 
@@ -82,6 +91,7 @@ export interface Readers {
     /** A percentage that may be over 100, for the running total and for scaling. */
     weight: FieldReader<number>;
     reading: FieldReader<number>;
+    days: FieldReader<number>;
     day: FieldReader<Day>;
     note: FieldReader<string>;
 }
@@ -93,6 +103,7 @@ export function readersFor(locale: Locale, unit: string, near?: Day): Readers {
         percent: percentReader(locale),
         weight: percentReader(locale, shareField),
         reading: readingReader(locale, unit),
+        days: wholeNumberReader(locale, daysField),
         day: dayReader(locale, near),
         note: textReader(locale, noteField),
     };
@@ -120,31 +131,11 @@ export function periodTexts(
     return { periodStart: day.write(periodStart), periodEnd: day.write(periodEnd), dueDate: day.write(dueDate) };
 }
 
-/** An edited bill keeps its own order and its archived members. Anyone else comes after them, in list order. */
-function initialSplit(
-    { members, edited, preceding }: BillSetting,
-    sameAmountAs: Bill | undefined,
-    readers: Readers
-): BillValues["split"] {
-    const model = edited ?? preceding;
-    const kept = edited?.shares.flatMap(({ memberId }) => findById(members, memberId) ?? []) ?? [];
-    return [...kept, ...members.filter((member) => !member.archived && !kept.includes(member))].map((member) => {
-        const share = model && shareOf(model, member.id);
-        const fixedMinor = sameAmountAs?.splitMethod === "fixed" ? (share?.fixedMinor ?? share?.shareMinor) : null;
-        return {
-            memberId: member.id,
-            included: edited ? share !== undefined : !preceding || joinsNextBill(member, preceding),
-            // A newcomer with no weight must be given one, or would join for nothing.
-            percent:
-                preceding && isNewcomer(member, preceding) && member.defaultWeight === 0
-                    ? ""
-                    : readers.percent.write(share?.percent ?? member.defaultWeight),
-            fixed: readers.share.write(fixedMinor),
-        };
-    });
-}
-
-function initialMeter(edited: Bill | undefined, prefill: number | null, { reading: { write } }: Readers): MeterValues {
+export function initialMeter(
+    edited: Metering | undefined,
+    prefill: number | null,
+    { reading: { write } }: Readers
+): MeterValues {
     const readings = edited?.readings;
     const use = edited ? billUse(edited) : null;
     const offered = { previous: readings?.previous ?? prefill, current: readings?.current ?? null };
@@ -162,31 +153,6 @@ function initialMeter(edited: Bill | undefined, prefill: number | null, { readin
     };
 }
 
-export function initialValues(setting: BillSetting, today: Day, readers: Readers): BillValues {
-    const { household, categories, bills, edited, preceding } = setting;
-    const model = edited ?? preceding;
-    const category = findById(categories, model?.categoryId ?? setting.categoryId) ?? categories[0]!;
-    const series = seriesOf(bills, category.id);
-    const earlier = preceding ? series.slice(series.indexOf(preceding) + 1).filter(setsRhythm) : [];
-    const next = preceding && periodAfter([preceding, ...earlier], setting.skipThrough);
-    // A flat fee repeats.
-    const sameAmountAs = edited ?? (preceding?.amountMinor === earlier[0]?.amountMinor ? preceding : undefined);
-    const split = initialSplit(setting, sameAmountAs, readers);
-    const period = edited ?? next ?? { ...cycleOn(household, today), dueDate: null };
-    const meter = initialMeter(edited, edited ? null : lastReadingBy(series, period.periodEnd), readers);
-    return {
-        categoryId: category.id,
-        amount: readers.money.write(sameAmountAs?.amountMinor),
-        ...periodTexts(period, readers),
-        ...meter,
-        metered: meter.metered || (!edited && category.unit !== ""),
-        // A household of one has no split editor.
-        splitMethod: (split.length > 1 && model?.splitMethod) || "equal",
-        split: split.length > 1 ? split : split.map((row) => ({ ...row, included: true })),
-        note: edited?.note ?? "",
-    };
-}
-
 /** Null until both dates can be read and are in order. */
 export function periodOf(values: BillValues, { day }: Readers): DuePeriod | null {
     const [periodStart, periodEnd] = [day.read(values.periodStart).value, day.read(values.periodEnd).value];
@@ -199,7 +165,7 @@ export function pairOf(previousText: string, currentText: string, { reading }: R
 }
 
 /** As far as it is complete and in order. */
-export function meteringOf(values: BillValues, readers: Readers): Metering {
+export function meteringOf(values: MeterValues, readers: Readers): Metering {
     const pair = pairOf(values.previous, values.current, readers);
     const oldMeter = values.replaced ? pairOf(values.oldPrevious, values.oldCurrent, readers) : null;
     const readings = pair && (oldMeter || !values.replaced) ? { ...pair, estimated: values.estimated, oldMeter } : null;
@@ -209,16 +175,14 @@ export function meteringOf(values: BillValues, readers: Readers): Metering {
     };
 }
 
-/** Null while a part cannot be read, as it must not count as 0. */
-export function splitOf(
-    { amount, splitMethod, split }: Pick<BillValues, "amount" | "splitMethod" | "split">,
-    readers: Readers
-): SplitDraft | null {
-    const parts: SplitDraft["parts"] = [];
-    for (const { memberId, percent, fixed } of split.filter(({ included }) => included)) {
-        const { value, error } = splitMethod === "percent" ? readers.weight.read(percent) : readers.share.read(fixed);
-        if (error && splitMethod !== "equal") return null;
-        parts.push({ memberId, weight: splitMethod === "equal" ? 1 : (value ?? 0) });
-    }
-    return { amountMinor: readers.money.read(amount).value, splitMethod, parts };
+/** Those of its series before the preceding bill, without one-off fees. */
+export function billsBefore({ bills, preceding }: BillSetting): Bill[] {
+    const series = preceding ? seriesOf(bills, preceding.categoryId) : [];
+    return series.slice(series.findIndex(({ id }) => id === preceding?.id) + 1).filter(setsRhythm);
+}
+
+/** The bill whose amount the form starts with: the edited one, or a flat fee that repeats. */
+export function sameAmountAs(setting: BillSetting): Bill | undefined {
+    const { edited, preceding } = setting;
+    return edited ?? (preceding?.amountMinor === billsBefore(setting)[0]?.amountMinor ? preceding : undefined);
 }

@@ -1,0 +1,80 @@
+import { METER_FIELDS, noticesFor, openingReading, type Period, subMeterSeries } from "@splitter/ledger";
+import { describeNotice } from "@splitter/locale";
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { Field } from "@/components/form/Field";
+import { FormNotice } from "@/components/form/FormNotice";
+import { layout } from "@/components/ui/layout";
+import { useLocale } from "@/hooks/locale";
+import { afterTyping, type TypedField } from "../meterEntry";
+import type { BillForm } from "../useBillForm";
+import { meteringOf } from "../values";
+import { billsAround } from "./initialSplit";
+
+interface Props {
+    billForm: BillForm;
+    index: number;
+    name: string;
+    period: Period | null;
+}
+
+export function SubMeterFields({
+    billForm: { form, readers, others, unit },
+    index,
+    name,
+    period,
+}: Props): ReactElement {
+    const locale = useLocale();
+    const { t } = locale;
+    const { memberId, meter } = useWatch({ control: form.control, name: `split.${index}` });
+    function follow(field: TypedField): void {
+        const typed = form.getValues(`split.${index}.meter`);
+        form.setValue(
+            `split.${index}.meter`,
+            { ...typed, ...afterTyping(typed, field, readers) },
+            { shouldDirty: true }
+        );
+    }
+    function cautions(): string[] {
+        if (!period) return [];
+        const metering = meteringOf(meter, readers);
+        const series = subMeterSeries(billsAround(others, period), memberId);
+        const texts = noticesFor({ ...period, ...metering, dueDate: null, amountMinor: null }, series)
+            .filter(({ code }) => code === "readingJump" || code === "highUse")
+            .map((notice) => describeNotice(notice, unit, locale));
+        const next = series.find((bill) => bill.periodEnd > period.periodEnd)?.readings;
+        const isOutOfStep = next && metering.readings && openingReading(next) !== metering.readings.current;
+        return isOutOfStep
+            ? [...texts, t("working.nextStartsAt", { reading: locale.quantity(openingReading(next)) })]
+            : texts;
+    }
+    return (
+        <>
+            <View style={styles.fields}>
+                {METER_FIELDS.map((field) => (
+                    <View key={field} style={layout.fill}>
+                        <Field
+                            control={form.control}
+                            name={`split.${index}.meter.${field}`}
+                            kind="number"
+                            label={t(`working.${field}`)}
+                            fullLabel={t("working.fieldFor", {
+                                label: t(field === "use" ? "readings.consumption" : `readings.${field}`),
+                                name,
+                            })}
+                            reader={readers.reading}
+                            unfinished={field === "current" && meter.current.length < meter.previous.length}
+                            onTyped={() => follow(field)}
+                        />
+                    </View>
+                ))}
+            </View>
+            {cautions().map((text) => (
+                <FormNotice key={text} text={text} />
+            ))}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({ fields: { flexDirection: "row", gap: 8 } });
