@@ -59,7 +59,12 @@ test("the next bill keeps its days and takes in a newcomer, and any weights scal
     await keeper.startAt(`/bills/${bill.id}`, snapshotOf([bill], { members: [ana, ben, chi, dee] }));
     await keeper.tap("Add next bill");
     await keeper.enter({ Amount: "480" });
-    await expect(page.getByRole("checkbox")).toContainText(["$160.00", "$160.00", "ChiNot included", "Dee$160.00"]);
+    await expect(page.getByRole("checkbox")).toContainText([
+        "$160.00",
+        "$160.00",
+        "ChiNot included",
+        "DeeNew since the last bill$160.00",
+    ]);
     await keeper.tap(/^Chi/, "checkbox");
     await keeper.tap("Percentage", "radio");
     await keeper.enter({

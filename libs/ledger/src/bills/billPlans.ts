@@ -1,3 +1,4 @@
+import { dequal } from "dequal/lite";
 import { differenceOf, onBill, recordChange } from "../changes/record";
 import { whenValid } from "../records/fields";
 import { findById } from "../core/lists";
@@ -6,7 +7,8 @@ import type { Bill, ChangeStep, EditableBill, Directory, Instant } from "../reco
 import { editablePartOf, planStoring, withEdits } from "./editing";
 import { type BillInput, billInputSchema } from "./billRules";
 import type { Correction } from "./corrections";
-import { allot, splitRefusal } from "./split";
+import { billUse, type Metering } from "./readings";
+import { allot, partsOf, splitRefusal } from "./split";
 import { shareOf } from "./standing";
 import { withWorkedSplit, workingRefusal } from "./working";
 
@@ -21,6 +23,12 @@ function archiveRefusal(terms: BillInput, edited: Bill | undefined, directory: D
         : null;
 }
 
+const splitBasis = (bill: Metering & Pick<Bill, "amountMinor" | "working">): unknown => [
+    bill.amountMinor,
+    billUse(bill),
+    bill.working?.parts,
+];
+
 function whenAllotted(
     input: BillInput,
     edited: Bill | undefined,
@@ -28,7 +36,11 @@ function whenAllotted(
     next: (wanted: EditableBill) => Outcome
 ): Outcome {
     return whenValid(billInputSchema, input, (given) => {
-        const terms = withWorkedSplit(given);
+        // A correction may have changed the main reading since the split, and a new note must move no money.
+        const isSame = edited?.working && dequal(splitBasis(edited), splitBasis(given));
+        const terms = isSame
+            ? { ...given, working: edited.working, splitMethod: edited.splitMethod, parts: partsOf(edited) }
+            : withWorkedSplit(given);
         const refusal = workingRefusal(terms) ?? splitRefusal(terms) ?? archiveRefusal(terms, edited, directory);
         const { parts: _parts, ...fields } = terms;
         return refusal ? refuse(refusal) : next({ ...fields, split: allot(terms, edited) });

@@ -95,6 +95,18 @@ it("splits an edited amount again, and keeps the working through a backup and a 
     expect(planUndo(snapshot.changes[0], snapshot.changes, snapshot.bills, house, stamp).writes.bills).toEqual([bill]);
 });
 
+it("moves no cent for a note, even after the main reading was corrected", () => {
+    const bill = { ...split(1000, byRooms([30, 10]), main(50)), ...main(80) };
+    const { bills } = planBillEdit(
+        bill,
+        { terms: inputOf(bill, { note: "n" }), seenUpdatedAt: bill.updatedAt },
+        [],
+        house,
+        stamp
+    ).writes;
+    expect(amountsOf(bills[0])).toEqual([700, 300]);
+});
+
 describe("any working", () => {
     const amount = fc.integer({ min: 1, max: 100_000_000 });
     const figures = fc.array(fc.integer({ min: 1, max: 92 }), { minLength: 1, maxLength: 5 });

@@ -1,6 +1,7 @@
 import { joinsBill, shareOf } from "@splitter/ledger";
 import { archiveMember } from "@splitter/state";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
+import { useWatch } from "react-hook-form";
 import { FormNotice } from "@/components/form/FormNotice";
 import { Button } from "@/components/ui/Button";
 import { useLocale } from "@/hooks/locale";
@@ -19,6 +20,20 @@ export function ArchivedResidents({
     const { t } = useLocale();
     const { run } = useWrite();
     const period = periodOf(useValues(billForm, ["periodStart", "periodEnd"]), billForm.readers);
+    // An edited bill takes in nobody by itself.
+    const { form } = billForm;
+    const returning = useRef<string | null>(null);
+    const rows = useWatch({ control: form.control, name: "split", disabled: !edited });
+    useEffect(() => {
+        const index = rows.findIndex(({ memberId }) => memberId === returning.current);
+        if (index < 0) return;
+        returning.current = null;
+        form.setValue(`split.${index}.included`, true, { shouldDirty: true });
+    }, [form, rows]);
+    function unarchive(id: string): Promise<void> {
+        returning.current = id;
+        return run(archiveMember(id, false));
+    }
     return members
         .filter((member) => period && member.archived && member.movedOut && joinsBill(member, period, preceding))
         .filter(({ id }) => !edited || !shareOf(edited, id))
@@ -26,9 +41,7 @@ export function ArchivedResidents({
             <FormNotice
                 key={id}
                 text={t("working.archivedLived", { name })}
-                action={
-                    <Button label={t("working.unarchive", { name })} onPress={() => run(archiveMember(id, false))} />
-                }
+                action={<Button label={t("working.unarchive", { name })} onPress={() => unarchive(id)} />}
             />
         ));
 }

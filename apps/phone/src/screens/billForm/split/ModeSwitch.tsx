@@ -22,7 +22,10 @@ export const ModeSwitch = memo(function ModeSwitch({
     if (!unfolded && WORKINGS.includes(mode)) setUnfolded(true);
     // Days are weighed by percentages where the bill was otherwise split that way.
     const choose = (splitMethod: SplitMode): void =>
-        change({ splitMethod, ...(splitMethod !== "days" && { byPercent: splitMethod === "percent" }) });
+        change({
+            splitMethod,
+            ...((splitMethod === "equal" || splitMethod === "percent") && { byPercent: splitMethod === "percent" }),
+        });
     const segments = (label: string, modes: SplitMode[]): ReactElement => (
         <Segments
             label={label}

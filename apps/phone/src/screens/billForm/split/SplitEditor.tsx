@@ -94,6 +94,12 @@ export function SplitEditor({ billForm, setting }: { billForm: BillForm; setting
                     onChange={(checked) => change({ byPercent: checked })}
                 />
             )}
+            {splitMethod === "fixed" &&
+                !edited &&
+                period &&
+                members.some((member) => daysLivedIn(member, period) % dayCount(period) > 0) && (
+                    <Notice kind="caution" text={t("working.fixedIgnoresDays")} />
+                )}
             <SplitSummary billForm={billForm} {...live} />
             {overpaid && <Notice kind="error" text={names.refusal(overpaid)} />}
         </View>

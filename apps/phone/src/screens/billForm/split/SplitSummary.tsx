@@ -1,4 +1,4 @@
-import { billUse, roomsUse, scaleToWhole } from "@splitter/ledger";
+import { billUse, roomsUse, scaleToWhole, sumOf } from "@splitter/ledger";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -30,6 +30,8 @@ export function SplitSummary({
         if (values.splitMethod === "percent" && refusal?.code !== "noMembers")
             return t("split.total", { total: percent(preview.totalWeight) });
         if (refusal) return names.refusal(refusal);
+        if (working?.kind === "days" && values.byPercent)
+            return t("split.total", { total: percent(sumOf(working.parts, (part) => part.percent ?? 0)) });
         if (working?.kind !== "subMeters")
             return values.splitMethod === "fixed" && preview.shares.length > 0 ? t("split.assigned") : "";
         if (mainUse === null) return t("working.noMainMeter");

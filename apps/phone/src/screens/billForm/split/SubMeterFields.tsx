@@ -1,4 +1,12 @@
-import { METER_FIELDS, noticesFor, openingReading, type Period, subMeterSeries } from "@splitter/ledger";
+import {
+    type Bill,
+    billUse,
+    METER_FIELDS,
+    noticesFor,
+    openingReading,
+    type Period,
+    subMeterSeries,
+} from "@splitter/ledger";
 import { describeNotice } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
@@ -10,7 +18,12 @@ import { useLocale } from "@/hooks/locale";
 import { afterTyping, type TypedField } from "../meterEntry";
 import type { BillForm } from "../useBillForm";
 import { meteringOf } from "../values";
-import { billsAround } from "./initialSplit";
+
+/** The next bill, and enough of the earlier ones to know a sub-meter's usual use. */
+function billsAround(series: readonly Bill[], { periodEnd }: Period): Bill[] {
+    const later = series.findLastIndex((bill) => bill.periodEnd > periodEnd);
+    return series.slice(Math.max(0, later), later + 13);
+}
 
 interface Props {
     billForm: BillForm;
@@ -43,6 +56,9 @@ export function SubMeterFields({
         const texts = noticesFor({ ...period, ...metering, dueDate: null, amountMinor: null }, series)
             .filter(({ code }) => code === "readingJump" || code === "highUse")
             .map((notice) => describeNotice(notice, unit, locale));
+        const last = series.find((bill) => bill.periodEnd <= period.periodEnd);
+        if (last && billUse(last) !== null && METER_FIELDS.every((field) => !meter[field]))
+            texts.push(t("working.blankRoom", { name }));
         const next = series.find((bill) => bill.periodEnd > period.periodEnd)?.readings;
         const isOutOfStep = next && metering.readings && openingReading(next) !== metering.readings.current;
         return isOutOfStep

@@ -8,6 +8,7 @@ import {
     lastReadingBy,
     type Member,
     type Period,
+    setsRhythm,
     shareOf,
     type SplitMode,
     splitModeOf,
@@ -22,14 +23,6 @@ import {
     type SplitRowValues,
     type SplitValues,
 } from "../values";
-
-/** Enough to find a sub-meter's last reading, and its usual use. */
-export const RECENT_BILLS = 13;
-
-export const billsAround = (series: readonly Bill[], { periodEnd }: Period): Bill[] => {
-    const later = series.findLastIndex((bill) => bill.periodEnd > periodEnd);
-    return series.slice(Math.max(0, later), later + RECENT_BILLS);
-};
 
 /** An edited bill keeps the days that were taken off or added by hand, whatever its period becomes. */
 function daysFor(member: Member, period: Period, edited: Bill | undefined, storedDays: number | undefined): number {
@@ -46,8 +39,9 @@ export function initialSplit(
 ): SplitValues {
     const { members, edited, preceding } = setting;
     const model = edited ?? preceding;
-    const keepsAmounts = sameAmountAs(setting)?.splitMethod === "fixed";
-    const nearby = billsAround(series, period).filter(({ id }) => id !== edited?.id);
+    const keepsAmounts = sameAmountAs(setting)?.splitMethod === "fixed" && (edited || !preceding?.working);
+    // From the last bill alone: an older reading would count use that has already been split another way.
+    const last = series.filter((bill) => bill.id !== edited?.id && bill.periodEnd <= period.periodEnd).find(setsRhythm);
     // An edited bill keeps its own order and its archived members. Anyone else comes after them, in list order.
     const kept = edited?.shares.flatMap(({ memberId }) => findById(members, memberId) ?? []) ?? [];
     const listed = [...kept, ...members.filter((member) => !member.archived && !kept.includes(member))];
@@ -61,7 +55,9 @@ export function initialSplit(
         const subMeter = edited && part && "readings" in part ? part : undefined;
         // A newcomer with no weight must be given one, or would join for nothing.
         const needsWeight = preceding && isNewcomer(member, preceding) && member.defaultWeight === 0;
-        const lastReading = subMeter ? null : lastReadingBy(subMeterSeries(nearby, member.id), period.periodEnd);
+        const lastReading = subMeter
+            ? null
+            : lastReadingBy(subMeterSeries(last ? [last] : [], member.id), period.periodEnd);
         return {
             memberId: member.id,
             included: isIncluded(member),
