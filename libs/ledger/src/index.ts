@@ -50,6 +50,12 @@ export * from "./records";
 export { checkReferences } from "./backup/consistency";
 export type { StorageFailure } from "./core/storageFailure";
 export * from "./round/billsToEnter";
-export * from "./round/owing";
+export * from "./round/dueSoon";
 export * from "./bills/working";
 export * from "./directory/stays";
+export * from "./payments/credit";
+export * from "./payments/debts";
+export * from "./payments/parts";
+export * from "./payments/reconcile";
+
+export * from "./payments/habits";

@@ -1,5 +1,8 @@
 import { billRefusal } from "../bills/billRules";
-import { idsWithin, returningIds } from "../changes/log";
+import { billIdOf, idsWithin, returningIds } from "../changes/log";
+import { findById } from "../core/lists";
+import { countCredit, creditWith } from "../payments/credit";
+import { evenedSetOffs } from "../payments/setOffs";
 import type { Refusal } from "../core/outcome";
 import type { Snapshot } from "../records";
 import { REFERENCES, TABLE_NAMES, type TableName, type Tables } from "../records/tables";
@@ -30,9 +33,32 @@ function checkRow(table: TableName, index: number, refusal: Refusal | null): voi
 export function checkBills({ bills, members }: Snapshot): void {
     const homes = new Map(members.map((member) => [member.id, member.householdId]));
     bills.forEach((bill, index) => {
-        const foreign = bill.shares.some((share) => homes.get(share.memberId) !== bill.householdId);
+        const foreign =
+            (bill.payerId && homes.get(bill.payerId) !== bill.householdId) ||
+            bill.shares.some((share) => homes.get(share.memberId) !== bill.householdId);
         checkRow("bills", index, foreign ? { code: "foreignMember" } : billRefusal(bill));
     });
+}
+
+/** Each member's credit is what was kept, less what was used and paid back, and each set-off has two equal sides. */
+export function checkCredit(snapshot: Snapshot): void {
+    const { members, credits, bills } = snapshot;
+    credits.forEach(({ householdId, memberId, holderId }, index) => {
+        const foreign = [memberId, holderId ?? memberId].some(
+            (id) => findById(members, id)?.householdId !== householdId
+        );
+        checkRow("credits", index, foreign || holderId === memberId ? { code: "foreignMember" } : null);
+    });
+    const counted = [...countCredit(snapshot).values()].filter(({ amountMinor }) => amountMinor !== 0);
+    members.forEach((member, index) => {
+        const theirs = counted.filter(({ memberId }) => memberId === member.id);
+        const addsUp =
+            theirs.length === member.credit.length &&
+            theirs.every(({ creditorId, amountMinor }) => creditWith(member, creditorId) === amountMinor);
+        checkRow("members", index, addsUp ? null : { code: "creditMiscounted" });
+    });
+    const [uneven] = evenedSetOffs(bills);
+    if (uneven) checkRow("bills", bills.indexOf(uneven.bill), { code: "setOffUneven" });
 }
 
 /** A deleted bill must be as sound as a live one, and nothing that can come back may share an id with anything else. */
@@ -47,7 +73,7 @@ export function checkChanges({ bills, changes }: Snapshot): void {
             const matches = bill.id === billId && bill.householdId === householdId;
             checkRow("changes", index, matches ? billRefusal(bill) : { code: "malformed" });
         }
-        for (const id of undoneAt ? [] : steps.flatMap(returningIds)) {
+        for (const id of undoneAt ? [] : steps.filter(billIdOf).flatMap(returningIds)) {
             checkFree(id);
             returning.set(id, index + 1);
         }

@@ -1,14 +1,7 @@
 import type { Refusal } from "../core/outcome";
+import type { TableName } from "../records/tables";
 
-export type BackupTable =
-    | "households"
-    | "members"
-    | "categories"
-    | "bills"
-    | "shares"
-    | "payments"
-    | "changes"
-    | "settings";
+export type BackupTable = TableName | "settings";
 
 /** Rows count from 1. */
 export interface RowPlace {

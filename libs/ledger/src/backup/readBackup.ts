@@ -5,7 +5,7 @@ import type { Instant, Snapshot } from "../records";
 import { refusalOf } from "../records/fields";
 import { TABLE_NAMES, TABLE_SCHEMAS, type Tables } from "../records/tables";
 import { backedUpAt } from "../preferences/settings";
-import { checkBills, checkChanges, checkReferences } from "./consistency";
+import { checkBills, checkChanges, checkCredit, checkReferences } from "./consistency";
 import { type BackupFault, InvalidBackup, type RowPlace } from "./faults";
 import { fromFileUnits } from "./fileUnits";
 import { FILE_ROWS, headerRow, REQUIRED_TABLES, settingsRow } from "./format";
@@ -59,6 +59,7 @@ function toBackup(file: Record<string, unknown>): Backup {
     const { shares: _shares, payments: _payments, ...lists } = tables;
     const snapshot = { ...lists, bills: wholeBills(tables), settings };
     checkBills(snapshot);
+    checkCredit(snapshot);
     checkChanges(snapshot);
     return { createdAt, snapshot };
 }

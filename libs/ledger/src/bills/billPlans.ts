@@ -4,6 +4,7 @@ import { whenValid } from "../records/fields";
 import { findById } from "../core/lists";
 import { accept, type Outcome, type Refusal, refuse, type Stamp } from "../core/outcome";
 import type { Bill, ChangeStep, EditableBill, Directory, Instant } from "../records";
+import { withCreditUsed } from "../payments/credit";
 import { editablePartOf, planStoring, withEdits } from "./editing";
 import { type BillInput, billInputSchema } from "./billRules";
 import type { Correction } from "./corrections";
@@ -18,7 +19,10 @@ function archiveRefusal(terms: BillInput, edited: Bill | undefined, directory: D
         return { code: "archivedCategory" };
     }
     const joining = terms.parts.filter(({ memberId }) => !edited || !shareOf(edited, memberId));
-    return joining.some(({ memberId }) => findById(directory.members, memberId)?.archived)
+    const newPayerId = terms.payerId !== edited?.payerId && terms.payerId;
+    return [...joining.map(({ memberId }) => memberId), newPayerId || undefined].some(
+        (id) => findById(directory.members, id)?.archived
+    )
         ? { code: "archivedMember" }
         : null;
 }
@@ -42,7 +46,7 @@ function whenAllotted(
             ? { ...given, working: edited.working, splitMethod: edited.splitMethod, parts: partsOf(edited) }
             : withWorkedSplit(given);
         const refusal = workingRefusal(terms) ?? splitRefusal(terms) ?? archiveRefusal(terms, edited, directory);
-        const { parts: _parts, ...fields } = terms;
+        const { parts: _parts, sparesCredit: _spares, ...fields } = terms;
         return refusal ? refuse(refusal) : next({ ...fields, split: allot(terms, edited) });
     });
 }
@@ -86,7 +90,12 @@ export function planNewBill(
             dueDateMovedAt: null,
             shares: [],
         };
-        const bill = withEdits(blank, wanted, stamp);
+        const bill = withCreditUsed(
+            withEdits(blank, wanted, stamp),
+            undefined,
+            input.sparesCredit ? [] : directory.members,
+            stamp
+        );
         const outcome = planStoring(bill, undefined, directory);
         return outcome.ok ? planEdits(corrections.map(asEdit), directory, stamp, bill) : outcome;
     });
@@ -108,8 +117,15 @@ export function planBillEdit(
     const outcome = whenAllotted(terms, bill, directory, (wanted) =>
         planEdits([[bill, wanted], ...corrections.map(asEdit)], directory, stamp)
     );
-    const isStale = outcome.ok && outcome.writes.bills && seenUpdatedAt !== bill.updatedAt;
-    return isStale ? refuse({ code: "changedMeanwhile" }) : outcome;
+    if (!outcome.ok || !outcome.writes.bills) return outcome;
+    if (seenUpdatedAt !== bill.updatedAt) return refuse({ code: "changedMeanwhile" });
+    const holders = terms.sparesCredit ? [] : directory.members;
+    return accept({
+        ...outcome.writes,
+        bills: outcome.writes.bills.map((written) =>
+            written.id === bill.id ? withCreditUsed(written, bill, holders, stamp) : written
+        ),
+    });
 }
 
 export function planBillDeletion(bill: Bill, directory: Directory, stamp: Stamp): Outcome {

@@ -4,12 +4,14 @@ import { idField, shareField } from "../records/fields";
 import type { Refusal } from "../core/outcome";
 import { type Bill, enteredBillSchema, type Period } from "../records";
 import { readingsRefusal } from "./readings";
-import { overpaidRefusal } from "./split";
+import { paidFrom, paidOnShare } from "./standing";
 import { workingRefusal } from "./working";
 
 /** What the keeper decides about a bill. */
 export const billInputSchema = enteredBillSchema.extend({
     parts: z.array(z.object({ memberId: idField, weight: shareField })),
+    /** Keeps the members' credit for other bills. */
+    sparesCredit: z.boolean().optional(),
 });
 export type BillInput = z.input<typeof billInputSchema>;
 
@@ -22,6 +24,16 @@ const membersOf = (parts: { memberId: string }[]): string =>
         .sort()
         .join();
 
+function paymentsRefusal({ shares, payerId }: Bill): Refusal | null {
+    for (const share of shares) {
+        const { memberId, shareMinor } = share;
+        const paidMinor = paidOnShare(share);
+        if (paidMinor > shareMinor) return { code: "overpaid", members: [{ memberId, paidMinor, shareMinor }] };
+        if (paidFrom("own", share) !== (memberId === payerId ? shareMinor : 0)) return { code: "ownShare" };
+    }
+    return null;
+}
+
 /** What must hold for every stored bill, whether it was typed, brought back or read from a backup. */
 export function billRefusal(bill: Bill): Refusal | null {
     if (bill.shares.length === 0) return { code: "noMembers" };
@@ -30,10 +42,5 @@ export function billRefusal(bill: Bill): Refusal | null {
     if (bill.readings && bill.statedUse !== null) return { code: "malformed" };
     if (bill.working && (bill.splitMethod !== "fixed" || membersOf(bill.working.parts) !== membersOf(bill.shares)))
         return { code: "malformed" };
-    return (
-        periodRefusal(bill) ??
-        workingRefusal(bill) ??
-        readingsRefusal(bill.readings) ??
-        overpaidRefusal(bill, bill.shares)
-    );
+    return periodRefusal(bill) ?? workingRefusal(bill) ?? readingsRefusal(bill.readings) ?? paymentsRefusal(bill);
 }

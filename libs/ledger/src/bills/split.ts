@@ -2,7 +2,7 @@ import { scaleDown, sumOf } from "../core/arithmetic";
 import { WHOLE_PERCENT } from "../core/limits";
 import type { Overpayment, Refusal } from "../core/outcome";
 import type { Allotment, Bill, SplitMethod } from "../records";
-import { paidOnShare } from "./standing";
+import { isBinding, isMoney, totalPaid } from "./standing";
 
 export interface SplitPart {
     memberId: string;
@@ -73,10 +73,14 @@ export function allot(terms: SplitInput, edited?: Bill): Allotment[] {
 }
 
 /** Those whose payments would exceed their share. Someone left out of the split has a share of zero. */
-export function overpaidRefusal(bill: Bill, split: readonly Allotment[]): Refusal | null {
+export function overpaidRefusal(bill: Bill, split: readonly Allotment[], payerId: string | null): Refusal | null {
     const members: Overpayment[] = [];
     for (const share of bill.shares) {
-        const paidMinor = paidOnShare(share);
+        // With another payer, set-offs fall away, and so does whatever that payer had paid.
+        const paidMinor =
+            share.memberId === payerId
+                ? 0
+                : totalPaid(share.payments.filter(payerId === bill.payerId ? isBinding : isMoney));
         const shareMinor = split.find(({ memberId }) => memberId === share.memberId)?.shareMinor ?? 0;
         if (paidMinor > shareMinor) members.push({ memberId: share.memberId, paidMinor, shareMinor });
     }

@@ -1,5 +1,5 @@
 import { sumOf } from "../core/arithmetic";
-import type { Bill, Day, PaymentStatus, Share } from "../records";
+import type { Bill, Day, Payment, PaymentStatus, Share } from "../records";
 
 export function paidOnShare(share: Share): number {
     // A plain loop: this runs for every share of a history, and a callback or an iterator costs more than the sum.
@@ -8,6 +8,18 @@ export function paidOnShare(share: Share): number {
     for (let at = 0; at < payments.length; at++) paid += payments[at]!.amountMinor;
     return paid;
 }
+
+/** An own share, used credit and a set-off pay a share, but are no money received. */
+export const isMoney = ({ source }: Pick<Payment, "source">): boolean => source === null || source === "imported";
+
+/** The payments that an edit cannot lower. */
+export const isBinding = (payment: Payment): boolean => isMoney(payment) || payment.source === "setOff";
+
+export const totalPaid = (payments: readonly { amountMinor: number }[]): number =>
+    sumOf(payments, ({ amountMinor }) => amountMinor);
+
+export const paidFrom = (source: Payment["source"], { payments }: Share): number =>
+    totalPaid(payments.filter((payment) => payment.source === source));
 
 export const dueOnShare = (share: Share): number => share.shareMinor - paidOnShare(share);
 export const dueOnBill = (bill: Bill): number => sumOf(bill.shares, dueOnShare);

@@ -1,3 +1,4 @@
+import { billIdOf } from "../changes/log";
 import type { Bill, Change, Day, Instant, Payment } from "../records";
 import { compareText } from "../core/text";
 
@@ -17,7 +18,7 @@ export function timelineOf(bill: Bill, changes: readonly Change[], dayOf: (at: I
     const { createdAt } = bill;
     const events: TimelineEvent[] = [{ kind: "added", key: bill.id, day: dayOf(createdAt), at: createdAt }];
     for (const { memberId, payments } of bill.shares) {
-        for (const payment of payments) {
+        for (const payment of payments.filter(({ source }) => source !== "own")) {
             const at = later(payment.recordedAt ?? createdAt, createdAt);
             events.push({ kind: "paid", key: payment.id, day: payment.paidOn, at, memberId, payment });
         }
@@ -25,7 +26,7 @@ export function timelineOf(bill: Bill, changes: readonly Change[], dayOf: (at: I
     let changedAt = createdAt;
     for (const change of changes) {
         // An action may have touched other bills too, which are not this timeline's concern.
-        const steps = change.steps.filter(({ billId }) => billId === bill.id);
+        const steps = change.steps.filter((step) => billIdOf(step) === bill.id);
         if (steps.length === 0) continue;
         // A clock that was set back must not put a change before an earlier one.
         changedAt = later(changedAt, change.at);

@@ -92,7 +92,7 @@ it("splits an edited amount again, and keeps the working through a backup and a 
     const { bills, changes } = edit({ working: byDays([1, 3], [3333, 6667]) });
     const { snapshot } = readBackup(writeBackup(snapshotOf(bills, { members, changes }), stamp.now)).backup;
     expect(snapshot).toMatchObject({ members, bills, changes });
-    expect(planUndo(snapshot.changes[0], snapshot.changes, snapshot.bills, house, stamp).writes.bills).toEqual([bill]);
+    expect(planUndo(snapshot.changes[0], snapshot.changes, snapshot, house, stamp).writes.bills).toEqual([bill]);
 });
 
 it("moves no cent for a note, even after the main reading was corrected", () => {

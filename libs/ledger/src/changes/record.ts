@@ -17,7 +17,7 @@ export function differenceOf<Fields extends object>(
     return Object.keys(after).length > 0 ? { before, after } : null;
 }
 
-export function onBill({ id, categoryId, periodEnd }: Bill): Pick<ChangeStep, "billId" | "categoryId" | "periodEnd"> {
+export function onBill({ id, categoryId, periodEnd }: Bill): Record<"billId" | "categoryId" | "periodEnd", string> {
     return { billId: id, categoryId, periodEnd };
 }
 

@@ -1,67 +1,98 @@
 import { planBillDeletion } from "../bills/billPlans";
 import { editablePartOf, planStoring, withEdits } from "../bills/editing";
-import { shareOf } from "../bills/standing";
+import { isBinding, isMoney, shareOf } from "../bills/standing";
 import { findById } from "../core/lists";
 import { accept, combineWrites, type Outcome, refuse, type Stamp, type Writes } from "../core/outcome";
-import { fitRefusal, withPayment } from "../payments/paymentPlans";
-import type { Bill, Change, ChangeStep, Directory, Payment } from "../records";
-import { idsWithin, returningIds, undoableIds } from "./log";
+import { partsWhere, withPayment } from "../payments/parts";
+import { fitRefusal, roomFor } from "../payments/paymentPlans";
+import { rewriteTransfer, transferIn } from "../payments/transfers";
+import type { Bill, Books, Change, ChangeStep, Credit, Directory, Payment } from "../records";
+import { billIdOf, idsWithin, returningIds, undoableIds } from "./log";
 
-function planReversal(
-    step: ChangeStep,
-    { names }: Change,
+interface Reversal {
+    /** The household's bills, as the steps so far have left them. */
+    bills: Map<string, Bill>;
+    credits: Credit[];
+    names: Change["names"];
+    directory: Directory;
+    stamp: Stamp;
+}
+
+function planPaymentReturn(
+    step: ChangeStep & { kind: `payment${string}` },
     bill: Bill | undefined,
-    directory: Directory,
-    stamp: Stamp
+    names: Change["names"]
 ): Outcome {
-    if (step.kind === "billDeleted") return planStoring(step.bill, undefined, directory, names);
-    if (!bill) return refuse({ code: "billGone" });
-    if (step.kind === "billAdded") {
-        const isPaid = bill.shares.some((share) => share.payments.length > 0);
-        return isPaid ? refuse({ code: "paidSince" }) : planBillDeletion(bill, directory, stamp);
+    const share = bill && shareOf(bill, step.memberId);
+    const edited = step.kind === "paymentEdited" && findById(share?.payments ?? [], step.paymentId);
+    const payment: Payment | undefined =
+        step.kind === "paymentDeleted" ? step.payment : edited ? { ...edited, ...step.before } : undefined;
+    // Credit and set-offs return as far as they still fit. Nothing is lost where they do not.
+    if (payment && !isMoney(payment)) {
+        const amountMinor = share ? Math.min(payment.amountMinor, roomFor(share, payment.id)) : 0;
+        return accept(share ? { bills: [withPayment(bill, share, { ...payment, amountMinor })] } : {});
     }
+    if (!bill) return refuse({ code: "billGone" });
+    if (!share) return refuse({ code: "notOnBill", name: names[step.memberId] ?? "" });
+    if (!payment) return refuse({ code: "gone" });
+    const refusal = fitRefusal(share, payment);
+    return refusal ? refuse(refusal) : accept({ bills: [withPayment(bill, share, payment)] });
+}
+
+function planReversal(step: ChangeStep, { bills, credits, names, directory, stamp }: Reversal): Outcome {
+    if (step.kind === "transferDeleted") return accept(step.credit ? { credits: [step.credit] } : {});
+    if (step.kind === "transferEdited") {
+        const books = { bills: [...bills.values()], credits };
+        const transfer = transferIn(books, step.transferId);
+        if (!transfer) return refuse({ code: "gone" });
+        const isAsEdited = transfer.amountMinor === (step.after.amountMinor ?? transfer.amountMinor);
+        const before = step.before.amountMinor ? { ...step.before, keptMinor: step.keptMinor } : step.before;
+        return isAsEdited
+            ? accept(rewriteTransfer(transfer, before, books.bills, stamp))
+            : refuse({ code: "notLatestEdit" });
+    }
+    if (step.kind === "billDeleted") return planStoring(step.bill, undefined, directory, names);
+    const bill = bills.get(step.billId);
+    if (step.kind === "paymentDeleted" || step.kind === "paymentEdited") return planPaymentReturn(step, bill, names);
+    if (!bill) return refuse({ code: "billGone" });
     if (step.kind === "billEdited") {
         return planStoring(withEdits(bill, { ...editablePartOf(bill), ...step.before }, stamp), bill, directory, names);
     }
-
-    const share = shareOf(bill, step.memberId);
-    if (!share) return refuse({ code: "notOnBill", name: names[step.memberId] ?? "" });
-    const putBack = (payment: Payment): Outcome => {
-        const refusal = fitRefusal(share, payment);
-        return refusal ? refuse(refusal) : accept({ bills: [withPayment(bill, share, payment)] });
-    };
-    if (step.kind === "paymentDeleted") return putBack(step.payment);
-    const edited = findById(share.payments, step.paymentId);
-    return edited ? putBack({ ...edited, ...step.before }) : refuse({ code: "gone" });
+    return partsWhere([bill], isBinding).length > 0
+        ? refuse({ code: "paidSince" })
+        : planBillDeletion(bill, directory, stamp);
 }
 
-/** `planUndo` needs every stored bill that holds one of these ids. */
+/** `planUndo` needs every stored bill and credit that holds one of these ids, and the books of an edited transfer. */
 export const idsConcerned = ({ steps }: Change): string[] =>
-    steps.flatMap((step) => [step.billId, ...returningIds(step)]);
+    steps.flatMap((step) => [billIdOf(step) ?? [], returningIds(step)].flat());
 
 /** Takes all of a change's steps back, or none. */
 export function planUndo(
     change: Change,
     log: readonly Change[],
-    stored: readonly Bill[],
+    stored: Books,
     directory: Directory,
     stamp: Stamp
 ): Outcome {
     if (!undoableIds(log).has(change.id)) return refuse({ code: change.undoneAt ? "alreadyUndone" : "notLatestEdit" });
-    const taken = new Set(stored.flatMap(idsWithin));
+    const taken = new Set([...stored.bills.flatMap(idsWithin), ...stored.credits.map(({ id }) => id)]);
     if (change.steps.flatMap(returningIds).some((id) => taken.has(id))) return refuse({ code: "idTaken" });
 
-    const ours = new Map(
-        stored.filter((bill) => bill.householdId === change.householdId).map((bill) => [bill.id, bill])
+    const bills = new Map(
+        stored.bills.filter((bill) => bill.householdId === change.householdId).map((bill) => [bill.id, bill])
     );
-    const written = new Map<string, Bill>();
+    const writtenIds = new Set<string>();
     let rest: Writes = { changes: [{ ...change, undoneAt: stamp.now }] };
     for (const step of change.steps) {
-        const outcome = planReversal(step, change, written.get(step.billId) ?? ours.get(step.billId), directory, stamp);
+        const outcome = planReversal(step, { ...stored, bills, names: change.names, directory, stamp });
         if (!outcome.ok) return outcome;
-        const { bills = [], ...others } = outcome.writes;
-        for (const bill of bills) written.set(bill.id, bill);
+        const { bills: written = [], ...others } = outcome.writes;
+        for (const bill of written) {
+            bills.set(bill.id, bill);
+            writtenIds.add(bill.id);
+        }
         rest = combineWrites(rest, others);
     }
-    return accept({ ...rest, bills: [...written.values()] });
+    return accept({ ...rest, bills: Array.from(writtenIds, (id) => bills.get(id)!) });
 }

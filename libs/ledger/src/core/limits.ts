@@ -5,6 +5,7 @@ export const WHOLE_PERCENT = 100 * 10 ** PERCENT_DECIMALS;
 /** Every limit is inclusive. Text lengths count Unicode code points. */
 export const LIMITS = {
     amountMinor: 100_000_000,
+    transferMinor: 1_000_000_000_000,
     reading: 999_999_999_999,
     firstYear: 1900,
     lastYear: 2199,

@@ -34,6 +34,13 @@ export type Refusal =
               | "memberOnDeletedBill"
               | "categoryOnDeletedBill"
               | "idTaken"
+              | "transferTooLarge"
+              | "notMoney"
+              | "ownShare"
+              | "creditPaidBack"
+              | "memberHasCredit"
+              | "creditMiscounted"
+              | "setOffUneven"
               | "stayOrder"
               | "noDays"
               | "noUse"
@@ -51,7 +58,7 @@ export type Refusal =
     | { code: "outOfRange"; min: number; max: number }
     | { code: "percentTotal"; total: number }
     | { code: "fixedTotal"; leftMinor: number }
-    | { code: "moreThanDue"; dueMinor: number }
+    | { code: "moreThanDue" | "moreThanCredit"; dueMinor: number }
     | { code: "overpaid"; members: Overpayment[] }
     | { code: "memberGone" | "notOnBill"; name: string };
 

@@ -39,6 +39,7 @@ export function planHousehold(
         defaultWeight: 0,
         movedIn: null,
         movedOut: null,
+        credit: [],
         archived: false,
         createdAt: now,
     });

@@ -4,12 +4,12 @@ import { shareOf } from "../bills/standing";
 import { deletedBillsIn } from "../changes/log";
 import { findById } from "../core/lists";
 import { accept, type Outcome, refuse, type Stamp } from "../core/outcome";
-import { type Change, type Directory, type Member, memberSchema } from "../records";
+import { type Change, type Credit, type Directory, type Member, memberSchema } from "../records";
 import { isSameName, visibleName } from "./names";
 import { stayRefusal } from "./stays";
 
 export const memberInputSchema = memberSchema
-    .omit({ id: true, householdId: true, archived: true, createdAt: true })
+    .omit({ id: true, householdId: true, credit: true, archived: true, createdAt: true })
     .extend({ name: visibleName(memberSchema.shape.name) });
 export type MemberInput = z.input<typeof memberInputSchema>;
 
@@ -33,7 +33,7 @@ export function planMember(
     { now }: Stamp
 ): Outcome {
     if (!findById(directory.households, householdId)) return refuse({ code: "gone" });
-    const member = findById(directory.members, id) ?? { id, householdId, archived: false, createdAt: now };
+    const member = findById(directory.members, id) ?? { id, householdId, credit: [], archived: false, createdAt: now };
     return whenValid(memberInputSchema, input, (terms) => {
         const refusal = stayRefusal(terms);
         return refusal ? refuse(refusal) : accept({ members: [{ ...member, ...terms }] });
@@ -45,8 +45,19 @@ export function planMemberArchiving(id: string, archived: boolean, directory: Di
     return member ? accept({ members: [{ ...member, archived }] }) : refuse({ code: "gone" });
 }
 
-export function planMemberDeletion(id: string, billCount: number, log: readonly Change[]): Outcome {
+export function planMemberDeletion(
+    id: string,
+    billCount: number,
+    credits: readonly Credit[],
+    log: readonly Change[]
+): Outcome {
+    const deletedCredits = log.flatMap(
+        ({ undoneAt, steps }) => (!undoneAt && steps[0]?.kind === "transferDeleted" && steps[0].credit) || []
+    );
+    if ([...credits, ...deletedCredits].some(({ memberId, holderId }) => memberId === id || holderId === id))
+        return refuse({ code: "memberHasCredit" });
     if (billCount > 0) return refuse({ code: "memberInUse" });
-    if (deletedBillsIn(log).some((bill) => shareOf(bill, id))) return refuse({ code: "memberOnDeletedBill" });
+    if (deletedBillsIn(log).some((bill) => bill.payerId === id || shareOf(bill, id)))
+        return refuse({ code: "memberOnDeletedBill" });
     return accept({ deleted: { members: [id] } });
 }

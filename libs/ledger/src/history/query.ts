@@ -3,7 +3,8 @@ import { type DayRange, inRange, monthOf } from "../calendar/days";
 import { sumOf } from "../core/arithmetic";
 import type { Bill, Day, Month, PaymentStatus } from "../records";
 import { compareText } from "../core/text";
-import type { BillEntry, HistoryEntry, HistoryIndex, PaymentEntry, PaymentPart } from "./entries";
+import type { PaymentPart } from "../payments/parts";
+import { type BillEntry, type HistoryEntry, type HistoryIndex, type PaymentEntry } from "./entries";
 import { type SearchContext, searchTest } from "./search";
 
 /** "open" is anything with money still due: unpaid or partial. */
@@ -25,8 +26,11 @@ export interface HistoryTotals {
     billedMinor: number;
     paidMinor: number;
     dueMinor: number;
+    /** Money that was received. */
     paymentCount: number;
     paymentsMinor: number;
+    /** The entries that are not. */
+    otherMinor: Record<"own" | "credit" | "setOff" | "paidBack", number>;
 }
 
 export interface MonthHeading {
@@ -61,8 +65,10 @@ function narrowPayment(entry: PaymentEntry, filter: HistoryFilter, today: Day): 
             ? hasStatus(status, bill, share.shareMinor, dueOnShare(share), today)
             : hasStatus(status, bill, bill.amountMinor, dueOnBill(bill), today);
     });
-    if (parts.length === entry.parts.length) return entry;
-    return parts.length > 0 ? { ...entry, parts, amountMinor: sumOf(parts, (part) => part.payment.amountMinor) } : null;
+    if (parts.length === entry.parts.length && !entry.credit) return entry;
+    return parts.length > 0
+        ? { ...entry, parts, credit: undefined, amountMinor: sumOf(parts, (part) => part.payment.amountMinor) }
+        : null;
 }
 
 /** A status is a bill's, so it lists the payments towards such bills only when payments are asked for. */
@@ -91,8 +97,10 @@ export function queryHistory(
 
 function addTo(totals: HistoryTotals, entry: HistoryEntry): void {
     if (entry.kind === "payment") {
-        totals.paymentCount += 1;
-        totals.paymentsMinor += entry.amountMinor;
+        if (entry.source === null || entry.source === "imported") {
+            totals.paymentCount += 1;
+            totals.paymentsMinor += entry.amountMinor;
+        } else totals.otherMinor[entry.source] += entry.amountMinor;
         return;
     }
     totals.billCount += 1;
@@ -102,7 +110,15 @@ function addTo(totals: HistoryTotals, entry: HistoryEntry): void {
 }
 
 export function totalsOf(entries: readonly HistoryEntry[]): HistoryTotals {
-    const totals = { billCount: 0, billedMinor: 0, paidMinor: 0, dueMinor: 0, paymentCount: 0, paymentsMinor: 0 };
+    const totals = {
+        billCount: 0,
+        billedMinor: 0,
+        paidMinor: 0,
+        dueMinor: 0,
+        paymentCount: 0,
+        paymentsMinor: 0,
+        otherMinor: { own: 0, credit: 0, setOff: 0, paidBack: 0 },
+    };
     for (const entry of entries) addTo(totals, entry);
     return totals;
 }

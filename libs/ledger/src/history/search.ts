@@ -44,7 +44,9 @@ function termTest({ text: word, spans }: SoughtTerm, context: SearchContext): En
     const isAmount = amountTest(spans);
     const isSubject = (bill: Bill): boolean => subjects.has(bill.categoryId) || subjects.has(bill.householdId);
     const hasSubject = (entry: HistoryEntry): boolean =>
-        entry.kind === "bill" ? isSubject(entry.bill) : entry.parts.some((part) => isSubject(part.bill));
+        entry.kind === "bill"
+            ? isSubject(entry.bill)
+            : entry.parts.some((part) => isSubject(part.bill)) || subjects.has(entry.credit?.householdId ?? "");
     const hasMember = (entry: HistoryEntry): boolean =>
         entry.kind === "bill"
             ? entry.bill.shares.some((share) => members.has(share.memberId))

@@ -1,16 +1,24 @@
 import { shareOf } from "../bills/standing";
 import type { DayRange } from "../calendar/days";
-import type { Bill, Day, Payment } from "../records";
 import { compareText } from "../core/text";
+import type { Bill, Books, Day, Share } from "../records";
+import { isReceived, paymentEntries, type PaymentEntry } from "./entries";
+
+export interface Charge {
+    kind: "charge";
+    key: string;
+    day: Day;
+    amountMinor: number;
+    bill: Bill;
+    share: Share;
+}
 
 export interface StatementLine {
     key: string;
     day: Day;
-    memberId: string;
-    bill: Bill;
-    /** Null on the line that charges the share. */
-    payment: Payment | null;
-    amountMinor: number;
+    entry: Charge | PaymentEntry;
+    /** What the line adds to the balance. */
+    changeMinor: number;
     /** After this line. Below zero, the member has paid ahead. */
     balanceMinor: number;
 }
@@ -20,48 +28,68 @@ export interface Statement {
     lines: StatementLine[];
     openingMinor: number;
     chargedMinor: number;
+    /** Money received from the member. */
     paidMinor: number;
+    ownMinor: number;
+    setOffMinor: number;
+    paidBackMinor: number;
     closingMinor: number;
 }
 
-export const isPaidAhead = ({ payment, bill }: StatementLine): boolean =>
-    payment !== null && payment.paidOn < bill.periodEnd;
+/** All of it came before the shares that it pays were charged. */
+export const isPaidAhead = (entry: PaymentEntry): boolean =>
+    isReceived(entry) && entry.parts.every(({ bill }) => entry.day < bill.periodEnd);
 
-/** A share is charged at its period's end, ahead of that day's payments. `bills` is newest first. */
-export function statementOf(bills: readonly Bill[], memberId: string, { from, to }: DayRange = {}): Statement {
-    const charges: StatementLine[] = [];
-    const payments: StatementLine[] = [];
-    for (const bill of [...bills].reverse()) {
+const SUMS = {
+    own: "ownMinor",
+    setOff: "setOffMinor",
+    paidBack: "paidBackMinor",
+    imported: "paidMinor",
+    money: "paidMinor",
+} as const;
+
+/**
+ * A share is charged at its period's end, ahead of that day's payments. Using credit makes no line, as its money was
+ * counted when it arrived. The bills are newest first.
+ */
+export function statementOf(books: Books, memberId: string, { from, to }: DayRange = {}): Statement {
+    const entries: StatementLine["entry"][] = paymentEntries(books, memberId);
+    for (const bill of books.bills) {
         const share = shareOf(bill, memberId);
-        if (!share) continue;
-        const { id: key, shareMinor } = share;
-        charges.push({
-            key,
-            day: bill.periodEnd,
-            memberId,
-            bill,
-            payment: null,
-            amountMinor: shareMinor,
-            balanceMinor: 0,
-        });
-        for (const payment of share.payments) {
-            const { id, paidOn, amountMinor } = payment;
-            payments.push({ key: id, day: paidOn, memberId, bill, payment, amountMinor, balanceMinor: 0 });
-        }
+        if (share)
+            entries.push({
+                kind: "charge",
+                key: share.id,
+                day: bill.periodEnd,
+                amountMinor: share.shareMinor,
+                bill,
+                share,
+            });
     }
 
-    const statement: Statement = { lines: [], openingMinor: 0, chargedMinor: 0, paidMinor: 0, closingMinor: 0 };
-    for (const line of charges.concat(payments).sort((left, right) => compareText(left.day, right.day))) {
-        if (to && line.day > to) break;
-        statement.closingMinor += line.payment ? -line.amountMinor : line.amountMinor;
-        line.balanceMinor = statement.closingMinor;
-        if (from && line.day < from) {
+    const statement: Statement = {
+        lines: [],
+        openingMinor: 0,
+        chargedMinor: 0,
+        paidMinor: 0,
+        ownMinor: 0,
+        setOffMinor: 0,
+        paidBackMinor: 0,
+        closingMinor: 0,
+    };
+    for (const entry of entries.reverse().sort((left, right) => compareText(left.day, right.day))) {
+        const { key, day, amountMinor } = entry;
+        if (to && day > to) break;
+        const source = entry.kind === "payment" && (entry.source ?? "money");
+        if (source === "credit") continue;
+        const changeMinor = source && source !== "paidBack" ? -amountMinor : amountMinor;
+        statement.closingMinor += changeMinor;
+        if (from && day < from) {
             statement.openingMinor = statement.closingMinor;
             continue;
         }
-        if (line.payment) statement.paidMinor += line.amountMinor;
-        else statement.chargedMinor += line.amountMinor;
-        statement.lines.push(line);
+        statement[source ? SUMS[source] : "chargedMinor"] += amountMinor;
+        statement.lines.push({ key, day, entry, changeMinor, balanceMinor: statement.closingMinor });
     }
     return statement;
 }

@@ -19,8 +19,14 @@ describe("a statement", () => {
     ];
 
     it("charges a share at its period's end, and reads money paid before then as paid ahead", () => {
-        const statement = statementOf(bills, ana.id);
-        expect(statement.lines.map((line) => [line.day, line.balanceMinor, isPaidAhead(line)])).toEqual([
+        const statement = statementOf({ bills, credits: [] }, ana.id);
+        expect(
+            statement.lines.map((line) => [
+                line.day,
+                line.balanceMinor,
+                line.entry.kind === "payment" && isPaidAhead(line.entry),
+            ])
+        ).toEqual([
             ["2025-01-31", 4000, false],
             ["2025-01-31", 0, false],
             ["2025-03-10", -3000, true],
@@ -30,7 +36,7 @@ describe("a statement", () => {
     });
 
     it("has opening and closing balances for a range", () => {
-        expect(statementOf(bills, ben.id, { from: "2025-02-01", to: "2025-03-30" })).toMatchObject({
+        expect(statementOf({ bills, credits: [] }, ben.id, { from: "2025-02-01", to: "2025-03-30" })).toMatchObject({
             openingMinor: 4000,
             chargedMinor: 12_000,
             paidMinor: 0,

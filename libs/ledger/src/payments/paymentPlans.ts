@@ -1,10 +1,11 @@
-import { dueOnShare } from "../bills/standing";
+import { dueOnShare, isMoney } from "../bills/standing";
 import { differenceOf, onBill, recordChange } from "../changes/record";
 import { dayField, whenValid } from "../records/fields";
-import { findById, withItem } from "../core/lists";
+import { findById } from "../core/lists";
 import { accept, type Outcome, type Refusal, refuse, type Stamp } from "../core/outcome";
 import {
     type Bill,
+    type Books,
     type ChangeStep,
     type Day,
     type Directory,
@@ -13,6 +14,7 @@ import {
     paymentInputSchema,
     type Share,
 } from "../records";
+import { newPayment, partsWhere, type PaymentPart, withoutPayments, withPayment } from "./parts";
 
 /** The most that this payment can be: what is due, and what it already covers if it is being edited. */
 export function roomFor(share: Share, paymentId: string): number {
@@ -24,17 +26,6 @@ export const moreThanDueRefusal = (amountMinor: number, dueMinor: number): Refus
 
 export const fitRefusal = (share: Share, payment: Payment): Refusal | null =>
     moreThanDueRefusal(payment.amountMinor, roomFor(share, payment.id));
-
-export function newPayment(
-    given: Pick<Payment, "amountMinor" | "paidOn"> & Partial<Payment>,
-    { now, newId }: Stamp
-): Payment {
-    return { id: given.id ?? newId(), note: null, transferId: null, recordedAt: now, ...given };
-}
-
-export function withPayment(bill: Bill, share: Share, payment: Payment): Bill {
-    return { ...bill, shares: withItem(bill.shares, { ...share, payments: withItem(share.payments, payment) }) };
-}
 
 /** Adds the payment, or edits the one with its id. */
 export function planPayment(
@@ -48,6 +39,7 @@ export function planPayment(
     if (!share) return refuse({ code: "gone" });
     return whenValid(paymentInputSchema, input, (terms) => {
         const stored = findById(share.payments, id);
+        if (stored && !isMoney(stored)) return refuse({ code: "notMoney" });
         const payment = stored ? { ...stored, ...terms } : newPayment({ id, ...terms }, stamp);
         const refusal = fitRefusal(share, payment);
         if (refusal) return refuse(refusal);
@@ -80,34 +72,27 @@ export function planFullPayment(bill: Bill, shareIds: readonly string[], day: Da
     });
 }
 
-export function withoutPayments(bill: Bill, paymentIds: ReadonlySet<string>): Bill {
-    const kept = (payment: Payment): boolean => !paymentIds.has(payment.id);
-    return { ...bill, shares: bill.shares.map((share) => ({ ...share, payments: share.payments.filter(kept) })) };
-}
-
-/** Removes payments without a record: for Undo straight after they were added. */
-export function planPaymentWithdrawal(bills: readonly Bill[], paymentIds: ReadonlySet<string>): Outcome {
-    return bills.length > 0
-        ? accept({ bills: bills.map((bill) => withoutPayments(bill, paymentIds)) })
-        : refuse({ code: "billGone" });
-}
-
-export function planPaymentDeletion(
-    bills: readonly Bill[],
-    paymentIds: ReadonlySet<string>,
-    directory: Directory,
-    stamp: Stamp
-): Outcome {
-    const steps = bills.flatMap((bill) =>
-        bill.shares.flatMap(({ memberId, payments }) =>
-            payments
-                .filter(({ id }) => paymentIds.has(id))
-                .map((payment): ChangeStep => ({ kind: "paymentDeleted", ...onBill(bill), memberId, payment }))
-        )
-    );
-    if (!bills[0] || steps.length === 0) return refuse({ code: "gone" });
+/** Removes payments and credit without a record: for Undo straight after they were added. */
+export function planWithdrawal({ bills, credits }: Books, paymentIds: ReadonlySet<string>): Outcome {
+    if (bills.length + credits.length === 0) return refuse({ code: "billGone" });
     return accept({
         bills: bills.map((bill) => withoutPayments(bill, paymentIds)),
-        changes: [recordChange(bills[0].householdId, steps, directory, stamp)],
+        ...(credits[0] && { deleted: { credits: credits.map(({ id }) => id) } }),
+    });
+}
+
+export const deletionOf = ({ bill, share, payment }: PaymentPart): ChangeStep => ({
+    kind: "paymentDeleted",
+    ...onBill(bill),
+    memberId: share.memberId,
+    payment,
+});
+
+export function planPaymentDeletion(bill: Bill, paymentId: string, directory: Directory, stamp: Stamp): Outcome {
+    const [part] = partsWhere([bill], ({ id }) => id === paymentId);
+    if (!part || part.payment.source === "own") return refuse({ code: part ? "ownShare" : "gone" });
+    return accept({
+        bills: [withoutPayments(bill, new Set([paymentId]))],
+        changes: [recordChange(bill.householdId, [deletionOf(part)], directory, stamp)],
     });
 }

@@ -15,6 +15,8 @@ export const enteredBillSchema = z.object({
     /** The use of a bill that shows no readings. */
     statedUse: optional(readingField),
     splitMethod: z.enum(["equal", "percent", "fixed"]),
+    /** The member who pays the provider, and whom the others owe. Without one, they owe the household. */
+    payerId: optional(idField),
     working: optional(workingSchema),
     note: noteField,
 });

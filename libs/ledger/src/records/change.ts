@@ -1,7 +1,8 @@
 import * as z from "zod";
 import { LIMITS } from "../core/limits";
 import { billSchema, editableBillSchema } from "./bill";
-import { dayField, idField, instantField, optional, textUpTo } from "./fields";
+import { creditSchema, transferInputSchema } from "./credit";
+import { dayField, idField, instantField, optional, textUpTo, transferAmountField } from "./fields";
 import { paymentInputSchema, paymentSchema } from "./payment";
 
 /** In a recorded edit an absent field did not change, so it must not take its default. */
@@ -19,6 +20,8 @@ function editOf<Schema extends z.ZodObject>(
 /** Which bill a step is about, as the step left it. The bill may be gone by the time the step is shown. */
 const onBill = z.object({ billId: idField, categoryId: idField, periodEnd: dayField });
 
+const onTransfer = z.object({ transferId: idField, memberId: idField });
+
 const stepSchema = z.discriminatedUnion("kind", [
     // Recorded only when adding it changed other bills too.
     onBill.extend({ kind: z.literal("billAdded") }),
@@ -31,6 +34,18 @@ const stepSchema = z.discriminatedUnion("kind", [
         ...editOf(paymentInputSchema),
     }),
     onBill.extend({ kind: z.literal("paymentDeleted"), memberId: idField, payment: paymentSchema }),
+    onTransfer.extend({
+        kind: z.literal("transferEdited"),
+        ...editOf(transferInputSchema),
+        /** How much of it was credit before the edit. */
+        keptMinor: transferAmountField,
+    }),
+    // Its payments follow as steps of their own.
+    onTransfer.extend({
+        kind: z.literal("transferDeleted"),
+        ...transferInputSchema.shape,
+        credit: optional(creditSchema),
+    }),
 ]);
 /** What an action did to one record. */
 export type ChangeStep = z.output<typeof stepSchema>;

@@ -70,8 +70,8 @@ export const amountField = shareField.check(obeys((value) => (value > 0 ? null :
 export const readingField = countUpTo(LIMITS.reading, { code: "readingTooLarge" });
 export const percentField = countUpTo(WHOLE_PERCENT, { code: "percentTooLarge" });
 scaledFields.add(readingField, { decimals: READING_DECIMALS }).add(percentField, { decimals: PERCENT_DECIMALS });
-/** A transfer spans bills, so only what the member owes limits it. */
-export const transferAmountField = z.number().check(obeys((value) => (value > 0 ? null : { code: "notPositive" })));
+/** A transfer spans bills, so a bill's limit does not apply to it. It can be zero where a set-off pays everything. */
+export const transferAmountField = countUpTo(LIMITS.transferMinor, { code: "transferTooLarge" });
 
 export const dayField = z.string().check(
     obeys((day) => {

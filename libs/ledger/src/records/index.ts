@@ -12,3 +12,4 @@ export type * from "./snapshot";
 export type * from "./time";
 export * from "./readings";
 export * from "./working";
+export * from "./credit";

@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { LIMITS } from "../core/limits";
+import { creditSchema } from "./credit";
 import { dayField, idField, instantField, noteField, optional, percentField, requiredText } from "./fields";
 
 export const memberSchema = z.object({
@@ -11,6 +12,8 @@ export const memberSchema = z.object({
     /** Their first and last day in the household, both included. */
     movedIn: optional(dayField),
     movedOut: optional(dayField),
+    /** What is left of their credit with each holder. Every write keeps it true, so a launch reads no history for it. */
+    credit: z.array(creditSchema.pick({ holderId: true, amountMinor: true })).default([]),
     archived: z.boolean(),
     createdAt: instantField,
 });

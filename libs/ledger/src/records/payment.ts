@@ -9,6 +9,8 @@ export const paymentSchema = z.object({
     ...paymentInputSchema.shape,
     /** Shared by the payments that one transfer made. */
     transferId: optional(idField),
+    /** Null for money that was received. An imported payment stands for money that the app never saw arrive. */
+    source: optional(z.enum(["own", "credit", "setOff", "imported"])),
     /** When it was entered, which orders it among the edits of its day. */
     recordedAt: optional(instantField),
 });

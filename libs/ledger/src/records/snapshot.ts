@@ -1,6 +1,7 @@
 import type { Bill } from "./bill";
 import type { Category } from "./category";
 import type { Change } from "./change";
+import type { Credit } from "./credit";
 import type { Household } from "./household";
 import type { Member } from "./member";
 import type { Settings } from "./settings";
@@ -15,8 +16,12 @@ export interface Directory {
 /** Each list is in the order its records were first stored. */
 export interface RecordLists extends Directory {
     bills: Bill[];
+    credits: Credit[];
     changes: Change[];
 }
+
+/** The records that say who owes what. */
+export type Books = Pick<RecordLists, "bills" | "credits">;
 
 /** All that the app stores. */
 export interface Snapshot extends RecordLists {

@@ -2,6 +2,7 @@ import * as z from "zod";
 import { billSchema } from "./bill";
 import { categorySchema } from "./category";
 import { changeSchema } from "./change";
+import { creditSchema } from "./credit";
 import { idField, obeys, optional, readingField } from "./fields";
 import { householdSchema } from "./household";
 import { memberSchema } from "./member";
@@ -34,6 +35,7 @@ export const TABLE_SCHEMAS = {
     bills: flatBillSchema,
     shares: shareSchema.omit({ payments: true }).extend({ billId: idField }),
     payments: paymentSchema.extend({ shareId: idField }),
+    credits: creditSchema,
     changes: changeSchema,
 };
 
@@ -49,8 +51,9 @@ export const REFERENCES: { [Name in TableName]: Partial<Record<keyof FlatRecord<
     households: {},
     members: { householdId: "households" },
     categories: {},
-    bills: { householdId: "households", categoryId: "categories" },
+    bills: { householdId: "households", categoryId: "categories", payerId: "members" },
     shares: { billId: "bills", memberId: "members" },
     payments: { shareId: "shares" },
+    credits: { householdId: "households", memberId: "members", holderId: "members" },
     changes: { householdId: "households" },
 };
