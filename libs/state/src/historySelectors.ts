@@ -1,11 +1,11 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { balancesByMember, indexHistory, seriesOf, spendingBookOf } from "@splitter/ledger";
-import { selectBills, selectCategories, selectUnpaidBills } from "./selectors";
+import { balancesByMember, indexHistory, seriesOf, spendingBookOf, transferTotals } from "@splitter/ledger";
+import { selectBills, selectBooks, selectCategories, selectCredits, selectUnpaidBills } from "./selectors";
 import type { LedgerState } from "./store";
 
 // Each is computed when a visible screen first asks for it after a write.
 
-export const selectHistoryIndex = createSelector([selectBills], indexHistory);
+export const selectHistoryIndex = createSelector([selectBills, selectCredits], indexHistory);
 export const selectSpendingBook = createSelector([selectBills], spendingBookOf);
 /** Only `dueMinor` is a member's whole figure here, since paid bills are left out. */
 export const selectOpenBalances = createSelector([selectUnpaidBills], balancesByMember);
@@ -19,3 +19,5 @@ export const selectSeries = createSelector(
     [selectBills, (_: LedgerState, _householdId: string, categoryId: string) => categoryId],
     seriesOf
 );
+
+export const selectTransferTotals = createSelector([selectBooks], transferTotals);

@@ -9,3 +9,5 @@ export * from "./thunks/directory";
 export * from "./thunks/loading";
 export * from "./roundSelectors";
 export * from "./thunks/dismissals";
+export * from "./thunks/transfers";
+export type { UndoableOutcome } from "./thunks/writeBooks";

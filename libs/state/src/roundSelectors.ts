@@ -1,5 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { billsToEnter, type Day, debtorsOf, dueWithinAWeek } from "@splitter/ledger";
+import { billsToEnter, type Day, debtsOf, dueWithinAWeek } from "@splitter/ledger";
 import { selectCategories, selectHouseholds, selectMembers } from "./selectors";
 import type { LedgerState } from "./store";
 
@@ -7,7 +7,7 @@ const todayOf = (_: LedgerState, today: Day): Day => today;
 const allUnpaid = (state: LedgerState): LedgerState["bills"]["unpaid"] => state.bills.unpaid;
 
 export const selectSeriesTails = (state: LedgerState): LedgerState["seriesTails"] => state.seriesTails;
-export const selectDebtors = createSelector([allUnpaid, todayOf], debtorsOf);
+export const selectDebts = createSelector([allUnpaid, todayOf], debtsOf);
 export const selectDueSoon = createSelector([allUnpaid, todayOf], dueWithinAWeek);
 export const selectBillsToEnter = createSelector(
     [selectSeriesTails, selectHouseholds, selectMembers, selectCategories, todayOf],

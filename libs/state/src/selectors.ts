@@ -6,7 +6,9 @@ import {
     type BillMonth,
     billsIn,
     type Category,
+    type Books,
     type Change,
+    type Credit,
     type Directory,
     findById,
     type Household,
@@ -80,6 +82,17 @@ const allBillsIn = lruMemoize((histories: LedgerState["bills"]["histories"]) =>
 /** Newest first. Empty until the history has been read. */
 export const selectBills = (state: LedgerState, householdId?: string): Bill[] =>
     householdId ? selectBillsOfHousehold(state, householdId) : allBillsIn(selectHistories(state));
+
+const NO_CREDITS: Credit[] = [];
+const allCreditsIn = lruMemoize((histories: LedgerState["bills"]["histories"]) =>
+    Object.values(histories).flatMap(({ credits }) => credits)
+);
+export const selectCredits = (state: LedgerState, householdId?: string): Credit[] =>
+    householdId ? (selectHistories(state)[householdId]?.credits ?? NO_CREDITS) : allCreditsIn(selectHistories(state));
+export const selectBooks = createSelector([selectBills, selectCredits], (bills, credits): Books => ({
+    bills,
+    credits,
+}));
 
 export function selectBill(state: LedgerState, id?: string): Bill | undefined {
     for (const { months } of id ? Object.values(selectHistories(state)) : []) {

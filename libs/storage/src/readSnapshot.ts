@@ -6,5 +6,11 @@ export async function readSnapshot(repository: Repository): Promise<Snapshot> {
     const settings = await repository.readSettings();
     if (!settings) throw new Error("The database has no settings");
     const directory = await repository.readDirectory();
-    return { ...directory, bills: await repository.readBills({}), changes: await repository.readChanges({}), settings };
+    return {
+        ...directory,
+        bills: await repository.readBills({}),
+        credits: await repository.readCredits({}),
+        changes: await repository.readChanges({}),
+        settings,
+    };
 }

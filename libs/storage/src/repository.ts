@@ -1,4 +1,4 @@
-import type { Bill, Change, DayRange, Directory, Settings, Snapshot, Writes } from "@splitter/ledger";
+import type { Bill, Change, Credit, DayRange, Directory, Settings, Snapshot, Writes } from "@splitter/ledger";
 
 /** Bills must meet every condition given. The range applies to the end of the period. */
 export interface BillQuery extends DayRange {
@@ -7,7 +7,9 @@ export interface BillQuery extends DayRange {
     holdingIds?: readonly string[];
     householdId?: string;
     categoryId?: string;
+    /** Bills that they have a share of, or pay to the provider. */
     memberId?: string;
+    paidFromCreditOf?: string;
     transferId?: string;
     notFullyPaid?: true;
     lastAdded?: true;
@@ -17,6 +19,10 @@ export interface BillQuery extends DayRange {
 
 export interface ChangeQuery {
     householdId?: string;
+}
+
+export interface RecordQuery extends ChangeQuery {
+    ids?: readonly string[];
 }
 
 export interface BillCount {
@@ -31,6 +37,7 @@ export interface Repository {
     readDirectory(): Promise<Directory>;
     readBills(query: BillQuery): Promise<Bill[]>;
     countBills(query: BillQuery): Promise<BillCount>;
+    readCredits(query: RecordQuery): Promise<Credit[]>;
     readChanges(query: ChangeQuery): Promise<Change[]>;
     /** All of it, or none of it. */
     commit(writes: Writes): Promise<void>;

@@ -1,9 +1,19 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
-import { applyToMonths, type Bill, type BillMonth, dueOnBill, groupByMonth, type Writes } from "@splitter/ledger";
+import {
+    applyToMonths,
+    type Bill,
+    type BillMonth,
+    type Credit,
+    withItem,
+    dueOnBill,
+    groupByMonth,
+    type Writes,
+} from "@splitter/ledger";
 import { historyRead, ledgerOpened, writesCommitted } from "./events";
 
 export interface History {
     months: BillMonth[];
+    credits: Credit[];
 }
 
 export interface BillsState {
@@ -13,16 +23,24 @@ export interface BillsState {
     histories: Record<string, History>;
 }
 
-function afterWrites(state: BillsState, { bills = [], deleted = {} }: Writes): BillsState {
+function afterWrites(state: BillsState, { bills = [], credits = [], deleted = {} }: Writes): BillsState {
     const staleIds = new Set([...bills.map(({ id }) => id), ...(deleted.bills ?? [])]);
     const stays = (householdId: string): boolean => !deleted.households?.includes(householdId);
 
     const histories: BillsState["histories"] = {};
     for (const [id, history] of Object.entries(state.histories).filter(([householdId]) => stays(householdId))) {
-        const isOurs = (record: Bill): boolean => record.householdId === id;
+        const isOurs = (record: Bill | Credit): boolean => record.householdId === id;
 
         histories[id] = {
             months: staleIds.size > 0 ? applyToMonths(history.months, bills.filter(isOurs), staleIds) : history.months,
+            credits: credits
+                .filter(isOurs)
+                .reduce<Credit[]>(
+                    withItem,
+                    deleted.credits
+                        ? history.credits.filter((credit) => !deleted.credits?.includes(credit.id))
+                        : history.credits
+                ),
         };
     }
     const untouched = state.unpaid.filter((bill) => !staleIds.has(bill.id) && stays(bill.householdId));
@@ -33,10 +51,13 @@ function afterWrites(state: BillsState, { bills = [], deleted = {} }: Writes): B
 export function billsReducer(state: BillsState = { unpaid: [], histories: {} }, action: UnknownAction): BillsState {
     if (ledgerOpened.match(action)) return { unpaid: action.payload.unpaid, histories: {} };
     if (historyRead.match(action)) {
-        const { householdId, bills } = action.payload;
-        return { ...state, histories: { ...state.histories, [householdId]: { months: groupByMonth(bills) } } };
+        const { householdId, bills, ...lists } = action.payload;
+        return {
+            ...state,
+            histories: { ...state.histories, [householdId]: { months: groupByMonth(bills), ...lists } },
+        };
     }
     if (!writesCommitted.match(action)) return state;
-    const { bills, deleted } = action.payload;
-    return bills || deleted ? afterWrites(state, action.payload) : state;
+    const { bills, credits, deleted } = action.payload;
+    return bills || credits || deleted ? afterWrites(state, action.payload) : state;
 }

@@ -15,46 +15,19 @@ import {
     planNewBill,
     planPayment,
     planPaymentDeletion,
-    planPaymentWithdrawal,
-    planTransfer,
     refuse,
     type Stamp,
-    type Writes,
 } from "@splitter/ledger";
 import type { BillQuery } from "@splitter/storage";
 import type { Thunk } from "../store";
-import { undoChange } from "./changes";
-import { type Turn, write } from "./write";
-
-/** `undo` takes back what was just written, if anything was. */
-export type UndoableOutcome = Outcome & { undo?: Thunk<Outcome> };
+import { undoable } from "./undoable";
+import { type Turn } from "./write";
+import type { UndoableOutcome } from "./writeBooks";
 
 type BillsPlan = (bills: Bill[], turn: Turn) => Outcome | Promise<Outcome>;
 
-const paymentIdsOf = (bills: readonly Bill[]): string[] =>
-    bills.flatMap((bill) => bill.shares.flatMap((share) => share.payments.map(({ id }) => id)));
-
-function undoOf(before: readonly Bill[], { bills = [], changes }: Writes): Thunk<Outcome> | undefined {
-    if (changes?.[0]) return undoChange(changes[0]);
-    const known = new Set(paymentIdsOf(before));
-    const added = paymentIdsOf(bills).filter((id) => !known.has(id));
-    if (added.length === 0) return undefined;
-    const ids = bills.map(({ id }) => id);
-    return write(async ({ repository }) => planPaymentWithdrawal(await repository.readBills({ ids }), new Set(added)));
-}
-
-function writeBills(query: BillQuery, plan: BillsPlan): Thunk<UndoableOutcome> {
-    return async (dispatch) => {
-        let before: Bill[] = [];
-        const outcome = await dispatch(
-            write(async (turn) => {
-                before = await turn.repository.readBills(query);
-                return plan(before, turn);
-            })
-        );
-        return outcome.ok ? { ...outcome, undo: undoOf(before, outcome.writes) } : outcome;
-    };
-}
+const writeBills = (query: BillQuery, plan: BillsPlan): Thunk<UndoableOutcome> =>
+    undoable(async (turn) => plan(await turn.repository.readBills(query), turn));
 
 function writeBill(
     id: string,
@@ -109,16 +82,5 @@ export const savePayment = (
 export const payInFull = (billId: string, shareIds: readonly string[], paidOn: Day): Thunk<UndoableOutcome> =>
     writeBill(billId, (bill, _, stamp) => planFullPayment(bill, shareIds, paidOn, stamp));
 
-export const deletePayments = (billIds: readonly string[], paymentIds: readonly string[]): Thunk<UndoableOutcome> =>
-    writeBills({ ids: billIds }, (bills, { directory, stamp }) =>
-        planPaymentDeletion(bills, new Set(paymentIds), directory, stamp)
-    );
-
-export const settle = (
-    identity: { transferId: string; memberId: string },
-    terms: PaymentInput
-): Thunk<UndoableOutcome> =>
-    writeBills({ notFullyPaid: true }, async (unpaid, { stamp, repository }) => {
-        const written = await repository.countBills({ transferId: identity.transferId });
-        return written.bills > 0 ? accept({}) : planTransfer(identity, terms, unpaid, stamp);
-    });
+export const deletePayment = (billId: string, paymentId: string): Thunk<UndoableOutcome> =>
+    writeBill(billId, (bill, directory, stamp) => planPaymentDeletion(bill, paymentId, directory, stamp));

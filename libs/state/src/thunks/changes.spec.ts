@@ -74,14 +74,11 @@ describe("one action is one change", () => {
     });
 
     it("when a transfer is deleted", async () => {
-        await dispatch(app.settle({ transferId: idOf(52), memberId: ana.id }, secret(6000)));
-        const paid = bills();
         await dispatch(
-            app.deletePayments(
-                [january.id, february.id],
-                paid.map((bill) => bill.shares[0].payments[0].id)
-            )
+            app.settle({ householdId: flat.id, creditorId: null, transferId: idOf(52), memberId: ana.id }, secret(6000))
         );
+        const paid = bills();
+        await dispatch(app.deleteTransfer({ transferId: idOf(52), memberId: ana.id }));
         expect(changes()).toHaveLength(1);
         await dispatch(app.undoChange(changes()[0]));
         expect(bills()).toEqual(paid);
@@ -101,7 +98,7 @@ describe("erasing for good", () => {
         await dispatch(app.savePayment(payment, secret(100)));
         await dispatch(app.savePayment(payment, { ...secret(200), note: "secret too" }));
         await dispatch((await dispatch(app.deleteBill(january.id))).undo);
-        await dispatch(app.deletePayments([january.id], [payment.id]));
+        await dispatch(app.deletePayment(january.id, payment.id));
         await dispatch(app.eraseDeleted(changes().at(-1)));
         expect(await backup()).not.toContain("secret");
         expect(changes()).toMatchObject([{ steps: [{ bill: january }] }]);

@@ -1,24 +1,38 @@
 import { type Change, findById, idsConcerned, type Outcome, planErasure, planUndo, refuse } from "@splitter/ledger";
 import type { Thunk } from "../store";
 import { type Turn, write } from "./write";
+import { type BooksPlan, readTransfer, type UndoableOutcome, writeBooks } from "./writeBooks";
 
 type ChangeIdentity = Pick<Change, "id" | "householdId">;
 
 /** The plan gets the change as it is stored now, with its household's log. */
-function writeChange(
+function withChange(
     { id, householdId }: ChangeIdentity,
     plan: (change: Change, log: Change[], turn: Turn) => Outcome | Promise<Outcome>
-): Thunk<Outcome> {
-    return write(async (turn) => {
+): BooksPlan {
+    return async (turn) => {
         const log = await turn.repository.readChanges({ householdId });
         const change = findById(log, id);
         return change ? plan(change, log, turn) : refuse({ code: "gone" });
-    });
+    };
 }
 
-export const undoChange = (identity: ChangeIdentity): Thunk<Outcome> =>
-    writeChange(identity, async (change, log, { repository, directory, stamp }) =>
-        planUndo(change, log, await repository.readBills({ holdingIds: idsConcerned(change) }), directory, stamp)
+export const undoChange = (identity: ChangeIdentity): Thunk<UndoableOutcome> =>
+    writeBooks(
+        withChange(identity, async (change, log, { repository, directory, stamp }) => {
+            const [first, ids] = [change.steps[0], idsConcerned(change)];
+            const stored =
+                first?.kind === "transferEdited"
+                    ? await readTransfer(repository, first.transferId, first.memberId)
+                    : { bills: [], credits: await repository.readCredits({ ids }) };
+            return planUndo(
+                change,
+                log,
+                { ...stored, bills: [...stored.bills, ...(await repository.readBills({ holdingIds: ids }))] },
+                directory,
+                stamp
+            );
+        })
     );
 
-export const eraseDeleted = (identity: ChangeIdentity): Thunk<Outcome> => writeChange(identity, planErasure);
+export const eraseDeleted = (identity: ChangeIdentity): Thunk<Outcome> => write(withChange(identity, planErasure));

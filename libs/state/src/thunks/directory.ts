@@ -44,7 +44,7 @@ async function planDeletion(record: Deletable, repository: Repository): Promise<
     const { bills } = await repository.countBills(record);
     const log = await repository.readChanges({});
     return "memberId" in record
-        ? planMemberDeletion(record.memberId, bills, log)
+        ? planMemberDeletion(record.memberId, bills, await repository.readCredits({}), log)
         : planCategoryDeletion(record.categoryId, bills, log);
 }
 

@@ -1,7 +1,7 @@
 import { type Bill, type Day, type Outcome, planDismissal } from "@splitter/ledger";
 import { selectHousehold } from "../selectors";
 import type { Thunk } from "../store";
-import type { UndoableOutcome } from "./bills";
+import type { UndoableOutcome } from "./writeBooks";
 import { write } from "./write";
 
 type Series = Pick<Bill, "householdId" | "categoryId">;

@@ -1,7 +1,7 @@
 import { copyFileSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { planBillDeletion } from "@splitter/ledger";
+import { planBillDeletion, planNewBill } from "@splitter/ledger";
 import {
     ana,
     billIn,
@@ -20,10 +20,14 @@ import { damageIn, openNodeDriver, withFaults } from "@splitter/storage/testing"
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import {
     addBill,
+    applyCredit,
+    deleteTransfer,
+    editTransfer,
+    payBack,
     changeSettings,
     deleteBill,
     deleteHousehold,
-    deletePayments,
+    deletePayment,
     editBill,
     eraseDeleted,
     payInFull,
@@ -38,7 +42,23 @@ import { openStore, shownBy } from "../testing/openStore";
 const january = billIn("2025-01", { readings: readingsOf(400, 500), paid: [1500, 4000] });
 const february = billIn("2025-02", { readings: readingsOf(500, 600) });
 const [deletion] = planBillDeletion(billIn("2024-12", { paid: [100] }), directory, stamp).writes.changes;
-const old = snapshotOf([january, february], { changes: [deletion] });
+const parties = { householdId: flat.id, memberId: ana.id, creditorId: null };
+const kept = {
+    id: idOf(60),
+    householdId: flat.id,
+    memberId: ana.id,
+    holderId: null,
+    kind: "kept",
+    amountMinor: 3000,
+    paidOn: "2025-01-01",
+    note: null,
+};
+const members = [{ ...ana, credit: [{ holderId: null, amountMinor: 3000 }] }, ...directory.members.slice(1)];
+const fronted = [ana, members[1]].map(
+    ({ id }) =>
+        planNewBill(billIn("2025-03"), inputOf(billIn("2025-03"), { payerId: id }), directory, stamp).writes.bills[0]
+);
+const old = snapshotOf([january, february, ...fronted], { changes: [deletion], credits: [kept], members });
 const [share] = january.shares;
 const note = "🙂".repeat(500);
 const payment = { amountMinor: 2500, paidOn: "2025-03-01", note };
@@ -60,9 +80,21 @@ const WRITES = {
         february.shares.map(({ id }) => id),
         "2025-03-01"
     ),
-    "a transfer": settle({ transferId: idOf(52), memberId: ana.id }, { ...payment, amountMinor: 5000 }),
+    "a transfer": settle(
+        { householdId: flat.id, creditorId: null, transferId: idOf(52), memberId: ana.id },
+        { ...payment, amountMinor: 5000 }
+    ),
+    "a set-off with credit left over": settle({ ...parties, creditorId: members[1].id, transferId: idOf(52) }, payment),
+    "paying credit back": payBack({ ...parties, transferId: idOf(52) }, payment),
+    "using credit": applyCredit(parties),
+    "an edit of a transfer": editTransfer({ ...parties, transferId: kept.id }, { ...payment, amountMinor: 9000 }),
+    "deleting a transfer": deleteTransfer({ ...parties, transferId: kept.id }),
+    "naming a payer": editBill(february.id, {
+        terms: inputOf(february, { payerId: ana.id, note }),
+        seenUpdatedAt: CREATED,
+    }),
     "deleting a bill": deleteBill(january.id),
-    "deleting a payment": deletePayments([january.id], [share.payments[0].id]),
+    "deleting a payment": deletePayment(january.id, share.payments[0].id),
     "an undo": undoChange(deletion),
     "erasing for good": eraseDeleted(deletion),
     "a new member": saveMember({ id: idOf(53), householdId: flat.id }, { name: "Dee", note, defaultWeight: 0 }),
@@ -131,9 +163,9 @@ describe.each(Object.entries(WRITES))("%s", (_, write) => {
         const { stored } = await attempt(write, injure, async (store) =>
             expect((await store.dispatch(write)).ok).toBe(true)
         );
-        const shapeOf = ({ bills, members, changes }) => [
+        const shapeOf = ({ bills, changes, ...rest }) => [
             bills.map((bill) => bill.shares.map(({ payments }) => payments.length)),
-            members.length,
+            rest.members.length,
             changes.length,
         ];
         expect(shapeOf(stored)).toEqual(shapeOf(written));

@@ -33,7 +33,7 @@ export function loadHistories(householdIds: readonly string[]): Thunk<void> {
             for (const householdId of householdIds) {
                 if (getState().bills.histories[householdId]) continue;
                 const bills = await repository.readBills({ householdId });
-                dispatch(historyRead({ householdId, bills }));
+                dispatch(historyRead({ householdId, bills, credits: await repository.readCredits({ householdId }) }));
             }
         });
 }
@@ -51,7 +51,8 @@ export function loadHistoryOfBill(billId: string): Thunk<void> {
 export function findSampleAmount(): Thunk<number | null> {
     return async (_dispatch, _getState, { repository }) => {
         const [bill] = await repository.readBills({ lastAdded: true });
-        if (bill) return bill.amountMinor;
+        const stored = bill ?? (await repository.readCredits({})).at(-1);
+        if (stored) return stored.amountMinor;
         return deletedBillsIn(await repository.readChanges({}))[0]?.amountMinor ?? null;
     };
 }

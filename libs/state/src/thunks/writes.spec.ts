@@ -65,7 +65,10 @@ describe("two writes at once", () => {
         const writes = [
             app.addBill({ id: idOf(50), householdId: flat.id }, inputOf(january)),
             pay(idOf(51), 100),
-            app.settle({ transferId: idOf(52), memberId: ben.id }, paying(4000)),
+            app.settle(
+                { householdId: flat.id, creditorId: null, transferId: idOf(52), memberId: ben.id },
+                paying(4000)
+            ),
         ];
         expect(new Set(await together(...writes, ...writes))).toEqual(new Set(["ok"]));
         expect(await repository.countBills({})).toEqual({ bills: 3, payments: 3 });
@@ -89,7 +92,9 @@ describe("two writes at once", () => {
 
 describe("taking things back", () => {
     it("undoes a transfer as one, leaving no record", async () => {
-        const { undo } = await dispatch(app.settle({ transferId: idOf(52), memberId: ana.id }, paying(6000)));
+        const { undo } = await dispatch(
+            app.settle({ householdId: flat.id, creditorId: null, transferId: idOf(52), memberId: ana.id }, paying(6000))
+        );
         expect(await repository.countBills({ transferId: idOf(52) })).toEqual({ bills: 2, payments: 3 });
         await dispatch(undo);
         expect(await stored()).toMatchObject({ bills: [january, february], changes: [] });
@@ -116,7 +121,7 @@ describe("taking things back", () => {
     });
 
     it("brings a deleted payment back only if it still fits, and says why not", async () => {
-        const { undo } = await dispatch(app.deletePayments([january.id], [share.payments[0].id]));
+        const { undo } = await dispatch(app.deletePayment(january.id, share.payments[0].id));
         const paid = await dispatch(pay(idOf(50), 3000));
         expect((await dispatch(undo)).refusal).toEqual({ code: "moreThanDue", dueMinor: 1000 });
         await dispatch(paid.undo);
@@ -229,8 +234,11 @@ it("can back up and restore the longest, largest and oddest things that it can s
             periodStart: "1900-01-01",
             dueDate: "2199-12-31",
         }),
-        app.settle({ transferId: idOf(52), memberId: ben.id }, paying(30_000_000, odd(500))),
-        app.deletePayments([january.id], [share.payments[0].id]),
+        app.settle(
+            { householdId: flat.id, creditorId: null, transferId: idOf(52), memberId: ben.id },
+            paying(30_000_000, odd(500))
+        ),
+        app.deletePayment(january.id, share.payments[0].id),
         app.deleteBill(february.id),
     ];
     expect(new Set(await together(...writes))).toEqual(new Set(["ok"]));

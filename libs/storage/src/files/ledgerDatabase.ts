@@ -97,6 +97,7 @@ export function createLedgerDatabase(files: DatabaseFiles): LedgerDatabase {
             readDirectory: () => onFile((file) => file.readDirectory()),
             readBills: (query) => onFile((file) => file.readBills(query)),
             countBills: (query) => onFile((file) => file.countBills(query)),
+            readCredits: (query) => onFile((file) => file.readCredits(query)),
             readChanges: (query) => onFile((file) => file.readChanges(query)),
             commit: (writes) => onFile((file) => file.commit(writes)),
             replaceAll: (snapshot, onProgress) => replace((file) => file.replaceAll(snapshot, onProgress)),

@@ -1,7 +1,7 @@
 import type { Repository } from "../repository";
 import { connect, type SqlDriver } from "./connection";
 import { migrate } from "./migrate";
-import { readChanges, readDirectory, readSettings } from "./reading";
+import { readChanges, readCredits, readDirectory, readSettings } from "./reading";
 import { countBills, readBills } from "./readingBills";
 import { applyWrites, replaceAll } from "./writing";
 
@@ -19,6 +19,7 @@ export async function openRepository(database: SqlDriver): Promise<Repository> {
         readDirectory: () => read(readDirectory),
         readBills: (query) => read((driver) => readBills(driver, query)),
         countBills: (query) => read((driver) => countBills(driver, query)),
+        readCredits: (query) => read((driver) => readCredits(driver, query)),
         readChanges: (query) => read((driver) => readChanges(driver, query)),
         commit: (writes) => transact((driver) => applyWrites(driver, writes)),
         replaceAll: (snapshot, onProgress) => transact((driver) => replaceAll(driver, snapshot, onProgress)),

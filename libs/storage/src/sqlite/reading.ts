@@ -1,9 +1,11 @@
-import { type Change, changeSchema, type Directory, type Settings } from "@splitter/ledger";
-import type { ChangeQuery } from "../repository";
+import { type Change, changeSchema, type Credit, type Directory, type Settings } from "@splitter/ledger";
+import type { ChangeQuery, RecordQuery } from "../repository";
 import type { SqlDriver } from "./connection";
 import { rowReader } from "./rowReader";
 import type { RowOf, Table } from "./tableMap";
 import { whereOf } from "./where";
+
+const CONDITIONS = { householdId: "householdId = ?", ids: "id IN (SELECT value FROM json_each(?))" };
 
 async function readTable<Name extends Table>(
     driver: SqlDriver,
@@ -34,11 +36,14 @@ export async function readDirectory(driver: SqlDriver): Promise<Directory> {
     };
 }
 
+export const readCredits = (driver: SqlDriver, query: RecordQuery): Promise<Credit[]> =>
+    readTable(driver, "credits", ...whereOf(CONDITIONS, query));
+
 /**
  * No migration reaches the records inside a change, so parsing gives them the fields that were added since. A change
  * that does not parse could not be taken back, and must not keep the bills from being shown or backed up.
  */
 export async function readChanges(driver: SqlDriver, query: ChangeQuery): Promise<Change[]> {
-    const rows = await readTable(driver, "changes", ...whereOf({ householdId: "householdId = ?" }, query));
+    const rows = await readTable(driver, "changes", ...whereOf(CONDITIONS, query));
     return rows.flatMap((row) => changeSchema.safeParse(row).data ?? []);
 }

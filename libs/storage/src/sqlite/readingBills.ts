@@ -15,7 +15,12 @@ const CONDITIONS: Record<keyof BillQuery, string> = {
     categoryId: "categoryId = ?",
     from: "periodEnd >= ?",
     to: "periodEnd <= ?",
-    memberId: "id IN (SELECT billId FROM shares WHERE memberId = ?)",
+    memberId: `id IN (
+        WITH sought AS (SELECT ?)
+        SELECT billId FROM shares WHERE memberId IN sought UNION SELECT id FROM bills WHERE payerId IN sought
+    )`,
+    paidFromCreditOf:
+        "id IN (SELECT billId FROM shares JOIN payments ON shareId = shares.id WHERE memberId = ? AND source = 'credit')",
     transferId: "id IN (SELECT billId FROM shares JOIN payments ON shareId = shares.id WHERE transferId = ?)",
     notFullyPaid: "id IN (SELECT billId FROM shares WHERE status <> 'paid')",
     latestOfEachSeries: `position IN (

@@ -13,7 +13,7 @@ import {
     withItem,
     type Writes,
 } from "@splitter/ledger";
-import type { BillQuery, Repository } from "../repository";
+import type { BillQuery, RecordQuery, Repository } from "../repository";
 
 type Stored = Tables & { settings?: Settings };
 
@@ -35,12 +35,19 @@ function matches(bill: Bill, query: BillQuery): boolean {
         (!query.holdingIds || idsWithin(bill).some((id) => query.holdingIds?.includes(id))) &&
         (!query.householdId || bill.householdId === query.householdId) &&
         (!query.categoryId || bill.categoryId === query.categoryId) &&
-        (!query.memberId || shareOf(bill, query.memberId) !== undefined) &&
+        (!query.memberId || bill.payerId === query.memberId || shareOf(bill, query.memberId) !== undefined) &&
+        (!query.paidFromCreditOf ||
+            Boolean(shareOf(bill, query.paidFromCreditOf)?.payments.some(({ source }) => source === "credit"))) &&
         (!query.transferId || paymentsOn(bill).some((payment) => payment.transferId === query.transferId)) &&
         (!query.notFullyPaid || dueOnBill(bill) > 0) &&
         inRange(bill.periodEnd, query)
     );
 }
+
+const within = <Row extends { id: string; householdId: string }>(
+    rows: Row[],
+    { ids, householdId }: RecordQuery
+): Row[] => rows.filter((row) => (!ids || ids.includes(row.id)) && (!householdId || row.householdId === householdId));
 
 function afterWrites(tables: Stored, writes: Writes): Stored {
     const { deleted = {} } = writes;
@@ -58,6 +65,7 @@ function afterWrites(tables: Stored, writes: Writes): Stored {
         members: updated(tables.members, writes.members, deleted.members),
         categories: updated(tables.categories, writes.categories, deleted.categories),
         ...flattenBills(updated(wholeBills(tables), writes.bills, deleted.bills)),
+        credits: updated(tables.credits, writes.credits, deleted.credits),
         changes: updated(tables.changes, writes.changes, deleted.changes),
         settings: writes.settings ?? tables.settings,
     };
@@ -86,8 +94,8 @@ export function createMemoryRepository(): Repository {
             const bills = matching(query);
             return { bills: bills.length, payments: bills.flatMap(paymentsOn).length };
         },
-        readChanges: async ({ householdId }) =>
-            tables.changes.filter((change) => !householdId || change.householdId === householdId),
+        readCredits: async (query) => within(tables.credits, query),
+        readChanges: async (query) => within(tables.changes, query),
         commit: async (writes) => {
             tables = afterWrites(tables, writes);
         },

@@ -1,6 +1,7 @@
 import type { SqlDriver } from "../connection";
 import { FIRST_SCHEMA } from "./firstSchema";
 import { ONE_CHANGE_PER_ACTION } from "./oneChangePerAction";
+import { PAYERS_AND_CREDIT } from "./payersAndCredit";
 
 /** Statements, and code for what SQL alone cannot do. */
 export type Migration = readonly (string | ((driver: SqlDriver) => Promise<void>))[];
@@ -24,4 +25,5 @@ export const MIGRATIONS: readonly Migration[] = [
         "ALTER TABLE members ADD COLUMN movedOut TEXT",
         "ALTER TABLE bills ADD COLUMN working TEXT",
     ],
+    PAYERS_AND_CREDIT,
 ];
