@@ -1,4 +1,4 @@
-import { planBillEdit, planPaymentDeletion } from "@splitter/ledger";
+import { planBillEdit, planTransferDeletion } from "@splitter/ledger";
 import { billIn, CREATED, directory, idOf, inputOf, readingsOf, stamp, WATER } from "@splitter/ledger/testing";
 import { expect, it } from "vitest";
 import { createLocale, currencyOf, describeChange } from ".";
@@ -26,8 +26,9 @@ it("names the other bill that an action corrected", () => {
 });
 
 it("shows a deleted transfer as one amount", () => {
-    const ids = new Set([january, february].map((bill) => bill.shares[0].payments[0].id));
-    expect(wordsFor(planPaymentDeletion([january, february], ids, directory, stamp))).toEqual({
+    expect(
+        wordsFor(planTransferDeletion(idOf(8), { bills: [january, february], credits: [] }, directory, stamp))
+    ).toEqual({
         title: "Transfer from Ana deleted",
         subject: "2 bills",
         lines: ["$80.00 · 1 Mar 2025 · Bank"],

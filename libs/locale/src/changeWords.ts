@@ -1,12 +1,12 @@
 import {
     type Allotment,
     type EditableBill,
+    billIdOf,
     type Change,
     type ChangeStep,
     monthOf,
     type PaymentInput,
     type Readings,
-    sumOf,
 } from "@splitter/ledger";
 import { describeReadings } from "./billWords";
 import { isolateText } from "./direction";
@@ -37,14 +37,14 @@ function splitLines(before: Allotment[], after: Allotment[], names: Record<strin
 }
 
 function editLines(
-    step: ChangeStep & Record<"before" | "after", Edit>,
+    step: { categoryId?: string } & Record<"before" | "after", Edit>,
     { names, units }: Change,
     locale: Locale
 ): string[] {
     const { t } = locale;
     const { before, after } = step;
     // Each side has the unit of the category that the bill was in.
-    const readings = (value: Readings, { categoryId = step.categoryId }: Edit): string =>
+    const readings = (value: Readings, { categoryId = step.categoryId ?? "" }: Edit): string =>
         [
             describeReadings(value, locale, "–"),
             isolateText(units[categoryId] ?? ""),
@@ -55,12 +55,13 @@ function editLines(
     const writers: { [Field in keyof Fields]: (value: NonNullable<Fields[Field]>, side: Edit) => string } = {
         amountMinor: locale.money,
         categoryId: (id) => locale.categoryName({ name: names[id] ?? "", builtIn: true }),
+        payerId: (id) => joinFacts(names[id]),
         periodStart: locale.day,
         periodEnd: locale.day,
         dueDate: locale.day,
         paidOn: locale.day,
         readings,
-        statedUse: (use, { categoryId = step.categoryId }) => locale.quantity(use, units[categoryId]),
+        statedUse: (use, { categoryId = step.categoryId ?? "" }) => locale.quantity(use, units[categoryId]),
         splitMethod: (method, { working }) => t(`split.${working?.kind ?? method}`),
         note: (note) => `“${isolateText(note)}”`,
     };
@@ -75,7 +76,7 @@ function editLines(
         describePart(
             side.working,
             memberId,
-            { unit: units[side.categoryId ?? step.categoryId] ?? "", link: "–" },
+            { unit: units[side.categoryId ?? step.categoryId ?? ""] ?? "", link: "–" },
             locale
         ) ?? t("common.none");
     const memberIds = new Set(
@@ -96,9 +97,12 @@ function stepLines(step: ChangeStep, change: Change, locale: Locale): string[] {
         const count = bill.shares.flatMap((share) => share.payments).length;
         return [joinFacts(locale.money(bill.amountMinor), locale.period(bill), locale.t("common.payments", { count }))];
     }
-    if (step.kind === "paymentDeleted") {
-        const { amountMinor, paidOn, note } = step.payment;
-        return [joinFacts(locale.money(amountMinor), locale.day(paidOn), note)];
+    if (step.kind === "paymentDeleted" || step.kind === "transferDeleted") {
+        const { amountMinor, paidOn, note, source } =
+            step.kind === "paymentDeleted"
+                ? step.payment
+                : { ...step, source: step.credit?.kind === "paidBack" && step.credit.kind };
+        return [joinFacts(source && locale.t(`source.${source}`), locale.money(amountMinor), locale.day(paidOn), note)];
     }
     return editLines(step, change, locale);
 }
@@ -108,26 +112,28 @@ export function describeChange(change: Change, locale: Locale): ChangeWords {
     const { names, steps } = change;
     const [first, ...others] = steps as [ChangeStep, ...ChangeStep[]];
     const name = "memberId" in first ? names[first.memberId] : "";
-    const billOf = ({ categoryId, periodEnd }: ChangeStep): string =>
-        joinFacts(
-            locale.categoryName({ name: names[categoryId] ?? "", builtIn: true }),
-            locale.month(monthOf(periodEnd))
-        );
-
-    if (first.kind === "paymentDeleted" && others.length > 0) {
-        const amountMinor = sumOf(steps, (step) => (step.kind === "paymentDeleted" ? step.payment.amountMinor : 0));
-        return {
-            title: t("change.transferDeleted", { name }),
-            subject: t("common.bills", { count: steps.length }),
-            lines: stepLines({ ...first, payment: { ...first.payment, amountMinor } }, change, locale),
-        };
-    }
-    const alsoLines = others.flatMap((step) =>
-        stepLines(step, change, locale).map((line) => `${billOf(step)}: ${line}`)
-    );
+    const billOf = (step: ChangeStep): string =>
+        "billId" in step
+            ? joinFacts(
+                  locale.categoryName({ name: names[step.categoryId] ?? "", builtIn: true }),
+                  locale.month(monthOf(step.periodEnd))
+              )
+            : "";
+    const isPart = (step: ChangeStep): boolean =>
+        "transferId" in first && step.kind === "paymentDeleted" && step.payment.transferId === first.transferId;
+    const billCount = new Set(others.filter(isPart).map(billIdOf)).size;
+    const alsoLines = others
+        .filter((step) => !isPart(step))
+        .flatMap((step) => {
+            const about = joinFacts(
+                billOf(step),
+                "memberId" in step && t(`change.${step.kind}`, { name: names[step.memberId] })
+            );
+            return stepLines(step, change, locale).map((line) => `${about}: ${line}`);
+        });
     return {
         title: t(`change.${first.kind}`, { name }),
-        subject: billOf(first),
+        subject: billCount > 0 ? t("common.bills", { count: billCount }) : billOf(first),
         lines: [...stepLines(first, change, locale), ...alsoLines],
     };
 }

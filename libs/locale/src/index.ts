@@ -11,3 +11,4 @@ export { type DecimalMark, type NumberReading, type NumberRules, readNumber } fr
 export { describeFault, describeRefusal } from "./refusals";
 export * from "./translator";
 export * from "./workingWords";
+export * from "./paymentWords";

@@ -15,6 +15,10 @@ export function describeRefusal(
     switch (refusal.code) {
         case "amountTooLarge":
             return withDecimalsHint(t("refusal.amountTooLarge", { max: money(LIMITS.amountMinor) }), locale);
+        case "transferTooLarge":
+            return t("refusal.amountTooLarge", { max: money(LIMITS.transferMinor) });
+        case "moreThanCredit":
+            return t("refusal.moreThanCredit", { amount: money(refusal.dueMinor) });
         case "readingTooLarge":
             return t("refusal.readingTooLarge", { max: locale.quantity(LIMITS.reading) });
         case "useDiffers":

@@ -19,11 +19,12 @@ import {
 import { DASH, describeReadings, describeShareStatus, describeWorking, joinFacts, type Locale } from "@splitter/locale";
 import { type Markup, markup } from "./markup";
 import { figure, page, type PrintableDocument, remark, row, table } from "./page";
+import { standings } from "./standings";
 
 export interface ReportSource extends Pick<Directory, "members" | "categories"> {
     household: Household;
     /** Newest first. */
-    bills: readonly Bill[];
+    bills: Bill[];
     /** Categories whose bills were kept out of `bills`. */
     leftOut?: readonly Category[];
     range: DayRange;
@@ -74,8 +75,13 @@ function shareRow(share: Share, bill: Bill, { members, categories }: ReportSourc
                 bill.shares.flatMap(({ percent }) => percent ?? [])
             )
     );
-    const payments = share.payments.map(({ paidOn, amountMinor, note }) =>
-        joinFacts(locale.t("bill.sharePaid", { paid: locale.money(amountMinor) }), locale.day(paidOn), note)
+    const payments = share.payments.map(({ paidOn, amountMinor, note, source }) =>
+        joinFacts(
+            source && locale.t(`source.${source}`),
+            locale.t("bill.sharePaid", { paid: locale.money(amountMinor) }),
+            locale.day(paidOn),
+            note
+        )
     );
     const working = describeWorking(bill, share.memberId, findById(categories, bill.categoryId)?.unit, locale);
     const amounts = standing(share.shareMinor, dueOnShare(share), locale);
@@ -98,7 +104,11 @@ function billRows(bill: Bill, source: ReportSource, locale: Locale): Markup {
             locale.quantity(use, category?.unit),
             readings?.estimated && t("readings.estimated")
         );
-    const facts = joinFacts(dueDate && t("bill.dueOn", { day: locale.day(dueDate) }), metered);
+    const facts = joinFacts(
+        dueDate && t("bill.dueOn", { day: locale.day(dueDate) }),
+        bill.payerId && t("payer.paysProvider", { name: findById(source.members, bill.payerId)?.name }),
+        metered
+    );
     const title = [joinFacts(locale.categoryName(category), locale.period(bill)), remark(facts), remark(bill.note)];
     const dueMinor = dueOnBill(bill);
     const status = figure(t(`status.${statusOf(amountMinor, dueMinor)}`));
@@ -126,6 +136,7 @@ export function householdReport(source: ReportSource, locale: Locale): Printable
         [
             categoryTotals(source, locale),
             memberTotals(source, locale),
+            standings(source, locale),
             table(t("household.bills"), [t("report.entry"), ...headings], rows),
         ],
         locale

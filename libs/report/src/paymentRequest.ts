@@ -1,7 +1,18 @@
-import { isOverdue, type OpenShare, openSharesOf, totalDue } from "@splitter/ledger";
-import { DASH, joinFacts, type Locale } from "@splitter/locale";
+import {
+    type Debt,
+    debtsOf,
+    earliestDueFirst,
+    isOverdue,
+    leftAfterSetOff,
+    owedBetween,
+    owedInReturn,
+    type OpenShare,
+    totalDue,
+} from "@splitter/ledger";
+import { DASH, describeCredit, describeSetOff, joinFacts, type Locale } from "@splitter/locale";
 import { type Content, type Markup, markup } from "./markup";
 import { figure, remark, row, table } from "./page";
+import { namesOf } from "./standings";
 import { billSubject, shareDetail, type StatementSource } from "./statementSource";
 
 function shareRow({ bill, share, dueMinor }: OpenShare, source: StatementSource, locale: Locale): Markup {
@@ -29,19 +40,57 @@ function deadlines(open: readonly OpenShare[], { today }: StatementSource, { t, 
     );
 }
 
+/** The shares owed to one creditor, less what that creditor owes in return. */
+function debtTable(debt: Debt, source: StatementSource, locale: Locale): Markup {
+    const { t, money } = locale;
+    const name = namesOf(source.members)(debt.creditorId);
+    const headings = [t("bill.title"), figure(t("request.payBy")), figure(t("common.stillDue"))];
+    const inReturn = owedInReturn(source.bills, debt).map(({ bill, dueMinor }) =>
+        row([
+            [billSubject(bill, source, locale), remark(t("payer.setOffBills", { name }))],
+            "",
+            figure(money(-dueMinor)),
+        ])
+    );
+    return table(debt.creditorId ? t("transfer.to", { name }) : t("request.bills"), headings, [
+        owedBetween(source.bills, debt).map((share) => shareRow(share, source, locale)),
+        inReturn,
+        row([t("common.total"), "", figure(money(debt.dueMinor))], "strong"),
+    ]);
+}
+
 /** Asks for all that the member owes today, whatever dates the ledger below it covers. */
 export function paymentRequest(source: StatementSource, locale: Locale): Content {
     const { t, money } = locale;
-    const open = openSharesOf(source.bills, source.member.id);
-    if (open.length === 0) return markup`<p class="lead">${t("request.nothing")}</p>`;
-    const { howToPay } = source.household;
+    const {
+        member,
+        bills,
+        household: { howToPay },
+    } = source;
+    const nameOf = namesOf(source.members);
+    const all = debtsOf(bills, source.today).filter(({ dueMinor }) => dueMinor > 0);
+    const debts = all.filter(({ memberId }) => memberId === member.id);
+    const inFavour = [
+        ...all
+            .filter(({ creditorId }) => creditorId === member.id)
+            .map((debt) =>
+                joinFacts(
+                    t("payer.isOwed", { name: nameOf(debt.memberId), amount: money(debt.dueMinor) }),
+                    describeSetOff(debt, member.name, locale)
+                )
+            ),
+        ...describeCredit(member, nameOf, locale),
+    ].map(remark);
+    if (debts.length === 0) return [markup`<p class="lead">${t("request.nothing")}</p>`, inFavour];
+    const open = debts
+        .flatMap((debt) => leftAfterSetOff(owedBetween(bills, debt), debt.setOffMinor))
+        .sort(earliestDueFirst);
     const amount = money(totalDue(open));
-    const headings = [t("bill.title"), figure(t("request.payBy")), figure(t("common.stillDue"))];
-    const rows = open.map((share) => shareRow(share, source, locale));
     return [
         markup`<p class="lead">${t("request.toPay", { amount })}</p><p>${deadlines(open, source, locale)}</p>`,
+        inFavour,
         // Above the bills, so that a long list cannot push it off the first page.
         howToPay && markup`<h2>${t("request.howToPay")}</h2><p class="typed">${howToPay}</p>`,
-        table(t("request.bills"), headings, [rows, row([t("common.total"), "", figure(amount)], "strong")]),
+        debts.map((debt) => debtTable(debt, source, locale)),
     ];
 }

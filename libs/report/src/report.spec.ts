@@ -12,6 +12,7 @@ const source = {
     ...directory,
     household: flat,
     bills,
+    credits: [],
     range: { from: "2025-01-01", to: "2025-12-31" },
     today: "2025-06-01",
 };

@@ -1,36 +1,68 @@
-import { isPaidAhead, type StatementLine, statementOf } from "@splitter/ledger";
-import { describeBalance, joinFacts, type Locale } from "@splitter/locale";
-import type { Markup } from "./markup";
+import { noteOf, type StatementLine, statementOf } from "@splitter/ledger";
+import {
+    describeBalance,
+    describeCreditUse,
+    describeEntry,
+    describeEntryKind,
+    joinFacts,
+    type Locale,
+} from "@splitter/locale";
+import type { Content, Markup } from "./markup";
 import { figure, page, type PrintableDocument, remark, row, table } from "./page";
 import { paymentRequest } from "./paymentRequest";
+import { namesOf } from "./standings";
 import { billSubject, shareDetail, type StatementSource } from "./statementSource";
 
-function lineRow(line: StatementLine, source: StatementSource, locale: Locale): Markup {
-    const { t, money } = locale;
-    const { bill, payment } = line;
-    const subject = billSubject(bill, source, locale);
-    const detail = payment
-        ? joinFacts(t(isPaidAhead(line) ? "statement.paidAhead" : "statement.payment"), payment.note)
-        : shareDetail(bill, source, locale);
-    const amount = figure(money(line.amountMinor));
-    const amounts = payment ? ["", amount] : [amount, ""];
-    const balance = figure(describeBalance(line.balanceMinor, locale));
-    return row([figure(locale.day(line.day)), [subject, remark(detail)], ...amounts, balance]);
+function entryCell({ entry }: StatementLine, source: StatementSource, locale: Locale): Content {
+    if (entry.kind === "charge")
+        return [
+            billSubject(entry.bill, source, locale),
+            remark(joinFacts(shareDetail(entry.bill, source, locale), describeCreditUse(entry.share, locale))),
+        ];
+    const firstBill = entry.parts[0] && billSubject(entry.parts[0].bill, source, locale);
+    return [
+        describeEntry(entry, firstBill, namesOf(source.members), locale),
+        remark(joinFacts(describeEntryKind(entry, locale), noteOf(entry))),
+    ];
+}
+
+/** Charged, paid in money, or settled otherwise. */
+const columnOf = ({ entry }: StatementLine): number =>
+    entry.kind === "charge" ? 0 : entry.source === "own" || entry.source === "setOff" ? 2 : 1;
+
+function lineRow(line: StatementLine, columns: number, source: StatementSource, locale: Locale): Markup {
+    const amount = figure(locale.money(line.entry.kind === "charge" ? line.changeMinor : -line.changeMinor));
+    const amounts = Array.from({ length: columns }, (_, column) => (column === columnOf(line) ? amount : ""));
+    return row([
+        figure(locale.day(line.day)),
+        entryCell(line, source, locale),
+        ...amounts,
+        figure(describeBalance(line.balanceMinor, locale)),
+    ]);
 }
 
 /** A request to pay, then one member's own shares and payments, and nothing of the others'. */
 export function statementReport(source: StatementSource, locale: Locale): PrintableDocument {
     const { t, money } = locale;
     const { household, member, range, today } = source;
-    const statement = statementOf(source.bills, member.id, range);
-    const headings = [t("statement.charged"), t("common.paid"), t("statement.balance")].map(figure);
+    const statement = statementOf(source, member.id, range);
+    const totals = [
+        statement.chargedMinor,
+        statement.paidMinor - statement.paidBackMinor,
+        statement.ownMinor + statement.setOffMinor,
+    ];
+    const columns = totals[2] ? 3 : 2;
+    const headings = [
+        ...[t("statement.charged"), t("common.paid"), t("statement.otherwise")].slice(0, columns),
+        t("statement.balance"),
+    ].map(figure);
     const [opening, closing] = [statement.openingMinor, statement.closingMinor].map((minor) =>
         figure(describeBalance(minor, locale))
     );
-    const sums = [statement.chargedMinor, statement.paidMinor].map((minor) => figure(money(minor)));
+    const sums = totals.slice(0, columns).map((minor) => figure(money(minor)));
     const rows = [
-        range.from && row(["", t("statement.opening"), "", "", opening], "strong"),
-        statement.lines.map((line) => lineRow(line, source, locale)),
+        range.from && row(["", t("statement.opening"), ...sums.map(() => ""), opening], "strong"),
+        statement.lines.map((line) => lineRow(line, columns, source, locale)),
         row(["", t("statement.closing"), ...sums, closing], "strong"),
     ];
     return page(

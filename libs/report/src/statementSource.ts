@@ -1,8 +1,8 @@
-import { type Bill, findById, type Member } from "@splitter/ledger";
+import { type Bill, type Credit, findById, type Member } from "@splitter/ledger";
 import { describeWorking, joinFacts, type Locale } from "@splitter/locale";
 import type { ReportSource } from "./householdReport";
 
-export type StatementSource = Omit<ReportSource, "members" | "leftOut"> & { member: Member };
+export type StatementSource = Omit<ReportSource, "leftOut"> & { member: Member; credits: Credit[] };
 
 export const billSubject = (bill: Bill, { categories }: StatementSource, locale: Locale): string =>
     joinFacts(locale.categoryName(findById(categories, bill.categoryId)), locale.period(bill));
