@@ -71,7 +71,8 @@ test("a transfer is one row that opens to its parts, and can be deleted as one",
     await keeper.tap(/^Water .*\$10\.00$/);
     await expect(keeper.control(/^Ana .*Part of a transfer/)).toBeVisible();
     await keeper.back();
-    await keeper.tap("Delete these payments");
+    await keeper.tap(/^Ana paid Transfer for 2 bills/);
+    await keeper.tap("Delete transfer");
     await expect(totals(keeper)).toContainText("4 payments ($190.00)");
     await keeper.tap("Undo");
     await expect(totals(keeper)).toContainText("5 payments ($280.30)");
@@ -83,7 +84,7 @@ test("a filtered transfer shows its other parts, and is deleted whole", async ({
     await keeper.choose("Category", "Electricity");
     await keeper.tap(/^Ana paid Transfer for 2 bills/);
     await expect(keeper.control(/^Water .*\$10\.00$/)).toBeVisible();
-    await keeper.tap("Delete these payments");
+    await keeper.tap("Delete transfer");
     await keeper.tap("Clear");
     await expect(totals(keeper)).toContainText("1 payment ($10.00)");
     await keeper.choose("Status", "Overdue");

@@ -69,7 +69,7 @@ test("a double tap settles, saves or deletes once in a household", async ({ keep
 
     await page.goto("/history");
     await keeper.tap(/^Ana paid .*Transfer/);
-    await twice("Delete these payments", keeper.text("Transfer deleted"));
+    await twice("Delete transfer", keeper.text("Transfer deleted"));
     await page.goto(`/households/${flat.id}/bills`);
     await keeper.tap("Add bill");
     await keeper.enter({ Amount: "90" });

@@ -28,6 +28,8 @@ test("the typed texts become the ledger's input", () => {
     });
     expect(data).toEqual({
         statedUse: null,
+        payerId: null,
+        sparesCredit: false,
         working: null,
         categoryId: categories[0].id,
         amountMinor: 9050,

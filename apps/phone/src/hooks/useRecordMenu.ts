@@ -3,7 +3,7 @@ import { checkDeletion, type Deletable, deleteRecord, type Thunk } from "@splitt
 import { useNames } from "./names";
 import { useLocale } from "./locale";
 import { useLedgerDispatch } from "./store";
-import { useQuestions } from "@/components/ui/Questions";
+import { type Answer, useQuestions } from "@/components/ui/Questions";
 import { useWrite } from "./useWrite";
 
 interface Managed {
@@ -13,6 +13,7 @@ interface Managed {
     deleteQuestion: string;
 
     edit: () => void;
+    extra?: Answer<() => unknown>;
     setArchived: (archived: boolean) => Thunk<Outcome>;
 }
 
@@ -42,6 +43,7 @@ export function useRecordMenu(): (record: Managed) => Promise<void> {
             form: "menu",
             answers: [
                 { label: t("common.edit"), value: edit },
+                ...(record.extra ? [record.extra] : []),
                 {
                     label: t(archived ? "common.unarchive" : "common.archive"),
                     value: () => run(setArchived(!archived)),

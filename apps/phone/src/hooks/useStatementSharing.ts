@@ -1,6 +1,6 @@
 import type { DayRange, Member } from "@splitter/ledger";
 import { type PrintableDocument, statementReport } from "@splitter/report";
-import { type LedgerState, loadHistories, selectBills, selectCategories, selectHousehold } from "@splitter/state";
+import { type LedgerState, loadHistories, selectBooks, selectDirectory, selectHousehold } from "@splitter/state";
 import { useStore } from "react-redux";
 import { useLocale } from "./locale";
 import { useLedgerDispatch } from "./store";
@@ -25,8 +25,8 @@ export function useStatementSharing(): StatementSharing {
         const state = store.getState();
         const household = selectHousehold(state, member.householdId);
         if (!household) throw new Error("The member's household has been deleted");
-        const bills = selectBills(state, household.id);
-        return statementReport({ household, member, categories: selectCategories(state), bills, range, today }, locale);
+        const books = selectBooks(state, household.id);
+        return statementReport({ household, member, ...selectDirectory(state), ...books, range, today }, locale);
     }
     return { busy, send: (member, range = {}) => share(() => compose(member, range)) };
 }

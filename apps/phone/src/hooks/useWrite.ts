@@ -1,8 +1,8 @@
 import type { Thunk, UndoableOutcome } from "@splitter/state";
 import { useMemo } from "react";
+import { useAgreedDispatch } from "./useAgreedDispatch";
 import { useLocale } from "./locale";
 import { useNames } from "./names";
-import { useLedgerDispatch } from "./store";
 import { useFailureToast } from "./useFailureToast";
 import { useToast } from "@/components/ui/Toast";
 
@@ -15,7 +15,7 @@ interface Writer {
 
 export function useWrite(): Writer {
     const { t } = useLocale();
-    const dispatch = useLedgerDispatch();
+    const dispatch = useAgreedDispatch();
     const names = useNames();
     const toast = useToast();
     const showFailure = useFailureToast();
@@ -28,6 +28,7 @@ export function useWrite(): Writer {
         };
         const run: Writer["run"] = async (write, doneText) => {
             const outcome = await dispatch(write);
+            if (!outcome) return;
             if (outcome.ok) {
                 if (doneText) announce(doneText, outcome);
             } else if (outcome.refusal.code === "storageFailed") {

@@ -1,4 +1,4 @@
-import type { Category } from "@splitter/ledger";
+import type { Category, PaymentEntry } from "@splitter/ledger";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Icon, type IconName, isIconName } from "@/components/ui/Icon";
@@ -19,8 +19,20 @@ export function CategoryBadge({ category }: { category: Pick<Category, "icon" | 
     return <IconBadge icon={icon} color={category?.color ?? colors.outline} />;
 }
 
-export function PaymentBadge(): ReactElement {
-    return <IconBadge icon="cash-check" color={useColors().paid} />;
+const NO_MONEY_ICONS = {
+    own: "account-check",
+    credit: "wallet",
+    setOff: "swap-horizontal",
+    paidBack: "cash-refund",
+} as const;
+
+export function PaymentBadge({ source }: Pick<PaymentEntry, "source">): ReactElement {
+    const colors = useColors();
+    return source && source !== "imported" ? (
+        <IconBadge icon={NO_MONEY_ICONS[source]} color={colors.secondary} />
+    ) : (
+        <IconBadge icon="cash-check" color={colors.paid} />
+    );
 }
 
 export function MemberBadge({ name }: { name: string }): ReactElement {

@@ -7,8 +7,8 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
+import { useAgreedDispatch } from "@/hooks/useAgreedDispatch";
 import { useLocale } from "@/hooks/locale";
-import { useLedgerDispatch } from "@/hooks/store";
 import { useToday } from "@/hooks/today";
 import { DateField } from "@/components/form/DateField";
 import { EnterContext } from "@/components/form/enterKey";
@@ -30,7 +30,13 @@ interface Props {
     notice?: string;
     initial: PaymentInput;
     /** The most that the amount can be. */
-    roomMinor: number;
+    roomMinor?: number;
+    /** A set-off can leave nothing to pay. */
+    showsZero?: boolean;
+    /** Above the fields. */
+    header?: ReactNode;
+    /** A second look at the amount, under its field. */
+    amountNotice?: (amountMinor: number) => ReactNode;
     amountReader: FieldReader<number>;
     write: (input: PaymentInput) => Thunk<UndoableOutcome>;
     doneText: (input: PaymentInput) => string;
@@ -41,11 +47,11 @@ interface Props {
 
 /** The sheet for a payment, an edit of one, or a transfer. */
 export function PaymentForm(props: Props): ReactElement {
-    const { initial, roomMinor, amountReader, onClose } = props;
+    const { initial, roomMinor = Infinity, amountReader, onClose } = props;
     const locale = useLocale();
     const { t } = locale;
     const today = useToday();
-    const dispatch = useLedgerDispatch();
+    const dispatch = useAgreedDispatch();
     const { announce } = useWrite();
     const askToDiscard = useDiscardQuestion();
     // The snackbar would lie over the sheet's fields.
@@ -58,7 +64,7 @@ export function PaymentForm(props: Props): ReactElement {
     );
     const schema = useMemo(() => paymentFormSchema(readers, roomMinor, locale), [readers, roomMinor, locale]);
     const form = useSchemaForm(schema, {
-        amountMinor: readers.amount.write(initial.amountMinor || null),
+        amountMinor: readers.amount.write(props.showsZero ? initial.amountMinor : initial.amountMinor || null),
         paidOn: readers.day.write(initial.paidOn),
         note: readers.note.write(initial.note),
     });
@@ -70,7 +76,10 @@ export function PaymentForm(props: Props): ReactElement {
 
     const saving = useSaving(
         form,
-        async (input) => ({ ...(await dispatch(props.write(input))), input }),
+        async (input) => {
+            const outcome = await dispatch(props.write(input));
+            return outcome && { ...outcome, input };
+        },
         (outcome) => {
             onClose();
             announce(props.doneText(outcome.input), outcome);
@@ -92,6 +101,7 @@ export function PaymentForm(props: Props): ReactElement {
                     <Text variant="detail" tone="muted" style={{ marginBottom: 12 }}>
                         {props.standing}
                     </Text>
+                    {props.header}
                     {props.notice ? <FormNotice text={props.notice} /> : null}
                     <Field
                         control={form.control}
@@ -101,6 +111,7 @@ export function PaymentForm(props: Props): ReactElement {
                         affix={locale.sign}
                         reader={readers.amount}
                     />
+                    {amountMinor !== null && props.amountNotice?.(amountMinor)}
                     <DateField form={form} name="paidOn" label={t("common.date")} />
                     {paidOn !== null && paidOn > today && <FormNotice text={t("payment.inFuture")} />}
                     <Field control={form.control} name="note" label={t("common.note")} reader={readers.note} />

@@ -70,14 +70,21 @@ function FoldedShares({ side, shares }: { side: "earlier" | "later"; shares: Fil
 }
 
 /** What an amount pays on each open share. A long list is folded around the share where the money stops. */
-export function TransferSpread({ amountMinor, open }: { amountMinor: number; open: OpenShare[] }): ReactElement {
-    const { t } = useLocale();
+export function TransferSpread({
+    title,
+    amountMinor,
+    open,
+}: {
+    title: string;
+    amountMinor: number;
+    open: OpenShare[];
+}): ReactElement {
     const shares = fillShares(amountMinor, open);
     const stopIndex = shares.filter(({ paysMinor }) => paysMinor > 0).length - 1;
     const stop = amountMinor < totalDue(open) ? shares[stopIndex] : undefined;
     const [from, to] = [Math.max(0, stopIndex - AROUND_STOP), stopIndex + AROUND_STOP + 1];
     return (
-        <Section title={t("transfer.spread")}>
+        <Section title={title}>
             <FoldedShares side="earlier" shares={shares.slice(0, from)} />
             {shares.slice(from, to).map((share) => (
                 <ShareRow key={share.bill.id} share={share} isStop={share === stop} />

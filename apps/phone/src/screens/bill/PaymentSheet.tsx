@@ -1,6 +1,6 @@
-import { type Bill, dueOnShare, findById, type Payment, roomFor, type Share } from "@splitter/ledger";
+import { type Bill, dueOnShare, findById, isMoney, type Payment, roomFor, type Share } from "@splitter/ledger";
 import { joinFacts, moneyReader } from "@splitter/locale";
-import { deletePayments, savePayment } from "@splitter/state";
+import { deletePayment, savePayment } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
 import { IconAction } from "@/components/ui/Button";
 import { Section } from "@/components/ui/layout";
@@ -10,9 +10,10 @@ import { useLocale } from "@/hooks/locale";
 import { useNames } from "@/hooks/names";
 import { useToday } from "@/hooks/today";
 import { PaymentForm } from "@/components/payments/PaymentForm";
+import { TransferSheet } from "@/components/payments/TransferSheet";
 import { useWrite } from "@/hooks/useWrite";
 import { newId } from "@/device/identity";
-import { describePayment } from "./describePayment";
+import { usePaymentWords } from "./usePaymentWords";
 
 interface Props {
     bill: Bill;
@@ -36,15 +37,26 @@ export function PaymentSheet({ bill, share, onClose }: Props): ReactElement {
     const figures = { share: money(share.shareMinor), due: money(roomMinor) };
     const whyNoRoom = t(share.payments.length > 0 ? "payment.sharePaid" : "payment.shareEmpty");
 
+    const words = usePaymentWords(share, bill.householdId);
+    const [transferId, setTransferId] = useState<string | null>(null);
+    if (transferId) return <TransferSheet transferId={transferId} householdId={bill.householdId} onClose={onClose} />;
+
     function rowOf(payment: Payment, leave: (go: () => void) => unknown): ReactElement {
         const amount = money(payment.amountMinor);
         function remove(): void {
             onClose();
-            void run(deletePayments([bill.id], [payment.id]), t("payment.deleted"));
+            void run(deletePayment(bill.id, payment.id), t("payment.deleted"));
         }
         const actions = (
             <>
-                {payment.id !== id && (
+                {payment.transferId && (
+                    <IconAction
+                        icon="bank-transfer"
+                        label={t("transfer.open")}
+                        onPress={() => leave(() => setTransferId(payment.transferId))}
+                    />
+                )}
+                {payment.id !== id && isMoney(payment) && (
                     <IconAction
                         icon="pencil-outline"
                         label={t("payment.edit", { amount })}
@@ -59,8 +71,8 @@ export function PaymentSheet({ bill, share, onClose }: Props): ReactElement {
                 />
             </>
         );
-        const detail = joinFacts(payment.id === id && t("payment.beingEdited"), describePayment(payment, locale));
-        return <Row key={payment.id} title={amount} detail={detail} actions={actions} />;
+        const detail = joinFacts(payment.id === id && t("payment.beingEdited"), words[share.payments.indexOf(payment)]);
+        return <Row key={payment.id} title={amount} detail={detail} actions={payment.source !== "own" && actions} />;
     }
 
     return (

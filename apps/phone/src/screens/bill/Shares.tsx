@@ -16,23 +16,32 @@ import { useNames } from "@/hooks/names";
 import { TOUCH_TARGET } from "@/theme";
 import { useToday } from "@/hooks/today";
 import { useWrite } from "@/hooks/useWrite";
-import { describePayment } from "./describePayment";
+import { usePaymentWords } from "./usePaymentWords";
 import { PaymentSheet } from "./PaymentSheet";
 
 interface RowProps {
     billId: string;
+    householdId: string;
     share: Share;
     percent: string | null;
     working: string | null;
     onOpen: (shareId: string) => void;
 }
 
-const ShareRow = memo(function ShareRow({ billId, share, percent, working, onOpen }: RowProps): ReactElement {
+const ShareRow = memo(function ShareRow({
+    billId,
+    householdId,
+    share,
+    percent,
+    working,
+    onOpen,
+}: RowProps): ReactElement {
     const locale = useLocale();
     const { t, money } = locale;
     const today = useToday();
     const name = useNames().member(share.memberId);
     const { run } = useWrite();
+    const words = usePaymentWords(share, householdId);
     const dueMinor = dueOnShare(share);
     const pay = (): unknown =>
         run(payInFull(billId, [share.id], today), t("payment.made", { name: shorten(name), amount: money(dueMinor) }));
@@ -63,9 +72,11 @@ const ShareRow = memo(function ShareRow({ billId, share, percent, working, onOpe
             onPress={() => onOpen(share.id)}
         >
             <RowNote text={working} lines={3} />
-            {share.payments.map((payment) => (
+            {share.payments.map((payment, index) => (
                 <Text key={payment.id} variant="caption" tone="muted" numberOfLines={2}>
-                    {joinFacts(money(payment.amountMinor), describePayment(payment, locale))}
+                    {payment.source === "credit"
+                        ? t("credit.from", { amount: money(payment.amountMinor) })
+                        : joinFacts(money(payment.amountMinor), words[index])}
                 </Text>
             ))}
         </Row>
@@ -76,13 +87,17 @@ const ShareRow = memo(function ShareRow({ billId, share, percent, working, onOpe
 export function Shares({ bill }: { bill: Bill }): ReactElement {
     const locale = useLocale();
     const { t, percent } = locale;
-    const unit = useNames().category(bill.categoryId)?.unit;
+    const names = useNames();
+    const unit = names.category(bill.categoryId)?.unit;
     const percents = bill.shares.flatMap((share) => share.percent ?? []);
     const [openId, setOpenId] = useState<string>();
     const open = findById(bill.shares, openId);
     const method = (
         <Text variant="detail" tone="muted" style={layout.shrink}>
-            {t(`split.${splitModeOf(bill)}`)}
+            {joinFacts(
+                t(`split.${splitModeOf(bill)}`),
+                bill.payerId && t("payer.paysProvider", { name: shorten(names.member(bill.payerId)) })
+            )}
         </Text>
     );
     return (
@@ -91,6 +106,7 @@ export function Shares({ bill }: { bill: Bill }): ReactElement {
                 <ShareRow
                     key={share.id}
                     billId={bill.id}
+                    householdId={bill.householdId}
                     share={share}
                     percent={share.percent === null ? null : percent(share.percent, percents)}
                     working={describeWorking(bill, share.memberId, unit, locale)}

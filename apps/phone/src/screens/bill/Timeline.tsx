@@ -1,5 +1,5 @@
 import { type Bill, type TimelineEvent, timelineOf } from "@splitter/ledger";
-import { describeChange, localDay } from "@splitter/locale";
+import { describeChange, joinFacts, localDay } from "@splitter/locale";
 import { selectChanges } from "@splitter/state";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -18,6 +18,13 @@ function EventWords({ event }: { event: TimelineEvent }): ReactElement {
     const names = useNames();
     if (event.kind === "added") return <Text>{t("bill.added")}</Text>;
     if (event.kind === "paid") {
+        const { source, amountMinor } = event.payment;
+        if (source)
+            return (
+                <Text>
+                    {joinFacts(shorten(names.member(event.memberId)), t(`source.${source}`), locale.money(amountMinor))}
+                </Text>
+            );
         return (
             <Text>
                 {t("payment.made", {

@@ -2,8 +2,8 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { type BillInput, billInputSchema, outOfStepAfter } from "@splitter/ledger";
 import { addBill, editBill, type UndoableOutcome } from "@splitter/state";
 import { type ReactElement, useCallback, useState } from "react";
+import { useAgreedDispatch } from "@/hooks/useAgreedDispatch";
 import { useLocale } from "@/hooks/locale";
-import { useLedgerDispatch } from "@/hooks/store";
 import { Field } from "@/components/form/Field";
 import { FormScreen } from "@/components/form/FormScreen";
 import { useLeaveGuard } from "@/components/form/useLeaveGuard";
@@ -13,6 +13,7 @@ import { useWrite } from "@/hooks/useWrite";
 import { newId } from "@/device/identity";
 import { CategoryChips } from "./CategoryChips";
 import { Notices } from "./Notices";
+import { PayerRow } from "./PayerRow";
 import { PeriodSection } from "./PeriodSection";
 import { ReadingsSection } from "./ReadingsSection";
 import { ArchivedResidents } from "./split/ArchivedResidents";
@@ -25,7 +26,7 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
     const locale = useLocale();
     const { t } = locale;
     const navigation = useNavigation();
-    const dispatch = useLedgerDispatch();
+    const dispatch = useAgreedDispatch();
 
     const { announce } = useWrite();
     const { household, categories, edited } = setting;
@@ -80,7 +81,12 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
             <PeriodSection billForm={billForm} offersToContinue={!edited && !setting.preceding} />
             <Notices billForm={billForm} about="period" />
             <ArchivedResidents billForm={billForm} setting={setting} />
-            {form.getValues("split").length > 1 && <SplitEditor billForm={billForm} setting={setting} />}
+            {(form.getValues("split").length > 1 || setting.members.some(({ credit }) => credit.length > 0)) && (
+                <SplitEditor billForm={billForm} setting={setting} />
+            )}
+            {(form.getValues("split").length > 1 || form.getValues("payerId")) && (
+                <PayerRow billForm={billForm} setting={setting} />
+            )}
             <Field control={form.control} name="note" kind="paragraph" label={t("common.note")} reader={readers.note} />
         </FormScreen>
     );

@@ -1,4 +1,13 @@
-import { cycleOn, type Day, findById, lastReadingBy, periodAfter, seriesOf } from "@splitter/ledger";
+import {
+    type Bill,
+    cycleOn,
+    type Day,
+    findById,
+    lastReadingBy,
+    type Member,
+    periodAfter,
+    seriesOf,
+} from "@splitter/ledger";
 import { initialSplit } from "./split/initialSplit";
 import {
     type BillSetting,
@@ -19,6 +28,7 @@ export function initialValues(setting: BillSetting, today: Day, readers: Readers
     const next = preceding && periodAfter([preceding, ...billsBefore(setting)], setting.skipThrough);
 
     const period = edited ?? next ?? { ...cycleOn(household, today), dueDate: null };
+
     const meter = initialMeter(edited, edited ? null : lastReadingBy(series, period.periodEnd), readers);
     return {
         categoryId: category.id,
@@ -27,6 +37,14 @@ export function initialValues(setting: BillSetting, today: Day, readers: Readers
         ...meter,
         metered: meter.metered || (!edited && category.unit !== ""),
         ...initialSplit(setting, period, series, readers),
+        payerId: edited ? edited.payerId : payerAfter(model ?? series[0], setting.members),
+        sparesCredit: false,
         note: edited?.note ?? "",
     };
+}
+
+/** Whoever paid that bill's provider pays the next too, while they live here. */
+export function payerAfter(bill: Bill | undefined, members: readonly Member[]): string | null {
+    const payer = findById(members, bill?.payerId ?? "");
+    return payer && !payer.archived ? payer.id : null;
 }

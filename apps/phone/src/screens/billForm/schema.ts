@@ -9,11 +9,16 @@ import type { BillValues, Readers } from "./values";
 /** Reads its own fields of the form, and gives its part of the bill. A field that is out of view is not read. */
 type Section<Name extends keyof BillInput> = z.ZodType<Pick<BillInput, Name>>;
 
-function basics(readers: Readers, locale: Locale): Section<"categoryId" | "amountMinor" | "note"> {
+function basics(
+    readers: Readers,
+    locale: Locale
+): Section<"categoryId" | "amountMinor" | "payerId" | "sparesCredit" | "note"> {
     return z
         .object({
             categoryId: billInputSchema.shape.categoryId,
             amount: typed(readers.money, locale),
+            payerId: billInputSchema.shape.payerId,
+            sparesCredit: z.boolean(),
             note: typedOrBlank(readers.note),
         })
         .transform(({ amount, ...fields }) => ({ ...fields, amountMinor: amount }));

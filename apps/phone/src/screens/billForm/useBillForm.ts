@@ -16,7 +16,7 @@ import { type SchemaForm, useSchemaForm } from "@/components/form/useSchemaForm"
 import { useLocale } from "@/hooks/locale";
 import { useToday } from "@/hooks/today";
 import { followStored } from "@/components/form/followStored";
-import { initialValues } from "./initialValues";
+import { initialValues, payerAfter } from "./initialValues";
 import { hasTypedReadings, withPrefill } from "./meterEntry";
 import { billFormSchema } from "./schema";
 import { initialSplit } from "./split/initialSplit";
@@ -40,7 +40,7 @@ function dayWithYear(texts: string[], { dateOrder }: Locale): Day | undefined {
 
 /** The form and what its sections share. Each section watches its own fields, so a key redraws little. */
 export function useBillForm(setting: BillSetting): BillForm {
-    const { categories, bills, edited } = setting;
+    const { categories, members, bills, edited } = setting;
     const locale = useLocale();
     const today = useToday();
     const [openedOn] = useState(today);
@@ -112,10 +112,17 @@ export function useBillForm(setting: BillSetting): BillForm {
             if (id === getValues("categoryId")) return;
             const hasUnit = Boolean(findById(categories, id)?.unit);
             const meter = edited || hasTypedReadings(getValues()) ? {} : { ...NO_READINGS, metered: hasUnit };
-            change({ ...meter, categoryId: id });
+            const [usual, payerId] = [getValues("categoryId"), id].map((ofId) =>
+                payerAfter(
+                    bills.find((bill) => bill.categoryId === ofId),
+                    members
+                )
+            );
+            const isUsualPayer = !edited && getValues("payerId") === usual;
+            change({ ...meter, ...(isUsualPayer && { payerId }), categoryId: id });
         }
         return { form, readers, unit, others, change, chooseCategory };
-    }, [form, readers, unit, others, change, categories, edited, getValues]);
+    }, [form, readers, unit, others, change, categories, members, bills, edited, getValues]);
 }
 
 /** Redraws only when one of the named fields changes. */

@@ -81,6 +81,8 @@ export interface BillValues extends MeterValues, SplitValues {
     periodEnd: string;
     dueDate: string;
 
+    payerId: string | null;
+    sparesCredit: boolean;
     note: string;
 }
 

@@ -1,4 +1,4 @@
-import { type Change, isDeletion, undoableIds } from "@splitter/ledger";
+import { billIdOf, type Change, isDeletion, undoableIds } from "@splitter/ledger";
 import { describeChange, joinFacts } from "@splitter/locale";
 import { eraseDeleted, selectBills, selectChanges, undoChange } from "@splitter/state";
 import { type ReactElement, useMemo } from "react";
@@ -9,9 +9,10 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { layout } from "@/components/ui/layout";
 import { List } from "@/components/ui/List";
 import { Row } from "@/components/ui/Row";
+import { useAgreedDispatch } from "@/hooks/useAgreedDispatch";
 import { useLocale } from "@/hooks/locale";
 import { useNames } from "@/hooks/names";
-import { useLedger, useLedgerDispatch } from "@/hooks/store";
+import { useLedger } from "@/hooks/store";
 import { useColors } from "@/theme";
 import { IconBadge } from "@/components/bills/Badges";
 import { ChangeLines } from "@/components/bills/ChangeLines";
@@ -33,7 +34,7 @@ function ChangeRow({ item: { change, canUndo, billId } }: { item: Item }): React
     const locale = useLocale();
     const { t } = locale;
     const colors = useColors();
-    const dispatch = useLedgerDispatch();
+    const dispatch = useAgreedDispatch();
     const names = useNames();
     const openBill = useOpenBill();
     const showFailure = useFailureToast();
@@ -45,6 +46,7 @@ function ChangeRow({ item: { change, canUndo, billId } }: { item: Item }): React
 
     async function undo(): Promise<void> {
         const outcome = await dispatch(undoChange(change));
+        if (!outcome) return;
         if (outcome.ok) toast.show({ text: t("common.undone") });
         else if (outcome.refusal.code === "storageFailed") showFailure(t("failure.notSaved"), outcome.refusal, undo);
         else
@@ -99,7 +101,7 @@ export function ChangesView({ householdId }: { householdId: string | undefined }
                 key: change.id,
                 change,
                 canUndo: undoable.has(change.id),
-                billId: change.steps.find((step) => billIds.has(step.billId))?.billId,
+                billId: change.steps.map(billIdOf).find((id) => id && billIds.has(id)),
             }))
             .reverse();
     }, [changes, bills]);

@@ -1,6 +1,8 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import {
     type HistoryEntry,
+    householdIdOf,
+    type PaymentEntry,
     listedKind,
     type MonthHeading as Heading,
     queryHistory,
@@ -10,6 +12,7 @@ import {
 import { currencySign, joinFacts } from "@splitter/locale";
 import { selectCategories, selectHistoryIndex, selectHouseholds, selectMembers } from "@splitter/state";
 import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef } from "react";
+import { useEntryOpening } from "@/components/payments/useEntryOpening";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { List } from "@/components/ui/List";
 import { useLocale } from "@/hooks/locale";
@@ -28,10 +31,12 @@ function ItemRow({
     item,
     namesHousehold,
     sought,
+    onOpen,
 }: {
     item: Item;
     namesHousehold: boolean;
     sought: string;
+    onOpen: (entry: PaymentEntry) => void;
 }): ReactElement {
     const { t, money } = useLocale();
     const names = useNames();
@@ -43,9 +48,12 @@ function ItemRow({
         );
         return <MonthHeading month={item.key} totals={totals} />;
     }
-    const bill = item.kind === "bill" ? item.bill : item.parts[0]?.bill;
-    const householdName = namesHousehold ? names.household(bill?.householdId) : undefined;
-    if (item.kind === "payment") return <PaymentEntryRow entry={item} householdName={householdName} sought={sought} />;
+
+    const householdName = namesHousehold
+        ? names.household(item.kind === "bill" ? item.bill.householdId : householdIdOf(item))
+        : undefined;
+    if (item.kind === "payment")
+        return <PaymentEntryRow entry={item} householdName={householdName} sought={sought} onOpen={onOpen} />;
     return (
         <BillRow
             bill={item.bill}
@@ -99,9 +107,12 @@ export const EntriesView = memo(function EntriesView({ filter, text, onClear }: 
         asked.current = { filter, text };
     }, [filter, text]);
 
+    const { open, sheet } = useEntryOpening();
     const renderItem = useCallback(
-        ({ item }: { item: Item }) => <ItemRow item={item} namesHousehold={namesHousehold} sought={text} />,
-        [namesHousehold, text]
+        ({ item }: { item: Item }) => (
+            <ItemRow item={item} namesHousehold={namesHousehold} sought={text} onOpen={open} />
+        ),
+        [namesHousehold, text, open]
     );
     const narrowed = text !== "" || Object.values(conditions).some(Boolean);
     const empty = narrowed ? (
@@ -119,6 +130,7 @@ export const EntriesView = memo(function EntriesView({ filter, text, onClear }: 
                 ListEmptyComponent={empty}
                 keyboardDismissMode="on-drag"
             />
+            {sheet}
         </>
     );
 });

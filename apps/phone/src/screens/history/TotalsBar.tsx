@@ -21,7 +21,10 @@ export function TotalsBar({ totals, kind, onClear }: Props): ReactElement {
     const { t, money } = useLocale();
     const counts = joinFacts(
         kind !== "payment" && t("common.bills", { count: totals.billCount }),
-        kind !== "bill" && `${t("common.payments", { count: totals.paymentCount })} (${money(totals.paymentsMinor)})`
+        kind !== "bill" && `${t("common.payments", { count: totals.paymentCount })} (${money(totals.paymentsMinor)})`,
+        ...(["own", "setOff", "credit", "paidBack"] as const).map(
+            (source) => totals.otherMinor[source] > 0 && `${t(`source.${source}`)} ${money(totals.otherMinor[source])}`
+        )
     );
     return (
         <View role="group" aria-label={t("history.totals")}>

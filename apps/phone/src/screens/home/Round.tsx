@@ -1,7 +1,7 @@
 import {
     loadSeriesTails,
     selectBillsToEnter,
-    selectDebtors,
+    selectDebts,
     selectDueSoon,
     selectHouseholds,
     selectMember,
@@ -9,7 +9,7 @@ import {
 } from "@splitter/state";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { dueOnBill } from "@splitter/ledger";
+import { dueOnBill, type Parties } from "@splitter/ledger";
 import { BillRow } from "@/components/bills/BillRow";
 import { BillToEnterRow } from "@/components/bills/BillToEnterRow";
 import { Reading } from "@/components/bills/Loading";
@@ -21,7 +21,7 @@ import { useLocale } from "@/hooks/locale";
 import { useNames } from "@/hooks/names";
 import { useLedger } from "@/hooks/store";
 import { useToday } from "@/hooks/today";
-import { DebtorRow } from "./DebtorRow";
+import { DebtRow } from "./DebtRow";
 import { DismissButton } from "./DismissButton";
 import { FirstStepRow } from "./FirstStepRow";
 import { FoldedSection } from "./FoldedSection";
@@ -36,16 +36,16 @@ export function Round(): ReactElement {
     const households = useLedger(selectHouseholds);
     const tails = useLedger(selectSeriesTails);
     const toEnter = useLedger((state) => selectBillsToEnter(state, today));
-    const debtors = useLedger((state) => selectDebtors(state, today));
+    const debts = useLedger((state) => selectDebts(state, today));
     const dueSoon = useLedger((state) => selectDueSoon(state, today));
-    const [settlingId, setSettlingId] = useState<string>();
-    const settling = useLedger((state) => selectMember(state, settlingId));
+    const [parties, setParties] = useState<Parties>();
+    const settling = useLedger((state) => selectMember(state, parties?.memberId));
     const several = households.length > 1;
     const isUnread = tails.needsReading && tails.bills.length === 0;
     const unstarted = isUnread
         ? []
         : households.filter(({ id }) => !tails.bills.some((bill) => bill.householdId === id));
-    const isDone = !isUnread && [unstarted, toEnter, debtors, dueSoon].every((list) => list.length === 0);
+    const isDone = !isUnread && [unstarted, toEnter, debts, dueSoon].every((list) => list.length === 0);
     return (
         <>
             <FoldedSection
@@ -62,13 +62,13 @@ export function Round(): ReactElement {
             />
             <FoldedSection
                 title={t("home.whoOwes")}
-                items={debtors}
-                renderRow={(debtor) => (
-                    <DebtorRow
-                        key={debtor.memberId}
-                        debtor={debtor}
+                items={debts}
+                renderRow={(debt) => (
+                    <DebtRow
+                        key={`${debt.memberId}${debt.creditorId}`}
+                        debt={debt}
                         namesHousehold={several}
-                        onSettle={() => setSettlingId(debtor.memberId)}
+                        onSettle={() => setParties(debt)}
                     />
                 )}
             />
@@ -94,7 +94,9 @@ export function Round(): ReactElement {
                     </Text>
                 </View>
             )}
-            {settling && <SettleSheet member={settling} onClose={() => setSettlingId(undefined)} />}
+            {settling && (
+                <SettleSheet member={settling} creditorId={parties?.creditorId} onClose={() => setParties(undefined)} />
+            )}
         </>
     );
 }

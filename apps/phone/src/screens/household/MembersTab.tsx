@@ -1,24 +1,24 @@
 import { useNavigation } from "@react-navigation/native";
-import { hasLeft, type Member } from "@splitter/ledger";
+import { findById, hasLeft, type Member } from "@splitter/ledger";
 import { describeStay, joinFacts } from "@splitter/locale";
-import { archiveMember, selectMembersOf, selectOpenBalances } from "@splitter/state";
+import { archiveMember, selectMembersOf, selectDebts } from "@splitter/state";
 import { type ReactElement, useState } from "react";
 import { AddButton } from "@/components/ui/AddButton";
 import { Button, IconAction } from "@/components/ui/Button";
 import { ScrollPage } from "@/components/ui/layout";
 import { Row } from "@/components/ui/Row";
-import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 import { useToday } from "@/hooks/today";
 import { useWrite } from "@/hooks/useWrite";
 import { useLedger } from "@/hooks/store";
 import { MemberBadge } from "@/components/bills/Badges";
 import { RowNote } from "@/components/bills/RowNote";
+import { Standing } from "@/components/payments/Standing";
 import { SettleSheet } from "@/components/payments/SettleSheet";
 import { useRecordMenu } from "@/hooks/useRecordMenu";
 import { NoMembers } from "./NoMembers";
 
-function useMemberMenu(): (member: Member) => Promise<void> {
+function useMemberMenu(payAhead: (id: string) => void): (member: Member) => Promise<void> {
     const { t } = useLocale();
     const navigation = useNavigation();
     const openMenu = useRecordMenu();
@@ -27,6 +27,7 @@ function useMemberMenu(): (member: Member) => Promise<void> {
             name,
             archived,
             identity: { memberId: id },
+            extra: { label: t("credit.payAhead"), value: () => payAhead(id) },
             deleteQuestion: t("member.deleteQuestion", { name }),
             edit: () => navigation.navigate("MemberForm", { householdId, memberId: id }),
             setArchived: (value) => archiveMember(id, value),
@@ -35,28 +36,31 @@ function useMemberMenu(): (member: Member) => Promise<void> {
 
 export function MembersTab({ householdId }: { householdId: string }): ReactElement {
     const locale = useLocale();
-    const { t, money, percent } = locale;
+    const { t, percent } = locale;
     const today = useToday();
     const { run } = useWrite();
     const navigation = useNavigation();
-    const openMenu = useMemberMenu();
+
     const members = useLedger((state) => selectMembersOf(state, householdId));
-    const balances = useLedger((state) => selectOpenBalances(state, householdId));
-    const [settling, setSettling] = useState<Member | null>(null);
+    const debts = useLedger((state) => selectDebts(state, today));
+    const [settlingId, setSettlingId] = useState<string>();
+    const settling = findById(members, settlingId);
+    const openMenu = useMemberMenu(setSettlingId);
 
     function rowOf(member: Member): ReactElement {
         const { id, name } = member;
-        const dueMinor = balances.get(id)?.dueMinor ?? 0;
+        const owes = debts.some(({ memberId }) => memberId === id);
+        const isSquare = !owes && member.credit.length === 0;
         const actions = (
             <>
-                {dueMinor > 0 && (
+                {!isSquare && (
                     <Button
                         label={t("transfer.settle")}
                         fullLabel={t("transfer.settleFor", { name })}
-                        onPress={() => setSettling(member)}
+                        onPress={() => setSettlingId(id)}
                     />
                 )}
-                {dueMinor === 0 && !member.archived && hasLeft(member, today) && (
+                {isSquare && !member.archived && hasLeft(member, today) && (
                     <Button
                         label={t("common.archive")}
                         fullLabel={t("working.archiveLeaver", { name })}
@@ -84,9 +88,7 @@ export function MembersTab({ householdId }: { householdId: string }): ReactEleme
             >
                 <RowNote text={describeStay(member, locale)} lines={2} />
                 <RowNote text={member.note} />
-                <Text variant="label" tone={dueMinor > 0 ? "plain" : "paid"}>
-                    {dueMinor > 0 ? t("member.owes", { amount: money(dueMinor) }) : t("member.settled")}
-                </Text>
+                <Standing member={member} debts={debts} />
             </Row>
         );
     }
@@ -99,7 +101,7 @@ export function MembersTab({ householdId }: { householdId: string }): ReactEleme
 
                 onPress={() => navigation.navigate("MemberForm", { householdId })}
             />
-            {settling && <SettleSheet member={settling} onClose={() => setSettling(null)} />}
+            {settling && <SettleSheet member={settling} onClose={() => setSettlingId(undefined)} />}
         </>
     );
 }

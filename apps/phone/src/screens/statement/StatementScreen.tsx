@@ -8,8 +8,8 @@ import {
     totalDue,
 } from "@splitter/ledger";
 import { describeBalance, joinFacts } from "@splitter/locale";
-import { selectBills, selectHousehold, selectMember, selectUnpaidBills } from "@splitter/state";
-import { type ReactElement, useMemo, useState } from "react";
+import { selectBooks, selectDebts, selectHousehold, selectMember, selectUnpaidBills } from "@splitter/state";
+import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import { Divider } from "react-native-paper";
 import { Button, IconAction } from "@/components/ui/Button";
@@ -19,7 +19,10 @@ import { List } from "@/components/ui/List";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 import { useLedger } from "@/hooks/store";
+import { useToday } from "@/hooks/today";
 import { DateRangeChip } from "@/components/form/DateRange";
+import { Standing } from "@/components/payments/Standing";
+import { useEntryOpening } from "@/components/payments/useEntryOpening";
 import { SettleSheet } from "@/components/payments/SettleSheet";
 import { useStatementSharing } from "@/hooks/useStatementSharing";
 import { NotFound, WithHistory } from "@/components/bills/Loading";
@@ -28,8 +31,6 @@ import type { ScreenProps } from "@/navigation/routes";
 import { BalanceChart } from "./BalanceChart";
 import { StatementLineRow } from "./StatementLineRow";
 import { UnpaidShares } from "./UnpaidShares";
-
-const renderItem = ({ item }: { item: StatementLine }): ReactElement => <StatementLineRow line={item} />;
 
 interface OverviewProps {
     member: Member;
@@ -44,6 +45,10 @@ function Overview({ member, statement, range, onRangeChange }: OverviewProps): R
     const open = openSharesOf(
         useLedger((state) => selectUnpaidBills(state, member.householdId)),
         member.id
+    );
+    const today = useToday();
+    const debts = useLedger((state) => selectDebts(state, today)).filter(({ memberId, creditorId }) =>
+        [memberId, creditorId].includes(member.id)
     );
     const [settling, setSettling] = useState(false);
     const ranged = Boolean(range.from ?? range.to);
@@ -67,10 +72,17 @@ function Overview({ member, statement, range, onRangeChange }: OverviewProps): R
                             },
                         ]}
                     />
-                    {open.length > 0 && (
-                        <Button look="filled" label={t("transfer.settle")} onPress={() => setSettling(true)} />
-                    )}
+                    <Button
+                        look={open.length > 0 ? "filled" : "text"}
+                        label={t(open.length > 0 ? "transfer.settle" : "credit.payAhead")}
+                        onPress={() => setSettling(true)}
+                    />
                 </View>
+                {(member.credit.length > 0 || debts.some(({ creditorId }) => creditorId)) && (
+                    <View>
+                        <Standing member={member} debts={debts} />
+                    </View>
+                )}
                 <View style={layout.wrap}>
                     <DateRangeChip range={range} onChange={onRangeChange} />
                 </View>
@@ -82,6 +94,13 @@ function Overview({ member, statement, range, onRangeChange }: OverviewProps): R
                         },
                         { label: t("statement.charged"), value: money(statement.chargedMinor) },
                         { label: t("common.paid"), value: money(statement.paidMinor) },
+                        ...(["own", "setOff", "paidBack"] as const).map(
+                            (source) =>
+                                statement[`${source}Minor`] > 0 && {
+                                    label: t(`source.${source}`),
+                                    value: money(statement[`${source}Minor`]),
+                                }
+                        ),
                         ranged && {
                             label: t("statement.closing"),
                             value: describeBalance(statement.closingMinor, locale),
@@ -109,9 +128,14 @@ export function StatementScreen({ route, navigation }: ScreenProps<"Statement">)
     const { memberId } = route.params;
     const member = useLedger((state) => selectMember(state, memberId));
     const household = useLedger((state) => selectHousehold(state, member?.householdId));
-    const bills = useLedger((state) => selectBills(state, household?.id));
+    const { open, sheet } = useEntryOpening();
+    const renderItem = useCallback(
+        ({ item }: { item: StatementLine }) => <StatementLineRow line={item} onOpen={open} />,
+        [open]
+    );
+    const books = useLedger((state) => selectBooks(state, household?.id));
     const [range, setRange] = useState<DayRange>({});
-    const statement = useMemo(() => statementOf(bills, memberId, range), [bills, memberId, range]);
+    const statement = useMemo(() => statementOf(books, memberId, range), [books, memberId, range]);
     const newestFirst = useMemo(() => [...statement.lines].reverse(), [statement]);
     if (!member || !household) return <NotFound />;
 
@@ -140,6 +164,7 @@ export function StatementScreen({ route, navigation }: ScreenProps<"Statement">)
                         <Overview member={member} statement={statement} range={range} onRangeChange={setRange} />
                     }
                 />
+                {sheet}
             </WithHistory>
         </Screen>
     );

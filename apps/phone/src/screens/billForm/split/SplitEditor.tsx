@@ -1,4 +1,6 @@
 import {
+    type Allotment,
+    creditFor,
     dayCount,
     daysLivedIn,
     findById,
@@ -8,7 +10,7 @@ import {
     shareOf,
     WHOLE_PERCENT,
 } from "@splitter/ledger";
-import { DASH, describeStay } from "@splitter/locale";
+import { DASH, describeStay, joinFacts } from "@splitter/locale";
 import { Fragment, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { CheckRow } from "@/components/ui/CheckRow";
@@ -31,11 +33,19 @@ export function SplitEditor({ billForm, setting }: { billForm: BillForm; setting
     const { readers, change } = billForm;
     const live = useSplitPreview(billForm, edited);
     const {
-        values: { splitMethod, byPercent, split },
+        values: { splitMethod, byPercent, split, payerId, sparesCredit },
         period,
     } = live;
     const { shares = [], refusal } = live.preview ?? {};
-    const overpaid = edited && shares.length > 0 ? overpaidRefusal(edited, shares) : null;
+    const overpaid = edited && shares.length > 0 ? overpaidRefusal(edited, shares, payerId) : null;
+    const creditOn = (share: Allotment, spares: boolean): number =>
+        creditFor(share, payerId, edited, spares ? [] : members);
+
+    function creditNote({ memberId }: SplitRowValues): string | false {
+        const share = shares.find((allotment) => allotment.memberId === memberId);
+        const usedMinor = share ? creditOn(share, sparesCredit) : 0;
+        return usedMinor > 0 && t("credit.from", { amount: money(usedMinor) });
+    }
 
     function previewOf({ memberId, included }: SplitRowValues): string {
         const share = shares.find((allotment) => allotment.memberId === memberId);
@@ -80,7 +90,7 @@ export function SplitEditor({ billForm, setting }: { billForm: BillForm; setting
                             splitMethod={splitMethod}
                             byPercent={byPercent}
                             preview={previewOf(row)}
-                            remark={remarkOn(row)}
+                            remark={joinFacts(remarkOn(row), creditNote(row))}
                             withRest={withRestFor(row)}
                         />
                         {splitMethod === "subMeters" && row.included && <SubMeterFields {...member} period={period} />}
@@ -100,6 +110,13 @@ export function SplitEditor({ billForm, setting }: { billForm: BillForm; setting
                 members.some((member) => daysLivedIn(member, period) % dayCount(period) > 0) && (
                     <Notice kind="caution" text={t("working.fixedIgnoresDays")} />
                 )}
+            {shares.some((share) => creditOn(share, false) > creditOn(share, true)) && (
+                <CheckRow
+                    label={t("credit.use")}
+                    checked={!sparesCredit}
+                    onChange={(checked) => change({ sparesCredit: !checked })}
+                />
+            )}
             <SplitSummary billForm={billForm} {...live} />
             {overpaid && <Notice kind="error" text={names.refusal(overpaid)} />}
         </View>

@@ -8,7 +8,17 @@ import { type BillForm, useValues } from "../useBillForm";
 import { type BillValues, meteringOf, periodOf } from "../values";
 import { splitSchema } from "./splitSchema";
 
-const WATCHED = ["amount", "splitMethod", "byPercent", "split", "use", "periodStart", "periodEnd"] as const;
+const WATCHED = [
+    "amount",
+    "splitMethod",
+    "byPercent",
+    "payerId",
+    "sparesCredit",
+    "split",
+    "use",
+    "periodStart",
+    "periodEnd",
+] as const;
 
 export interface LiveSplit {
     values: BillValues;

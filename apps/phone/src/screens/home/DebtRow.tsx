@@ -1,4 +1,6 @@
-import { type Debtor, shiftDay } from "@splitter/ledger";
+import { type Debt, shiftDay } from "@splitter/ledger";
+import { describeSetOff, joinFacts } from "@splitter/locale";
+import { RowNote } from "@/components/bills/RowNote";
 import { selectMember } from "@splitter/state";
 import type { ReactElement } from "react";
 import { MemberBadge } from "@/components/bills/Badges";
@@ -11,17 +13,15 @@ import { useLedger } from "@/hooks/store";
 import { useStatementSharing } from "@/hooks/useStatementSharing";
 
 interface Props {
-    debtor: Debtor;
+    debt: Debt;
     namesHousehold: boolean;
     onSettle: () => void;
 }
 
-export function DebtorRow({
-    debtor: { memberId, dueMinor, missedDay },
-    namesHousehold,
-    onSettle,
-}: Props): ReactElement | null {
-    const { t, money, day } = useLocale();
+export function DebtRow({ debt, namesHousehold, onSettle }: Props): ReactElement | null {
+    const { memberId, creditorId, dueMinor, missedDay } = debt;
+    const locale = useLocale();
+    const { t, money, day } = locale;
     const names = useNames();
     const statement = useStatementSharing();
     const member = useLedger((state) => selectMember(state, memberId));
@@ -31,7 +31,10 @@ export function DebtorRow({
         <Row
             leading={<MemberBadge name={name} />}
             title={name}
-            detail={namesHousehold ? names.household(householdId) : null}
+            detail={joinFacts(
+                creditorId && t("payer.owesWhom", { name: names.member(creditorId) }),
+                namesHousehold && names.household(householdId)
+            )}
             amount={money(dueMinor)}
             actions={
                 <IconAction
@@ -43,6 +46,7 @@ export function DebtorRow({
             }
             onPress={onSettle}
         >
+            <RowNote lines={3} text={describeSetOff(debt, names.member(creditorId ?? ""), locale)} />
             {missedDay && (
                 <Text variant="detail" tone="danger">
                     {t("home.lateSince", { day: day(shiftDay(missedDay, { days: 1 })) })}
