@@ -59,3 +59,7 @@ export * from "./payments/parts";
 export * from "./payments/reconcile";
 
 export * from "./payments/habits";
+export * from "./attachments/attaching";
+export * from "./attachments/inventory";
+export * from "./meters/betweenBills";
+export * from "./meters/readingPlans";

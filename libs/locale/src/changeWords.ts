@@ -4,6 +4,7 @@ import {
     billIdOf,
     type Change,
     type ChangeStep,
+    type MeterReadingInput,
     monthOf,
     type PaymentInput,
     type Readings,
@@ -13,8 +14,8 @@ import { isolateText } from "./direction";
 import { joinFacts, type Locale } from "./locale";
 import { describePart } from "./workingWords";
 
-type Fields = Required<Omit<EditableBill, "split" | "working"> & PaymentInput>;
-type Edit = Partial<EditableBill & PaymentInput>;
+type Fields = Required<Omit<EditableBill, "split" | "working"> & PaymentInput & MeterReadingInput>;
+type Edit = Partial<EditableBill & PaymentInput & MeterReadingInput>;
 
 export interface ChangeWords {
     title: string;
@@ -60,6 +61,8 @@ function editLines(
         periodEnd: locale.day,
         dueDate: locale.day,
         paidOn: locale.day,
+        takenOn: locale.day,
+        reading: (reading) => locale.quantity(reading),
         readings,
         statedUse: (use, { categoryId = step.categoryId ?? "" }) => locale.quantity(use, units[categoryId]),
         splitMethod: (method, { working }) => t(`split.${working?.kind ?? method}`),
@@ -92,6 +95,10 @@ function editLines(
 
 function stepLines(step: ChangeStep, change: Change, locale: Locale): string[] {
     if (step.kind === "billAdded") return [];
+    if ("attachment" in step)
+        return [joinFacts(locale.t(`change.removed.${step.attachment.kind}`), step.attachment.name)];
+    if (step.kind === "readingDeleted")
+        return [joinFacts(locale.quantity(step.meterReading.reading), step.meterReading.note)];
     if (step.kind === "billDeleted") {
         const { bill } = step;
         const count = bill.shares.flatMap((share) => share.payments).length;
@@ -113,10 +120,10 @@ export function describeChange(change: Change, locale: Locale): ChangeWords {
     const [first, ...others] = steps as [ChangeStep, ...ChangeStep[]];
     const name = "memberId" in first ? names[first.memberId] : "";
     const billOf = (step: ChangeStep): string =>
-        "billId" in step
+        "categoryId" in step
             ? joinFacts(
                   locale.categoryName({ name: names[step.categoryId] ?? "", builtIn: true }),
-                  locale.month(monthOf(step.periodEnd))
+                  "billId" in step ? locale.month(monthOf(step.periodEnd)) : locale.day(step.takenOn)
               )
             : "";
     const isPart = (step: ChangeStep): boolean =>

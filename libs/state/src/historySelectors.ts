@@ -1,6 +1,13 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { balancesByMember, indexHistory, seriesOf, spendingBookOf, transferTotals } from "@splitter/ledger";
-import { selectBills, selectBooks, selectCategories, selectCredits, selectUnpaidBills } from "./selectors";
+import {
+    selectBills,
+    selectBooks,
+    selectCategories,
+    selectCredits,
+    selectMeterReadings,
+    selectUnpaidBills,
+} from "./selectors";
 import type { LedgerState } from "./store";
 
 // Each is computed when a visible screen first asks for it after a write.
@@ -21,3 +28,8 @@ export const selectSeries = createSelector(
 );
 
 export const selectTransferTotals = createSelector([selectBooks], transferTotals);
+
+export const selectReadingsOfMeter = createSelector(
+    [selectMeterReadings, (_: LedgerState, _householdId: string, categoryId: string) => categoryId],
+    (readings, categoryId) => readings.filter((reading) => reading.categoryId === categoryId)
+);

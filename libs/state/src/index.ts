@@ -11,3 +11,5 @@ export * from "./roundSelectors";
 export * from "./thunks/dismissals";
 export * from "./thunks/transfers";
 export type { UndoableOutcome } from "./thunks/writeBooks";
+export * from "./thunks/files";
+export * from "./thunks/meterReadings";

@@ -8,7 +8,6 @@ import {
     type Category,
     type Books,
     type Change,
-    type Credit,
     type Directory,
     findById,
     type Household,
@@ -21,6 +20,7 @@ import {
 } from "@splitter/ledger";
 import { categoryTable, householdTable, memberTable } from "./slices/directory";
 import type { SplitDraft } from "./slices/splitPreview";
+import type { History } from "./slices/bills";
 import type { LedgerState } from "./store";
 
 export const selectSettings = (state: LedgerState): Settings => state.settings;
@@ -83,12 +83,18 @@ const allBillsIn = lruMemoize((histories: LedgerState["bills"]["histories"]) =>
 export const selectBills = (state: LedgerState, householdId?: string): Bill[] =>
     householdId ? selectBillsOfHousehold(state, householdId) : allBillsIn(selectHistories(state));
 
-const NO_CREDITS: Credit[] = [];
-const allCreditsIn = lruMemoize((histories: LedgerState["bills"]["histories"]) =>
-    Object.values(histories).flatMap(({ credits }) => credits)
-);
-export const selectCredits = (state: LedgerState, householdId?: string): Credit[] =>
-    householdId ? (selectHistories(state)[householdId]?.credits ?? NO_CREDITS) : allCreditsIn(selectHistories(state));
+/** Selects one household's list, or every household's. */
+function selectorOfList<Row>(listIn: (history: History) => Row[]): (state: LedgerState, householdId?: string) => Row[] {
+    const none: Row[] = [];
+    const allIn = lruMemoize((histories: Record<string, History>) => Object.values(histories).flatMap(listIn));
+    return (state, householdId) => {
+        if (!householdId) return allIn(selectHistories(state));
+        const history = selectHistories(state)[householdId];
+        return history ? listIn(history) : none;
+    };
+}
+export const selectCredits = selectorOfList(({ credits }) => credits);
+export const selectMeterReadings = selectorOfList(({ meterReadings }) => meterReadings);
 export const selectBooks = createSelector([selectBills, selectCredits], (bills, credits): Books => ({
     bills,
     credits,

@@ -1,5 +1,5 @@
-export type { BillCount, BillQuery, ChangeQuery, Repository } from "./repository";
-export type { SqlDriver } from "./sqlite/connection";
+export type { BillCount, BillQuery, ChangeQuery, FileRoom, Repository } from "./repository";
+export type { SqlDriver, SqlValue } from "./sqlite/connection";
 export { NewerDatabaseError } from "./sqlite/migrate";
 export { openRepository } from "./sqlite/openRepository";
 export { readSnapshot } from "./readSnapshot";

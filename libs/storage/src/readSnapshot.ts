@@ -10,6 +10,7 @@ export async function readSnapshot(repository: Repository): Promise<Snapshot> {
         ...directory,
         bills: await repository.readBills({}),
         credits: await repository.readCredits({}),
+        meterReadings: await repository.readMeterReadings({}),
         changes: await repository.readChanges({}),
         settings,
     };

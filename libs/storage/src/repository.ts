@@ -1,4 +1,15 @@
-import type { Bill, Change, Credit, DayRange, Directory, Settings, Snapshot, Writes } from "@splitter/ledger";
+import type {
+    Bill,
+    Change,
+    Credit,
+    DayRange,
+    Directory,
+    FileContents,
+    MeterReading,
+    Settings,
+    Snapshot,
+    Writes,
+} from "@splitter/ledger";
 
 /** Bills must meet every condition given. The range applies to the end of the period. */
 export interface BillQuery extends DayRange {
@@ -30,6 +41,11 @@ export interface BillCount {
     payments: number;
 }
 
+export interface FileRoom {
+    count: number;
+    bytes: number;
+}
+
 /** Stores records and holds no rules. Lists come back in the order their records were first stored. */
 export interface Repository {
     /** Null until the first launch has stored them. */
@@ -38,7 +54,10 @@ export interface Repository {
     readBills(query: BillQuery): Promise<Bill[]>;
     countBills(query: BillQuery): Promise<BillCount>;
     readCredits(query: RecordQuery): Promise<Credit[]>;
+    readMeterReadings(query: RecordQuery): Promise<MeterReading[]>;
     readChanges(query: ChangeQuery): Promise<Change[]>;
+    readFile(id: string, part: keyof FileContents): Promise<Uint8Array | null>;
+    measureFiles(): Promise<FileRoom>;
     /** All of it, or none of it. */
     commit(writes: Writes): Promise<void>;
     /** All of it, or none of it. Progress runs from 0 to 1. */

@@ -1,4 +1,4 @@
-import type { SqlDriver } from "@splitter/storage";
+import type { SqlDriver, SqlValue } from "@splitter/storage";
 import { openDatabaseAsync } from "expo-sqlite";
 
 /** Only one browser tab can hold the database. */
@@ -8,7 +8,7 @@ export async function openSqlite(name: string): Promise<SqlDriver> {
     // Its own connection, so that a retry never gets a cached one that has failed.
     const database = await openDatabaseAsync(name, { useNewConnection: true });
     return {
-        async query<Row>(sql: string, parameters: string[] = []) {
+        async query<Row>(sql: string, parameters: SqlValue[] = []) {
             const statement = await database.prepareAsync(sql);
             try {
                 return await (await statement.executeAsync<Row>(parameters)).getAllAsync();

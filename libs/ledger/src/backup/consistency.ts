@@ -73,6 +73,10 @@ export function checkChanges({ bills, changes }: Snapshot): void {
             const matches = bill.id === billId && bill.householdId === householdId;
             checkRow("changes", index, matches ? billRefusal(bill) : { code: "malformed" });
         }
+        for (const { meterReading, readingId } of steps.filter((step) => step.kind === "readingDeleted")) {
+            const matches = meterReading.id === readingId && meterReading.householdId === householdId;
+            checkRow("changes", index, matches ? null : { code: "malformed" });
+        }
         for (const id of undoneAt ? [] : steps.filter(billIdOf).flatMap(returningIds)) {
             checkFree(id);
             returning.set(id, index + 1);

@@ -88,6 +88,7 @@ export function planNewBill(
             createdAt: stamp.now,
             updatedAt: stamp.now,
             dueDateMovedAt: null,
+            attachments: [],
             shares: [],
         };
         const bill = withCreditUsed(

@@ -13,6 +13,7 @@ export function editablePartOf(bill: Bill): EditableBill {
         createdAt: _created,
         updatedAt: _updated,
         dueDateMovedAt: _moved,
+        attachments: _attachments,
         shares: _shares,
         ...entered
     } = bill;

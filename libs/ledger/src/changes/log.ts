@@ -5,11 +5,15 @@ import type { Bill, Change, ChangeStep } from "../records";
 /** The id of the record that the step is about. */
 export function subjectOf(step: ChangeStep): string {
     if ("transferId" in step) return step.transferId;
+    if ("attachment" in step) return step.attachment.id;
+    if ("readingId" in step) return step.readingId;
     if (step.kind === "paymentDeleted") return step.payment.id;
     return step.kind === "paymentEdited" ? step.paymentId : step.billId;
 }
 
 export const billIdOf = (step: ChangeStep): string | undefined => ("billId" in step ? step.billId : undefined);
+
+export const readingIdOf = (step: ChangeStep): string | undefined => ("readingId" in step ? step.readingId : undefined);
 
 export const deletes = (step: ChangeStep): boolean => step.kind.endsWith("Deleted");
 export const isDeletion = (change: Change): boolean => deletes(change.steps[0]!);

@@ -1,6 +1,6 @@
 import { dequal } from "dequal/lite";
 import type { Stamp } from "../core/outcome";
-import type { Bill, Change, ChangeStep, Directory } from "../records";
+import type { Bill, Change, ChangeStep, Directory, MeterReading } from "../records";
 
 /** The old and new values of only those fields that differ, or null if none does. */
 export function differenceOf<Fields extends object>(
@@ -19,6 +19,14 @@ export function differenceOf<Fields extends object>(
 
 export function onBill({ id, categoryId, periodEnd }: Bill): Record<"billId" | "categoryId" | "periodEnd", string> {
     return { billId: id, categoryId, periodEnd };
+}
+
+export function onReading({
+    id,
+    categoryId,
+    takenOn,
+}: MeterReading): Record<"readingId" | "categoryId" | "takenOn", string> {
+    return { readingId: id, categoryId, takenOn };
 }
 
 /** Keeps, of the labels given by id, those that the steps mention. */

@@ -1,3 +1,4 @@
+import { planHolding } from "../attachments/attaching";
 import { planBillDeletion } from "../bills/billPlans";
 import { editablePartOf, planStoring, withEdits } from "../bills/editing";
 import { isBinding, isMoney, shareOf } from "../bills/standing";
@@ -6,13 +7,15 @@ import { accept, combineWrites, type Outcome, refuse, type Stamp, type Writes } 
 import { partsWhere, withPayment } from "../payments/parts";
 import { fitRefusal, roomFor } from "../payments/paymentPlans";
 import { rewriteTransfer, transferIn } from "../payments/transfers";
-import type { Bill, Books, Change, ChangeStep, Credit, Directory, Payment } from "../records";
+import type { Bill, Books, Change, ChangeStep, Credit, Directory, MeterReading, Payment } from "../records";
 import { billIdOf, idsWithin, returningIds, undoableIds } from "./log";
 
 interface Reversal {
     /** The household's bills, as the steps so far have left them. */
     bills: Map<string, Bill>;
     credits: Credit[];
+    /** The reading between bills that the change is about, if it is stored. */
+    meterReading: MeterReading | undefined;
     names: Change["names"];
     directory: Directory;
     stamp: Stamp;
@@ -39,7 +42,25 @@ function planPaymentReturn(
     return refusal ? refuse(refusal) : accept({ bills: [withPayment(bill, share, payment)] });
 }
 
-function planReversal(step: ChangeStep, { bills, credits, names, directory, stamp }: Reversal): Outcome {
+function planReadingReturn(
+    step: Extract<ChangeStep, { readingId: string }>,
+    stored: MeterReading | undefined,
+    { categories }: Directory
+): Outcome {
+    if (step.kind === "readingDeleted") {
+        if (stored) return refuse({ code: "idTaken" });
+        return findById(categories, step.meterReading.categoryId)
+            ? accept({ meterReadings: [step.meterReading] })
+            : refuse({ code: "categoryGone" });
+    }
+    if (!stored) return refuse({ code: "readingGone" });
+    return step.kind === "readingEdited"
+        ? accept({ meterReadings: [{ ...stored, ...step.before }] })
+        : planHolding(stored, [...stored.attachments, step.attachment]);
+}
+
+function planReversal(step: ChangeStep, { bills, credits, meterReading, names, directory, stamp }: Reversal): Outcome {
+    if ("readingId" in step) return planReadingReturn(step, meterReading, directory);
     if (step.kind === "transferDeleted") return accept(step.credit ? { credits: [step.credit] } : {});
     if (step.kind === "transferEdited") {
         const books = { bills: [...bills.values()], credits };
@@ -55,6 +76,7 @@ function planReversal(step: ChangeStep, { bills, credits, names, directory, stam
     const bill = bills.get(step.billId);
     if (step.kind === "paymentDeleted" || step.kind === "paymentEdited") return planPaymentReturn(step, bill, names);
     if (!bill) return refuse({ code: "billGone" });
+    if (step.kind === "attachmentDeleted") return planHolding(bill, [...bill.attachments, step.attachment]);
     if (step.kind === "billEdited") {
         return planStoring(withEdits(bill, { ...editablePartOf(bill), ...step.before }, stamp), bill, directory, names);
     }
@@ -71,7 +93,7 @@ export const idsConcerned = ({ steps }: Change): string[] =>
 export function planUndo(
     change: Change,
     log: readonly Change[],
-    stored: Books,
+    stored: Books & { meterReading?: MeterReading },
     directory: Directory,
     stamp: Stamp
 ): Outcome {
@@ -85,7 +107,8 @@ export function planUndo(
     const writtenIds = new Set<string>();
     let rest: Writes = { changes: [{ ...change, undoneAt: stamp.now }] };
     for (const step of change.steps) {
-        const outcome = planReversal(step, { ...stored, bills, names: change.names, directory, stamp });
+        const meterReading = rest.meterReadings?.[0] ?? stored.meterReading;
+        const outcome = planReversal(step, { ...stored, bills, meterReading, names: change.names, directory, stamp });
         if (!outcome.ok) return outcome;
         const { bills: written = [], ...others } = outcome.writes;
         for (const bill of written) {

@@ -22,4 +22,11 @@ export const LIMITS = {
     currencyDecimals: 4,
     backupBytes: 100_000_000,
     backupDepth: 32,
+    attachments: 10,
+    fileName: 120,
+    photoBytes: 1_000_000,
+    thumbnailBytes: 100_000,
+    pdfBytes: 10_000_000,
+    pickedPictureBytes: 50_000_000,
+    unpackedBackupBytes: 2_000_000_000,
 } as const;

@@ -1,4 +1,4 @@
-import type { Instant, RecordLists, Settings } from "../records";
+import type { Instant, RecordLists, Settings, StoredFile } from "../records";
 import type { StorageFailure } from "./storageFailure";
 
 export interface Overpayment {
@@ -48,13 +48,15 @@ export type Refusal =
               | "gone"
               | "billGone"
               | "categoryGone"
+              | "readingGone"
+              | "categoryHasReadings"
               | "changedMeanwhile"
               | "notLatestEdit"
               | "alreadyUndone";
       }
     | StorageFailure
     | { code: "useDiffers"; use: number }
-    | { code: "tooLong" | "tooManyDays"; max: number }
+    | { code: "tooLong" | "tooManyFiles" | "tooManyDays"; max: number }
     | { code: "outOfRange"; min: number; max: number }
     | { code: "percentTotal"; total: number }
     | { code: "fixedTotal"; leftMinor: number }
@@ -62,10 +64,11 @@ export type Refusal =
     | { code: "overpaid"; members: Overpayment[] }
     | { code: "memberGone" | "notOnBill"; name: string };
 
-/** What one transaction stores. Deleting a household also deletes its members, bills and changes. */
+/** What one transaction stores. Deleting a household also deletes all that belongs to it. */
 export interface Writes extends Partial<RecordLists> {
     settings?: Settings;
-    deleted?: Partial<Record<keyof RecordLists, string[]>>;
+    files?: StoredFile[];
+    deleted?: Partial<Record<keyof RecordLists | "files", string[]>>;
 }
 
 export type Outcome = { ok: true; writes: Writes } | { ok: false; refusal: Refusal };

@@ -3,7 +3,7 @@ import { whenValid } from "../records/fields";
 import { deletedBillsIn } from "../changes/log";
 import { findById } from "../core/lists";
 import { accept, type Outcome, refuse } from "../core/outcome";
-import { type Category, categorySchema, type Change, type Directory } from "../records";
+import { type Category, categorySchema, type Change, type Directory, type MeterReading } from "../records";
 import { isSameName, visibleName } from "./names";
 
 export const categoryInputSchema = categorySchema
@@ -47,8 +47,18 @@ export function planCategoryArchiving(id: string, archived: boolean, directory: 
     return category ? accept({ categories: [{ ...category, archived }] }) : refuse({ code: "gone" });
 }
 
-export function planCategoryDeletion(id: string, billCount: number, log: readonly Change[]): Outcome {
+export function planCategoryDeletion(
+    id: string,
+    billCount: number,
+    readings: readonly MeterReading[],
+    log: readonly Change[]
+): Outcome {
     if (billCount > 0) return refuse({ code: "categoryInUse" });
     if (deletedBillsIn(log).some((bill) => bill.categoryId === id)) return refuse({ code: "categoryOnDeletedBill" });
+    const deletedReadings = log.flatMap(({ undoneAt, steps }) =>
+        undoneAt ? [] : steps.filter((step) => step.kind === "readingDeleted")
+    );
+    if ([...readings, ...deletedReadings].some(({ categoryId }) => categoryId === id))
+        return refuse({ code: "categoryHasReadings" });
     return accept({ deleted: { categories: [id] } });
 }

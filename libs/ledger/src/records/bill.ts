@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { attachmentsField } from "./attachment";
 import { amountField, dayField, idField, instantField, noteField, optional, readingField } from "./fields";
 import { readingsSchema } from "./readings";
 import { allotmentSchema, shareSchema } from "./share";
@@ -30,6 +31,7 @@ export const billSchema = z.object({
     updatedAt: instantField,
     /** When an edit last moved the due date. */
     dueDateMovedAt: optional(instantField),
+    attachments: attachmentsField,
     shares: z.array(shareSchema),
 });
 export type Bill = z.output<typeof billSchema>;

@@ -1,8 +1,10 @@
 import * as z from "zod";
 import { LIMITS } from "../core/limits";
+import { attachmentSchema } from "./attachment";
 import { billSchema, editableBillSchema } from "./bill";
 import { creditSchema, transferInputSchema } from "./credit";
 import { dayField, idField, instantField, optional, textUpTo, transferAmountField } from "./fields";
+import { meterReadingInputSchema, meterReadingSchema } from "./meterReading";
 import { paymentInputSchema, paymentSchema } from "./payment";
 
 /** In a recorded edit an absent field did not change, so it must not take its default. */
@@ -21,6 +23,8 @@ function editOf<Schema extends z.ZodObject>(
 const onBill = z.object({ billId: idField, categoryId: idField, periodEnd: dayField });
 
 const onTransfer = z.object({ transferId: idField, memberId: idField });
+
+const onReading = z.object({ readingId: idField, categoryId: idField, takenOn: dayField });
 
 const stepSchema = z.discriminatedUnion("kind", [
     // Recorded only when adding it changed other bills too.
@@ -46,6 +50,10 @@ const stepSchema = z.discriminatedUnion("kind", [
         ...transferInputSchema.shape,
         credit: optional(creditSchema),
     }),
+    onBill.extend({ kind: z.literal("attachmentDeleted"), attachment: attachmentSchema }),
+    onReading.extend({ kind: z.literal("readingEdited"), ...editOf(meterReadingInputSchema) }),
+    onReading.extend({ kind: z.literal("readingDeleted"), meterReading: meterReadingSchema }),
+    onReading.extend({ kind: z.literal("readingAttachmentDeleted"), attachment: attachmentSchema }),
 ]);
 /** What an action did to one record. */
 export type ChangeStep = z.output<typeof stepSchema>;

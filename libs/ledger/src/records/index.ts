@@ -13,3 +13,5 @@ export type * from "./time";
 export * from "./readings";
 export * from "./working";
 export * from "./credit";
+export * from "./attachment";
+export * from "./meterReading";

@@ -4,6 +4,7 @@ import type { Change } from "./change";
 import type { Credit } from "./credit";
 import type { Household } from "./household";
 import type { Member } from "./member";
+import type { MeterReading } from "./meterReading";
 import type { Settings } from "./settings";
 
 /** What bills refer to. */
@@ -17,6 +18,7 @@ export interface Directory {
 export interface RecordLists extends Directory {
     bills: Bill[];
     credits: Credit[];
+    meterReadings: MeterReading[];
     changes: Change[];
 }
 

@@ -6,6 +6,7 @@ import { creditSchema } from "./credit";
 import { idField, obeys, optional, readingField } from "./fields";
 import { householdSchema } from "./household";
 import { memberSchema } from "./member";
+import { meterReadingSchema } from "./meterReading";
 import { paymentSchema } from "./payment";
 import { shareSchema } from "./share";
 
@@ -36,6 +37,7 @@ export const TABLE_SCHEMAS = {
     shares: shareSchema.omit({ payments: true }).extend({ billId: idField }),
     payments: paymentSchema.extend({ shareId: idField }),
     credits: creditSchema,
+    meterReadings: meterReadingSchema,
     changes: changeSchema,
 };
 
@@ -55,5 +57,6 @@ export const REFERENCES: { [Name in TableName]: Partial<Record<keyof FlatRecord<
     shares: { billId: "bills", memberId: "members" },
     payments: { shareId: "shares" },
     credits: { householdId: "households", memberId: "members", holderId: "members" },
+    meterReadings: { householdId: "households", categoryId: "categories" },
     changes: { householdId: "households" },
 };

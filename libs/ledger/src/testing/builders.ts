@@ -100,7 +100,7 @@ export function billOf({ between = directory.members, paid = [], ...fields }: Bi
 
 export function snapshotOf(bills: Bill[] = [], rest: Partial<Snapshot> = {}): Snapshot {
     const settings = defaultSettings({ currencyCode: "USD", currencyDecimals: 2 });
-    return { ...directory, bills, credits: [], changes: [], settings, ...rest };
+    return { ...directory, bills, credits: [], meterReadings: [], changes: [], settings, ...rest };
 }
 
 /** A bill for one calendar month. */

@@ -7,6 +7,7 @@ import {
     withItem,
     dueOnBill,
     groupByMonth,
+    type MeterReading,
     type Writes,
 } from "@splitter/ledger";
 import { historyRead, ledgerOpened, writesCommitted } from "./events";
@@ -14,6 +15,7 @@ import { historyRead, ledgerOpened, writesCommitted } from "./events";
 export interface History {
     months: BillMonth[];
     credits: Credit[];
+    meterReadings: MeterReading[];
 }
 
 export interface BillsState {
@@ -23,24 +25,29 @@ export interface BillsState {
     histories: Record<string, History>;
 }
 
-function afterWrites(state: BillsState, { bills = [], credits = [], deleted = {} }: Writes): BillsState {
+function afterWrites(
+    state: BillsState,
+    { bills = [], credits = [], meterReadings = [], deleted = {} }: Writes
+): BillsState {
     const staleIds = new Set([...bills.map(({ id }) => id), ...(deleted.bills ?? [])]);
     const stays = (householdId: string): boolean => !deleted.households?.includes(householdId);
 
     const histories: BillsState["histories"] = {};
     for (const [id, history] of Object.entries(state.histories).filter(([householdId]) => stays(householdId))) {
-        const isOurs = (record: Bill | Credit): boolean => record.householdId === id;
+        const isOurs = (record: { householdId: string }): boolean => record.householdId === id;
+        const updated = <Row extends Credit | MeterReading>(
+            rows: Row[],
+            written: Row[],
+            deletedIds?: string[]
+        ): Row[] =>
+            written
+                .filter(isOurs)
+                .reduce<Row[]>(withItem, deletedIds ? rows.filter((row) => !deletedIds.includes(row.id)) : rows);
 
         histories[id] = {
             months: staleIds.size > 0 ? applyToMonths(history.months, bills.filter(isOurs), staleIds) : history.months,
-            credits: credits
-                .filter(isOurs)
-                .reduce<Credit[]>(
-                    withItem,
-                    deleted.credits
-                        ? history.credits.filter((credit) => !deleted.credits?.includes(credit.id))
-                        : history.credits
-                ),
+            credits: updated(history.credits, credits, deleted.credits),
+            meterReadings: updated(history.meterReadings, meterReadings, deleted.meterReadings),
         };
     }
     const untouched = state.unpaid.filter((bill) => !staleIds.has(bill.id) && stays(bill.householdId));
@@ -58,6 +65,6 @@ export function billsReducer(state: BillsState = { unpaid: [], histories: {} }, 
         };
     }
     if (!writesCommitted.match(action)) return state;
-    const { bills, credits, deleted } = action.payload;
-    return bills || credits || deleted ? afterWrites(state, action.payload) : state;
+    const { bills, credits, meterReadings, deleted } = action.payload;
+    return bills || credits || meterReadings || deleted ? afterWrites(state, action.payload) : state;
 }

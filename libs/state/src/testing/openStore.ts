@@ -1,7 +1,14 @@
 import type { Snapshot } from "@splitter/ledger";
 import { nextId } from "@splitter/ledger/testing";
 import type { Repository } from "@splitter/storage";
-import { selectBills, selectChanges, selectCredits, selectDirectory, selectHouseholdIds } from "../selectors";
+import {
+    selectBills,
+    selectChanges,
+    selectCredits,
+    selectDirectory,
+    selectHouseholdIds,
+    selectMeterReadings,
+} from "../selectors";
 import { createLedgerStore, type LedgerStore, type Services } from "../store";
 import { loadHistories, openLedger } from "../thunks/loading";
 
@@ -24,6 +31,7 @@ export async function shownBy(store: LedgerStore): Promise<Snapshot & { unpaid: 
         ...selectDirectory(state),
         bills: selectBills(state),
         credits: selectCredits(state),
+        meterReadings: selectMeterReadings(state),
         changes: selectChanges(state),
         unpaid: Object.fromEntries(state.bills.unpaid.map((bill) => [bill.id, bill])),
     };

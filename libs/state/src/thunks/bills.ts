@@ -1,5 +1,8 @@
 import {
     accept,
+    type AttachmentEdits,
+    NO_ATTACHMENT_EDITS,
+    planAttaching,
     type Bill,
     type BillEdit,
     type BillInput,
@@ -42,6 +45,7 @@ function writeBill(
 function writeCorrecting(
     id: string,
     offered: readonly Correction[],
+    attachments: AttachmentEdits,
     plan: (bill: Bill | undefined, corrections: Correction[], turn: Turn) => Outcome
 ): Thunk<UndoableOutcome> {
     return writeBills({ ids: [id, ...offered.map(({ bill }) => bill.id)] }, (bills, turn) => {
@@ -49,9 +53,10 @@ function writeCorrecting(
             const bill = findById(bills, seen.id);
             return bill?.updatedAt === seen.updatedAt ? { bill, readings } : [];
         });
-        return corrections.length < offered.length
-            ? refuse({ code: "changedMeanwhile" })
-            : plan(findById(bills, id), corrections, turn);
+        if (corrections.length < offered.length) return refuse({ code: "changedMeanwhile" });
+        const outcome = plan(findById(bills, id), corrections, turn);
+        const saved = outcome.ok && findById([...(outcome.writes.bills ?? []), ...bills], id);
+        return saved ? planAttaching(saved, attachments, outcome.writes, turn.directory, turn.stamp) : outcome;
     });
 }
 
@@ -60,16 +65,25 @@ function writeCorrecting(
 export const addBill = (
     identity: Pick<Bill, "id" | "householdId">,
     input: BillInput,
-    offered: readonly Correction[] = []
+    offered: readonly Correction[] = [],
+    attachments = NO_ATTACHMENT_EDITS
 ): Thunk<UndoableOutcome> =>
-    writeCorrecting(identity.id, offered, (stored, corrections, { directory, stamp }) =>
+    writeCorrecting(identity.id, offered, attachments, (stored, corrections, { directory, stamp }) =>
         stored ? accept({}) : planNewBill(identity, input, directory, stamp, corrections)
     );
 
-export const editBill = (id: string, edit: BillEdit, offered: readonly Correction[] = []): Thunk<UndoableOutcome> =>
-    writeCorrecting(id, offered, (bill, corrections, { directory, stamp }) =>
+export const editBill = (
+    id: string,
+    edit: BillEdit,
+    offered: readonly Correction[] = [],
+    attachments = NO_ATTACHMENT_EDITS
+): Thunk<UndoableOutcome> =>
+    writeCorrecting(id, offered, attachments, (bill, corrections, { directory, stamp }) =>
         bill ? planBillEdit(bill, edit, corrections, directory, stamp) : refuse({ code: "billGone" })
     );
+
+export const editAttachments = (billId: string, edits: AttachmentEdits): Thunk<UndoableOutcome> =>
+    writeBill(billId, (bill, directory, stamp) => planAttaching(bill, edits, {}, directory, stamp));
 
 export const deleteBill = (id: string): Thunk<UndoableOutcome> => writeBill(id, planBillDeletion);
 

@@ -21,6 +21,10 @@ export const undoChange = (identity: ChangeIdentity): Thunk<UndoableOutcome> =>
     writeBooks(
         withChange(identity, async (change, log, { repository, directory, stamp }) => {
             const [first, ids] = [change.steps[0], idsConcerned(change)];
+            if (first && "readingId" in first) {
+                const [meterReading] = await repository.readMeterReadings({ ids: [first.readingId] });
+                return planUndo(change, log, { bills: [], credits: [], meterReading }, directory, stamp);
+            }
             const stored =
                 first?.kind === "transferEdited"
                     ? await readTransfer(repository, first.transferId, first.memberId)

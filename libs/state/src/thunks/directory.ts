@@ -45,7 +45,7 @@ async function planDeletion(record: Deletable, repository: Repository): Promise<
     const log = await repository.readChanges({});
     return "memberId" in record
         ? planMemberDeletion(record.memberId, bills, await repository.readCredits({}), log)
-        : planCategoryDeletion(record.categoryId, bills, log);
+        : planCategoryDeletion(record.categoryId, bills, await repository.readMeterReadings({}), log);
 }
 
 export const deleteRecord = (record: Deletable): Thunk<Outcome> =>

@@ -33,7 +33,9 @@ export function loadHistories(householdIds: readonly string[]): Thunk<void> {
             for (const householdId of householdIds) {
                 if (getState().bills.histories[householdId]) continue;
                 const bills = await repository.readBills({ householdId });
-                dispatch(historyRead({ householdId, bills, credits: await repository.readCredits({ householdId }) }));
+                const credits = await repository.readCredits({ householdId });
+                const meterReadings = await repository.readMeterReadings({ householdId });
+                dispatch(historyRead({ householdId, bills, credits, meterReadings }));
             }
         });
 }

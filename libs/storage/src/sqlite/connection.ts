@@ -1,9 +1,11 @@
 import { Mutex } from "async-mutex";
 
+export type SqlValue = string | Uint8Array | null;
+
 /** The little that is asked of a SQLite library. */
 export interface SqlDriver {
     /** Runs one statement and returns its rows. */
-    query<Row>(sql: string, parameters?: string[]): Promise<Row[]>;
+    query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
     inTransaction(): Promise<boolean>;
     close(): Promise<void>;
 }

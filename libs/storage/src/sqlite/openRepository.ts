@@ -1,7 +1,8 @@
 import type { Repository } from "../repository";
 import { connect, type SqlDriver } from "./connection";
+import { measureFiles, readFile } from "./fileRows";
 import { migrate } from "./migrate";
-import { readChanges, readCredits, readDirectory, readSettings } from "./reading";
+import { readChanges, readCredits, readDirectory, readMeterReadings, readSettings } from "./reading";
 import { countBills, readBills } from "./readingBills";
 import { applyWrites, replaceAll } from "./writing";
 
@@ -21,6 +22,9 @@ export async function openRepository(database: SqlDriver): Promise<Repository> {
         countBills: (query) => read((driver) => countBills(driver, query)),
         readCredits: (query) => read((driver) => readCredits(driver, query)),
         readChanges: (query) => read((driver) => readChanges(driver, query)),
+        readMeterReadings: (query) => read((driver) => readMeterReadings(driver, query)),
+        readFile: (id, part) => read((driver) => readFile(driver, id, part)),
+        measureFiles: () => read(measureFiles),
         commit: (writes) => transact((driver) => applyWrites(driver, writes)),
         replaceAll: (snapshot, onProgress) => transact((driver) => replaceAll(driver, snapshot, onProgress)),
     };

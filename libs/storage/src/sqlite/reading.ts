@@ -1,4 +1,11 @@
-import { type Change, changeSchema, type Credit, type Directory, type Settings } from "@splitter/ledger";
+import {
+    type Change,
+    changeSchema,
+    type Credit,
+    type Directory,
+    type MeterReading,
+    type Settings,
+} from "@splitter/ledger";
 import type { ChangeQuery, RecordQuery } from "../repository";
 import type { SqlDriver } from "./connection";
 import { rowReader } from "./rowReader";
@@ -38,6 +45,9 @@ export async function readDirectory(driver: SqlDriver): Promise<Directory> {
 
 export const readCredits = (driver: SqlDriver, query: RecordQuery): Promise<Credit[]> =>
     readTable(driver, "credits", ...whereOf(CONDITIONS, query));
+
+export const readMeterReadings = (driver: SqlDriver, query: RecordQuery): Promise<MeterReading[]> =>
+    readTable(driver, "meterReadings", ...whereOf(CONDITIONS, query));
 
 /**
  * No migration reaches the records inside a change, so parsing gives them the fields that were added since. A change

@@ -1,5 +1,6 @@
 import { type Bill, flattenBills, type RecordLists, type Snapshot, TABLE_NAMES, type Writes } from "@splitter/ledger";
 import type { SqlDriver } from "./connection";
+import { insertFile } from "./fileRows";
 import { type RowOf, type Table, TABLE_MAP } from "./tableMap";
 
 const BILLS_PER_BATCH = 250;
@@ -31,7 +32,12 @@ function upsert<Name extends Table>(driver: SqlDriver, table: Name, rows: readon
     return insert(driver, table, rows, `ON CONFLICT (id) DO UPDATE SET ${updates.join(", ")}`);
 }
 
-async function deleteWhere(driver: SqlDriver, table: Table, column: string, ids: string[] = []): Promise<void> {
+async function deleteWhere(
+    driver: SqlDriver,
+    table: Table | "files",
+    column: string,
+    ids: string[] = []
+): Promise<void> {
     if (ids.length === 0) return;
     await driver.query(`DELETE FROM ${table} WHERE ${column} IN (SELECT value FROM json_each(?))`, [
         JSON.stringify(ids),
@@ -53,6 +59,8 @@ export async function applyWrites(driver: SqlDriver, writes: Writes): Promise<vo
     for (const table of LISTS) {
         await (table === "bills" ? writeBills(driver, writes.bills ?? []) : upsert(driver, table, writes[table]));
     }
+    await deleteWhere(driver, "files", "id", writes.deleted?.files);
+    for (const file of writes.files ?? []) await insertFile(driver, file);
     if (writes.settings) await upsert(driver, "settings", [{ id: 1, ...writes.settings }]);
 }
 

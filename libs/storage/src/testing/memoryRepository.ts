@@ -2,11 +2,13 @@ import {
     type Bill,
     checkReferences,
     dueOnBill,
+    findById,
     flattenBills,
     idsWithin,
     inRange,
     type Settings,
     shareOf,
+    type StoredFile,
     TABLE_NAMES,
     type Tables,
     wholeBills,
@@ -15,9 +17,9 @@ import {
 } from "@splitter/ledger";
 import type { BillQuery, RecordQuery, Repository } from "../repository";
 
-type Stored = Tables & { settings?: Settings };
+type Stored = Tables & { settings?: Settings; files: StoredFile[] };
 
-const EMPTY = Object.fromEntries(TABLE_NAMES.map((name) => [name, []])) as unknown as Stored;
+const EMPTY = Object.fromEntries([...TABLE_NAMES, "files"].map((name) => [name, []])) as unknown as Stored;
 
 const paymentsOn = (bill: Bill): { transferId: string | null }[] => bill.shares.flatMap((share) => share.payments);
 
@@ -66,6 +68,8 @@ function afterWrites(tables: Stored, writes: Writes): Stored {
         categories: updated(tables.categories, writes.categories, deleted.categories),
         ...flattenBills(updated(wholeBills(tables), writes.bills, deleted.bills)),
         credits: updated(tables.credits, writes.credits, deleted.credits),
+        meterReadings: updated(tables.meterReadings, writes.meterReadings, deleted.meterReadings),
+        files: updated(tables.files, writes.files, deleted.files),
         changes: updated(tables.changes, writes.changes, deleted.changes),
         settings: writes.settings ?? tables.settings,
     };
@@ -96,6 +100,12 @@ export function createMemoryRepository(): Repository {
         },
         readCredits: async (query) => within(tables.credits, query),
         readChanges: async (query) => within(tables.changes, query),
+        readMeterReadings: async (query) => within(tables.meterReadings, query),
+        readFile: async (id, part) => findById(tables.files, id)?.[part] ?? null,
+        measureFiles: async () => ({
+            count: tables.files.length,
+            bytes: tables.files.reduce((sum, { bytes, thumbnail }) => sum + bytes.length + (thumbnail?.length ?? 0), 0),
+        }),
         commit: async (writes) => {
             tables = afterWrites(tables, writes);
         },

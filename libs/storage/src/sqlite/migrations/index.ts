@@ -1,4 +1,5 @@
 import type { SqlDriver } from "../connection";
+import { FILES_AND_READINGS } from "./filesAndReadings";
 import { FIRST_SCHEMA } from "./firstSchema";
 import { ONE_CHANGE_PER_ACTION } from "./oneChangePerAction";
 import { PAYERS_AND_CREDIT } from "./payersAndCredit";
@@ -26,4 +27,5 @@ export const MIGRATIONS: readonly Migration[] = [
         "ALTER TABLE bills ADD COLUMN working TEXT",
     ],
     PAYERS_AND_CREDIT,
+    FILES_AND_READINGS,
 ];
