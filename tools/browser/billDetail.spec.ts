@@ -132,7 +132,7 @@ test("one transfer pays several bills, earliest due first, and is undone as one"
     await keeper.tap("Tất toán cho Ana");
     await expect(keeper.field("Số tiền")).toHaveValue("557500");
     await keeper.enter({ "Số tiền": "557.501" });
-    await expect(keeper.page.getByRole("dialog")).toContainText(keeper.t("credit.kept"));
+    await expect(keeper.page.getByRole("dialog")).toContainText(/1\s₫ giữ làm số dư/);
     await keeper.enter({ "Số tiền": "500.000" });
     await expect(keeper.group(/hạn sớm trước/)).toContainText(
         /312\.500\s₫Trả hết.*45\.000\s₫Trả hết.*142\.500\s₫Còn lại 57\.500/

@@ -46,7 +46,7 @@ test("a couple who each pay a provider keep a year with one transfer a month", a
         await keeper.tap("Bills", "tab");
     }
     await keeper.tap("Undo");
-    await page.goto("/");
+    await keeper.back();
     await expect(keeper.control(/Owes Ana/)).toContainText("$35.00");
     await page.goto("/history");
     await expect(page.getByText(/11 payments \(\$385\.00\)/)).toBeVisible();
@@ -83,6 +83,7 @@ test("a tenant pays ahead all year, the yearly bill takes its share, and the res
     await page.goto(MEMBERS);
     await expect(keeper.control(/^Ben .*\$60\.00 credit/)).toBeVisible();
     await keeper.tap(keeper.t("common.actions", { name: "Ben" }));
+    await keeper.tap("Pay ahead");
     await keeper.tap("Pay credit back");
     await keeper.save();
     await expect(keeper.control(/^Ben .*Owes nothing/)).toBeVisible();
@@ -102,7 +103,8 @@ test("a rounded-up transfer is found by its amount, and its credit can be kept o
     await keeper.tap("Use credit", "checkbox");
     await saveBill(keeper);
     await expect(keeper.control(/^Electricity .*\$75\.00 Unpaid/)).toBeVisible();
-    await page.goto("/search");
+    await page.goto("/history");
+    await keeper.tap("Search");
     await page.getByRole("searchbox").fill("500");
     await keeper.tap(/^Ben paid .*\$500\.00/);
     await expect(keeper.group("What it paid")).toContainText(/\$487\.33.*Kept as credit\$12\.67/);

@@ -63,3 +63,4 @@ export * from "./attachments/attaching";
 export * from "./attachments/inventory";
 export * from "./meters/betweenBills";
 export * from "./meters/readingPlans";
+export type { Consequence } from "./payments/consequences";

@@ -95,6 +95,7 @@ function editLines(
 
 function stepLines(step: ChangeStep, change: Change, locale: Locale): string[] {
     if (step.kind === "billAdded") return [];
+    if (step.kind === "creditKept") return [locale.money(step.amountMinor)];
     if ("attachment" in step)
         return [joinFacts(locale.t(`change.removed.${step.attachment.kind}`), step.attachment.name)];
     if (step.kind === "readingDeleted")

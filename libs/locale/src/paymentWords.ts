@@ -67,8 +67,8 @@ export function describeConsequence(
 ): string {
     const partyOf = (id: string | null): string => (id ? nameOf(id) : t("payer.household"));
     const facts = { bill, name: nameOf(consequence.memberId), amount: money(consequence.amountMinor) };
-    if (consequence.kind !== "changesHands") return t(`consequence.${consequence.kind}`, facts);
-    return t("consequence.changesHands", {
+    if (!("fromId" in consequence)) return t(`consequence.${consequence.kind}`, facts);
+    return t(`consequence.${consequence.kind}`, {
         ...facts,
         from: partyOf(consequence.fromId),
         to: partyOf(consequence.bill.payerId),

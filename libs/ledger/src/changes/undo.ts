@@ -4,11 +4,12 @@ import { editablePartOf, planStoring, withEdits } from "../bills/editing";
 import { isBinding, isMoney, shareOf } from "../bills/standing";
 import { findById } from "../core/lists";
 import { accept, combineWrites, type Outcome, refuse, type Stamp, type Writes } from "../core/outcome";
+import { planKeptCreditReturn } from "../payments/formerPayer";
 import { partsWhere, withPayment } from "../payments/parts";
 import { fitRefusal, roomFor } from "../payments/paymentPlans";
 import { rewriteTransfer, transferIn } from "../payments/transfers";
 import type { Bill, Books, Change, ChangeStep, Credit, Directory, MeterReading, Payment } from "../records";
-import { billIdOf, idsWithin, returningIds, undoableIds } from "./log";
+import { billIdOf, idsWithin, returningIds, subjectOf, undoableIds } from "./log";
 
 interface Reversal {
     /** The household's bills, as the steps so far have left them. */
@@ -30,13 +31,15 @@ function planPaymentReturn(
     const edited = step.kind === "paymentEdited" && findById(share?.payments ?? [], step.paymentId);
     const payment: Payment | undefined =
         step.kind === "paymentDeleted" ? step.payment : edited ? { ...edited, ...step.before } : undefined;
+    const isSamePayer = step.kind === "paymentEdited" || step.creditorId === bill?.payerId;
     // Credit and set-offs return as far as they still fit. Nothing is lost where they do not.
     if (payment && !isMoney(payment)) {
         const amountMinor = share ? Math.min(payment.amountMinor, roomFor(share, payment.id)) : 0;
-        return accept(share ? { bills: [withPayment(bill, share, { ...payment, amountMinor })] } : {});
+        return accept(share && isSamePayer ? { bills: [withPayment(bill, share, { ...payment, amountMinor })] } : {});
     }
     if (!bill) return refuse({ code: "billGone" });
     if (!share) return refuse({ code: "notOnBill", name: names[step.memberId] ?? "" });
+    if (!isSamePayer) return refuse({ code: "payerChanged" });
     if (!payment) return refuse({ code: "gone" });
     const refusal = fitRefusal(share, payment);
     return refusal ? refuse(refusal) : accept({ bills: [withPayment(bill, share, payment)] });
@@ -61,13 +64,15 @@ function planReadingReturn(
 
 function planReversal(step: ChangeStep, { bills, credits, meterReading, names, directory, stamp }: Reversal): Outcome {
     if ("readingId" in step) return planReadingReturn(step, meterReading, directory);
+    if (step.kind === "creditKept") return planKeptCreditReturn(step, credits);
     if (step.kind === "transferDeleted") return accept(step.credit ? { credits: [step.credit] } : {});
     if (step.kind === "transferEdited") {
         const books = { bills: [...bills.values()], credits };
         const transfer = transferIn(books, step.transferId);
         if (!transfer) return refuse({ code: "gone" });
         const isAsEdited = transfer.amountMinor === (step.after.amountMinor ?? transfer.amountMinor);
-        const before = step.before.amountMinor ? { ...step.before, keptMinor: step.keptMinor } : step.before;
+        const before =
+            step.before.amountMinor !== undefined ? { ...step.before, keptMinor: step.keptMinor } : step.before;
         return isAsEdited
             ? accept(rewriteTransfer(transfer, before, books.bills, stamp))
             : refuse({ code: "notLatestEdit" });
@@ -87,7 +92,7 @@ function planReversal(step: ChangeStep, { bills, credits, meterReading, names, d
 
 /** `planUndo` needs every stored bill and credit that holds one of these ids, and the books of an edited transfer. */
 export const idsConcerned = ({ steps }: Change): string[] =>
-    steps.flatMap((step) => [billIdOf(step) ?? [], returningIds(step)].flat());
+    steps.flatMap((step) => [billIdOf(step) ?? subjectOf(step), returningIds(step)].flat());
 
 /** Takes all of a change's steps back, or none. */
 export function planUndo(

@@ -37,6 +37,7 @@ export type Refusal =
               | "transferTooLarge"
               | "notMoney"
               | "ownShare"
+              | "payerChanged"
               | "creditPaidBack"
               | "memberHasCredit"
               | "creditMiscounted"

@@ -85,6 +85,7 @@ export const deletionOf = ({ bill, share, payment }: PaymentPart): ChangeStep =>
     kind: "paymentDeleted",
     ...onBill(bill),
     memberId: share.memberId,
+    creditorId: bill.payerId,
     payment,
 });
 

@@ -1,10 +1,12 @@
-import { isMoney, paidOnShare, shareOf, totalPaid } from "../bills/standing";
+import { isMoney, shareOf } from "../bills/standing";
 import { subjectOf } from "../changes/log";
 import { onBill, recordChange } from "../changes/record";
 import { findById } from "../core/lists";
 import { accept, combineWrites, type Outcome, refuse, type Stamp, type Writes } from "../core/outcome";
 import type { Bill, Books, ChangeStep, Directory, Member } from "../records";
 import { countCredit, type CreditCount, creditWith, type Parties } from "./credit";
+import { type Consequence, ofAnotherPayer, opensAgain } from "./consequences";
+import { keptAsCredit, paidToFormerPayers } from "./formerPayer";
 import { earliestDueFirst } from "./debts";
 import { billsWith, lowered, partsWhere, type PaymentPart } from "./parts";
 import { deletionOf } from "./paymentPlans";
@@ -12,12 +14,6 @@ import { evenedSetOffs, setOffsIn } from "./setOffs";
 
 // A plan changes the records that it is about. What must follow elsewhere is worked out here, once for all plans:
 // both sides of a set-off stay equal, no credit falls below zero, and each member's credit is counted.
-
-/** Something that the keeper did not ask for, and should know before it is saved. */
-export type Consequence = { bill: Bill; memberId: string; amountMinor: number } & (
-    | { kind: "opensAgain" | "becomesOwnShare" }
-    | { kind: "changesHands"; fromId: string | null }
-);
 
 /** The stored versions of what the writes replace or delete. */
 function replacedBy({ bills = [], credits = [], deleted }: Writes, stored: Books): Books {
@@ -44,14 +40,15 @@ function creditAfter(writes: Writes, stored: Books, members: readonly Member[]):
         }));
 }
 
-/** `reconcile` also needs the bills of these set-offs, and those on which these members have used credit. */
-export function furtherBillsNeeded(
+/** `reconcile` also needs the bills of these set-offs, those on which these members have used credit, and these credits. */
+export function furtherBooksNeeded(
     writes: Writes,
     stored: Books,
     { members }: { members: readonly Member[] }
-): { transferIds: string[]; memberIds: string[] } {
+): Record<"transferIds" | "memberIds" | "creditIds", string[]> {
     const setOffs = setOffsIn([...replacedBy(writes, stored).bills, ...(writes.bills ?? [])]);
     return {
+        creditIds: paidToFormerPayers(writes, stored).flatMap(({ payment }) => payment.transferId ?? []),
         transferIds: [...new Set(setOffs.flatMap(({ payment }) => payment.transferId ?? []))],
         memberIds: creditAfter(writes, stored, members).flatMap(({ memberId, amountMinor }) =>
             amountMinor < 0 ? memberId : []
@@ -68,7 +65,7 @@ function balanced(planned: Writes, stored: Books, members: readonly Member[]): W
             ({ id }) => !writes.deleted?.bills?.includes(id)
         );
     // Other set-offs on the same bills have not been read whole.
-    const { transferIds } = furtherBillsNeeded(planned, stored, { members });
+    const { transferIds } = furtherBooksNeeded(planned, stored, { members });
     const evened = evenedSetOffs(billsAfter(planned)).filter(({ payment }) =>
         transferIds.includes(payment.transferId ?? "")
     );
@@ -102,7 +99,7 @@ function sideSteps(before: Bill, after: Bill, recorded: ReadonlySet<string>): Ch
                 payment: { id, amountMinor },
             } = part;
             const now = findById(shareOf(after, memberId)?.payments ?? [], id);
-            if (!now) return [deletionOf({ ...part, bill: after })];
+            if (!now) return [deletionOf({ ...part, bill: { ...after, payerId: before.payerId } })];
             if (now.amountMinor >= amountMinor) return [];
             return [
                 {
@@ -118,29 +115,6 @@ function sideSteps(before: Bill, after: Bill, recorded: ReadonlySet<string>): Ch
     );
 }
 
-function opensAgain(before: Bill, bill: Bill): Consequence[] {
-    return before.shares.flatMap((old) => {
-        const share = shareOf(bill, old.memberId);
-        const amountMinor = share ? Math.min(paidOnShare(old), share.shareMinor) - paidOnShare(share) : 0;
-        return amountMinor > 0 ? { kind: "opensAgain" as const, bill, memberId: old.memberId, amountMinor } : [];
-    });
-}
-
-function ofAnotherPayer(before: Bill, bill: Bill): Consequence[] {
-    if (before.payerId === bill.payerId || partsWhere([before], ({ source }) => source !== "own").length === 0)
-        return [];
-    const moved = before.shares.flatMap(({ memberId, payments }): Consequence[] => {
-        const paid = { bill, memberId, amountMinor: totalPaid(payments.filter(isMoney)) };
-        if (paid.amountMinor === 0) return [];
-        return [
-            memberId === bill.payerId
-                ? { ...paid, kind: "becomesOwnShare" }
-                : { ...paid, kind: "changesHands", fromId: before.payerId },
-        ];
-    });
-    return [...moved, ...opensAgain(before, bill)];
-}
-
 function withCredit(members: readonly Member[], counts: ReturnType<typeof creditAfter>): Member[] {
     return members.flatMap((member) => {
         const changed = counts
@@ -153,14 +127,16 @@ function withCredit(members: readonly Member[], counts: ReturnType<typeof credit
     });
 }
 
-/** `stored` holds what the plan read, and what `furtherBillsNeeded` asks for. */
+/** `stored` holds what the plan read, and what `furtherBooksNeeded` asks for. */
 export function reconcile(
     planned: Writes,
     stored: Books,
     directory: Directory,
     stamp: Stamp
 ): Outcome & { consequences?: Consequence[] } {
-    const writes = { ...balanced(planned, stored, directory.members) };
+    const kept = keptAsCredit(paidToFormerPayers(planned, stored), stored.credits, stamp);
+    const withKept = kept.credits.length > 0 ? combineWrites(planned, { credits: kept.credits }) : planned;
+    const writes = { ...balanced(withKept, stored, directory.members) };
     const credit = creditAfter(writes, stored, directory.members);
     if (credit.some(({ amountMinor }) => amountMinor < 0)) return refuse({ code: "creditPaidBack" });
     if (credit.length > 0) writes.members = withCredit(directory.members, credit);
@@ -181,7 +157,10 @@ export function reconcile(
     }
 
     // Taking something back leaves no record of its own, unless money would vanish with it.
-    const lostMoney = steps.filter((step) => step.kind === "paymentDeleted" && isMoney(step.payment));
+    steps.push(...kept.steps);
+    const lostMoney = steps.filter(
+        (step) => step.kind === "creditKept" || (step.kind === "paymentDeleted" && isMoney(step.payment))
+    );
     const householdId = writes.bills?.[0]?.householdId;
     if (householdId && (action ? steps : lostMoney).length > 0) {
         const change = recordChange(householdId, action ? [...action.steps, ...steps] : lostMoney, directory, stamp);

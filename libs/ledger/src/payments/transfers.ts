@@ -1,6 +1,7 @@
 import { isMoney } from "../bills/standing";
 import { differenceOf, recordChange } from "../changes/record";
 import { findById } from "../core/lists";
+import { compareText } from "../core/text";
 import { accept, type Outcome, refuse, type Stamp, type Writes } from "../core/outcome";
 import {
     type Bill,
@@ -164,13 +165,16 @@ export function rewriteTransfer(
     const creditMinor =
         wantedMinor ?? Math.max(0, (credit?.amountMinor ?? 0) + Math.min(0, amountMinor - transfer.amountMinor));
     const moreOnShares = amountMinor - creditMinor - totalOfParts(transfer.parts);
-    const reworded = transfer.parts.map((part) => ({ ...part, payment: { ...part.payment, ...words } }));
+    const reword = (part: PaymentPart): PaymentPart => ({ ...part, payment: { ...part.payment, ...words } });
+    const reworded = transfer.parts.map(reword);
+    // Parts that an edit added were paid last, whenever they are due.
+    reworded.sort((left, right) => compareText(left.payment.recordedAt ?? "", right.payment.recordedAt ?? ""));
     const cut = lowered([...reworded].reverse(), -moreOnShares);
     const open = credit?.kind === "paidBack" ? [] : owedBetween(stored, transfer);
     const addedMinor = Math.max(0, Math.min(moreOnShares, totalDue(open)));
     const added = paying(open, { paidOn, note, ...words, transferId, amountMinor: addedMinor }, stamp);
     const keptMinor = creditMinor + Math.max(0, moreOnShares - addedMinor);
-    const bills = billsWith([...reworded, ...cut, ...added]);
+    const bills = billsWith([...transfer.setOffs.map(reword), ...reworded, ...cut, ...added]);
     if (keptMinor <= 0) return { bills, ...(credit && { deleted: { credits: [transferId] } }) };
     return {
         bills,
@@ -189,7 +193,7 @@ export function planTransferEdit(
     const transfer = transferIn(stored, transferId);
     if (!transfer) return refuse({ code: "gone" });
     return whenValid(transferInputSchema, given, (input) => {
-        if (input.amountMinor === 0) return refuse({ code: "notPositive" });
+        if (input.amountMinor === 0 && transfer.setOffs.length === 0) return refuse({ code: "notPositive" });
         const difference = differenceOf<PaymentInput>(transfer, input);
         if (!difference) return accept({});
         const step: ChangeStep = {

@@ -37,13 +37,20 @@ const stepSchema = z.discriminatedUnion("kind", [
         paymentId: idField,
         ...editOf(paymentInputSchema),
     }),
-    onBill.extend({ kind: z.literal("paymentDeleted"), memberId: idField, payment: paymentSchema }),
+    onBill.extend({
+        kind: z.literal("paymentDeleted"),
+        memberId: idField,
+        /** Whom it had been paid to. */
+        creditorId: optional(idField),
+        payment: paymentSchema,
+    }),
     onTransfer.extend({
         kind: z.literal("transferEdited"),
         ...editOf(transferInputSchema),
         /** How much of it was credit before the edit. */
         keptMinor: transferAmountField,
     }),
+    onTransfer.extend({ kind: z.literal("creditKept"), amountMinor: transferAmountField }),
     // Its payments follow as steps of their own.
     onTransfer.extend({
         kind: z.literal("transferDeleted"),

@@ -88,13 +88,45 @@ describe("where two members pay providers", () => {
         );
         const asked = await edit(power, { payerId: ben.id });
         expect(told(asked)).toEqual([
-            ["becomesOwnShare", ben.id, 4650],
+            ["becomesCredit", ben.id, 4650],
             ["changesHands", chi.id, 4650],
             ["opensAgain", ana.id, 4650],
         ]);
         const { undo } = await dispatch(asked.pending.proceed);
-        await dispatch((await dispatch(undo)).pending.proceed);
+        expect(app.selectMember(store.getState(), ben.id).credit).toEqual([{ holderId: ana.id, amountMinor: 4650 }]);
+        await dispatch(undo);
         expect(shareOf(stored(power), ben.id).payments).toMatchObject([{ source: null, amountMinor: 4650 }]);
+        expect([creditOf(ben), books().credits]).toEqual([[], []]);
+    });
+
+    it("another payer leaves a transfer as large as it was", async () => {
+        const transfer = from(chi, ana);
+        await dispatch(app.settle(transfer, paying(5000)));
+        await dispatch((await edit(power, { payerId: chi.id })).pending.proceed);
+        expect([transferIn(books(), transfer.transferId).amountMinor, creditOf(chi)]).toEqual([5000, [5000]]);
+    });
+
+    it("a deleted transfer does not come back as paid to somebody else", async () => {
+        const transfer = from(chi, ana);
+        await dispatch(app.settle(transfer, paying(4650)));
+        const { undo } = await dispatch(app.deleteTransfer(transfer));
+        await edit(power, { payerId: ben.id });
+        expect((await dispatch(undo)).refusal).toEqual({ code: "payerChanged" });
+    });
+
+    it("a set-off follows its transfer's day", async () => {
+        const transfer = from(ben, ana);
+        await dispatch(app.settle(transfer, { ...paying(1650), paidOn: "2026-03-01" }));
+        await dispatch(app.editTransfer(transfer, paying(1650)));
+        expect(statementOf(books(), ben.id, { to: "2025-12-31" }).closingMinor).toBe(0);
+    });
+
+    it("undoing a larger amount reopens the share that it paid", async () => {
+        const transfer = from(chi, ana);
+        await dispatch(app.settle(transfer, paying(4650)));
+        const older = await add(4000, { payerId: ana.id, dueDate: "2025-02-01" });
+        await dispatch((await dispatch(app.editTransfer(transfer, paying(5650)))).undo);
+        expect([due(older, chi), due(power, chi)]).toEqual([1000, 0]);
     });
 });
 

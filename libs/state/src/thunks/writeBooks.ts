@@ -4,7 +4,7 @@ import {
     type Books,
     type Consequence,
     type Credit,
-    furtherBillsNeeded,
+    furtherBooksNeeded,
     type Outcome,
     reconcile,
 } from "@splitter/ledger";
@@ -61,9 +61,14 @@ export function writeBooks(
                 const { repository, read } = remembering(turn.repository);
                 const planned = await plan({ ...turn, repository });
                 if (!planned.ok) return planned;
-                const { transferIds, memberIds } = furtherBillsNeeded(planned.writes, read(), turn.directory);
+                const { transferIds, memberIds, creditIds } = furtherBooksNeeded(
+                    planned.writes,
+                    read(),
+                    turn.directory
+                );
                 for (const transferId of transferIds) await repository.readBills({ transferId });
                 for (const memberId of memberIds) await repository.readBills({ paidFromCreditOf: memberId });
+                if (creditIds.length > 0) await repository.readCredits({ ids: creditIds });
                 stored = read();
                 const { consequences: found = [], ...reconciled } = reconcile(
                     planned.writes,
