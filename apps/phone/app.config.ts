@@ -63,6 +63,15 @@ const config: ExpoConfig = {
         ["expo-notifications", { icon: "./assets/notification.png", color: BLUE }],
         // Built with Xcode 27, an app without a scene manifest does not start.
         ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+        // The system's photo picker needs no access to the library.
+        [
+            "expo-image-picker",
+            {
+                cameraPermission: "The camera photographs your bills and meters.",
+                microphonePermission: false,
+                photosPermission: false,
+            },
+        ],
         ["expo-local-authentication", { faceIDPermission: "Face ID unlocks your bills." }],
         ["expo-localization", { supportedLocales: ["en", "vi"] }],
         ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 220, backgroundColor: BLUE }],

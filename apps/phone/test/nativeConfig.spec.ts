@@ -42,8 +42,9 @@ function permissionsOf({ android }) {
 describe("a release build", () => {
     const config = nativeConfig();
 
-    test("has on Android only the permissions that the lock and the reminders use, and no cloud backup", () => {
+    test("has on Android only the permissions that the camera, the lock and the reminders use, and no cloud backup", () => {
         expect(permissionsOf(config).sort()).toEqual([
+            "CAMERA",
             "DETECT_SCREEN_CAPTURE",
             "POST_NOTIFICATIONS",
             "RECEIVE_BOOT_COMPLETED",
@@ -54,15 +55,16 @@ describe("a release build", () => {
         expect(config.android.manifest.manifest.application[0].$["android:allowBackup"]).toBe("false");
     });
 
-    test("has on iOS no entitlement, no background mode and no update service, and asks only for Face ID", () => {
+    test("has on iOS no entitlement, no background mode and no update service, and asks only for the camera and Face ID, in both languages", () => {
         const { entitlements, infoPlist, expoPlist } = config.ios;
         expect(entitlements).toEqual({});
         expect(infoPlist.UIBackgroundModes).toBeUndefined();
         expect(infoPlist.UIFileSharingEnabled).toBeUndefined();
         expect(expoPlist.EXUpdatesEnabled).toBe(false);
-        expect(Object.keys(infoPlist).filter((key) => key.endsWith("UsageDescription"))).toEqual([
-            "NSFaceIDUsageDescription",
-        ]);
+        for (const texts of [infoPlist, require("../languages/en.json").ios, require("../languages/vi.json").ios]) {
+            const reasons = Object.keys(texts).filter((key) => key.endsWith("UsageDescription"));
+            expect(reasons.sort()).toEqual(["NSCameraUsageDescription", "NSFaceIDUsageDescription"]);
+        }
     });
 
     test("leaves Android's phone-to-phone transfer on, which only extraction rules turn off", () => {

@@ -60,6 +60,7 @@ export * from "./payments/reconcile";
 
 export * from "./payments/habits";
 export * from "./attachments/attaching";
+export * from "./attachments/inspection";
 export * from "./attachments/inventory";
 export * from "./meters/betweenBills";
 export * from "./meters/readingPlans";

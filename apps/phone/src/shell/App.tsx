@@ -24,6 +24,7 @@ import { LockGate } from "@/screens/lock/LockGate";
 import { CrashGuard } from "@/screens/recovery/CrashGuard";
 import { RecoveryScreen } from "@/screens/recovery/RecoveryScreen";
 import { type Launch, launch, regionCurrency } from "./launch";
+import { PhotoRescue } from "./PhotoRescue";
 import { Presentation } from "./Presentation";
 import { Reminders } from "./Reminders";
 
@@ -42,6 +43,7 @@ function OpenApp(): ReactElement {
                             <OverlayHost>
                                 <QuestionsProvider>
                                     <RootStack />
+                                    <PhotoRescue />
                                 </QuestionsProvider>
                             </OverlayHost>
                         </ToastProvider>

@@ -32,6 +32,8 @@ function newPhone() {
         scheduled: new Map(),
         lastResponse: null,
         tapListeners: new Set(),
+        /** `picture` is what the camera or the library gives. With null, the user cancels. */
+        camera: { allowed: true, requests: 0, picture: "4000x3000", pending: [] },
         settingsOpened: 0,
         shared: [],
         shareFails: false,

@@ -1,3 +1,4 @@
+import attachments from "./attachments.json" with { type: "json" };
 import backup from "./backup.json" with { type: "json" };
 import bill from "./bill.json" with { type: "json" };
 import billForm from "./billForm.json" with { type: "json" };
@@ -14,6 +15,7 @@ import typing from "./typing.json" with { type: "json" };
 import working from "./working.json" with { type: "json" };
 
 export const vi = {
+    ...attachments,
     ...backup,
     ...bill,
     ...billForm,
