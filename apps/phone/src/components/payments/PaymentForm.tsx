@@ -1,25 +1,18 @@
 import { noteField, moreThanDueRefusal, type PaymentInput } from "@splitter/ledger";
 import { dayReader, type FieldReader, textReader } from "@splitter/locale";
 import type { Thunk, UndoableOutcome } from "@splitter/state";
-import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
+import { type ReactElement, type ReactNode, useMemo } from "react";
 import { useWatch } from "react-hook-form";
-import { View } from "react-native";
-import { Button } from "@/components/ui/Button";
-import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
 import { useAgreedDispatch } from "@/hooks/useAgreedDispatch";
 import { useLocale } from "@/hooks/locale";
 import { useToday } from "@/hooks/today";
 import { DateField } from "@/components/form/DateField";
-import { EnterContext } from "@/components/form/enterKey";
 import { Field } from "@/components/form/Field";
+import { FormSheet, type Leave } from "@/components/form/FormSheet";
 import { FormNotice } from "@/components/form/FormNotice";
-import { SaveFailure } from "@/components/form/SaveFailure";
-import { useDiscardQuestion, useLeaveGuard } from "@/components/form/useLeaveGuard";
 import { useSaving } from "@/components/form/useSaving";
 import { useSchemaForm } from "@/components/form/useSchemaForm";
-import { Sheet } from "@/components/ui/Sheet";
-import { useToast } from "@/components/ui/Toast";
 import { useWrite } from "@/hooks/useWrite";
 import { paymentFormSchema } from "./paymentFormSchema";
 
@@ -41,8 +34,8 @@ interface Props {
     write: (input: PaymentInput) => Thunk<UndoableOutcome>;
     doneText: (input: PaymentInput) => string;
     onClose: () => void;
-    /** Under the fields. It gets the amount, if that can be saved, and a way to leave that asks before losing text. */
-    children: (amountMinor: number | null, leave: (go: () => void) => Promise<void>) => ReactNode;
+    /** Under the fields. It gets the amount, if that can be saved. */
+    children: (amountMinor: number | null, leave: Leave) => ReactNode;
 }
 
 /** The sheet for a payment, an edit of one, or a transfer. */
@@ -53,10 +46,6 @@ export function PaymentForm(props: Props): ReactElement {
     const today = useToday();
     const dispatch = useAgreedDispatch();
     const { announce } = useWrite();
-    const askToDiscard = useDiscardQuestion();
-    // The snackbar would lie over the sheet's fields.
-    const { hide } = useToast();
-    useEffect(hide, [hide]);
 
     const readers = useMemo(
         () => ({ amount: amountReader, day: dayReader(locale), note: textReader(locale, noteField) }),
@@ -69,7 +58,7 @@ export function PaymentForm(props: Props): ReactElement {
         note: readers.note.write(initial.note),
     });
     const { isDirty } = form.formState;
-    useLeaveGuard(isDirty);
+
     const amountMinor = readers.amount.read(useWatch({ control: form.control, name: "amountMinor" })).value;
     const paidOn = readers.day.read(useWatch({ control: form.control, name: "paidOn" })).value;
     const fits = amountMinor !== null && !moreThanDueRefusal(amountMinor, roomMinor);
@@ -85,39 +74,32 @@ export function PaymentForm(props: Props): ReactElement {
             announce(props.doneText(outcome.input), outcome);
         }
     );
-    async function leave(go: () => void): Promise<void> {
-        if (!isDirty || (await askToDiscard())) go();
-    }
 
     return (
-        <Sheet
+        <FormSheet
             title={props.title}
-            onDismiss={() => leave(onClose)}
-            actions={<Button look="filled" label={t("common.save")} onPress={saving.submit} />}
+            saving={saving}
+            isDirty={isDirty}
+            onClose={onClose}
+            renderFooter={(leave) => props.children(fits ? amountMinor : null, leave)}
         >
-            <SaveFailure saving={saving} />
-            <EnterContext value={saving.submit}>
-                <View style={layout.inset}>
-                    <Text variant="detail" tone="muted" style={{ marginBottom: 12 }}>
-                        {props.standing}
-                    </Text>
-                    {props.header}
-                    {props.notice ? <FormNotice text={props.notice} /> : null}
-                    <Field
-                        control={form.control}
-                        name="amountMinor"
-                        kind="number"
-                        label={t("common.amount")}
-                        affix={locale.sign}
-                        reader={readers.amount}
-                    />
-                    {amountMinor !== null && props.amountNotice?.(amountMinor)}
-                    <DateField form={form} name="paidOn" label={t("common.date")} />
-                    {paidOn !== null && paidOn > today && <FormNotice text={t("payment.inFuture")} />}
-                    <Field control={form.control} name="note" label={t("common.note")} reader={readers.note} />
-                </View>
-            </EnterContext>
-            {props.children(fits ? amountMinor : null, leave)}
-        </Sheet>
+            <Text variant="detail" tone="muted" style={{ marginBottom: 12 }}>
+                {props.standing}
+            </Text>
+            {props.header}
+            {props.notice ? <FormNotice text={props.notice} /> : null}
+            <Field
+                control={form.control}
+                name="amountMinor"
+                kind="number"
+                label={t("common.amount")}
+                affix={locale.sign}
+                reader={readers.amount}
+            />
+            {amountMinor !== null && props.amountNotice?.(amountMinor)}
+            <DateField form={form} name="paidOn" label={t("common.date")} />
+            {paidOn !== null && paidOn > today && <FormNotice text={t("payment.inFuture")} />}
+            <Field control={form.control} name="note" label={t("common.note")} reader={readers.note} />
+        </FormSheet>
     );
 }
