@@ -65,3 +65,4 @@ export * from "./attachments/inventory";
 export * from "./meters/betweenBills";
 export * from "./meters/readingPlans";
 export type { Consequence } from "./payments/consequences";
+export * from "./meters/meters";

@@ -12,3 +12,4 @@ export { describeFault, describeRefusal } from "./refusals";
 export * from "./translator";
 export * from "./workingWords";
 export * from "./paymentWords";
+export * from "./meterWords";

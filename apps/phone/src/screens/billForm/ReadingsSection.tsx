@@ -11,6 +11,7 @@ import { Field } from "@/components/form/Field";
 import { FieldPair } from "@/components/form/FieldPair";
 import { FormHeading } from "@/components/form/FormScreen";
 import { afterTyping, type TypedField, withMeterChange } from "./meterEntry";
+import { OfferedReadings } from "./OfferedReadings";
 import { type BillForm, useValues } from "./useBillForm";
 import { type BillValues, meteringOf, NO_READINGS, pairOf, periodOf } from "./values";
 
@@ -102,6 +103,7 @@ export function ReadingsSection({ billForm }: { billForm: BillForm }): ReactElem
             {values.replaced && <ReadingPairFields {...newMeter} names={["oldPrevious", "oldCurrent"]} />}
             {values.replaced && <FormHeading title={t("readings.newMeter")} />}
             <ReadingPairFields {...newMeter} />
+            <OfferedReadings billForm={billForm} />
             <Field
                 control={form.control}
                 name="use"

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { billUse, groupBy } from "@splitter/ledger";
+import { metersOf } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
-import { selectBills } from "@splitter/state";
+import { selectBills, selectCategories, selectHouseholds, selectMeterReadings } from "@splitter/state";
 import type { ReactElement } from "react";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ScrollPage } from "@/components/ui/layout";
@@ -18,29 +18,28 @@ export function MetersView({ householdId: shownId }: { householdId: string | und
     const navigation = useNavigation();
     const names = useNames();
 
-    const metered = useLedger((state) => selectBills(state, shownId)).filter((bill) => billUse(bill) !== null);
-    const meters = Array.from(groupBy(metered, (bill) => bill.householdId + bill.categoryId));
-    if (meters.length === 0) return <EmptyState icon="counter" title={t("meter.empty")} text={t("meter.emptyText")} />;
+    const households = useLedger(selectHouseholds).filter(({ id }) => id === (shownId ?? id));
+    const categories = useLedger(selectCategories);
+    const bills = useLedger((state) => selectBills(state, shownId));
+    const meterReadings = useLedger((state) => selectMeterReadings(state, shownId));
+    const meters = metersOf({ households, categories, bills, meterReadings });
+    if (meters.length === 0) return <EmptyState icon="counter" title={t("meter.empty")} text={t("meter.noMeters")} />;
     return (
         <ScrollPage>
-            {meters.map(([key, bills]) => {
-                const { householdId, categoryId, readings, periodEnd } = bills[0]!;
-                const category = names.category(categoryId);
-                return (
-                    <Row
-                        key={key}
-                        leading={<CategoryBadge category={category} />}
-                        title={locale.categoryName(category)}
-                        detail={joinFacts(
-                            shorten(names.household(householdId)),
-                            t("common.bills", { count: bills.length })
-                        )}
-                        amount={locale.quantity(readings?.current ?? billUse(bills[0]!) ?? 0, category?.unit)}
-                        status={joinFacts(!readings && t("readings.consumption"), locale.day(periodEnd))}
-                        onPress={() => navigation.navigate("MeterLog", { householdId, categoryId })}
-                    />
-                );
-            })}
+            {meters.map(({ householdId, category, billCount, latest }) => (
+                <Row
+                    key={householdId + category.id}
+                    leading={<CategoryBadge category={category} />}
+                    title={locale.categoryName(category)}
+                    detail={joinFacts(
+                        shorten(names.household(householdId)),
+                        latest ? t("common.bills", { count: billCount }) : t("meter.empty")
+                    )}
+                    amount={latest && locale.quantity(latest.figure, category.unit)}
+                    status={latest && joinFacts(latest.isUse && t("readings.consumption"), locale.day(latest.day))}
+                    onPress={() => navigation.navigate("MeterLog", { householdId, categoryId: category.id })}
+                />
+            ))}
         </ScrollPage>
     );
 }
