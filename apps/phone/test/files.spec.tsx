@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
-import { LIMITS } from "@splitter/ledger";
+import { LIMITS, openBackup } from "@splitter/ledger";
 import { billIn, snapshotOf } from "@splitter/ledger/testing";
 import { screen } from "@testing-library/react-native";
-import { pickFile, pickTextFile } from "@/device/files";
+import { pickFile } from "@/device/files";
 import { downloadPath } from "./fakes/fileSystem";
 import { phone } from "./fakes/phone";
 import { control, eventually, find, launch, relaunch, stored, tap } from "./keeper";
@@ -68,7 +68,7 @@ test("a picked file gives its name, its size and any range, which stops at its e
 test("the user's own file is kept when it is too large or its reader fails", async () => {
     phone.pickedText = "milk";
     const limit = jest.replaceProperty(LIMITS, "backupBytes", 3);
-    expect(await pickTextFile().finally(() => limit.restore())).toBe("tooLarge");
+    expect(await pickFile(openBackup).finally(() => limit.restore())).toMatchObject({ fault: { code: "tooLarge" } });
     expect(usersFile()).toBe("milk");
     await expect(pickFile(() => Promise.reject(new Error("Unreadable")))).rejects.toThrow("Unreadable");
     expect(usersFile()).toBe("milk");

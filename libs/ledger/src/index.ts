@@ -1,4 +1,7 @@
-export * from "./backup/readBackup";
+export { type Backup, type BackupReading, type KeepFile, readBackup } from "./backup/readBackup";
+export * from "./backup/openBackup";
+export type { Progress } from "./backup/progress";
+export * from "./backup/writeZip";
 export * from "./backup/writeBackup";
 export * from "./bills/billPlans";
 export * from "./bills/billRules";

@@ -58,6 +58,7 @@ function describeRowRefusal(refusal: Refusal, locale: Locale): string {
 export function describeFault(fault: BackupFault, locale: Locale): string {
     const { t } = locale;
     if (fault.code === "missingTable") return t("fault.missingTable", { table: t(`backup.tables.${fault.table}`) });
+    if ("name" in fault) return t(`fault.${fault.code}`, { name: fault.name });
     if (!("row" in fault)) return t(`fault.${fault.code}`);
     const place = t("fault.place", { table: t(`backup.tables.${fault.table}`), row: fault.row });
     const field = "field" in fault && fault.field ? ` (${fault.field.slice(0, 80)})` : "";

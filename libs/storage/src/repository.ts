@@ -5,7 +5,9 @@ import type {
     DayRange,
     Directory,
     FileContents,
+    KeepFile,
     MeterReading,
+    Progress,
     Settings,
     Snapshot,
     Writes,
@@ -46,6 +48,8 @@ export interface FileRoom {
     bytes: number;
 }
 
+export type FileSupply = (keep: KeepFile) => Promise<void>;
+
 /** Stores records and holds no rules. Lists come back in the order their records were first stored. */
 export interface Repository {
     /** Null until the first launch has stored them. */
@@ -60,6 +64,6 @@ export interface Repository {
     measureFiles(): Promise<FileRoom>;
     /** All of it, or none of it. */
     commit(writes: Writes): Promise<void>;
-    /** All of it, or none of it. Progress runs from 0 to 1. */
-    replaceAll(snapshot: Snapshot, onProgress?: (fraction: number) => void): Promise<void>;
+    /** All of it, or none of it. Progress is that of the records, which are written before the files. */
+    replaceAll(snapshot: Snapshot, onProgress?: Progress, eachFile?: FileSupply): Promise<void>;
 }

@@ -89,10 +89,12 @@ export class Keeper {
     }
 
     /** Ends on home. */
-    async restore(source: Snapshot | string, language: Language = this.language): Promise<void> {
+    async restore(source: Snapshot | string | Buffer, language: Language = this.language): Promise<void> {
         await this.page.goto("/settings/backup");
         await this.pickFile(
-            typeof source === "string" ? source : Buffer.from(writeBackup(source, new Date().toISOString()))
+            typeof source === "string" || Buffer.isBuffer(source)
+                ? source
+                : Buffer.from(writeBackup(source, new Date().toISOString()))
         );
         await this.tap(this.t("backup.replace"));
         this.language = language;

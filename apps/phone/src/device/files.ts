@@ -4,7 +4,8 @@ import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
-import { type FileUse, type PickedAccess, type PickedText, pickWith, readText } from "./pickedFile";
+import { type FileUse, type PickedAccess, pickWith } from "./pickedFile";
+import type { ZipExport } from "./zipExport";
 
 const EXPORTS = "exports";
 const A4 = { width: 595, height: 842 };
@@ -31,6 +32,18 @@ export function shareBackup(name: string, text: string): Promise<void> {
         file.write(text);
         await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
     });
+}
+
+export function beginZip(name: string): ZipExport {
+    const file = freshExport(name);
+    return {
+        write: (bytes) => file.write(bytes, { append: true }),
+        share: () =>
+            shareSheet.runExclusive(() =>
+                shareAsync(file.uri, { mimeType: "application/zip", UTI: "public.zip-archive" })
+            ),
+        discard: () => file.delete(),
+    };
 }
 
 export function sharePdf({ fileName, html }: PrintableDocument): Promise<void> {
@@ -73,8 +86,6 @@ const pickedAccess: PickedAccess = {
 export function pickFile<Result>(use: FileUse<Result>): Promise<Result | "cancelled"> {
     return pickWith(pickedAccess, use);
 }
-
-export const pickTextFile = (): Promise<PickedText> => pickFile(readText);
 
 /** Run at launch, since another app may still be reading a file after its share sheet has closed. */
 export function sweepCache(): void {

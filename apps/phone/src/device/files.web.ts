@@ -1,14 +1,28 @@
 import type { PrintableDocument } from "@splitter/report";
-import { type FileUse, type PickedAccess, type PickedText, pickWith, readText } from "./pickedFile";
+import { type FileUse, type PickedAccess, pickWith } from "./pickedFile";
+import type { ZipExport } from "./zipExport";
 
 const DOWNLOAD_START_MS = 60_000;
 
 let printFrame: HTMLIFrameElement | undefined;
 
-export async function shareBackup(name: string, text: string): Promise<void> {
-    const href = URL.createObjectURL(new Blob([text], { type: "application/json" }));
+function download(name: string, parts: BlobPart[], type: string): void {
+    const href = URL.createObjectURL(new Blob(parts, { type }));
     Object.assign(document.createElement("a"), { href, download: name }).click();
     setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+}
+
+export const shareBackup = async (name: string, text: string): Promise<void> =>
+    download(name, [text], "application/json");
+
+export function beginZip(name: string): ZipExport {
+    // A browser keeps blobs outside the page's memory, and on disk if need be.
+    const parts: Blob[] = [];
+    return {
+        write: (bytes) => void parts.push(new Blob([bytes as Uint8Array<ArrayBuffer>])),
+        share: async () => download(name, parts, "application/zip"),
+        discard: () => void parts.splice(0),
+    };
 }
 
 /** A browser has no share sheet for this: its print dialog saves the PDF. */
@@ -45,8 +59,6 @@ const pickedAccess: PickedAccess = {
 export function pickFile<Result>(use: FileUse<Result>): Promise<Result | "cancelled"> {
     return pickWith(pickedAccess, use);
 }
-
-export const pickTextFile = (): Promise<PickedText> => pickFile(readText);
 
 export function sweepCache(): void {
     // A browser keeps no copies of what was picked or saved.

@@ -1,4 +1,3 @@
-import { decodeText, LIMITS } from "@splitter/ledger";
 import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
 
 /** Readable only until the callback that was handed it has settled. */
@@ -13,7 +12,6 @@ export interface PickedFile {
 }
 
 export type FileUse<Result> = (file: PickedFile) => Promise<Result>;
-export type PickedText = { text: string } | "tooLarge" | "cancelled";
 
 export interface PickedAccess {
     copyToCacheDirectory: boolean;
@@ -34,8 +32,4 @@ export async function pickWith<Result>(
     } finally {
         release(asset);
     }
-}
-
-export async function readText(file: PickedFile): Promise<PickedText> {
-    return file.size > LIMITS.backupBytes ? "tooLarge" : { text: decodeText(await file.bytes()) };
 }

@@ -52,8 +52,8 @@ export class File extends Entry {
     create() {
         fs.writeFileSync(this.path, "", { flag: "wx" });
     }
-    write(text, { encoding = "utf8" } = {}) {
-        fs.writeFileSync(this.path, text, encoding);
+    write(text, { encoding = "utf8", append = false } = {}) {
+        fs.writeFileSync(this.path, text, { encoding, flag: append ? "a" : "w" });
     }
     async text() {
         return fs.readFileSync(this.path, "utf8");

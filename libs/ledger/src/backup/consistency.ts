@@ -1,3 +1,4 @@
+import { attachmentsIn } from "../attachments/inventory";
 import { billRefusal } from "../bills/billRules";
 import { billIdOf, idsWithin, returningIds } from "../changes/log";
 import { findById } from "../core/lists";
@@ -83,4 +84,12 @@ export function checkChanges({ bills, changes }: Snapshot): void {
         }
     });
     if (returning.size > 0) for (const bill of bills) idsWithin(bill).forEach(checkFree);
+}
+
+/** Two attachments with one id would share their bytes, and erasing one would empty the other. */
+export function checkAttachments(snapshot: Snapshot): void {
+    const ids = new Set<string>();
+    attachmentsIn(snapshot).forEach(({ id, name }, index) => {
+        if (ids.add(id).size === index) throw new InvalidBackup({ code: "fileRepeated", name });
+    });
 }

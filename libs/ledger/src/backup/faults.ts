@@ -12,6 +12,9 @@ export interface RowPlace {
 /** Why a file is not a valid backup. */
 export type BackupFault =
     | { code: "tooLarge" | "tooDeep" | "notText" | "notUtf8" | "notJson" | "noFormat" | "unknownFormat" }
+    | { code: "zipBroken" | "zipUnsupported" | "zipTooLarge" | "zipForeign" | "zipAmbiguous" }
+    | { code: "filesLeftBehind" | "onlyStreamed" }
+    | { code: "fileMissing" | "fileDamaged" | "fileResized" | "fileTooLarge" | "fileRepeated"; name: string }
     | { code: "missingTable"; table: BackupTable }
     | ({ code: "repeatedId" } & RowPlace)
     | ({ code: "orphan"; field: string } & RowPlace)

@@ -1,19 +1,24 @@
 import type * as z from "zod";
 import { wholeBills } from "../bills/flatBills";
 import { upgradeFirstReleaseChanges } from "../changes/firstRelease";
-import type { Instant, Snapshot } from "../records";
+import type { Instant, Snapshot, StoredFile } from "../records";
 import { refusalOf } from "../records/fields";
 import { TABLE_NAMES, TABLE_SCHEMAS, type Tables } from "../records/tables";
 import { backedUpAt } from "../preferences/settings";
-import { checkBills, checkChanges, checkCredit, checkReferences } from "./consistency";
+import { checkAttachments, checkBills, checkChanges, checkCredit, checkReferences } from "./consistency";
 import { type BackupFault, InvalidBackup, type RowPlace } from "./faults";
 import { fromFileUnits } from "./fileUnits";
 import { FILE_ROWS, headerRow, REQUIRED_TABLES, settingsRow } from "./format";
 import { parseFile } from "./parseFile";
+import type { Progress } from "./progress";
+
+export type KeepFile = (file: StoredFile) => Promise<void>;
 
 export interface Backup {
     createdAt: Instant;
     snapshot: Snapshot;
+    /** Hands over a zip's attachments, one at a time. */
+    eachFile?(keep: KeepFile, onProgress?: Progress): Promise<void>;
 }
 
 export type BackupReading = { ok: true; backup: Backup } | { ok: false; fault: BackupFault };
@@ -48,7 +53,8 @@ function readTables(file: Record<string, unknown>): Tables {
     return tables;
 }
 
-function toBackup(file: Record<string, unknown>): Backup {
+export function parseBackup(text: string): Backup {
+    const file = parseFile(text);
     const tables = readTables(file);
     if (!file["settings"]) throw new InvalidBackup({ code: "missingTable", table: "settings" });
     const { createdAt } = readRow(headerRow, file, "header", 1);
@@ -61,15 +67,20 @@ function toBackup(file: Record<string, unknown>): Backup {
     checkBills(snapshot);
     checkCredit(snapshot);
     checkChanges(snapshot);
+    checkAttachments(snapshot);
     return { createdAt, snapshot };
+}
+
+export function refusedFor(error: unknown): BackupReading {
+    if (error instanceof InvalidBackup) return { ok: false, fault: error.fault };
+    throw error;
 }
 
 /** Stored statuses and consumptions are ignored, since both follow from other fields. Shares are never re-split. */
 export function readBackup(text: string): BackupReading {
     try {
-        return { ok: true, backup: toBackup(parseFile(text)) };
+        return { ok: true, backup: parseBackup(text) };
     } catch (error) {
-        if (error instanceof InvalidBackup) return { ok: false, fault: error.fault };
-        throw error;
+        return refusedFor(error);
     }
 }

@@ -1,2 +1,3 @@
 export * from "./builders";
 export * from "./seededHistory";
+export * from "./attachedFiles";

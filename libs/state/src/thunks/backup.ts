@@ -1,12 +1,17 @@
 import {
+    type Attachment,
+    attachmentsIn,
     type Backup,
     type BackupFault,
     dueOnBill,
     type Instant,
     LIMITS,
+    type Progress,
     readBackup,
     type StorageFailure,
     writeBackup,
+    type WriteBytes,
+    writeZip,
 } from "@splitter/ledger";
 import { failureOf, readSnapshot } from "@splitter/storage";
 import { ledgerOpened } from "../slices/events";
@@ -15,6 +20,8 @@ import type { Thunk } from "../store";
 export interface ExportedBackup {
     createdAt: Instant;
     text: string;
+    /** With any, the text alone is no backup: `packBackup` joins it to their bytes. */
+    attachments: Attachment[];
     /** Why Restore would refuse this file. With a fault, it must not count as a backup. */
     fault: BackupFault | null;
 }
@@ -29,23 +36,39 @@ export function exportBackup(): Thunk<ExportedBackup> {
     return (_dispatch, _getState, { repository, turns, now }) =>
         turns.runExclusive(async () => {
             const createdAt = now();
-            const text = writeBackup(await readSnapshot(repository), createdAt);
-            return { createdAt, text, fault: faultOf(text) };
+            const snapshot = await readSnapshot(repository);
+            const text = writeBackup(snapshot, createdAt);
+            return { createdAt, text, attachments: attachmentsIn(snapshot), fault: faultOf(text) };
         });
 }
+
+/** Writes the zip, and gives the reason for which Restore would refuse it, if there is one. */
+export function packBackup(
+    backup: ExportedBackup,
+    write: WriteBytes,
+    onProgress?: Progress
+): Thunk<BackupFault | null> {
+    return async (_dispatch, _getState, { repository: { readFile }, turns }) => {
+        const fault = await turns.runExclusive(() => writeZip({ ...backup, readFile }, write, onProgress));
+        return backup.fault ?? fault;
+    };
+}
+
+/** Roughly, in the time that it takes to store them. It only paces the progress bar. */
+const BILLS_PER_FILE = 50;
 
 export interface RestoreOptions {
     /** A restore never turns the lock off, and turns it on only after a successful check on this device. */
     confirmLock: () => Promise<boolean>;
     /** For a launch that read the lock but failed before the store took the settings. */
     wasLocked?: boolean;
-    onProgress?: (fraction: number) => void;
+    onProgress?: Progress;
 }
 
 export type RestoreOutcome = { ok: true } | { ok: false; refusal: StorageFailure };
 
 export function restoreBackup(
-    { snapshot }: Backup,
+    { snapshot, eachFile }: Backup,
     { confirmLock, wasLocked, onProgress }: RestoreOptions
 ): Thunk<RestoreOutcome> {
     return async (dispatch, getState, { repository, turns, now }) => {
@@ -53,9 +76,15 @@ export function restoreBackup(
             wasLocked || getState().settings.faceLock || (snapshot.settings.faceLock && (await confirmLock()));
         const settings = { ...snapshot.settings, faceLock };
         if (settings.remindersOn && !getState().settings.remindersOn) settings.remindersSetAt = now();
+        const fileWork = attachmentsIn(snapshot).length * BILLS_PER_FILE;
+        const filesPart = fileWork && fileWork / (fileWork + snapshot.bills.length);
         return turns.runExclusive(async () => {
             try {
-                await repository.replaceAll({ ...snapshot, settings }, onProgress);
+                await repository.replaceAll(
+                    { ...snapshot, settings },
+                    (done) => onProgress?.(done * (1 - filesPart)),
+                    async (keep) => eachFile?.(keep, (done) => onProgress?.(1 - (1 - done) * filesPart))
+                );
             } catch (error) {
                 return { ok: false, refusal: failureOf(error) };
             }

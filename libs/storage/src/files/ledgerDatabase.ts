@@ -103,7 +103,7 @@ export function createLedgerDatabase(files: DatabaseFiles): LedgerDatabase {
             readFile: (id, part) => onFile((file) => file.readFile(id, part)),
             measureFiles: () => onFile((file) => file.measureFiles()),
             commit: (writes) => onFile((file) => file.commit(writes)),
-            replaceAll: (snapshot, onProgress) => replace((file) => file.replaceAll(snapshot, onProgress)),
+            replaceAll: (...contents) => replace((file) => file.replaceAll(...contents)),
         },
         open: () => switchTo(async () => openFile(files, (await currentMark(files)).inUse)),
         replace,

@@ -2,6 +2,7 @@ import type { Repository } from "../repository";
 import { connect, type SqlDriver } from "./connection";
 import { measureFiles, readFile } from "./fileRows";
 import { migrate } from "./migrate";
+import { USUAL_CACHE } from "./pageCache";
 import { readChanges, readCredits, readDirectory, readMeterReadings, readSettings } from "./reading";
 import { countBills, readBills } from "./readingBills";
 import { applyWrites, replaceAll } from "./writing";
@@ -10,8 +11,7 @@ import { applyWrites, replaceAll } from "./writing";
 export async function openRepository(database: SqlDriver): Promise<Repository> {
     // What the keeper erases for good should not linger in free pages.
     await database.query("PRAGMA secure_delete = ON");
-    // Up to 64 MB, taken only as needed. With the default 2 MB, a restore writes the same index pages over and over.
-    await database.query("PRAGMA cache_size = -64000");
+    await database.query(USUAL_CACHE);
     const connection = connect(database);
     await migrate(connection);
     const { read, transact } = connection;
@@ -26,6 +26,6 @@ export async function openRepository(database: SqlDriver): Promise<Repository> {
         readFile: (id, part) => read((driver) => readFile(driver, id, part)),
         measureFiles: () => read(measureFiles),
         commit: (writes) => transact((driver) => applyWrites(driver, writes)),
-        replaceAll: (snapshot, onProgress) => transact((driver) => replaceAll(driver, snapshot, onProgress)),
+        replaceAll: (...contents) => transact((driver) => replaceAll(driver, ...contents)),
     };
 }

@@ -1,6 +1,16 @@
-import { type Bill, flattenBills, type RecordLists, type Snapshot, TABLE_NAMES, type Writes } from "@splitter/ledger";
+import {
+    type Bill,
+    flattenBills,
+    type Progress,
+    type RecordLists,
+    type Snapshot,
+    TABLE_NAMES,
+    type Writes,
+} from "@splitter/ledger";
+import type { FileSupply } from "../repository";
 import type { SqlDriver } from "./connection";
 import { insertFile } from "./fileRows";
+import { BULK_CACHE, USUAL_CACHE } from "./pageCache";
 import { type RowOf, type Table, TABLE_MAP } from "./tableMap";
 
 const BILLS_PER_BATCH = 250;
@@ -67,13 +77,17 @@ export async function applyWrites(driver: SqlDriver, writes: Writes): Promise<vo
 export async function replaceAll(
     driver: SqlDriver,
     { bills, ...rest }: Snapshot,
-    onProgress?: (fraction: number) => void
+    onProgress?: Progress,
+    eachFile?: FileSupply
 ): Promise<void> {
     for (const table of Object.keys(TABLE_MAP).reverse()) await driver.query(`DELETE FROM ${table}`);
+    await driver.query(BULK_CACHE);
     await applyWrites(driver, rest);
     for (let done = 0; done < bills.length; done += BILLS_PER_BATCH) {
-        onProgress?.(done / bills.length);
+        await onProgress?.(done / bills.length);
         await writeBills(driver, bills.slice(done, done + BILLS_PER_BATCH));
     }
-    onProgress?.(1);
+    await driver.query(USUAL_CACHE);
+    await onProgress?.(1);
+    await eachFile?.((file) => insertFile(driver, file));
 }

@@ -109,9 +109,11 @@ export function createMemoryRepository(): Repository {
         commit: async (writes) => {
             tables = afterWrites(tables, writes);
         },
-        replaceAll: async (snapshot, onProgress) => {
-            tables = afterWrites(EMPTY, snapshot);
-            onProgress?.(1);
+        replaceAll: async (snapshot, onProgress, eachFile) => {
+            const files: StoredFile[] = [];
+            await onProgress?.(1);
+            await eachFile?.(async (file) => void files.push(file));
+            tables = afterWrites(EMPTY, { ...snapshot, files });
         },
     };
 }

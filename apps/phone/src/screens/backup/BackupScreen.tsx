@@ -1,5 +1,12 @@
-import { countBills, restoreBackup, selectHouseholds, selectMembers, selectSettings } from "@splitter/state";
-import type { BillCount } from "@splitter/storage";
+import {
+    countBills,
+    measureAttachments,
+    restoreBackup,
+    selectHouseholds,
+    selectMembers,
+    selectSettings,
+} from "@splitter/state";
+import type { BillCount, FileRoom } from "@splitter/storage";
 import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -23,12 +30,14 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactElemen
     const households = useLedger(selectHouseholds).length;
     const members = useLedger(selectMembers).length;
     const [stored, setStored] = useState<BillCount>();
+    const [room, setRoom] = useState<FileRoom>();
     const { busy, create, notice } = useBackupMaking();
     // Its own, so that a failure shows beside the button that was tapped.
     const first = useBackupMaking();
     useEffect(() => {
         // Without the count, the table shows dashes for this device.
         dispatch(countBills({})).then(setStored, () => undefined);
+        dispatch(measureAttachments()).then(setRoom, () => undefined);
     }, [dispatch]);
 
     const restore: Restore = async (backup, options) => {
@@ -45,6 +54,14 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactElemen
                 <View style={[layout.block, { paddingVertical: 16 }]}>
                     <Text variant="title">{describeLastBackup(settings, locale)}</Text>
                     <Text tone="muted">{t("backup.createText")}</Text>
+                    {room && room.count > 0 && (
+                        <Text tone="muted">
+                            {t("backup.room", {
+                                files: locale.count(room.count),
+                                megabytes: locale.quantity(Math.ceil(room.bytes / 100_000) * 100),
+                            })}
+                        </Text>
+                    )}
                     <Button
                         look="filled"
                         icon="export-variant"
@@ -56,7 +73,7 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactElemen
                 </View>
                 <RestoreSection
                     restore={restore}
-                    device={stored && { households, members, ...stored }}
+                    device={stored && room && { households, members, ...stored, attachments: room.count }}
                     backUpFirst={
                         households > 0 && (
                             <>

@@ -1,16 +1,18 @@
-import { type Snapshot, sumOf } from "@splitter/ledger";
+import { attachmentsIn, type Snapshot, sumOf } from "@splitter/ledger";
 import { DASH } from "@splitter/locale";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 
-const TABLES = ["households", "members", "bills", "payments"] as const;
+const TABLES = ["households", "members", "bills", "payments", "attachments"] as const;
 export type Contents = Record<(typeof TABLES)[number], number>;
 
-export function contentsOf({ households, members, bills }: Snapshot): Contents {
+export function contentsOf(snapshot: Snapshot): Contents {
+    const { households, members, bills } = snapshot;
+    const attachments = attachmentsIn(snapshot).length;
     const payments = sumOf(bills, (bill) => sumOf(bill.shares, (share) => share.payments.length));
-    return { households: households.length, members: members.length, bills: bills.length, payments };
+    return { households: households.length, members: members.length, bills: bills.length, payments, attachments };
 }
 
 function Line({ cells, spoken }: { cells: string[]; spoken?: string }): ReactElement {

@@ -1,4 +1,4 @@
-import { type Backup, type BackupReading, readBackup, type StorageFailure } from "@splitter/ledger";
+import type { Backup, StorageFailure } from "@splitter/ledger";
 import { describeFault } from "@splitter/locale";
 import type { RestoreOptions, RestoreOutcome } from "@splitter/state";
 import { failureOf } from "@splitter/storage";
@@ -8,15 +8,13 @@ import { FailureNotice } from "@/components/form/FailureNotice";
 import { Button } from "@/components/ui/Button";
 import { layout, Section } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
-import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
-import { nextPaint } from "@/device/nextPaint";
-import { Dialog } from "@/components/ui/Dialog";
-import { pickTextFile } from "@/device/files";
 import { checkOwner, hasBiometrics } from "@/device/ownerCheck";
 import { BackupPreview } from "./BackupPreview";
 import type { Contents } from "./ContentsTable";
+import { useLongJob } from "./useLongJob";
+import { usePickedBackup } from "./usePickedBackup";
 
 export type Restore = (backup: Backup, options: RestoreOptions) => Promise<RestoreOutcome>;
 
@@ -30,9 +28,9 @@ interface Props {
 export function RestoreSection({ restore, device, backUpFirst }: Props): ReactElement {
     const locale = useLocale();
     const { t } = locale;
-    const [reading, setReading] = useState<BackupReading | null>(null);
-    const [checking, setChecking] = useState(false);
-    const [progress, setProgress] = useState<number | null>(null);
+    const picked = usePickedBackup((error) => fail(t("backup.pickFailed"), failureOf(error)));
+    const { reading, checking } = picked;
+    const restoring = useLongJob(t("backup.restoring"));
     const [failure, setFailure] = useState<{ text: string; failure: StorageFailure } | null>(null);
 
     function fail(text: string, { cause, ...rest }: StorageFailure): void {
@@ -40,16 +38,9 @@ export function RestoreSection({ restore, device, backUpFirst }: Props): ReactEl
         setFailure({ text, failure: { ...rest, cause: cause === "full" ? cause : "unexpected" } });
     }
 
-    async function pick(): Promise<void> {
+    function pick(): void {
         setFailure(null);
-        setReading(null);
-        const file = await pickTextFile().catch((error: unknown) => fail(t("backup.pickFailed"), failureOf(error)));
-        if (file === "tooLarge") setReading({ ok: false, fault: { code: "tooLarge" } });
-        if (typeof file !== "object") return;
-        setChecking(true);
-        await nextPaint();
-        setReading(readBackup(file.text));
-        setChecking(false);
+        picked.pick();
     }
 
     const confirmLock = async (): Promise<boolean> =>
@@ -57,10 +48,11 @@ export function RestoreSection({ restore, device, backUpFirst }: Props): ReactEl
 
     async function replace(backup: Backup): Promise<void> {
         setFailure(null);
-        setProgress(0);
-        const outcome = await restore(backup, { confirmLock, onProgress: setProgress });
-        setProgress(null);
-        if (!outcome.ok) fail(t("backup.restoreFailed"), outcome.refusal);
+        const outcome = await restoring.run(async (onProgress) => {
+            await onProgress(0);
+            return restore(backup, { confirmLock, onProgress });
+        });
+        if (outcome?.ok === false && !restoring.wasCancelled()) fail(t("backup.restoreFailed"), outcome.refusal);
     }
 
     return (
@@ -74,10 +66,10 @@ export function RestoreSection({ restore, device, backUpFirst }: Props): ReactEl
                         <Button
                             look="destructive"
                             label={t("backup.replace")}
-                            disabled={progress !== null}
+                            disabled={Boolean(restoring.dialog)}
                             onPress={() => replace(reading.backup)}
                         />
-                        <Button label={t("common.cancel")} onPress={() => setReading(null)} />
+                        <Button label={t("common.cancel")} onPress={picked.putAway} />
                     </>
                 ) : (
                     <>
@@ -96,11 +88,8 @@ export function RestoreSection({ restore, device, backUpFirst }: Props): ReactEl
                 )}
                 {failure && <FailureNotice {...failure} />}
             </View>
-            {progress !== null && (
-                <Dialog title={t("backup.restoring")} onDismiss={() => undefined} actions={null}>
-                    <ProgressBar label={t("backup.restoring")} fraction={progress} />
-                </Dialog>
-            )}
+            {picked.dialog}
+            {restoring.dialog}
         </Section>
     );
 }
