@@ -7,16 +7,19 @@ import {
     billIn,
     CREATED,
     directory,
+    ELECTRICITY,
     flat,
     idOf,
+    listing,
+    madeUpFile,
     readingsOf,
     seededHistory,
     snapshotOf,
     stamp,
     inputOf,
 } from "@splitter/ledger/testing";
-import { openRepository, readSnapshot } from "@splitter/storage";
-import { damageIn, openNodeDriver, withFaults } from "@splitter/storage/testing";
+import { openRepository } from "@splitter/storage";
+import { damageIn, openNodeDriver, readWithFiles, withFaults } from "@splitter/storage/testing";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import {
     addBill,
@@ -27,21 +30,30 @@ import {
     changeSettings,
     deleteBill,
     deleteHousehold,
+    deleteMeterReading,
     deletePayment,
+    editAttachments,
     editBill,
     eraseDeleted,
     payInFull,
     restoreBackup,
     saveMember,
+    saveMeterReading,
     savePayment,
     settle,
     undoChange,
 } from "..";
 import { openStore, shownBy } from "../testing/openStore";
 
-const january = billIn("2025-01", { readings: readingsOf(400, 500), paid: [1500, 4000] });
+const held = ["bill.pdf", "deleted.jpg", "meter.jpg"].map((name) => madeUpFile(name, 600));
+const attaching = { added: [madeUpFile("new.jpg", 1500), madeUpFile("new.pdf", 900)], removedIds: [] };
+const meter = { id: idOf(70), householdId: flat.id, categoryId: ELECTRICITY };
+const taken = { takenOn: "2025-03-07", reading: 650_000, note: null };
+const meterReadings = [listing({ ...meter, ...taken, createdAt: CREATED }, held[2])];
+const january = listing(billIn("2025-01", { readings: readingsOf(400, 500), paid: [1500, 4000] }), held[0]);
 const february = billIn("2025-02", { readings: readingsOf(500, 600) });
-const [deletion] = planBillDeletion(billIn("2024-12", { paid: [100] }), directory, stamp).writes.changes;
+const [deletion] = planBillDeletion(listing(billIn("2024-12", { paid: [100] }), held[1]), directory, stamp).writes
+    .changes;
 const parties = { householdId: flat.id, memberId: ana.id, creditorId: null };
 const kept = {
     id: idOf(60),
@@ -58,7 +70,12 @@ const fronted = [ana, members[1]].map(
     ({ id }) =>
         planNewBill(billIn("2025-03"), inputOf(billIn("2025-03"), { payerId: id }), directory, stamp).writes.bills[0]
 );
-const old = snapshotOf([january, february, ...fronted], { changes: [deletion], credits: [kept], members });
+const records = snapshotOf([january, february, ...fronted], {
+    changes: [deletion],
+    credits: [kept],
+    members,
+    meterReadings,
+});
 const [share] = january.shares;
 const note = "🙂".repeat(500);
 const payment = { amountMinor: 2500, paidOn: "2025-03-01", note };
@@ -93,6 +110,16 @@ const WRITES = {
         terms: inputOf(february, { payerId: ana.id, note }),
         seenUpdatedAt: CREATED,
     }),
+    "attaching files": editAttachments(february.id, attaching),
+    "removing a file": editAttachments(january.id, { added: [], removedIds: [held[0].id] }),
+    "an edit that swaps files": editBill(january.id, correction, [], { ...attaching, removedIds: [held[0].id] }),
+    "a meter reading with files": saveMeterReading({ ...meter, id: idOf(71), input: taken, attachments: attaching }),
+    "an edit of a meter reading": saveMeterReading({
+        ...meter,
+        input: { ...taken, note },
+        attachments: { ...attaching, removedIds: [held[2].id] },
+    }),
+    "deleting a meter reading": deleteMeterReading(meter.id),
     "deleting a bill": deleteBill(january.id),
     "deleting a payment": deletePayment(january.id, share.payments[0].id),
     "an undo": undoChange(deletion),
@@ -105,12 +132,15 @@ const WRITES = {
 
 const folder = mkdtempSync(join(tmpdir(), "ledger-"));
 const [template, path] = ["template.db", "ledger.db"].map((name) => join(folder, name));
+let old;
 
 beforeAll(async () => {
     const driver = openNodeDriver(template);
     // Small pages, so that most writes need new ones and a full disk stops them.
     await driver.query("PRAGMA page_size = 512");
-    await (await openRepository(driver)).replaceAll(old);
+    const repository = await openRepository(driver);
+    await repository.commit({ ...records, files: held.map((file) => ({ ...file, householdId: flat.id })) });
+    old = await readWithFiles(repository);
     await driver.close();
 });
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -132,7 +162,7 @@ async function attempt(write, injure, afterwards = async () => undefined) {
     const repository = await openRepository(reopened);
     expect(await damageIn(reopened)).toEqual([]);
     expect(await shownBy(await openStore(repository))).toEqual(shown);
-    const stored = await readSnapshot(repository);
+    const stored = await readWithFiles(repository);
     await reopened.close();
     return { outcome, stored };
 }
