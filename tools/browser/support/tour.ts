@@ -1,4 +1,5 @@
 import type { Snapshot } from "@splitter/ledger";
+import { attach, drawnPicture } from "./attachments";
 import type { Keeper } from "./Keeper";
 
 /** Visits every screen, sheet and kind of dialog, and calls `look` at each. The records need unpaid bills with readings. */
@@ -30,6 +31,9 @@ export async function tour(keeper: Keeper, records: Snapshot, look: (name: strin
     await visit("statement", `/members/${member.id}`, t("statement.charged"));
     await open("settle", t("transfer.settle"));
     await visit("bill", `/bills/${bill.id}`, t("bill.timeline"));
+    await attach(keeper, "bill.png", await drawnPicture(page, "image/png", 600, 800));
+    await open("photo", t("attachments.open", { name: "bill.png" }));
+    await keeper.tap(t("common.close"));
     await keeper.group(t("bill.shares")).getByRole("button").first().click();
     await look("payment");
     await keeper.tap(t("common.close"));

@@ -16,6 +16,7 @@ export interface HistoryFilter extends DayRange {
     categoryId?: string;
     memberId?: string;
     status?: StatusFilter;
+    attachments?: "with" | "without";
     text?: string;
     order?: HistoryOrder;
 }
@@ -44,9 +45,15 @@ function hasStatus(status: StatusFilter, bill: Bill, owedMinor: number, dueMinor
     return status === "open" ? dueMinor > 0 : statusOf(owedMinor, dueMinor) === status;
 }
 
+function isWanted(bill: Bill, { categoryId, attachments }: HistoryFilter): boolean {
+    if (categoryId && bill.categoryId !== categoryId) return false;
+    return !attachments || attachments === (bill.attachments.length > 0 ? "with" : "without");
+}
+
 /** With a member chosen, a bill's figures become those of their share. */
-function narrowBill(entry: BillEntry, { categoryId, memberId, status }: HistoryFilter, today: Day): BillEntry | null {
-    if (categoryId && entry.bill.categoryId !== categoryId) return null;
+function narrowBill(entry: BillEntry, filter: HistoryFilter, today: Day): BillEntry | null {
+    const { memberId, status } = filter;
+if (!isWanted(entry.bill, filter)) return null;
     const share = memberId ? shareOf(entry.bill, memberId) : null;
     if (share === undefined) return null;
     const narrowed = share ? { ...entry, amountMinor: share.shareMinor, dueMinor: dueOnShare(share) } : entry;
@@ -55,11 +62,11 @@ function narrowBill(entry: BillEntry, { categoryId, memberId, status }: HistoryF
 
 /** A transfer keeps only the parts whose bills match. */
 function narrowPayment(entry: PaymentEntry, filter: HistoryFilter, today: Day): PaymentEntry | null {
-    const { categoryId, memberId, status } = filter;
+    const { categoryId, memberId, status, attachments } = filter;
     if (memberId && entry.memberId !== memberId) return null;
-    if (!categoryId && !status) return entry;
+    if (!categoryId && !status && !attachments) return entry;
     const parts = entry.parts.filter(({ bill, share }: PaymentPart): boolean => {
-        if (categoryId && bill.categoryId !== categoryId) return false;
+if (!isWanted(bill, filter)) return false;
         if (!status) return true;
         return memberId
             ? hasStatus(status, bill, share.shareMinor, dueOnShare(share), today)
@@ -71,8 +78,8 @@ function narrowPayment(entry: PaymentEntry, filter: HistoryFilter, today: Day): 
         : null;
 }
 
-/** A status is a bill's, so it lists the payments towards such bills only when payments are asked for. */
-export const listedKind = ({ kind, status }: HistoryFilter): HistoryFilter["kind"] => kind ?? (status && "bill");
+/** A status and attachments are a bill's, so they list the payments towards such bills only when payments are asked for. */
+export const listedKind = ({ kind, status, attachments }: HistoryFilter): HistoryFilter["kind"] => kind ?? ((status ?? attachments) && "bill");
 
 /** Newest first. On one day the payments come before the bills, as they usually follow them in time. */
 export function queryHistory(

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
@@ -6,6 +6,7 @@ import { IconAction } from "@/components/ui/Button";
 import { layout } from "@/components/ui/layout";
 import { HardwareBack, Overlay } from "@/components/ui/Overlay";
 import { Text } from "@/components/ui/Text";
+import { useToast } from "@/components/ui/Toast";
 import { useLocale } from "@/hooks/locale";
 import { useColors } from "@/theme";
 import { Photo } from "./Photo";
@@ -79,6 +80,9 @@ function Pages({ photos, first, onClose }: Props): ReactElement {
 }
 
 export function PhotoViewer(props: Props): ReactElement {
+const { hide } = useToast();
+// A snackbar would lie over the arrows.
+useEffect(() => hide(), [hide]);
     return (
         <Overlay onEscape={props.onClose}>
             <HardwareBack onPress={props.onClose} />

@@ -1,6 +1,8 @@
 import { type Bill, excerptOf, isOverdue, statusOf, billUse } from "@splitter/ledger";
 import { describeDueDate, describePaidCount, joinFacts } from "@splitter/locale";
 import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Paperclip } from "@/components/attachments/Paperclip";
 import { Row } from "@/components/ui/Row";
 import type { Tone } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
@@ -56,9 +58,10 @@ export function BillRow({
     );
     const note = excerptOf(bill.note, sought) ?? bill.note;
     const remark = joinFacts(!isWhole && t("history.shareOf", { amount: money(bill.amountMinor) }), note);
+const badge = <CategoryBadge category={category} />;
     return (
         <Row
-            leading={<CategoryBadge category={category} />}
+            leading={bill.attachments.length > 0 ? <View>{badge}<Paperclip /></View> : badge}
             title={locale.categoryName(category)}
             detail={detail}
             amount={money(amountMinor)}

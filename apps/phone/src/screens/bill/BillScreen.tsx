@@ -24,6 +24,7 @@ import { useQuestions } from "@/components/ui/Questions";
 import { Screen } from "@/components/ui/Screen";
 import { useWrite } from "@/hooks/useWrite";
 import type { ScreenProps } from "@/navigation/routes";
+import { BillAttachments } from "./BillAttachments";
 import { NextToEnter } from "./NextToEnter";
 import { ReadingsCard } from "./ReadingsCard";
 import { Shares } from "./Shares";
@@ -40,7 +41,8 @@ function Background({ bill, series }: { bill: Bill; series: Bill[] }): ReactElem
     return (
         <>
             {use !== null && <ReadingsCard bill={bill} use={use} unit={unit} />}
-            {previous && (
+<BillAttachments bill={bill} />
+{previous && (
                 <WhyItChanged
                     bill={bill}
                     previous={previous}

@@ -1,9 +1,10 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { type BillInput, billInputSchema, outOfStepAfter } from "@splitter/ledger";
+import { type BillInput, billInputSchema, NO_ATTACHMENT_EDITS, outOfStepAfter } from "@splitter/ledger";
 import { addBill, editBill, type UndoableOutcome } from "@splitter/state";
 import { type ReactElement, useCallback, useState } from "react";
 import { useAgreedDispatch } from "@/hooks/useAgreedDispatch";
 import { useLocale } from "@/hooks/locale";
+import { AttachmentsField } from "@/components/attachments/AttachmentsField";
 import { Field } from "@/components/form/Field";
 import { FormScreen } from "@/components/form/FormScreen";
 import { useLeaveGuard } from "@/components/form/useLeaveGuard";
@@ -31,6 +32,7 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
     const { announce } = useWrite();
     const { household, categories, edited } = setting;
     const [id] = useState(() => edited?.id ?? newId());
+const [fileEdits, setFileEdits] = useState(NO_ATTACHMENT_EDITS);
     const billForm = useBillForm(setting);
     const { form, readers, others } = billForm;
 
@@ -40,13 +42,13 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
         if (!corrections) return undefined;
         return dispatch(
             edited
-                ? editBill(id, { terms, seenUpdatedAt: edited.updatedAt }, corrections)
-                : addBill({ id, householdId: household.id }, terms, corrections)
+                ? editBill(id, { terms, seenUpdatedAt: edited.updatedAt }, corrections, fileEdits)
+                : addBill({ id, householdId: household.id }, terms, corrections, fileEdits)
         );
     }
 
     const focusReading = useCallback(() => form.setFocus("current"), [form]);
-    const leave = useLeaveGuard(form.formState.isDirty);
+    const leave = useLeaveGuard(form.formState.isDirty || fileEdits.added.length + fileEdits.removedIds.length > 0);
     const saving = useSaving(form, save, (outcome) => {
         // Back to the bill's page if the form came from one, and otherwise in the form's place.
         leave(() =>
@@ -88,6 +90,6 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
                 <PayerRow billForm={billForm} setting={setting} />
             )}
             <Field control={form.control} name="note" kind="paragraph" label={t("common.note")} reader={readers.note} />
-        </FormScreen>
+<AttachmentsField stored={edited?.attachments ?? []} edits={fileEdits} onChange={setFileEdits} /></FormScreen>
     );
 }

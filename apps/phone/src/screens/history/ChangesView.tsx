@@ -1,4 +1,4 @@
-import { billIdOf, type Change, isDeletion, undoableIds } from "@splitter/ledger";
+import { billIdOf, type Change, erasableSteps, isDeletion, undoableIds } from "@splitter/ledger";
 import { describeChange, joinFacts } from "@splitter/locale";
 import { eraseDeleted, selectBills, selectChanges, undoChange } from "@splitter/state";
 import { type ReactElement, useMemo } from "react";
@@ -42,6 +42,7 @@ function ChangeRow({ item: { change, canUndo, billId } }: { item: Item }): React
     const { ask, confirm } = useQuestions();
     const { run } = useWrite();
     const { title, subject, lines } = describeChange(change, locale);
+const canErase = !change.undoneAt && erasableSteps(change).length > 0;
     const deleted = isDeletion(change);
 
     async function undo(): Promise<void> {
@@ -76,10 +77,10 @@ function ChangeRow({ item: { change, canUndo, billId } }: { item: Item }): React
             >
                 <ChangeLines change={change} lines={lines} />
             </Row>
-            {canUndo && (
+            {(canUndo || canErase) && (
                 <View style={[layout.wrap, { justifyContent: "flex-end", paddingRight: 4, marginTop: -8 }]}>
-                    {deleted && <Button look="danger" label={t("change.erase")} onPress={erase} />}
-                    <Button label={t(deleted ? "change.bringBack" : "change.revert")} onPress={undo} />
+                    {canErase && <Button look="danger" label={t("change.erase")} onPress={erase} />}
+                    {canUndo && <Button label={t(deleted ? "change.bringBack" : "change.revert")} onPress={undo} />}
                 </View>
             )}
             <Divider />

@@ -1,5 +1,5 @@
 import type { HistoryFilter } from "@splitter/ledger";
-import { selectBilledCategories, selectCategories, selectHouseholds, selectMembersOf } from "@splitter/state";
+import { selectBilledCategories, selectBills, selectCategories, selectHouseholds, selectMembersOf } from "@splitter/state";
 import { memo, type ReactElement } from "react";
 import { ChipRow } from "@/components/ui/Chip";
 import { useLocale } from "@/hooks/locale";
@@ -18,6 +18,7 @@ interface Props {
 
 const KINDS = ["bill", "payment"] as const;
 const STATUSES = ["open", "unpaid", "partial", "paid", "overdue"] as const;
+const ATTACHMENTS = ["with", "without"] as const;
 const ORDERS = ["oldest", "largest", "smallest"] as const;
 
 /** Nothing to choose with only one household. */
@@ -45,6 +46,7 @@ export const FilterChips = memo(function FilterChips({ filter, onChange }: Props
         (category) => category.id === filter.categoryId || billed.includes(category)
     );
     const members = useLedger((state) => selectMembersOf(state, filter.householdId));
+const hasAttachments = useLedger((state) => selectBills(state, filter.householdId).some(({ attachments }) => attachments.length > 0));
     const homeOf = (id: string): string | undefined => (filter.householdId ? undefined : names.household(id));
 
     function chipFor<Key extends keyof Filter>(
@@ -88,6 +90,7 @@ export const FilterChips = memo(function FilterChips({ filter, onChange }: Props
             t("history.status"),
             STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))
         ),
+...(hasAttachments || filter.attachments ? [chipFor("attachments", t("attachments.title"), ATTACHMENTS.map((value) => ({ value, label: t(`attachments.filters.${value}`) })))] : []),
         [filter.from ?? filter.to, <DateRangeChip key="dates" range={filter} onChange={onChange} />],
         chipFor(
             "order",
