@@ -24,7 +24,10 @@ async function examine(image) {
 }
 const viewed = (page, name) => page.getByRole("dialog").getByRole("img", { name });
 
-test("a turned JPEG with a location, a PNG and a PDF are stored upright, small and without camera data", async ({ keeper, page }) => {
+test("a turned JPEG with a location, a PNG and a PDF are stored upright, small and without camera data", async ({
+    keeper,
+    page,
+}) => {
     test.slow();
     await keeper.startAt(`/bills/${bill.id}`, records);
     const files = {
@@ -71,7 +74,7 @@ test("a form refuses bad files, keeps what was typed, and asks before losing a f
     await keeper.control(/^Open <b>n+…$/).waitFor();
     await keeper.back();
     await keeper.tap(keeper.t("common.keepEditing"));
-    await keeper.enter({ Note: "Second notice" });
+    await keeper.enter({ [keeper.t("common.note")]: "Second notice" });
     for (const [contents, refusal] of [
         [Buffer.from("milk"), /not a picture or a PDF/],
         [Buffer.from("%PDF-".padEnd(LIMITS.pdfBytes) + "%%EOF"), /up to 10 MB/],
@@ -80,12 +83,15 @@ test("a form refuses bad files, keeps what was typed, and asks before losing a f
         await attach(keeper, "bad.jpg", contents);
         await expect(keeper.text(refusal)).toBeVisible();
     }
-    await expect(keeper.field("Note")).toHaveValue("Second notice");
+    await expect(keeper.field(keeper.t("common.note"))).toHaveValue("Second notice");
     await keeper.save();
     await expect(keeper.group("Attachments").getByRole("button", { name: /^Open/ })).toHaveCount(1);
 });
 
-test("rows show a paperclip, History filters by it, and a removed file comes back or is erased", async ({ keeper, page }) => {
+test("rows show a paperclip, History filters by it, and a removed file comes back or is erased", async ({
+    keeper,
+    page,
+}) => {
     await keeper.startAt("/history", records);
     await expect(keeper.control(/^Category/)).toBeVisible();
     await expect(keeper.control(/^Attachments/)).toBeHidden();
@@ -104,7 +110,7 @@ test("rows show a paperclip, History filters by it, and a removed file comes bac
     await keeper.tap(/Has attachments/);
     await keeper.tap(keeper.t("bill.edit"));
     await keeper.tap("Remove paper.pdf");
-    await keeper.save({ Note: "Wrong paper" });
+    await keeper.save({ [keeper.t("common.note")]: "Wrong paper" });
     await keeper.control("Undo").waitFor();
     await page.goto("/history");
     await keeper.tap(keeper.t("history.changes"), "tab");

@@ -2,13 +2,15 @@ import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import { billIn, snapshotOf } from "@splitter/ledger/testing";
 import { screen } from "@testing-library/react-native";
+import { File } from "./fakes/fileSystem";
 import { phone } from "./fakes/phone";
 import { pickerResult } from "./fakes/pictures";
 import { control, eventually, find, launch, relaunch, stored, tap } from "./keeper";
 
 const records = snapshotOf([billIn("2025-02")]);
 const attached = async () => (await stored()).bills[0].attachments;
-const cachedFiles = () => readdirSync(join(phone.root, "cache"), { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
+const cachedFiles = () =>
+    readdirSync(join(phone.root, "cache"), { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
 
 async function openBill() {
     await tap(/Flat 3B/);
@@ -65,4 +67,20 @@ test("a photo taken while the activity was destroyed waits, even over another la
     expect(await attached()).toHaveLength(1);
     expect(cachedFiles()).toEqual([]);
     expect(screen.queryByText("Add it here")).toBeNull();
+});
+
+test("a failed file operation stores nothing, and the next launch clears its leftovers", async () => {
+    await launch(records);
+    await openBill();
+    for (const operation of ["bytes", "write", "delete"]) {
+        const failing = jest.spyOn(File.prototype, operation).mockImplementation(() => {
+            throw new Error("No space left on device");
+        });
+        await addFrom("Take a photo");
+        await find(/^The file could not be added/);
+        failing.mockRestore();
+    }
+    await relaunch();
+    await find("Flat 3B");
+    expect([await attached(), cachedFiles()]).toEqual([[], []]);
 });

@@ -9,19 +9,28 @@ export async function attach(keeper: Keeper, name: string, buffer: Buffer): Prom
 }
 
 /** A page of small print with a red top left corner. A PNG's paper is transparent. */
-export async function drawnPicture(page: Page, type: "image/jpeg" | "image/png", width: number, height: number): Promise<Buffer> {
-    const uri = await page.evaluate(({ format, size }) => {
-        const canvas = Object.assign(document.createElement("canvas"), size);
-        const pen = canvas.getContext("2d")!;
-        pen.fillStyle = format === "image/png" ? "transparent" : "white";
-        pen.fillRect(0, 0, size.width, size.height);
-        pen.fillStyle = "black";
-        pen.font = "28px sans-serif";
-        for (let y = 240; y < size.height - 200; y += 40) pen.fillText(`Meter ${y * 37} kWh at 0.2841 `.repeat(12), 20, y);
-        pen.fillStyle = "red";
-        pen.fillRect(0, 0, 200, 200);
-        return canvas.toDataURL(format, 0.98);
-    }, { format: type, size: { width, height } });
+export async function drawnPicture(
+    page: Page,
+    type: "image/jpeg" | "image/png",
+    width: number,
+    height: number
+): Promise<Buffer> {
+    const uri = await page.evaluate(
+        ({ format, size }) => {
+            const canvas = Object.assign(document.createElement("canvas"), size);
+            const pen = canvas.getContext("2d")!;
+            pen.fillStyle = format === "image/png" ? "transparent" : "white";
+            pen.fillRect(0, 0, size.width, size.height);
+            pen.fillStyle = "black";
+            pen.font = "28px sans-serif";
+            for (let y = 240; y < size.height - 200; y += 40)
+                pen.fillText(`Meter ${y * 37} kWh at 0.2841 `.repeat(12), 20, y);
+            pen.fillStyle = "red";
+            pen.fillRect(0, 0, 200, 200);
+            return canvas.toDataURL(format, 0.98);
+        },
+        { format: type, size: { width, height } }
+    );
     return Buffer.from(uri.slice(uri.indexOf(",") + 1), "base64");
 }
 

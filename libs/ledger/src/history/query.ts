@@ -53,7 +53,7 @@ function isWanted(bill: Bill, { categoryId, attachments }: HistoryFilter): boole
 /** With a member chosen, a bill's figures become those of their share. */
 function narrowBill(entry: BillEntry, filter: HistoryFilter, today: Day): BillEntry | null {
     const { memberId, status } = filter;
-if (!isWanted(entry.bill, filter)) return null;
+    if (!isWanted(entry.bill, filter)) return null;
     const share = memberId ? shareOf(entry.bill, memberId) : null;
     if (share === undefined) return null;
     const narrowed = share ? { ...entry, amountMinor: share.shareMinor, dueMinor: dueOnShare(share) } : entry;
@@ -66,7 +66,7 @@ function narrowPayment(entry: PaymentEntry, filter: HistoryFilter, today: Day): 
     if (memberId && entry.memberId !== memberId) return null;
     if (!categoryId && !status && !attachments) return entry;
     const parts = entry.parts.filter(({ bill, share }: PaymentPart): boolean => {
-if (!isWanted(bill, filter)) return false;
+        if (!isWanted(bill, filter)) return false;
         if (!status) return true;
         return memberId
             ? hasStatus(status, bill, share.shareMinor, dueOnShare(share), today)
@@ -79,7 +79,8 @@ if (!isWanted(bill, filter)) return false;
 }
 
 /** A status and attachments are a bill's, so they list the payments towards such bills only when payments are asked for. */
-export const listedKind = ({ kind, status, attachments }: HistoryFilter): HistoryFilter["kind"] => kind ?? ((status ?? attachments) && "bill");
+export const listedKind = ({ kind, status, attachments }: HistoryFilter): HistoryFilter["kind"] =>
+    kind ?? ((status ?? attachments) && "bill");
 
 /** Newest first. On one day the payments come before the bills, as they usually follow them in time. */
 export function queryHistory(

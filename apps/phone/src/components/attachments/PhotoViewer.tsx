@@ -80,9 +80,9 @@ function Pages({ photos, first, onClose }: Props): ReactElement {
 }
 
 export function PhotoViewer(props: Props): ReactElement {
-const { hide } = useToast();
-// A snackbar would lie over the arrows.
-useEffect(() => hide(), [hide]);
+    const { hide } = useToast();
+    // A snackbar would lie over the arrows.
+    useEffect(() => hide(), [hide]);
     return (
         <Overlay onEscape={props.onClose}>
             <HardwareBack onPress={props.onClose} />

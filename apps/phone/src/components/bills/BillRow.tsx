@@ -58,10 +58,19 @@ export function BillRow({
     );
     const note = excerptOf(bill.note, sought) ?? bill.note;
     const remark = joinFacts(!isWhole && t("history.shareOf", { amount: money(bill.amountMinor) }), note);
-const badge = <CategoryBadge category={category} />;
+    const badge = <CategoryBadge category={category} />;
     return (
         <Row
-            leading={bill.attachments.length > 0 ? <View>{badge}<Paperclip /></View> : badge}
+            leading={
+                bill.attachments.length > 0 ? (
+                    <View>
+                        {badge}
+                        <Paperclip />
+                    </View>
+                ) : (
+                    badge
+                )
+            }
             title={locale.categoryName(category)}
             detail={detail}
             amount={money(amountMinor)}

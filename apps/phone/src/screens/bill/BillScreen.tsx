@@ -41,8 +41,8 @@ function Background({ bill, series }: { bill: Bill; series: Bill[] }): ReactElem
     return (
         <>
             {use !== null && <ReadingsCard bill={bill} use={use} unit={unit} />}
-<BillAttachments bill={bill} />
-{previous && (
+            <BillAttachments bill={bill} />
+            {previous && (
                 <WhyItChanged
                     bill={bill}
                     previous={previous}

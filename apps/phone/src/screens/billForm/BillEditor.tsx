@@ -32,7 +32,7 @@ export function BillEditor({ setting }: { setting: BillSetting }): ReactElement 
     const { announce } = useWrite();
     const { household, categories, edited } = setting;
     const [id] = useState(() => edited?.id ?? newId());
-const [fileEdits, setFileEdits] = useState(NO_ATTACHMENT_EDITS);
+    const [fileEdits, setFileEdits] = useState(NO_ATTACHMENT_EDITS);
     const billForm = useBillForm(setting);
     const { form, readers, others } = billForm;
 
@@ -90,6 +90,7 @@ const [fileEdits, setFileEdits] = useState(NO_ATTACHMENT_EDITS);
                 <PayerRow billForm={billForm} setting={setting} />
             )}
             <Field control={form.control} name="note" kind="paragraph" label={t("common.note")} reader={readers.note} />
-<AttachmentsField stored={edited?.attachments ?? []} edits={fileEdits} onChange={setFileEdits} /></FormScreen>
+            <AttachmentsField stored={edited?.attachments ?? []} edits={fileEdits} onChange={setFileEdits} />
+        </FormScreen>
     );
 }

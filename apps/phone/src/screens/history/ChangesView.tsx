@@ -42,7 +42,7 @@ function ChangeRow({ item: { change, canUndo, billId } }: { item: Item }): React
     const { ask, confirm } = useQuestions();
     const { run } = useWrite();
     const { title, subject, lines } = describeChange(change, locale);
-const canErase = !change.undoneAt && erasableSteps(change).length > 0;
+    const canErase = !change.undoneAt && erasableSteps(change).length > 0;
     const deleted = isDeletion(change);
 
     async function undo(): Promise<void> {

@@ -1,5 +1,11 @@
 import type { HistoryFilter } from "@splitter/ledger";
-import { selectBilledCategories, selectBills, selectCategories, selectHouseholds, selectMembersOf } from "@splitter/state";
+import {
+    selectBilledCategories,
+    selectBills,
+    selectCategories,
+    selectHouseholds,
+    selectMembersOf,
+} from "@splitter/state";
 import { memo, type ReactElement } from "react";
 import { ChipRow } from "@/components/ui/Chip";
 import { useLocale } from "@/hooks/locale";
@@ -46,7 +52,9 @@ export const FilterChips = memo(function FilterChips({ filter, onChange }: Props
         (category) => category.id === filter.categoryId || billed.includes(category)
     );
     const members = useLedger((state) => selectMembersOf(state, filter.householdId));
-const hasAttachments = useLedger((state) => selectBills(state, filter.householdId).some(({ attachments }) => attachments.length > 0));
+    const hasAttachments = useLedger((state) =>
+        selectBills(state, filter.householdId).some(({ attachments }) => attachments.length > 0)
+    );
     const homeOf = (id: string): string | undefined => (filter.householdId ? undefined : names.household(id));
 
     function chipFor<Key extends keyof Filter>(
@@ -90,7 +98,15 @@ const hasAttachments = useLedger((state) => selectBills(state, filter.householdI
             t("history.status"),
             STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))
         ),
-...(hasAttachments || filter.attachments ? [chipFor("attachments", t("attachments.title"), ATTACHMENTS.map((value) => ({ value, label: t(`attachments.filters.${value}`) })))] : []),
+        ...(hasAttachments || filter.attachments
+            ? [
+                  chipFor(
+                      "attachments",
+                      t("attachments.title"),
+                      ATTACHMENTS.map((value) => ({ value, label: t(`attachments.filters.${value}`) }))
+                  ),
+              ]
+            : []),
         [filter.from ?? filter.to, <DateRangeChip key="dates" range={filter} onChange={onChange} />],
         chipFor(
             "order",
