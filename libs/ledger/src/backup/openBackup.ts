@@ -9,6 +9,7 @@ import type { ByteSource } from "./zipDirectory";
 
 /** An Android provider may give its size as 0, or reject ranges. */
 export interface BackupFile extends ByteSource {
+    name?: string;
     bytes(): Promise<Uint8Array>;
 }
 
@@ -31,12 +32,12 @@ async function sizeOf(file: ByteSource, limit: number, onProgress?: Progress): P
     }
 }
 
-async function readWhole(file: BackupFile, size: number): Promise<Uint8Array> {
+function checkJsonSize(size: number): void {
     if (size > LIMITS.backupBytes) throw new InvalidBackup({ code: "tooLarge" });
-    return file.bytes();
 }
 
 async function readEitherKind(file: BackupFile, onProgress?: Progress): Promise<Backup> {
+    if (file.name?.endsWith(".json")) checkJsonSize(file.size);
     const start = await file.readRange(0, 2).catch(() => null);
     if (!start) {
         if (file.size > LIMITS.backupBytes) throw new InvalidBackup({ code: "onlyStreamed" });
@@ -47,11 +48,12 @@ async function readEitherKind(file: BackupFile, onProgress?: Progress): Promise<
         if (size > LARGEST_ZIP) throw new InvalidBackup({ code: "zipTooLarge" });
         return readZip({ ...file, size }, onProgress);
     }
-    const backup = parseBackup(decodeText(await readWhole(file, await sizeOf(file, LIMITS.backupBytes, onProgress))));
+    checkJsonSize(await sizeOf(file, LIMITS.backupBytes, onProgress));
+    const backup = parseBackup(decodeText(await file.bytes()));
     if (attachmentsIn(backup.snapshot).length > 0) throw new InvalidBackup({ code: "filesLeftBehind" });
     return backup;
 }
 
-/** Takes a zip or a JSON file, whatever its name. The file must stay readable until the backup is restored. */
+/** Takes a zip or a JSON file. The file must stay readable until the backup is restored. */
 export const openBackup = (file: BackupFile, onProgress?: Progress): Promise<BackupReading> =>
     readEitherKind(file, onProgress).then((backup) => ({ ok: true, backup }), refusedFor);
