@@ -37,7 +37,11 @@ test("the camera is asked for at first use, and its photo is shrunk, stored and 
     phone.pickedText = "%PDF-1.4 %%EOF";
     await addFrom("Choose a file");
     await tap(/^Open picked/);
-    await eventually(() => expect(phone.shared).toMatchObject([{ name: "attachment.pdf", text: phone.pickedText }]));
+    await eventually(() =>
+        expect(phone.shared).toMatchObject([
+            { name: expect.stringMatching(/^[\da-f-]+\.pdf$/), text: phone.pickedText },
+        ])
+    );
 });
 
 test("a cancel says nothing, a damaged picture is refused, and a refused camera leads to the settings", async () => {

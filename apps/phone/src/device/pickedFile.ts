@@ -1,3 +1,4 @@
+import { sizeOf } from "@splitter/ledger";
 import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
 
 /** Readable only until the callback that was handed it has settled. */
@@ -33,3 +34,7 @@ export async function pickWith<Result>(
         release(asset);
     }
 }
+
+/** Measures a file of unknown size, unless its provider can only stream it. */
+export const sizeUpTo = (file: PickedFile, limit: number): Promise<number> =>
+    sizeOf(file, limit).catch(() => file.size);

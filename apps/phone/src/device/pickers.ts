@@ -6,9 +6,11 @@ import {
     launchImageLibraryAsync,
     requestCameraPermissionsAsync,
 } from "expo-image-picker";
+import { LIMITS } from "@splitter/ledger";
 import { Platform } from "react-native";
 import type { AttachmentSource, Picker, WaitingPhoto } from "./attachmentSource";
 import { pickFile } from "./files";
+import { sizeUpTo } from "./pickedFile";
 import { sweepScratch } from "./scratchFiles";
 
 const ONE_PICTURE: ImagePickerOptions = { mediaTypes: "images", quality: 1 };
@@ -36,7 +38,11 @@ const choosePhoto: Picker = async (read) => {
 export const SOURCES: readonly AttachmentSource[] = [
     ...(LACKS_CAMERA ? [] : [{ name: "camera" as const, pick: takePhoto }]),
     { name: "library", pick: choosePhoto },
-    { name: "files", pick: pickFile },
+    {
+        name: "files",
+        pick: (read) =>
+            pickFile(async (file) => read({ ...file, size: await sizeUpTo(file, LIMITS.pickedPictureBytes) })),
+    },
 ];
 
 const waitingFile = (): File => new File(Paths.cache, "waiting-photo");

@@ -14,3 +14,6 @@ export async function openPdf(bytes: Uint8Array): Promise<void> {
     window.open(uri, "_blank", "noopener");
     setTimeout(() => dropScratch(uri), TAB_LOAD_MS);
 }
+
+/** A browser keeps no copy on disk. */
+export const dropOpenedCopies = (): void => undefined;

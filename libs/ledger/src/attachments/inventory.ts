@@ -1,5 +1,6 @@
 import type { Attachment, ChangeStep, RecordLists } from "../records";
 
+/** A photo from the camera has no name, so here its id stands in for one. */
 export type HeldAttachment = Attachment & { householdId: string };
 
 export function attachmentsDeletedBy(step: ChangeStep): Attachment[] {
@@ -18,6 +19,6 @@ export function attachmentsIn({
         .filter(({ undoneAt }) => !undoneAt)
         .map(({ householdId, steps }) => ({ householdId, attachments: steps.flatMap(attachmentsDeletedBy) }));
     return [...bills, ...meterReadings, ...deleted].flatMap(({ householdId, attachments }) =>
-        attachments.map((attachment) => ({ ...attachment, householdId }))
+        attachments.map((attachment) => ({ ...attachment, name: attachment.name || attachment.id, householdId }))
     );
 }

@@ -23,7 +23,7 @@ export const fileInMemory = (bytes: Uint8Array): BackupFile => ({
 });
 
 /** Stops counting once past the limit. */
-async function sizeOf(file: ByteSource, limit: number, onProgress?: Progress): Promise<number> {
+export async function sizeOf(file: ByteSource, limit: number, onProgress?: Progress): Promise<number> {
     if (file.size > 0) return file.size;
     for (let size = 0; ; size += CHUNK_BYTES) {
         const { length } = await file.readRange(size, CHUNK_BYTES);

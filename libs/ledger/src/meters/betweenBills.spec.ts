@@ -36,7 +36,7 @@ describe("a reading between bills", () => {
 
     it("does not follow itself while its day is edited", () => {
         const edited = read("2025-02-07", 26_580);
-        expect(pointBefore([january], [edited], "2025-02-20", edited).reading).toBe(26_500_000);
+        expect(pointBefore([january], [edited], { ...edited, takenOn: "2025-02-20" }, edited).reading).toBe(26_500_000);
     });
 
     it("says what its period is heading for at the last bill's price", () => {
@@ -52,6 +52,17 @@ describe("a reading between bills", () => {
         });
         for (const useless of [read("2025-01-20", 26_400), read("2025-02-07", 26_400)])
             expect(outlookOf([january], [useless])).toBeNull();
+    });
+
+    it("keeps its own day once a bill has taken it", () => {
+        expect(outlookOf([january], [read("2025-02-03", 26_500)])).toBeNull();
+        expect(outlookOf([january], [read("2025-02-03", 26_500), read("2025-02-10", 26_580)]).use).toBe(320_000);
+        expect(outlookOf([january], [read("2025-01-28", 26_500), read("2025-02-01", 26_540)]).use).toBe(280_000);
+    });
+
+    it("follows the new meter where a bill records a replacement", () => {
+        const replaced = billIn("2025-01", { readings: readingsOf(0, 30, { oldMeter: readingsOf(9950, 9990) }) });
+        expect(stretches([replaced], [read("2025-01-25", 20)])[0][0]).toBe(20_000);
     });
 
     it("is offered within three days of a bill's end, the nearest first", () => {

@@ -1,6 +1,7 @@
 import { billUse, openingReading } from "../bills/readings";
 import { dayCount, daysBetween, shiftDay } from "../calendar/days";
 import { scaleDown, scaleRounded } from "../core/arithmetic";
+import { LIMITS } from "../core/limits";
 import { compareText } from "../core/text";
 import type { Bill, Day, MeterReading, Period } from "../records";
 import { periodAfter } from "../round/billsToEnter";
@@ -28,28 +29,50 @@ export function stretchBetween(from: MeterPoint, to: MeterPoint): Stretch {
     return { from, days, use, dailyUse: days > 0 && use >= 0 ? scaleDown(use, 1, days) : null };
 }
 
-function billedPointBy(series: readonly Bill[], day: Day): MeterPoint | undefined {
-    const bill = series.find(({ readings, periodStart }) => readings && periodStart <= day);
+/** A bill that took its reading from the log stands on the day of that reading. */
+function datedPoint(reading: number, billedOn: Day, readings: readonly MeterReading[]): MeterPoint {
+    const source = readingNear(
+        readings.filter((taken) => taken.reading === reading),
+        billedOn
+    );
+    return { takenOn: source?.takenOn ?? billedOn, reading };
+}
+
+function billedPointBefore(
+    series: readonly Bill[],
+    readings: readonly MeterReading[],
+    { takenOn, reading }: MeterPoint
+): MeterPoint | undefined {
+    const bill = series.find((each) => each.readings && each.periodStart <= takenOn);
     if (!bill?.readings) return undefined;
-    return bill.periodEnd <= day
-        ? { takenOn: bill.periodEnd, reading: bill.readings.current }
-        : { takenOn: shiftDay(bill.periodStart, { days: -1 }), reading: openingReading(bill.readings) };
+    const { previous, current, oldMeter } = bill.readings;
+    const isOnNewMeter = oldMeter && reading >= previous && reading <= current;
+    const point =
+        bill.periodEnd <= takenOn
+            ? datedPoint(current, bill.periodEnd, readings)
+            : datedPoint(
+                  isOnNewMeter ? previous : openingReading(bill.readings),
+                  shiftDay(bill.periodStart, { days: -1 }),
+                  readings
+              );
+    return point.takenOn <= takenOn ? point : undefined;
 }
 
 function laterOf(billed: MeterPoint | undefined, taken: MeterPoint | undefined): MeterPoint | undefined {
     return !taken || (billed && billed.takenOn > taken.takenOn) ? billed : taken;
 }
 
-/** What a reading on that day follows. `edited` is that reading, if it is already stored. */
+/** What a reading follows. `edited` is that reading, if it is already stored. */
 export function pointBefore(
     series: readonly Bill[],
     readings: readonly MeterReading[],
-    takenOn: Day,
+    point: MeterPoint,
     edited?: MeterReading
 ): MeterPoint | undefined {
+    const { takenOn } = point;
     const isEarlier = (other: MeterReading): boolean =>
         edited ? other.id !== edited.id && oldestFirst(other, { ...edited, takenOn }) < 0 : other.takenOn <= takenOn;
-    return laterOf(billedPointBy(series, takenOn), readings.filter(isEarlier).sort(oldestFirst).at(-1));
+    return laterOf(billedPointBefore(series, readings, point), readings.filter(isEarlier).sort(oldestFirst).at(-1));
 }
 
 export interface ReadingLine {
@@ -62,7 +85,7 @@ export function readingLinesOf(series: readonly Bill[], readings: readonly Meter
     return [...readings]
         .sort(oldestFirst)
         .map((meterReading, index, all) => {
-            const from = laterOf(billedPointBy(series, meterReading.takenOn), all[index - 1]);
+            const from = laterOf(billedPointBefore(series, readings, meterReading), all[index - 1]);
             return { meterReading, since: from ? stretchBetween(from, meterReading) : null };
         })
         .reverse();
@@ -79,14 +102,18 @@ export function outlookOf(series: readonly Bill[], readings: readonly MeterReadi
     const billedUse = last && billUse(last);
     if (!last || !billedUse) return null;
     const taken = readings.filter(({ takenOn }) => takenOn >= last.periodEnd).sort(oldestFirst);
-    const [from, latest] = [last.readings ? billedPointBy(series, last.periodEnd) : taken[0], taken.at(-1)];
+    const [from, latest] = [
+        last.readings ? datedPoint(last.readings.current, last.periodEnd, readings) : taken[0],
+        taken.at(-1),
+    ];
     if (!from || !latest) return null;
     const pace = stretchBetween(from, latest);
     const period = periodAfter([last, ...series.slice(1)], shiftDay(latest.takenOn, { days: -1 }));
     if (pace.dailyUse === null) return null;
     const { periodStart, periodEnd } = period;
     const use = scaleRounded(pace.use, dayCount(period), pace.days);
-    return { periodStart, periodEnd, use, amountMinor: scaleRounded(last.amountMinor, use, billedUse) };
+    const amountMinor = scaleRounded(last.amountMinor, use, billedUse);
+    return amountMinor <= LIMITS.amountMinor ? { periodStart, periodEnd, use, amountMinor } : null;
 }
 
 /** The reading that a bill can take for its start or end. Of two as near, the later. */

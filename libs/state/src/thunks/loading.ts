@@ -63,3 +63,12 @@ export const countBills =
     (query: BillQuery): Thunk<BillCount> =>
     (_dispatch, _getState, { repository }) =>
         repository.countBills(query);
+
+/** The bills and readings that show a category's unit. */
+export const countCategoryUses =
+    (categoryId: string): Thunk<{ bills: number; readings: number }> =>
+    async (_dispatch, _getState, { repository }) => ({
+        bills: (await repository.countBills({ categoryId })).bills,
+        readings: (await repository.readMeterReadings({})).filter((reading) => reading.categoryId === categoryId)
+            .length,
+    });

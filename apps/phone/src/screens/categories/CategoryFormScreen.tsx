@@ -1,6 +1,6 @@
 import { categoryHoldingName, type CategoryInput, categoryInputSchema, type Outcome, refuse } from "@splitter/ledger";
 import { joinFacts, textReader } from "@splitter/locale";
-import { archiveCategory, countBills, saveCategory, selectCategories, selectCategory } from "@splitter/state";
+import { archiveCategory, countCategoryUses, saveCategory, selectCategories, selectCategory } from "@splitter/state";
 import { failureOf } from "@splitter/storage";
 import { type ReactElement, useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
@@ -62,10 +62,11 @@ export function CategoryFormScreen({ route }: ScreenProps<"CategoryForm">): Reac
 
     async function save(input: CategoryInput): Promise<Outcome | undefined> {
         if (edited && input.unit !== edited.unit) {
-            const used = await dispatch(countBills({ categoryId: id })).catch(failureOf);
+            const used = await dispatch(countCategoryUses(id)).catch(failureOf);
             if ("code" in used) return refuse(used);
-            const question = t("category.relabelQuestion", { count: used.bills });
-            if (used.bills > 0 && !(await confirm(question, t("category.relabel")))) return undefined;
+            const question =
+                used.bills > 0 ? t("category.relabelQuestion", { count: used.bills }) : t("category.relabelReadings");
+            if (used.bills + used.readings > 0 && !(await confirm(question, t("category.relabel")))) return undefined;
         }
         // A built-in name that was only shown translated has not been renamed.
         const name = edited && input.name === shownName ? edited.name : input.name;

@@ -10,6 +10,7 @@ import { layout } from "@/components/ui/layout";
 import { List } from "@/components/ui/List";
 import { Row } from "@/components/ui/Row";
 import { useAgreedDispatch } from "@/hooks/useAgreedDispatch";
+import { dropOpenedCopies } from "@/device/scratchFiles";
 import { useLocale } from "@/hooks/locale";
 import { useNames } from "@/hooks/names";
 import { useLedger } from "@/hooks/store";
@@ -59,7 +60,9 @@ function ChangeRow({ item: { change, canUndo, billId } }: { item: Item }): React
             });
     }
     async function erase(): Promise<void> {
-        if (await confirm(t("change.eraseQuestion"), t("change.erase"))) await run(eraseDeleted(change));
+        if (!(await confirm(t("change.eraseQuestion"), t("change.erase")))) return;
+        await run(eraseDeleted(change));
+        dropOpenedCopies();
     }
 
     return (

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { IconAction } from "@/components/ui/Button";
 import { Segments } from "@/components/ui/Segments";
 import { Text } from "@/components/ui/Text";
+import { dropOpenedCopies } from "@/device/scratchFiles";
 import { useLocale } from "@/hooks/locale";
 import { useLedger, useLedgerDispatch } from "@/hooks/store";
 import { useToday } from "@/hooks/today";
@@ -63,6 +64,7 @@ export function HouseholdFormScreen({ route, navigation }: ScreenProps<"Househol
         if (!(await confirm(t("household.deleteQuestion", { name: edited?.name }), t("common.delete")))) return;
         leave(navigation.popToTop);
         await run(deleteHousehold(id));
+        dropOpenedCopies();
     }
 
     return (

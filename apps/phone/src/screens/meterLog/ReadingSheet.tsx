@@ -63,7 +63,7 @@ export function ReadingSheet({ householdId, categoryId, unit, edited, onClose }:
     });
     const reading = readers.reading.read(useWatch({ control: form.control, name: "reading" })).value;
     const takenOn = readers.day.read(useWatch({ control: form.control, name: "takenOn" })).value;
-    const from = takenOn ? pointBefore(series, readings, takenOn, edited) : undefined;
+    const from = takenOn ? pointBefore(series, readings, { takenOn, reading: reading ?? Infinity }, edited) : undefined;
     const since = from && takenOn && reading !== null ? stretchBetween(from, { takenOn, reading }) : null;
     // A reading with fewer digits than the last is still being typed, until its field is left.
     const isFinished = form.formState.touchedFields.reading || String(reading).length >= String(from?.reading).length;
