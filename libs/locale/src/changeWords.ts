@@ -95,6 +95,14 @@ function editLines(
 
 function stepLines(step: ChangeStep, change: Change, locale: Locale): string[] {
     if (step.kind === "billAdded") return [];
+    if (step.kind === "billsImported")
+        return [
+            joinFacts(
+                locale.t("common.bills", { count: step.billIds.length }),
+                locale.money(step.totalMinor),
+                step.fileName
+            ),
+        ];
     if (step.kind === "creditKept") return [locale.money(step.amountMinor)];
     if ("attachment" in step)
         return [joinFacts(locale.t(`change.removed.${step.attachment.kind}`), step.attachment.name)];

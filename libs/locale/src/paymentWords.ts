@@ -7,6 +7,7 @@ import {
     paidFrom,
     type PaymentEntry,
     type Share,
+    recordedSince,
 } from "@splitter/ledger";
 import { joinFacts, type Locale } from "./locale";
 
@@ -65,6 +66,15 @@ export function describeConsequence(
     nameOf: NameOf,
     { t, money }: Locale
 ): string {
+    if (consequence.kind === "goesWithImport") {
+        const { edited, payments, files } = recordedSince(consequence.bill);
+        const since = joinFacts(
+            edited && t("import.edited"),
+            payments > 0 && t("common.payments", { count: payments }),
+            files > 0 && t("import.files", { count: files })
+        );
+        return t("consequence.goesWithImport", { bill, since });
+    }
     const partyOf = (id: string | null): string => (id ? nameOf(id) : t("payer.household"));
     const facts = { bill, name: nameOf(consequence.memberId), amount: money(consequence.amountMinor) };
     if (!("fromId" in consequence)) return t(`consequence.${consequence.kind}`, facts);

@@ -13,3 +13,4 @@ export * from "./thunks/transfers";
 export type { UndoableOutcome } from "./thunks/writeBooks";
 export * from "./thunks/files";
 export * from "./thunks/meterReadings";
+export { importBills } from "./thunks/importing";

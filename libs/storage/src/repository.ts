@@ -63,7 +63,7 @@ export interface Repository {
     readFile(id: string, part: keyof FileContents): Promise<Uint8Array | null>;
     measureFiles(): Promise<FileRoom>;
     /** All of it, or none of it. */
-    commit(writes: Writes): Promise<void>;
+    commit(writes: Writes, onProgress?: Progress): Promise<void>;
     /** All of it, or none of it. Progress is that of the records, which are written before the files. */
     replaceAll(snapshot: Snapshot, onProgress?: Progress, eachFile?: FileSupply): Promise<void>;
 }

@@ -5,6 +5,7 @@ import type { Bill, Change, ChangeStep } from "../records";
 /** The id of the record that the step is about. */
 export function subjectOf(step: ChangeStep): string {
     if ("transferId" in step) return step.transferId;
+    if ("importId" in step) return step.importId;
     if ("attachment" in step) return step.attachment.id;
     if ("readingId" in step) return step.readingId;
     if (step.kind === "paymentDeleted") return step.payment.id;

@@ -63,6 +63,8 @@ function planReadingReturn(
 }
 
 function planReversal(step: ChangeStep, { bills, credits, meterReading, names, directory, stamp }: Reversal): Outcome {
+    // `planImportUndo` takes an import back.
+    if (step.kind === "billsImported") return refuse({ code: "malformed" });
     if ("readingId" in step) return planReadingReturn(step, meterReading, directory);
     if (step.kind === "creditKept") return planKeptCreditReturn(step, credits);
     if (step.kind === "transferDeleted") return accept(step.credit ? { credits: [step.credit] } : {});

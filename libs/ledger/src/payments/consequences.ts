@@ -3,10 +3,12 @@ import type { Bill } from "../records";
 import { partsWhere } from "./parts";
 
 /** Something that the keeper did not ask for, and should know before it is saved. */
-export type Consequence = { bill: Bill; memberId: string; amountMinor: number } & (
-    | { kind: "opensAgain" | "becomesOwnShare" }
-    | { kind: "changesHands" | "becomesCredit"; fromId: string | null }
-);
+export type Consequence =
+    | { kind: "goesWithImport"; bill: Bill }
+    | ({ bill: Bill; memberId: string; amountMinor: number } & (
+          | { kind: "opensAgain" | "becomesOwnShare" }
+          | { kind: "changesHands" | "becomesCredit"; fromId: string | null }
+      ));
 
 export function opensAgain(before: Bill, bill: Bill): Consequence[] {
     return before.shares.flatMap((old) => {

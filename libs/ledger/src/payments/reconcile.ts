@@ -60,10 +60,9 @@ const applying = (parts: PaymentPart[], writes: Writes): Writes =>
     parts.length > 0 ? combineWrites(writes, { bills: billsWith(parts) }) : writes;
 
 function balanced(planned: Writes, stored: Books, members: readonly Member[]): Writes {
+    const deletedIds = new Set(planned.deleted?.bills);
     const billsAfter = (writes: Writes): Bill[] =>
-        combineWrites({ bills: stored.bills }, { bills: writes.bills }).bills!.filter(
-            ({ id }) => !writes.deleted?.bills?.includes(id)
-        );
+        combineWrites({ bills: stored.bills }, { bills: writes.bills }).bills!.filter(({ id }) => !deletedIds.has(id));
     // Other set-offs on the same bills have not been read whole.
     const { transferIds } = furtherBooksNeeded(planned, stored, { members });
     const evened = evenedSetOffs(billsAfter(planned)).filter(({ payment }) =>

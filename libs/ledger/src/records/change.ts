@@ -57,6 +57,15 @@ const stepSchema = z.discriminatedUnion("kind", [
         ...transferInputSchema.shape,
         credit: optional(creditSchema),
     }),
+    z.object({
+        kind: z.literal("billsImported"),
+        importId: idField,
+        fileName: textUpTo(LIMITS.fileName),
+        billIds: z.array(idField),
+        /** Those that were added for it. */
+        categoryIds: z.array(idField),
+        totalMinor: z.int(),
+    }),
     onBill.extend({ kind: z.literal("attachmentDeleted"), attachment: attachmentSchema }),
     onReading.extend({ kind: z.literal("readingEdited"), ...editOf(meterReadingInputSchema) }),
     onReading.extend({ kind: z.literal("readingDeleted"), meterReading: meterReadingSchema }),

@@ -1,5 +1,6 @@
 import { type Change, findById, idsConcerned, type Outcome, planErasure, planUndo, refuse } from "@splitter/ledger";
 import type { Thunk } from "../store";
+import { planTakingBack } from "./importing";
 import { type Turn, write } from "./write";
 import { type BooksPlan, readTransfer, type UndoableOutcome, writeBooks } from "./writeBooks";
 
@@ -19,8 +20,10 @@ function withChange(
 
 export const undoChange = (identity: ChangeIdentity): Thunk<UndoableOutcome> =>
     writeBooks(
-        withChange(identity, async (change, log, { repository, directory, stamp }) => {
+        withChange(identity, async (change, log, turn) => {
+            const { repository, directory, stamp } = turn;
             const [first, ids] = [change.steps[0], idsConcerned(change)];
+            if (first?.kind === "billsImported") return planTakingBack(change, first, turn);
             if (first && "readingId" in first) {
                 const [meterReading] = await repository.readMeterReadings({ ids: [first.readingId] });
                 return planUndo(change, log, { bills: [], credits: [], meterReading }, directory, stamp);

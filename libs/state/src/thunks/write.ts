@@ -23,7 +23,10 @@ function withUnbackedMark(writes: Writes, settings: Settings, { now }: Stamp): W
  * The one road that a write takes. Inside its turn the plan reads what it must check from the repository, the
  * repository commits the planned rows, and only then does the store take them. It never rejects.
  */
-export function write(plan: (turn: Turn) => Promise<Outcome> | Outcome): Thunk<Outcome> {
+export function write(
+    plan: (turn: Turn) => Promise<Outcome> | Outcome,
+    onProgress?: (fraction: number) => void
+): Thunk<Outcome> {
     return (dispatch, getState, { repository, turns, now, newId }) =>
         turns.runExclusive(async () => {
             const stamp = { now: now(), newId };
@@ -33,7 +36,7 @@ export function write(plan: (turn: Turn) => Promise<Outcome> | Outcome): Thunk<O
                 const outcome = await plan({ repository, stamp, settings, directory: selectDirectory(getState()) });
                 if (!outcome.ok || Object.keys(outcome.writes).length === 0) return outcome;
                 writes = withUnbackedMark(outcome.writes, settings, stamp);
-                await repository.commit(writes);
+                await repository.commit(writes, onProgress);
             } catch (error) {
                 return refuse(failureOf(error));
             }

@@ -19,7 +19,8 @@ export type UndoableOutcome = Outcome & {
     pending?: { consequences: Consequence[]; proceed: Thunk<UndoableOutcome> };
 };
 
-export type BooksPlan = (turn: Turn) => Outcome | Promise<Outcome>;
+type Planned = Outcome & { consequences?: Consequence[] };
+export type BooksPlan = (turn: Turn) => Planned | Promise<Planned>;
 
 /** Remembers the bills and credits that are read through it. */
 function remembering(source: Repository): { repository: Repository; read(): Books } {
@@ -76,7 +77,7 @@ export function writeBooks(
                     turn.directory,
                     turn.stamp
                 );
-                if (!agreed) consequences = found;
+                if (!agreed) consequences = [...(planned.consequences ?? []), ...found];
                 return consequences.length > 0 ? accept({}) : reconciled;
             })
         );

@@ -102,7 +102,7 @@ export function createLedgerDatabase(files: DatabaseFiles): LedgerDatabase {
             readMeterReadings: (query) => onFile((file) => file.readMeterReadings(query)),
             readFile: (id, part) => onFile((file) => file.readFile(id, part)),
             measureFiles: () => onFile((file) => file.measureFiles()),
-            commit: (writes) => onFile((file) => file.commit(writes)),
+            commit: (writes, onProgress) => onFile((file) => file.commit(writes, onProgress)),
             replaceAll: (...contents) => replace((file) => file.replaceAll(...contents)),
         },
         open: () => switchTo(async () => openFile(files, (await currentMark(files)).inUse)),

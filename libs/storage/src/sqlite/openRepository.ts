@@ -25,7 +25,7 @@ export async function openRepository(database: SqlDriver): Promise<Repository> {
         readMeterReadings: (query) => read((driver) => readMeterReadings(driver, query)),
         readFile: (id, part) => read((driver) => readFile(driver, id, part)),
         measureFiles: () => read(measureFiles),
-        commit: (writes) => transact((driver) => applyWrites(driver, writes)),
+        commit: (writes, onProgress) => transact((driver) => applyWrites(driver, writes, onProgress)),
         replaceAll: (...contents) => transact((driver) => replaceAll(driver, ...contents)),
     };
 }

@@ -64,10 +64,22 @@ async function writeBills(driver: SqlDriver, whole: readonly Bill[]): Promise<vo
     await insert(driver, "payments", payments);
 }
 
-export async function applyWrites(driver: SqlDriver, writes: Writes): Promise<void> {
+async function writeInBatches(driver: SqlDriver, bills: readonly Bill[], onProgress?: Progress): Promise<void> {
+    const isBulk = bills.length > BILLS_PER_BATCH;
+    if (isBulk) await driver.query(BULK_CACHE);
+    for (let done = 0; done < bills.length; done += BILLS_PER_BATCH) {
+        await onProgress?.(done / bills.length);
+        await writeBills(driver, bills.slice(done, done + BILLS_PER_BATCH));
+    }
+    if (isBulk) await driver.query(USUAL_CACHE);
+}
+
+export async function applyWrites(driver: SqlDriver, writes: Writes, onProgress?: Progress): Promise<void> {
     for (const table of [...LISTS].reverse()) await deleteWhere(driver, table, "id", writes.deleted?.[table]);
     for (const table of LISTS) {
-        await (table === "bills" ? writeBills(driver, writes.bills ?? []) : upsert(driver, table, writes[table]));
+        await (table === "bills"
+            ? writeInBatches(driver, writes.bills ?? [], onProgress)
+            : upsert(driver, table, writes[table]));
     }
     await deleteWhere(driver, "files", "id", writes.deleted?.files);
     for (const file of writes.files ?? []) await insertFile(driver, file);
@@ -76,18 +88,12 @@ export async function applyWrites(driver: SqlDriver, writes: Writes): Promise<vo
 
 export async function replaceAll(
     driver: SqlDriver,
-    { bills, ...rest }: Snapshot,
+    snapshot: Snapshot,
     onProgress?: Progress,
     eachFile?: FileSupply
 ): Promise<void> {
     for (const table of Object.keys(TABLE_MAP).reverse()) await driver.query(`DELETE FROM ${table}`);
-    await driver.query(BULK_CACHE);
-    await applyWrites(driver, rest);
-    for (let done = 0; done < bills.length; done += BILLS_PER_BATCH) {
-        await onProgress?.(done / bills.length);
-        await writeBills(driver, bills.slice(done, done + BILLS_PER_BATCH));
-    }
-    await driver.query(USUAL_CACHE);
+    await applyWrites(driver, snapshot, onProgress);
     await onProgress?.(1);
     await eachFile?.((file) => insertFile(driver, file));
 }

@@ -7,6 +7,7 @@ import common from "./common.json" with { type: "json" };
 import history from "./history.json" with { type: "json" };
 import home from "./home.json" with { type: "json" };
 import households from "./households.json" with { type: "json" };
+import importing from "./importing.json" with { type: "json" };
 import payments from "./payments.json" with { type: "json" };
 import refusals from "./refusals.json" with { type: "json" };
 import reports from "./reports.json" with { type: "json" };
@@ -24,6 +25,7 @@ export const en = {
     ...history,
     ...home,
     ...households,
+    ...importing,
     ...payments,
     ...refusals,
     ...reports,
