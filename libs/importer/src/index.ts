@@ -1,0 +1,10 @@
+export type { Answers } from "./bills/cellReader";
+export type { LeftOut } from "./bills/entries";
+export type { Group } from "./bills/groups";
+export { dayIn } from "./cells/dates";
+export { figureIn } from "./cells/figures";
+export * from "./proposal";
+export { type Column, type Role, ROLES } from "./shape/columns";
+export { readSheets } from "./sheets/readSheets";
+export { type FileFault, IMPORT_LIMITS, type Sheet } from "./sheets/sheet";
+export * from "./survey";
