@@ -24,6 +24,7 @@ test("2. Create a household", async ({ keeper, page }) => {
     await expect(keeper.control(/^Flat 3B 0 members/)).toBeVisible();
     await page.reload();
     await keeper.tap(/^Flat 3B 0 members/);
+    await keeper.tap(/^More for/);
     await keeper.tap("Edit household");
     await expect(keeper.text("Current cycle: 5 Mar – 4 Apr 2025")).toBeVisible();
 });
@@ -117,6 +118,7 @@ test("10. Backup round trip", async ({ keeper, page }) => {
     expect(backup.name).toMatch(/^bill-splitter-backup-2025-03-10-05\d{4}\.json$/);
     await keeper.back();
     await keeper.tap(/^Flat 3B/);
+    await keeper.tap(/^More for/);
     await keeper.tap("Edit household");
     await keeper.tap("Delete household");
     await keeper.tap("Delete");

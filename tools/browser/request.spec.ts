@@ -36,9 +36,11 @@ test("a category dismissed for good can be asked for again", async ({ keeper }) 
         snapshotOf([], { households: [{ ...flat, dismissals: [{ categoryId: WATER, through: null }] }] })
     );
     await keeper.tap(/^Flat 3B/);
+    await keeper.tap(/^More for/);
     await keeper.tap("Edit household");
     await keeper.tap("Ask for Water again", "checkbox");
     await keeper.save({ "How to pay (optional)": "Cash" });
+    await keeper.tap(/^More for/);
     await keeper.tap("Edit household");
     await expect(keeper.field("How to pay (optional)")).toHaveValue("Cash");
     await expect(keeper.control("Ask for Water again", "checkbox")).toBeHidden();

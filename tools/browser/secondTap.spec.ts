@@ -75,9 +75,11 @@ test("a double tap settles, saves or deletes once in a household", async ({ keep
     await keeper.enter({ Amount: "90" });
     await twice("Save", keeper.group("Still due: $90.00"));
     await keeper.back();
+    await keeper.tap(/^More for/);
     await keeper.tap("Edit household");
     await keeper.enter({ Name: "Loft" });
     await twice("Save", keeper.control("Loft", "heading"));
+    await keeper.tap(/^More for/);
     await keeper.tap("Edit household");
     await twice("Delete household", keeper.control("Delete"), 1);
     await twice("Delete", keeper.control("Restore a backup"));

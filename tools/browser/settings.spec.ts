@@ -106,6 +106,7 @@ test("members are edited, archived, unarchived and deleted, unless they have sha
 
 test("a bi-monthly household chooses the months in which its cycles start", async ({ keeper }) => {
     await keeper.startAt(`/households/${flat.id}/bills`, records);
+    await keeper.tap(/^More for/);
     await keeper.tap("Edit household");
     await keeper.save({ "Cycle start day": "29" });
     await expect(keeper.text("Enter a whole number from 1 to 28")).toBeVisible();

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconAction } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
+import { useQuestions } from "@/components/ui/Questions";
 import { Tappable } from "@/components/ui/Tappable";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
@@ -67,7 +68,16 @@ export function HouseholdTabs({ route, navigation }: ScreenProps<"Household">): 
     const { t } = useLocale();
     const { householdId } = route.params;
     const household = useLedger((state) => selectHousehold(state, householdId));
+    const { ask } = useQuestions();
     if (!household) return <NotFound />;
+    async function openMenu(title: string): Promise<void> {
+        const answers = [
+            { value: "HouseholdForm", label: t("household.edit") },
+            { value: "Import", label: t("import.title") },
+        ] as const;
+        const answer = await ask({ title, answers, form: "menu" });
+        if (answer) navigation.navigate(answer.value, { householdId });
+    }
     const actions = (
         <>
             <IconAction
@@ -81,9 +91,9 @@ export function HouseholdTabs({ route, navigation }: ScreenProps<"Household">): 
                 onPress={() => navigation.navigate("Report", { householdId })}
             />
             <IconAction
-                icon="pencil-outline"
-                label={t("household.edit")}
-                onPress={() => navigation.navigate("HouseholdForm", { householdId })}
+                icon="dots-vertical"
+                label={t("common.actions", { name: household.name })}
+                onPress={() => openMenu(household.name)}
             />
         </>
     );

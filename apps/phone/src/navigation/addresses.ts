@@ -19,6 +19,7 @@ export const addresses: LinkingOptions<Routes> = {
             },
             MemberForm: "households/:householdId/member-form",
             BillForm: "households/:householdId/bill-form",
+            Import: "households/:householdId/import",
             MeterLog: "households/:householdId/meters/:categoryId",
             Statement: "members/:memberId",
             Bill: "bills/:billId",

@@ -15,6 +15,7 @@ export type Routes = {
     /** `justAdded` makes it offer the next bill to enter. */
     Bill: { billId: string; justAdded?: "yes" };
     History: (HistoryFilter & { householdId?: string }) | undefined;
+    Import: { householdId: string };
     MeterLog: { householdId: string; categoryId: string };
     Report: { householdId?: string } | undefined;
     Settings: undefined;

@@ -1,9 +1,10 @@
 import { type PaymentPart, type Transfer, transferAmountField, transferIn } from "@splitter/ledger";
 import { joinFacts, moneyReader } from "@splitter/locale";
 import { deleteTransfer, editTransfer, selectBooks } from "@splitter/state";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useMemo } from "react";
 import { CategoryBadge } from "@/components/bills/Badges";
 import { Button } from "@/components/ui/Button";
+import { GrowingList } from "@/components/ui/GrowingList";
 import { Section } from "@/components/ui/layout";
 import { Row } from "@/components/ui/Row";
 import { useLocale } from "@/hooks/locale";
@@ -13,7 +14,7 @@ import { useOpenBill } from "@/hooks/useOpenBill";
 import { useWrite } from "@/hooks/useWrite";
 import { PaymentForm } from "./PaymentForm";
 
-const PARTS_AT_A_TIME = 12;
+const FIRST_PARTS = 12;
 
 export type TransferAddress = Pick<Transfer, "transferId" | "householdId">;
 
@@ -26,8 +27,7 @@ function PaidParts({
 }): ReactElement {
     const { t, money, period, day } = useLocale();
     const names = useNames();
-    const [shown, setShown] = useState(PARTS_AT_A_TIME);
-    const all = [...parts, ...setOffs];
+
     const renderPart = ({ bill, share, payment }: PaymentPart): ReactElement => (
         <Row
             key={payment.id}
@@ -47,10 +47,7 @@ function PaidParts({
     );
     return (
         <Section title={t("transfer.paid")}>
-            {all.slice(0, shown).map(renderPart)}
-            {all.length > shown && (
-                <Button label={t("common.more", { count: all.length - shown })} onPress={() => setShown(shown * 4)} />
-            )}
+            <GrowingList items={[...parts, ...setOffs]} first={FIRST_PARTS} renderItem={renderPart} />
             {credit && <Row title={t("credit.kept")} amount={money(credit.amountMinor)} />}
         </Section>
     );

@@ -100,6 +100,7 @@ export function BillsTab({ householdId }: { householdId: string }): ReactElement
         <EmptyState icon="receipt-text-plus-outline" title={t("household.noBills")} text={t("household.noBillsText")}>
             <Button look="filled" label={t("billForm.addFirst")} onPress={add} />
             <Button label={t("member.addAnother")} onPress={() => navigation.navigate("MemberForm", { householdId })} />
+            <Button label={t("import.title")} onPress={() => navigation.navigate("Import", { householdId })} />
         </EmptyState>
     );
     return (
