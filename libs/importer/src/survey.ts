@@ -3,7 +3,7 @@ import type { Locale } from "@splitter/locale";
 import { type Answers, createCellReader, type Doubts } from "./bills/cellReader";
 import { type LeftOut, readEntries } from "./bills/entries";
 import { type Group, groupsOf } from "./bills/groups";
-import { type Column, columnsOf, type Role } from "./shape/columns";
+import { type Column, columnsOf, DATING_ROLES, type Role } from "./shape/columns";
 import { guessRoles, SINGLE_ROLES } from "./shape/guessRoles";
 import { lanesOf } from "./shape/lanes";
 import { type Table, tableIn } from "./shape/table";
@@ -29,13 +29,11 @@ export function withRole(shape: Shape, column: number, role: Role): Shape {
     return { ...shape, roles };
 }
 
-const DATING_ROLES: ReadonlySet<Role> = new Set(["date", "start", "end", "period", "month"]);
-
 export function lackOf({ roles, table }: Shape): Survey["lack"] {
     if (table.rows.length * roles.filter((role) => role === "amount").length > IMPORT_LIMITS.amounts)
         return "tooManyAmounts";
     if (!roles.includes("amount")) return "noAmounts";
-    return roles.some((role) => DATING_ROLES.has(role)) ? null : "noDates";
+    return roles.some((role) => DATING_ROLES.has(role) || role === "due") ? null : "noDates";
 }
 
 /** What a sheet holds, before the keeper has chosen what to take. */

@@ -46,6 +46,25 @@ export interface Entry extends RowPeriod {
 
 const YES = /^(e|est\.?|y|yes|true|1|x|có|ja|oui|s[ií])$/i;
 
+/** What a row says of all its bills, read once however many they are. */
+interface WordedRow extends Row, Record<"category" | "currency" | "unit" | "due" | "note", string> {}
+
+function withWords(row: Row, roles: readonly Role[]): WordedRow {
+    const textOf = (role: Role): string =>
+        row.cells.filter((cell, at) => roles[at] === role && !isBlank(cell)).join(" · ");
+    const note = Array.from(cleanText(textOf("note").slice(0, LIMITS.note * 2)))
+        .slice(0, LIMITS.note)
+        .join("");
+    return {
+        ...row,
+        category: textOf("category"),
+        currency: textOf("currency"),
+        unit: textOf("unit"),
+        due: textOf("due"),
+        note,
+    };
+}
+
 export function readEntries(
     table: Table,
     roles: readonly Role[],
@@ -54,8 +73,6 @@ export function readEntries(
     { currencyCode, currencyDecimals }: Currency
 ): { entries: Entry[]; leftOut: LeftOut[] } {
     const [meaningOf, periodOf] = [rememberedMeanings(), periodReader(table, roles, reader)];
-    const textOf = ({ cells }: Row, role: Role): string =>
-        cells.filter((cell, at) => roles[at] === role && !isBlank(cell)).join(" · ");
     const figures = lanes.map(({ amount: { at } }) =>
         table.rows.map(({ cells }) => reader.figure(cells[at], at, currencyDecimals))
     );
@@ -65,22 +82,17 @@ export function readEntries(
     );
     const headedCurrencies = lanes.map(({ amount }) => currencyIn(amount.heading));
 
-    function isTotal(cell: Row["cells"][number]): boolean {
+    function isTotal(cell: Row["cells"][number], mayBeAName: boolean): boolean {
         if (typeof cell === "number" || cell.length > 30 || !/\p{L}{3}/u.test(cell)) return false;
         const { has, unknown, utility } = meaningOf(cell);
-        return has("total", "average") && unknown === 0 && utility !== "utilities";
+        return (has("total") || (has("average") && !mayBeAName)) && unknown === 0 && utility !== "utilities";
     }
 
-    function amountProblem(row: Row, lane: number, amountMinor: number | null): AmountProblem | null {
+    function amountProblem(row: WordedRow, lane: number, amountMinor: number | null): AmountProblem | null {
         const { at } = lanes[lane]!.amount;
         const cell = row.cells[at];
         if (amountMinor === null) return isBlank(cell) ? "noAmount" : "badAmount";
-        if (
-            isOtherCurrency(
-                textOf(row, "currency") || (currencyIn(affixOf(cell)) ?? headedCurrencies[lane]),
-                currencyCode
-            )
-        )
+        if (isOtherCurrency(row.currency || (currencyIn(affixOf(cell)) ?? headedCurrencies[lane]), currencyCode))
             return "otherCurrency";
         // Rounding 41.20 would change it, while 812500.4 is only a formula's tail.
         if (currencyDecimals === 0 && amountMinor < 1000 && reader.figure(cell, at, 2)! % 100 !== 0)
@@ -89,30 +101,27 @@ export function readEntries(
         return amountMinor > LIMITS.amountMinor ? "tooLarge" : null;
     }
 
-    function entryOf(row: Row, lane: Lane, period: RowPeriod, amountMinor: number): Entry {
+    function entryOf(row: WordedRow, lane: Lane, period: RowPeriod, amountMinor: number): Entry {
         const quantityIn = (column: Column | undefined): number | null => {
             const figure = column ? reader.figure(row.cells[column.at], column.at, READING_DECIMALS) : null;
             return figure !== null && figure >= 0 && figure <= LIMITS.reading ? figure : null;
         };
-        const note = Array.from(cleanText(textOf(row, "note").slice(0, LIMITS.note * 2)))
-            .slice(0, LIMITS.note)
-            .join("");
         const mark = String(row.cells[lane.estimated?.at ?? -1] ?? "");
-        const unit = meaningOf(textOf(row, "unit")).unit ?? lane.unit;
+        const unit = meaningOf(row.unit).unit ?? lane.unit;
         const isMetered = lane.use ?? lane.reading;
         return {
             ...period,
             line: row.line,
-            label: textOf(row, "category") || (lanes.length > 1 ? lane.amount.heading : ""),
+            label: row.category || (lanes.length > 1 ? lane.amount.heading : ""),
             likelyUtility: lane.utility ?? (unit && UNITS[unit].of[0]),
             unit,
             amountMinor,
-            dueDate: roles.includes("due") ? reader.day(textOf(row, "due"), roles.indexOf("due")) : null,
+            dueDate: roles.includes("due") ? reader.day(row.due, roles.indexOf("due")) : null,
             use: quantityIn(lane.use),
             reading: quantityIn(lane.reading),
             previousReading: quantityIn(lane.previousReading),
-            estimated: YES.test(mark) || Boolean(isMetered && meaningOf(`${mark} ${note}`).has("estimated")),
-            note: note || null,
+            estimated: YES.test(mark) || Boolean(isMetered && meaningOf(`${mark} ${row.note}`).has("estimated")),
+            note: row.note || null,
         };
     }
 
@@ -122,18 +131,21 @@ export function readEntries(
         const leaveOut = (reason: Reason, text = row.cells.filter((cell) => cell !== "").join(" · ")): number =>
             leftOut.push({ line: row.line, reason, text: text.slice(0, 100) });
         const period = periodOf(row);
-        if (row.cells.some(isTotal)) return leaveOut("total");
+        // Beside a date, "Max" is whoever paid.
+        const isDated = typeof period !== "string";
+        if (row.cells.some((cell, at) => isTotal(cell, isDated && roles[at] === "ignored"))) return leaveOut("total");
         if (typeof period === "string") return leaveOut(figures.some((all) => all[index]) ? period : "notABill");
+        const worded = withWords(row, roles);
         return lanes.forEach((lane, at) => {
             const figure = figures[at]![index] ?? null;
             const amountMinor = figure && figure * signs[at]!;
-            const problem = amountProblem(row, at, amountMinor);
+            const problem = amountProblem(worded, at, amountMinor);
             if (problem)
                 leaveOut(
                     problem,
                     lanes.length > 1 ? `${lane.amount.heading} ${row.cells[lane.amount.at] ?? ""}`.trim() : undefined
                 );
-            else entries.push(entryOf(row, lane, period, amountMinor!));
+            else entries.push(entryOf(worded, lane, period, amountMinor!));
         });
     });
     return { entries, leftOut };

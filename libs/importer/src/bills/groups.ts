@@ -39,32 +39,48 @@ const fitted = (name: string, room: number): string =>
         .join("")
         .trim();
 
+/** A category as it is matched, worked out once for a file's thousands of labels. */
+interface Known {
+    category: Category;
+    /** As it is stored, and as it is shown. */
+    names: string[];
+    utility: Utility | undefined;
+    unit: Unit | undefined;
+}
+
+const knownAs = (category: Category, locale: Locale): Known => ({
+    category,
+    names: [...new Set([category.name, locale.categoryName(category)])],
+    utility: meaningOf(category.name).utility,
+    unit: meaningOf(category.unit).unit,
+});
+
+function isCalled(name: string): (known: Known) => boolean {
+    return ({ names }) => names.some((other) => isSameName(other, name));
+}
+
 function categoryFor(
     name: string,
     utility: Utility | undefined,
     unit: Unit | undefined,
-    all: readonly Category[],
+    all: readonly Known[],
     locale: Locale
 ): Pick<Group, "match" | "proposed"> {
-    const named =
-        (sought: string) =>
-        (category: Category): boolean =>
-            isSameName(category.name, sought) || isSameName(locale.categoryName(category), sought);
     // Use in another unit cannot share a category's charts.
-    const open = all.filter((category) => !category.archived && (!unit || meaningOf(category.unit).unit === unit));
-    const match =
-        open.find(named(name)) ?? open.find((category) => utility && meaningOf(category.name).utility === utility);
-    const ending = all.some(named(name)) ? ` (${unit ?? locale.t("source.imported")})` : "";
+    const open = all.filter((known) => !known.category.archived && (!unit || known.unit === unit));
+    const match = open.find(isCalled(name)) ?? open.find((known) => utility && known.utility === utility);
+    const ending = all.some(isCalled(name)) ? ` (${unit ?? locale.t("source.imported")})` : "";
     const proposed = {
         name: fitted(name, LIMITS.categoryName - ending.length) + ending,
         unit: unit ?? "",
         ...(utility ? LOOKS[utility] : PLAIN_LOOK),
     };
-    return { match: match ?? open.find(named(proposed.name)), proposed };
+    return { match: (match ?? open.find(isCalled(proposed.name)))?.category, proposed };
 }
 
 export function groupsOf(entries: readonly Entry[], categories: readonly Category[], locale: Locale): Group[] {
     const meaningOfLabel = rememberedMeanings();
+    const known = categories.map((category) => knownAs(category, locale));
     const byLabel = groupBy(entries, ({ label, unit }) => `${label.toLowerCase()}|${unit ?? ""}`);
     const namesNoUtility = entries.every(({ label }) => !meaningOfLabel(label).utility);
     return Array.from(byLabel, ([key, same]): Group => {
@@ -85,6 +101,6 @@ export function groupsOf(entries: readonly Entry[], categories: readonly Categor
                 : fitted(label, LIMITS.categoryName) || locale.categoryName({ name: "Other", builtIn: true }));
         const isUtility = (own && !meaning.has("paid")) || isProvider || (utility && !meaning.has("spending"));
         const kind = isUtility ? "utility" : meaning.has("paid") && meaning.unknown === 0 ? "payment" : "spending";
-        return { key, label, entries: same, kind, ...categoryFor(name, utility, unit, categories, locale) };
+        return { key, label, entries: same, kind, ...categoryFor(name, utility, unit, known, locale) };
     });
 }

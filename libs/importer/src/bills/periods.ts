@@ -1,6 +1,6 @@
 import { compareText, type Day, dayNumberOf, daysBetween, monthOf, rangeOfMonths, shiftDay } from "@splitter/ledger";
-import { endsOfRange, isYear, monthIn } from "../cells/dates";
-import type { Role } from "../shape/columns";
+import { endsOfRange, isYear, monthIn, withoutZeroFraction } from "../cells/dates";
+import { DATING_ROLES, type Role } from "../shape/columns";
 import type { Table } from "../shape/table";
 import { type Cell, isBlank, type Row } from "../sheets/sheet";
 import type { CellReader } from "./cellReader";
@@ -27,10 +27,16 @@ function soleYearIn(titles: readonly string[]): number | undefined {
 /** Reads rows from the top down, as a year may be written only where it changes. */
 export function periodReader(
     { rows, titles }: Table,
-    roles: readonly Role[],
+    givenRoles: readonly Role[],
     reader: CellReader
 ): (row: Row) => RowPeriod | PeriodProblem {
-    const cellOf = ({ cells }: Row, role: Role): Cell | undefined => cells[roles.indexOf(role)];
+    // The due date dates a bill only if nothing else does.
+    const isDated = givenRoles.some((role) => DATING_ROLES.has(role));
+    const roles = givenRoles.map((role) => (role === "due" && !isDated ? "date" : role));
+    function cellOf({ cells }: Row, role: Role): Cell | undefined {
+        const cell = cells[roles.indexOf(role)];
+        return cell && withoutZeroFraction(cell);
+    }
     const dayOf = (row: Row, role: Role): Day | null =>
         isBlank(cellOf(row, role)) ? null : reader.day(cellOf(row, role), roles.indexOf(role));
     // Spreadsheets store "Oct 2023" as its first day.

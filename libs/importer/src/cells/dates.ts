@@ -17,6 +17,9 @@ const withCentury = (year: string): string =>
     /^\d\d$/.test(year) ? String(EARLIEST_SHORT_YEAR + ((Number(year) + 30) % 100)) : year;
 export const isYear = (word: Cell): boolean => /^(19|20|21)\d\d$/.test(String(word));
 
+/** Data tools write a year, a month or a day as 2025.0. */
+export const withoutZeroFraction = (cell: Cell): string => String(cell).replace(/^(\d+)[.,]0$/, "$1");
+
 function dateWords(cell: Cell | undefined): string[] {
     const text = String(cell ?? "");
     if (text.length > LONGEST_TEXT) return [];

@@ -10,6 +10,8 @@ const LONGEST_TEXT = 60;
 const PARTS =
     /^([^\p{Nd}]*?(?:\p{L}\.)?) *([.,]?\p{Nd}(?:[\p{Nd}.,'’\s\u066b\u066c]*\p{Nd})?(?: ?(?:k|tr)\d*(?![\p{L}]))?)([^\p{Nd}]*|\s*m3)$/u;
 const LONGEST_AFFIX = 8;
+/** How a spreadsheet saves a number that was too wide for its column. */
+const SCIENTIFIC = /^-?\d([.,]\d+)?e[-+]\d\d?$/i;
 
 interface Parts {
     digits: string;
@@ -22,7 +24,7 @@ function partsOf(text: string): Parts | null {
     const [, before = "", digits, after = ""] =
         (text.length <= LONGEST_TEXT && PARTS.exec(text.replace(/,-$/, ""))) || [];
     const affix = `${before}${after}`.replace(/[-−–+()\s\ufffd?*]|\bcr\b/gi, "");
-    if (!digits || affix.length > LONGEST_AFFIX || /%|¢/.test(affix) || /\p{L}{4}/u.test(before)) return null;
+    if (!digits || affix.length > LONGEST_AFFIX || /[%¢#]/.test(affix) || /\p{L}{4}/u.test(before)) return null;
     return {
         digits: digits.replace(/([.,]\d{5})\d+$/, "$1"),
         affix,
@@ -38,6 +40,7 @@ export function figureIn(cell: Cell | undefined, decimals: number, decimalMark: 
     const rounded = (fine: number): number =>
         Math.sign(fine) * Math.round(Math.abs(fine) / 10 ** (FINE_DECIMALS - decimals));
     if (typeof cell === "number") return rounded(Math.round(cell * 10 ** FINE_DECIMALS));
+    if (cell && SCIENTIFIC.test(cell)) return figureIn(Number(cell.replace(",", ".")), decimals, null);
     const parts = partsOf(cell ?? "");
     if (!parts) return null;
     const reading = readDigits(parts.digits, decimalMark);

@@ -1,5 +1,13 @@
-import { dayCodedIn, endsOfRange, isYear, looksLikeDay, looksLikeMonth, monthIn } from "../cells/dates";
-import { affixOf, currencyIn, isFigure } from "../cells/figures";
+import {
+    dayCodedIn,
+    endsOfRange,
+    isYear,
+    looksLikeDay,
+    looksLikeMonth,
+    monthIn,
+    withoutZeroFraction,
+} from "../cells/dates";
+import { affixOf, currencyIn, figureIn, isFigure } from "../cells/figures";
 import { type Cell, cellsIn } from "../sheets/sheet";
 import { type Meaning, meaningOf } from "../words/meaning";
 import type { Table } from "./table";
@@ -27,7 +35,11 @@ export const ROLES = [
 ] as const;
 export type Role = (typeof ROLES)[number];
 
+export const DATING_ROLES: ReadonlySet<Role> = new Set(["date", "start", "end", "period", "month"]);
+
 const SAMPLED_CELLS = 60;
+/** Bills may rise for a season, but only a meter rises for longer. */
+const LONGEST_RISE_OF_BILLS = 8;
 
 export interface Column {
     at: number;
@@ -57,6 +69,23 @@ export const mostly = ({ sample }: Column, test: (cell: Cell) => unknown): boole
 export const showsCurrency = (column: Column): boolean =>
     Boolean(currencyIn(column.heading)) || mostly(column, (cell) => currencyIn(affixOf(cell)));
 
+export const looksLikeMoney = (column: Column): boolean =>
+    showsCurrency(column) || mostly(column, (cell) => /[.,]\d\d$/.test(String(cell)));
+
+export const wholeFiguresOf = ({ sample }: Column): number[] => sample.flatMap((cell) => figureIn(cell, 0, null) ?? []);
+
+/** From each sampled figure to the next. */
+export function stepsOf(column: Column): number[] {
+    const figures = wholeFiguresOf(column);
+    return figures.slice(1).map((figure, at) => figure - figures[at]!);
+}
+
+function runsLikeAMeter(column: Column): boolean {
+    const directions = stepsOf(column).map(Math.sign).filter(Boolean);
+    const keepsMoving = directions.length > Math.max(LONGEST_RISE_OF_BILLS, column.sample.length / 2);
+    return keepsMoving && new Set(directions).size === 1 && !looksLikeMoney(column);
+}
+
 function dateRole({ has }: Meaning): Role {
     if (has("due")) return "due";
     return has("start") ? "start" : has("end") ? "end" : "date";
@@ -85,6 +114,7 @@ function figureRole(column: Column): Role | undefined {
     if (has("use")) return "use";
     if (has("previous", "start")) return "previousReading";
     if (has("reading", "current", "end")) return "reading";
+    if (column.meaning.utility && !has("total", "paid") && runsLikeAMeter(column)) return "reading";
     return saysUse || has("unit") || (has("count") && column.meaning.utility) ? "use" : undefined;
 }
 
@@ -100,7 +130,7 @@ function textRole(column: Column): Role | undefined {
 export function ownRole(column: Column): Role | "figures" | "words" {
     if (column.sample.length === 0) return "ignored";
     if (column.meaning.has("note")) return "words";
-    const role = timeRole(column);
+    const role = timeRole({ ...column, sample: column.sample.map(withoutZeroFraction) });
     if (role) return role;
     if (column.meaning.has("estimated") && mostly(column, (cell) => /^[01]$/.test(String(cell)))) return "estimated";
     return mostly(column, isFigure) ? (figureRole(column) ?? "figures") : (textRole(column) ?? "words");

@@ -1,15 +1,12 @@
 import { groupBy } from "@splitter/ledger";
 import { meaningOf } from "../words/meaning";
-import { type Column, mostly, ownRole, type Role, showsCurrency } from "./columns";
+import { type Column, looksLikeMoney, ownRole, type Role } from "./columns";
 
 /** Of those with the highest score above zero, the first. */
 function bestOf(columns: readonly Column[], scoreOf: (column: Column) => number): Column | undefined {
     const scores = columns.map(scoreOf);
     return columns[scores.indexOf(Math.max(Number.MIN_VALUE, ...scores))];
 }
-
-const looksLikeMoney = (column: Column): boolean =>
-    showsCurrency(column) || mostly(column, (cell) => /[.,]\d\d$/.test(String(cell)));
 
 /** The total comes before a plain amount, and that before what was paid, the net, and figures with no heading. */
 function amountScore(column: Column): number {

@@ -1,7 +1,7 @@
 import { affixOf } from "../cells/figures";
 import { meaningOf } from "../words/meaning";
 import { type Unit, UNITS, type Utility } from "../words/vocabulary";
-import type { Column, Role } from "./columns";
+import { type Column, type Role, stepsOf, wholeFiguresOf } from "./columns";
 
 const METER_ROLES = ["use", "reading", "previousReading", "estimated"] as const;
 
@@ -27,6 +27,13 @@ function ownerOf(column: Column, amounts: readonly Column[]): Column | undefined
     return amounts.find(({ at }) => at > column.at) ?? amounts.at(-1);
 }
 
+/** Of the same use in several units, the one that the meter counts. */
+function countedBy(reading: Column, uses: readonly Column[]): Column | undefined {
+    const steps = new Set(stepsOf(reading).map(Math.abs));
+    const fits = uses.map((use) => wholeFiguresOf(use).filter((figure) => steps.has(figure)).length);
+    return uses[fits.indexOf(Math.max(...fits))];
+}
+
 /** The one utility that these texts name. */
 function soleUtility(texts: readonly string[]): Utility | undefined {
     const named = new Set(texts.flatMap((text) => meaningOf(text).utility ?? []));
@@ -36,10 +43,13 @@ function soleUtility(texts: readonly string[]): Utility | undefined {
 
 export function lanesOf(columns: readonly Column[], roles: readonly Role[], titles: readonly string[]): Lane[] {
     const amounts = columns.filter(({ at }) => roles[at] === "amount");
+    const owners = columns.map((column) => ownerOf(column, amounts));
     return amounts.map((amount) => {
         const meter: Partial<Lane> = {};
-        for (const role of METER_ROLES)
-            meter[role] = columns.find((column) => roles[column.at] === role && ownerOf(column, amounts) === amount);
+        const having = (role: Role): Column[] =>
+            columns.filter(({ at }) => roles[at] === role && owners[at] === amount);
+        for (const role of METER_ROLES) meter[role] = having(role)[0];
+        if (meter.reading) meter.use = countedBy(meter.reading, having("use"));
         const unit = unitOf(meter.use) ?? unitOf(meter.reading);
         const ofSheet =
             amounts.length > 1

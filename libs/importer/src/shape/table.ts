@@ -23,6 +23,9 @@ const isValue = (cell: Cell): boolean =>
     (isFigure(cell) && !(/^\p{L}/u.test(String(cell)) && isKnown(cell) && !meaningOf(String(cell)).has("money")));
 const holdsData = (row: Row): boolean => filled(row).filter(isValue).length >= 2;
 
+/** A month that was listed ahead and never filled in. */
+const awaitsFigures = (row: Row): boolean => filled(row).length === 1 && filled(row).every(isTime);
+
 const isBill = (row: Row): boolean => holdsData(row) && row.cells.some(isTime);
 
 /** The columns whose headings are months, dates or years, where they are most of the row. */
@@ -34,7 +37,7 @@ function timeColumnsOf(row: Row): number[] {
 
 function headingScore(row: Row, after: readonly Row[], isAboveData: boolean): number {
     const cells = filled(row);
-    if (!after.some(holdsData)) return 0;
+    if (!after.some((next) => holdsData(next) || awaitsFigures(next))) return 0;
     if (isAboveData && timeColumnsOf(row).length > 0) return cells.length * 3;
     // A lone cell is a title, unless it stands over the second column of two.
     return cells.some(isValue) || row.cells.length < 2 ? 0 : cells.length + 2 * cells.filter(isKnown).length;

@@ -18,6 +18,8 @@ export const IMPORT_LIMITS = {
     rows: 20_000,
     columns: 200,
     amounts: 100_000,
+    /** Longer cells are cut. No note or name keeps as much. */
+    cellLength: 1000,
     unpackedBytes: 100_000_000,
 } as const;
 
@@ -41,7 +43,9 @@ export function addRow(rows: Row[], line: number, given: readonly Cell[]): void 
     if (width > 0)
         rows.push({
             line,
-            cells: given.slice(0, width).map((cell) => (typeof cell === "string" ? cell.trim() : cell)),
+            cells: given
+                .slice(0, width)
+                .map((cell) => (typeof cell === "string" ? cell.trim().slice(0, IMPORT_LIMITS.cellLength) : cell)),
         });
     if (rows.length > IMPORT_LIMITS.rows) throw new RefusedFile({ code: "tooManyRows" });
 }

@@ -1,4 +1,4 @@
-import { foldText } from "@splitter/ledger";
+import { foldText, groupBy } from "@splitter/ledger";
 import { CURRENCY_CODES, HEADING_WORDS, type Unit, UNITS, type Utility, UTILITY_WORDS } from "./vocabulary";
 
 export type Tag = keyof typeof HEADING_WORDS | Utility | Unit;
@@ -13,14 +13,16 @@ const spellings = [
     ["money", CURRENCY_CODES.join(", ")],
 ];
 const TAGS = new Map(spellings.flatMap(([tag, words]) => words!.split(", ").map((phrase) => [phrase, tag as Tag])));
+const PHRASES_BY_LENGTH = groupBy(TAGS.keys(), (phrase) => String(phrase.length));
 
 /** An old encoding leaves a mark in place of each accented letter, and any letter may stand for it. */
 function tagOfPhrase(phrase: string): Tag | undefined {
     if (!phrase.includes("?") || !/[a-z]/.test(phrase)) return TAGS.get(phrase);
-    const fits = (known: string): boolean =>
-        known.length === phrase.length &&
-        Array.from(phrase).every((letter, at) => letter === "?" || letter === known[at]);
-    return TAGS.get(phrase.replace(/\?$/, "")) ?? TAGS.get([...TAGS.keys()].find(fits) ?? "");
+    const letters = Array.from(phrase);
+    const fits = (known: string): boolean => letters.every((letter, at) => letter === "?" || letter === known[at]);
+    return (
+        TAGS.get(phrase.replace(/\?$/, "")) ?? TAGS.get(PHRASES_BY_LENGTH.get(String(phrase.length))?.find(fits) ?? "")
+    );
 }
 
 /** Words that were run together, as in "gasbill". */
@@ -51,7 +53,7 @@ export interface Meaning {
 }
 
 /** "Cost/kWh" and "kWh/day" are rates, while "TV/Phone" is a list. */
-const SLASH_FOR_PER = /\/ ?(?=(kwh|m3|m³|ccf|therm|gal|unit|day|person|ngày|người|tag|jour|d[ií]a))/giu;
+const SLASH_FOR_PER = /\/ ?(?=(kwh|m3|m³|ccf|therm|gal|unit|day|d$|person|ngày|người|tag|jour|d[ií]a))/giu;
 
 export function meaningOf(text: string): Meaning {
     const words = wordsOf(
