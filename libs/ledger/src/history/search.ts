@@ -2,6 +2,7 @@ import { foldText } from "../core/foldText";
 import type { Bill } from "../records";
 import type { HistoryEntry } from "./entries";
 import { type AmountSpan, type SoughtTerm, termsOf } from "./soughtAmounts";
+import { dayTest, splitDatePhrases } from "./soughtDates";
 
 interface Named {
     id: string;
@@ -42,6 +43,7 @@ function termTest({ text: word, spans }: SoughtTerm, context: SearchContext): En
         new Set(named.filter(({ name }) => foldText(name).includes(word)).map(({ id }) => id));
     const [members, subjects] = [idsIn(context.members), idsIn(context.subjects)];
     const isAmount = amountTest(spans);
+    const isDay = dayTest(word);
     const isSubject = (bill: Bill): boolean => subjects.has(bill.categoryId) || subjects.has(bill.householdId);
     const hasSubject = (entry: HistoryEntry): boolean =>
         entry.kind === "bill"
@@ -52,6 +54,7 @@ function termTest({ text: word, spans }: SoughtTerm, context: SearchContext): En
             ? entry.bill.shares.some((share) => members.has(share.memberId))
             : members.has(entry.memberId);
     return (entry) =>
+        (isDay !== null && isDay(entry.day)) ||
         (subjects.size > 0 && hasSubject(entry)) ||
         (members.size > 0 && hasMember(entry)) ||
         (isAmount !== null && hasAmount(entry, isAmount)) ||
@@ -60,11 +63,28 @@ function termTest({ text: word, spans }: SoughtTerm, context: SearchContext): En
 
 const allOf = (tests: EntryTest[]): EntryTest => tests.reduce((left, right) => (entry) => left(entry) && right(entry));
 
-/** Each word must be found in a note, a name, a category or an amount. Null when there is nothing to look for. */
-export function searchTest(text: string, context: SearchContext): EntryTest | null {
+/** Without their accents, "tháng" and "năm" are also the names Thắng and Nam. */
+function datePhraseTest(phrase: string, typed: string, context: SearchContext): EntryTest {
+    const isDay = dayTest(phrase)!;
+    const written = new RegExp(`${phrase}\\b`);
+    const asDate: EntryTest = (entry) => isDay(entry.day) || (entry.words !== "" && written.test(entry.words));
+    const [first = "", ...others] = phrase.split(" ");
+    const isName =
+        !typed
+            .normalize()
+            .toLowerCase()
+            .includes(first === "nam" ? "năm" : "tháng") &&
+        context.members.some(({ name }) => foldText(name).split(" ").includes(first));
+    if (!isName) return asDate;
+    const asName = allOf([termTest({ text: first, spans: [] }, context), ...wordTests(others.join(" "), context)]);
+    // The whole year would swallow Nam's part of it, and the figures alone ask for that.
+    return first === "nam" ? asName : (entry) => asDate(entry) || asName(entry);
+}
+
+function wordTests(foldedText: string, context: SearchContext): EntryTest[] {
     const signs = (context.currencySigns ?? []).map(foldText);
     const termsIn = (folded: string): SoughtTerm[] => termsOf(folded, context.currencyDecimals, signs);
-    const tests = termsIn(foldText(text)).map((term): EntryTest => {
+    return termsIn(foldedText).map((term): EntryTest => {
         const asOne = termTest(term, context);
         if (!term.text.includes(" ")) return asOne;
         // "12 120" may also be flat 12's bill of 120.
@@ -72,5 +92,11 @@ export function searchTest(text: string, context: SearchContext): EntryTest | nu
         const apart = allOf(words.map((word) => termTest(word, context)));
         return (entry) => asOne(entry) || apart(entry);
     });
+}
+
+/** Each word must be found in a note, a name, a category, an amount or the date. Null with nothing to look for. */
+export function searchTest(text: string, context: SearchContext): EntryTest | null {
+    const { phrases, rest } = splitDatePhrases(foldText(text));
+    const tests = [...phrases.map((phrase) => datePhraseTest(phrase, text, context)), ...wordTests(rest, context)];
     return tests.length > 0 ? allOf(tests) : null;
 }
