@@ -22,10 +22,10 @@ interface Props {
     onChange: (patch: Filter) => void;
 }
 
-const KINDS = ["bill", "payment"] as const;
-const STATUSES = ["open", "unpaid", "partial", "paid", "overdue"] as const;
-const ATTACHMENTS = ["with", "without"] as const;
-const ORDERS = ["oldest", "largest", "smallest"] as const;
+export const KINDS = ["bill", "payment"] as const;
+export const STATUSES = ["open", "unpaid", "partial", "paid", "overdue"] as const;
+export const ATTACHMENTS = ["with", "without"] as const;
+export const ORDERS = ["oldest", "largest", "smallest"] as const;
 
 /** Nothing to choose with only one household. */
 export function HouseholdChip({ filter, onChange }: Props): ReactElement | null {

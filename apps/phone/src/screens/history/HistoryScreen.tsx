@@ -9,6 +9,7 @@ import { WithHistory } from "@/components/bills/Loading";
 import { usePickedPeriod } from "@/components/bills/PeriodChooser";
 import { Screen } from "@/components/ui/Screen";
 import type { ScreenProps } from "@/navigation/routes";
+import { filterIn, textIn, useAddressedSearch } from "./addressedSearch";
 import { ChangesView } from "./ChangesView";
 import { EntriesView } from "./EntriesView";
 import { type Filter, FilterChips, HouseholdChip } from "./FilterChips";
@@ -21,10 +22,11 @@ const VIEWS = ["entries", "spending", "meters", "changes"] as const;
 export function HistoryScreen({ route, navigation }: ScreenProps<"History">): ReactElement {
     const { t } = useLocale();
     const [view, setView] = useState<(typeof VIEWS)[number]>("entries");
-    const [filter, setFilter] = useState<Filter>(route.params ?? {});
+    const [filter, setFilter] = useState<Filter>(() => filterIn(route));
     // Kept here, as the views are unmounted while another household's history is read.
     const period = usePickedPeriod();
-    const [text, setText] = useState<string | null>(null);
+    const [text, setText] = useState<string | null>(() => textIn(route) ?? null);
+    useAddressedSearch({ route, navigation }, filter, text);
     // The typed letter shows at once, and the list follows. Not useDeferredValue: FlashList changes its own state
     // while it renders, so it must not be interrupted.
     const [soughtText, setSoughtText] = useState("");
