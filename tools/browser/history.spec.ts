@@ -235,7 +235,7 @@ test("a statement gives the running balance, a range's opening and closing, and 
     expect(text).toMatch(/^Ben .*Opening balance \$70\.30.*Closing balance \$10\.00 \$0\.00 \$80\.30/);
     await keeper.tap("Settle");
     await keeper.save();
-    await expect(keeper.group("Still due: $0.00")).toBeVisible();
+    await expect(keeper.group("Still due today: $0.00")).toBeVisible();
 });
 
 test("money paid before a period ends reads as paid ahead", async ({ keeper }) => {

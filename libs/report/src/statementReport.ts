@@ -7,7 +7,7 @@ import {
     joinFacts,
     type Locale,
 } from "@splitter/locale";
-import type { Content, Markup } from "./markup";
+import { type Content, type Markup, markup } from "./markup";
 import { figure, page, type PrintableDocument, remark, row, table } from "./page";
 import { paymentRequest } from "./paymentRequest";
 import { namesOf } from "./standings";
@@ -41,7 +41,7 @@ function lineRow(line: StatementLine, columns: number, source: StatementSource, 
     ]);
 }
 
-/** A request to pay, then one member's own shares and payments, and nothing of the others'. */
+/** A request to pay and one member's own shares and payments, and nothing of the others'. A range comes first. */
 export function statementReport(source: StatementSource, locale: Locale): PrintableDocument {
     const { t, money } = locale;
     const { household, member, range, today } = source;
@@ -65,6 +65,22 @@ export function statementReport(source: StatementSource, locale: Locale): Printa
         statement.lines.map((line) => lineRow(line, columns, source, locale)),
         row(["", t("statement.closing"), ...sums, closing], "strong"),
     ];
+    const lines = table(
+        joinFacts(t("statement.lines"), locale.range(range)),
+        [figure(t("common.date")), t("report.entry"), ...headings],
+        rows
+    );
+    const request = paymentRequest(source, locale);
+    const body =
+        (range.from ?? range.to)
+            ? [
+                  markup`<p class="lead">${locale.range(range)}</p>`,
+                  markup`<p>${t("statement.closing")}: ${describeBalance(statement.closingMinor, locale)}</p>`,
+                  lines,
+                  markup`<h2>${t("statement.asOfToday", { day: locale.day(today) })}</h2>`,
+                  request,
+              ]
+            : [request, lines];
     return page(
         {
             title: member.name,
@@ -72,14 +88,7 @@ export function statementReport(source: StatementSource, locale: Locale): Printa
             nameParts: [t("statement.title"), member.name, range.from, range.to ?? today],
             today,
         },
-        [
-            paymentRequest(source, locale),
-            table(
-                joinFacts(t("statement.lines"), locale.range(range)),
-                [figure(t("common.date")), t("report.entry"), ...headings],
-                rows
-            ),
-        ],
+        body,
         locale
     );
 }

@@ -53,6 +53,32 @@ function Overview({ member, statement, range, onRangeChange }: OverviewProps): R
     const [settling, setSettling] = useState(false);
     const ranged = Boolean(range.from ?? range.to);
     const about = joinFacts(member.archived && t("common.archived"), member.note);
+    const dueToday = (
+        <>
+            <View style={layout.spread}>
+                <Figures
+                    large={!ranged}
+                    figures={[
+                        {
+                            label: t(ranged ? "statement.dueToday" : "common.stillDue"),
+                            value: money(totalDue(open)),
+                            tone: open.length > 0 ? "plain" : "paid",
+                        },
+                    ]}
+                />
+                <Button
+                    look={open.length > 0 ? "filled" : "text"}
+                    label={t(open.length > 0 ? "transfer.settle" : "credit.payAhead")}
+                    onPress={() => setSettling(true)}
+                />
+            </View>
+            {(member.credit.length > 0 || debts.some(({ creditorId }) => creditorId)) && (
+                <View>
+                    <Standing member={member} debts={debts} />
+                </View>
+            )}
+        </>
+    );
     return (
         <>
             <View style={layout.block}>
@@ -61,31 +87,18 @@ function Overview({ member, statement, range, onRangeChange }: OverviewProps): R
                         {about}
                     </Text>
                 ) : null}
-                <View style={layout.spread}>
-                    <Figures
-                        large
-                        figures={[
-                            {
-                                label: t("common.stillDue"),
-                                value: money(totalDue(open)),
-                                tone: open.length > 0 ? "plain" : "paid",
-                            },
-                        ]}
-                    />
-                    <Button
-                        look={open.length > 0 ? "filled" : "text"}
-                        label={t(open.length > 0 ? "transfer.settle" : "credit.payAhead")}
-                        onPress={() => setSettling(true)}
-                    />
-                </View>
-                {(member.credit.length > 0 || debts.some(({ creditorId }) => creditorId)) && (
-                    <View>
-                        <Standing member={member} debts={debts} />
-                    </View>
-                )}
+                {!ranged && dueToday}
                 <View style={layout.wrap}>
                     <DateRangeChip range={range} onChange={onRangeChange} />
                 </View>
+                {ranged && (
+                    <Figures
+                        large
+                        figures={[
+                            { label: t("statement.closing"), value: describeBalance(statement.closingMinor, locale) },
+                        ]}
+                    />
+                )}
                 <Figures
                     figures={[
                         ranged && {
@@ -101,14 +114,16 @@ function Overview({ member, statement, range, onRangeChange }: OverviewProps): R
                                     value: money(statement[`${source}Minor`]),
                                 }
                         ),
-                        ranged && {
-                            label: t("statement.closing"),
-                            value: describeBalance(statement.closingMinor, locale),
-                        },
                     ]}
                 />
+                {ranged && (
+                    <>
+                        <Divider />
+                        {dueToday}
+                    </>
+                )}
             </View>
-            {open.length > 0 && <UnpaidShares member={member} open={open} />}
+            {!ranged && open.length > 0 && <UnpaidShares member={member} open={open} />}
             <BalanceChart statement={statement} range={range} />
             <Divider />
             <Heading title={t("statement.lines")} />
