@@ -69,6 +69,7 @@ export * from "./meters/betweenBills";
 export * from "./meters/readingPlans";
 export type { Consequence } from "./payments/consequences";
 export * from "./meters/meters";
+export * from "./meters/yearOnYear";
 export * from "./importing/importPlans";
 export * from "./importing/importSplit";
 export { isSameName } from "./directory/names";

@@ -1,0 +1,52 @@
+import { billUse } from "../bills/readings";
+import { dayCount, type DayRange, inRange, monthNumberOf, rangeOfMonths, rangeOfYear, toMonth } from "../calendar/days";
+import { scaleDown, scaleRounded, sumOf } from "../core/arithmetic";
+import { WHOLE_PERCENT } from "../core/limits";
+import type { Bill, Month } from "../records";
+
+// Each function takes one meter's bills, in any order.
+
+export interface MeteredUse {
+    use: number;
+    /** Only the days of bills that say their use, so that a missing bill does not read as a saving. */
+    days: number;
+    dailyUse: number;
+}
+
+const meteredIn = (series: readonly Bill[], range: DayRange): Bill[] =>
+    series.filter((bill) => inRange(bill.periodEnd, range) && billUse(bill) !== null);
+
+/** Of the bills that end in the range. Null when none says its use. */
+export function meteredUseIn(series: readonly Bill[], range: DayRange): MeteredUse | null {
+    const bills = meteredIn(series, range);
+    if (bills.length === 0) return null;
+    const [use, days] = [sumOf(bills, (bill) => billUse(bill) ?? 0), sumOf(bills, dayCount)];
+    return { use, days, dailyUse: scaleDown(use, 1, days) };
+}
+
+export interface YearOnYear {
+    first: Month;
+    last: Month;
+    now: MeteredUse;
+    before: MeteredUse;
+    /** In hundredths, rounded to a whole percent. Null when nothing was used the year before. */
+    change: number | null;
+}
+
+/** Covers only the run of months that both years' bills span, so that a summer is not held against a winter. */
+export function yearOnYear(series: readonly Bill[], year: number): YearOnYear | null {
+    const years = [year, year - 1];
+    const billed = years.map((each) =>
+        meteredIn(series, rangeOfYear(each)).map((bill) => monthNumberOf(bill.periodEnd))
+    );
+    const first = Math.max(...billed.map((months) => Math.min(...months)));
+    const last = Math.min(...billed.map((months) => Math.max(...months)));
+    if (first > last) return null;
+    const [now, before] = years.map((each) =>
+        meteredUseIn(series, rangeOfMonths(toMonth(each, first), toMonth(each, last)))
+    );
+    if (!now || !before) return null;
+    const change =
+        before.use === 0 ? null : 100 * scaleRounded(now.use, 100 * before.days, before.use * now.days) - WHOLE_PERCENT;
+    return { first: toMonth(year, first), last: toMonth(year, last), now, before, change };
+}
