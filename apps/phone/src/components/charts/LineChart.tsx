@@ -1,8 +1,11 @@
+import { least } from "d3-array";
 import { curveLinear, curveStepAfter, line } from "d3-shape";
 import type { ReactElement } from "react";
-import { Circle, Path } from "react-native-svg";
+import { Circle, Line, Path } from "react-native-svg";
 import { useColors } from "@/theme";
 import { ChartFrame, type ChartProps } from "./ChartFrame";
+
+export const EARLIER_DASHES = "4 4";
 
 export interface LinePoint {
     at: number;
@@ -17,14 +20,27 @@ interface Props extends ChartProps {
     color?: string;
     /** Holds each value until the next, without dots, as a balance does. */
     stepped?: boolean;
+    /** A dashed line behind the first, to compare it with. */
+    earlier?: LinePoint[];
+    chosenAt?: number;
+    onChoose?: (at: number | undefined) => void;
 }
 
-export function LineChart({ points, color, stepped, ...chart }: Props): ReactElement {
+const isKnown = (point: LinePoint): point is LinePoint & { value: number } => point.value !== null;
+
+export function LineChart({ points, color, stepped, earlier, chosenAt, onChoose, ...chart }: Props): ReactElement {
     const colors = useColors();
     const stroke = color ?? colors.primary;
-    const known = points.filter((point): point is LinePoint & { value: number } => point.value !== null);
+    const known = points.filter(isKnown);
+    const knownEarlier = earlier?.filter(isKnown) ?? [];
+    const dots = [...known, ...knownEarlier];
+    // A dot is too small for a thumb, so a tap takes the nearest.
+    const choose = (tapped: number): void => {
+        const nearest = least(dots, ({ at }) => Math.abs(at - tapped))?.at;
+        onChoose?.(nearest === chosenAt ? undefined : nearest);
+    };
     return (
-        <ChartFrame {...chart} values={known.map(({ value }) => value)}>
+        <ChartFrame {...chart} values={dots.map(({ value }) => value)} onTap={onChoose && choose}>
             {(plot) => {
                 const path = line<LinePoint>(
                     ({ at }) => plot.x(at),
@@ -35,6 +51,22 @@ export function LineChart({ points, color, stepped, ...chart }: Props): ReactEle
                     .digits(1);
                 return (
                     <>
+                        {chosenAt !== undefined && (
+                            <Line x1={plot.x(chosenAt)} x2={plot.x(chosenAt)} y2={plot.y(0)} stroke={colors.outline} />
+                        )}
+                        {earlier && (
+                            <Path
+                                testID="earlier-line"
+                                d={path(earlier) ?? ""}
+                                fill="none"
+                                stroke={colors.onSurfaceVariant}
+                                strokeWidth={1.5}
+                                strokeDasharray={EARLIER_DASHES}
+                            />
+                        )}
+                        {knownEarlier.map(({ at, value }) => (
+                            <Circle key={at} cx={plot.x(at)} cy={plot.y(value)} r={2} fill={colors.onSurfaceVariant} />
+                        ))}
                         <Path d={path(points) ?? ""} fill="none" stroke={stroke} strokeWidth={stepped ? 1.5 : 2} />
                         {!stepped &&
                             known.map(({ at, value, hollow }) => (
@@ -42,7 +74,8 @@ export function LineChart({ points, color, stepped, ...chart }: Props): ReactEle
                                     key={at}
                                     cx={plot.x(at)}
                                     cy={plot.y(value)}
-                                    r={3}
+                                    testID="dot"
+                                    r={at === chosenAt ? 5 : 3}
                                     stroke={stroke}
                                     strokeWidth={1.5}
                                     fill={hollow ? colors.background : stroke}

@@ -1,23 +1,37 @@
-import { type Category, findById, READING_DECIMALS } from "@splitter/ledger";
+import { type Category, findById, meteredUseIn, READING_DECIMALS } from "@splitter/ledger";
 import { joinFacts } from "@splitter/locale";
+import { selectSeries } from "@splitter/state";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { layout, Section } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
-import { LineChart } from "@/components/charts/LineChart";
+import { ComparedLines, type NamedLine } from "@/components/charts/ComparedLines";
+import { useLedger } from "@/hooks/store";
 import { useLocale } from "@/hooks/locale";
 import { PickerField } from "@/components/form/PickerField";
 import type { Column } from "./columns";
+import { YearOnYearSentence } from "./YearOnYearSentence";
+import { describeUse } from "./yearWords";
+
+interface Props {
+    householdId: string;
+    year: number;
+    columns: Column[];
+    /** The same months of the year before. None when the columns are years. */
+    earlierColumns: Column[];
+    categories: Category[];
+}
 
 const consumedIn = (column: Column, { id }: Category): number | null =>
     column.spending?.byCategory.get(id)?.use ?? null;
 
-export function ConsumptionChart({ columns, categories }: { columns: Column[]; categories: Category[] }): ReactElement {
+export function ConsumptionChart({ householdId, year, columns, earlierColumns, categories }: Props): ReactElement {
     const locale = useLocale();
     const { t } = locale;
     const [chosenId, setChosenId] = useState<string>();
     const metered = categories.filter((category) => columns.some((column) => consumedIn(column, category) !== null));
     const category = findById(metered, chosenId) ?? metered[0];
+    const series = useLedger((state) => selectSeries(state, householdId, category?.id ?? ""));
     const title = t("readings.consumption");
     if (!category) {
         return (
@@ -28,6 +42,17 @@ export function ConsumptionChart({ columns, categories }: { columns: Column[]; c
             </Section>
         );
     }
+    const lineOf = (shown: Column[], ofYear: number): NamedLine => ({
+        name: String(ofYear),
+        points: shown.map(({ label, fullLabel, range }) => {
+            const used = meteredUseIn(series, range);
+            return {
+                at: label.at,
+                value: used && used.use,
+                figures: describeUse(fullLabel, used, category.unit, locale),
+            };
+        }),
+    });
     const spoken = columns.flatMap((column) => {
         const use = consumedIn(column, category);
         return use === null ? [] : `${column.fullLabel}: ${locale.quantity(use, category.unit)}`;
@@ -41,13 +66,18 @@ export function ConsumptionChart({ columns, categories }: { columns: Column[]; c
                     value={category.id}
                     onChange={setChosenId}
                 />
-                <LineChart
-                    points={columns.map((column) => ({ at: column.label.at, value: consumedIn(column, category) }))}
-                    color={category.color}
-                    decimals={READING_DECIMALS}
-                    labels={columns.map(({ label }) => label)}
-                    summary={[title, ...spoken].join(". ")}
-                />
+                <View style={{ gap: 8 }}>
+                    <YearOnYearSentence series={series} year={year} unit={category.unit} />
+                    <ComparedLines
+                        key={columns[0]?.key}
+                        current={lineOf(columns, year)}
+                        earlier={lineOf(earlierColumns, year - 1)}
+                        color={category.color}
+                        decimals={READING_DECIMALS}
+                        labels={columns.map(({ label }) => label)}
+                        summary={[title, ...spoken].join(". ")}
+                    />
+                </View>
             </View>
         </Section>
     );

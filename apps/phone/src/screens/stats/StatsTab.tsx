@@ -136,7 +136,13 @@ export function StatsTab({ householdId }: { householdId: string }): ReactElement
                 spending={spending}
                 categories={categories}
             />
-            <ConsumptionChart columns={columns} categories={categories} />
+            <ConsumptionChart
+                householdId={householdId}
+                year={year}
+                columns={columns}
+                earlierColumns={mode === "monthly" ? columnsOf(book, mode, year - 1, today, locale) : []}
+                categories={categories}
+            />
         </ScrollPage>
     );
 }

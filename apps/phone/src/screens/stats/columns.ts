@@ -1,4 +1,12 @@
-import { billedYears, monthsOfYear, type Spending, type SpendingBook } from "@splitter/ledger";
+import {
+    billedYears,
+    type DayRange,
+    monthsOfYear,
+    rangeOfMonths,
+    rangeOfYear,
+    type Spending,
+    type SpendingBook,
+} from "@splitter/ledger";
 import type { Locale } from "@splitter/locale";
 import { type AxisLabel, columnCentre } from "@/components/charts/ChartFrame";
 import { type SpendingMode, yearLabel } from "@/components/bills/PeriodChooser";
@@ -10,6 +18,7 @@ export interface Column {
     key: string;
     label: AxisLabel;
     fullLabel: string;
+    range: DayRange;
     spending: Spending | undefined;
 }
 
@@ -26,6 +35,7 @@ export function columnsOf(
             key: month,
             label: { at: columnCentre(index, 12), text: locale.shortMonth(month) },
             fullLabel: locale.month(month),
+            range: rangeOfMonths(month, month),
             spending: book.months.get(month),
         }));
     }
@@ -37,6 +47,7 @@ export function columnsOf(
         key: String(first + index),
         label: { at: columnCentre(index, count), text: String(first + index) },
         fullLabel: yearLabel(first + index, today, locale),
+        range: rangeOfYear(first + index),
         spending: book.years.get(first + index),
     }));
 }

@@ -12,6 +12,7 @@ import payments from "./payments.json" with { type: "json" };
 import refusals from "./refusals.json" with { type: "json" };
 import reports from "./reports.json" with { type: "json" };
 import settings from "./settings.json" with { type: "json" };
+import trends from "./trends.json" with { type: "json" };
 import typing from "./typing.json" with { type: "json" };
 import working from "./working.json" with { type: "json" };
 
@@ -30,6 +31,7 @@ export const vi = {
     ...refusals,
     ...reports,
     ...settings,
+    ...trends,
     ...typing,
     ...working,
 };
