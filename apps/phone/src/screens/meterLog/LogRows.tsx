@@ -8,6 +8,9 @@ import { useOpenBill } from "@/hooks/useOpenBill";
 
 import { Icon } from "@/components/ui/Icon";
 import { RowNote } from "@/components/bills/RowNote";
+import { Tappable } from "@/components/ui/Tappable";
+import { useColors } from "@/theme";
+import { LogColumns, logRow } from "./LogColumns";
 
 export function BillLogRow({
     line: { bill, dailyUse, gapDays, jumpedFrom },
@@ -18,6 +21,7 @@ export function BillLogRow({
 }): ReactElement {
     const locale = useLocale();
     const { t, quantity } = locale;
+    const colors = useColors();
     const openBill = useOpenBill();
     const { readings } = bill;
     const use = billUse(bill);
@@ -32,22 +36,34 @@ export function BillLogRow({
         gapDays > 0 && t("meter.gap", { count: gapDays }),
         jumpedFrom !== null && t("meter.jump", { reading: quantity(jumpedFrom) })
     );
+    const [period, amount] = [locale.period(bill), locale.money(bill.amountMinor)];
+    const read = readings ? describeReadings(readings, locale) : t("readings.none");
+    // A screen reader meets the row without its headings.
+    const spoken = [period, read, use !== null && rates, marks, use !== null && quantity(use, unit), amount];
     return (
-        <Row
-            title={locale.period(bill)}
-            detail={[readings ? describeReadings(readings, locale) : t("readings.none"), use !== null && rates]
-                .filter(Boolean)
-                .join("\n")}
-            amount={use === null ? DASH : quantity(use, unit)}
-            status={locale.money(bill.amountMinor)}
+        <Tappable
+            aria-label={spoken.filter(Boolean).join(" ")}
+            style={[logRow, { borderColor: colors.outlineVariant }]}
             onPress={() => openBill(bill.id)}
         >
+            <LogColumns
+                cells={[
+                    [use === null ? DASH : quantity(use), amount],
+                    [dailyUse === null ? DASH : locale.rough(dailyUse)],
+                    [locale.roughCost(unitCost(bill))],
+                ]}
+            >
+                <Text variant="detail">{period}</Text>
+                <Text variant="caption" tone="muted">
+                    {read}
+                </Text>
+            </LogColumns>
             {marks ? (
-                <Text variant="detail" tone="caution">
+                <Text variant="caption" tone="caution">
                     {marks}
                 </Text>
             ) : null}
-        </Row>
+        </Tappable>
     );
 }
 

@@ -21,6 +21,7 @@ import { Screen } from "@/components/ui/Screen";
 import type { ScreenProps } from "@/navigation/routes";
 import { AddButton } from "@/components/ui/AddButton";
 import { DailyUseChart } from "./DailyUseChart";
+import { LogHeadings } from "./LogColumns";
 import { BillLogRow, ReadingLogRow } from "./LogRows";
 import { ReadingSheet } from "./ReadingSheet";
 
@@ -80,6 +81,7 @@ export function MeterLogScreen({ route }: ScreenProps<"MeterLog">): ReactElement
                     </Text>
                 </>
             )}
+            {lines.length > 0 && <LogHeadings unit={unit} />}
         </>
     );
     return (
