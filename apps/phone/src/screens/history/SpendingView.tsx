@@ -13,7 +13,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Figures } from "@/components/ui/Figures";
-import { layout, ScrollPage } from "@/components/ui/layout";
+import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 import { useLedger } from "@/hooks/store";
@@ -105,7 +105,11 @@ export function SpendingView({
         );
 
     return (
-        <ScrollPage>
+        <SpendingTable
+            lines={lines}
+            categories={categories.filter(({ id }) => !monthly || book.years.get(year)?.byCategory.has(id))}
+            onOpen={open}
+        >
             <View style={layout.block}>
                 <ModeSwitch {...choice} />
                 {monthly && <YearSelector {...choice} />}
@@ -114,11 +118,6 @@ export function SpendingView({
                     {t("spending.inCurrency", { code: locale.currencyCode })}
                 </Text>
             </View>
-            <SpendingTable
-                lines={lines}
-                categories={categories.filter(({ id }) => !monthly || book.years.get(year)?.byCategory.has(id))}
-                onOpen={open}
-            />
-        </ScrollPage>
+        </SpendingTable>
     );
 }
