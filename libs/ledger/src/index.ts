@@ -73,3 +73,4 @@ export * from "./meters/yearOnYear";
 export * from "./importing/importPlans";
 export * from "./importing/importSplit";
 export { isSameName } from "./directory/names";
+export * from "./payments/dues";

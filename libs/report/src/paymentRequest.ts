@@ -1,6 +1,7 @@
 import {
     type Debt,
     debtsOf,
+    duesOf,
     earliestDueFirst,
     isOverdue,
     leftAfterSetOff,
@@ -68,7 +69,7 @@ export function paymentRequest(source: StatementSource, locale: Locale): Content
         household: { howToPay },
     } = source;
     const nameOf = namesOf(source.members);
-    const all = debtsOf(bills, source.today).filter(({ dueMinor }) => dueMinor > 0);
+    const all = debtsOf(duesOf(bills), source.today).filter(({ dueMinor }) => dueMinor > 0);
     const debts = all.filter(({ memberId }) => memberId === member.id);
     const inFavour = [
         ...all

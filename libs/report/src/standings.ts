@@ -1,4 +1,4 @@
-import { type Bill, debtsOf, findById, type Member, partsWhere, totalOfParts } from "@splitter/ledger";
+import { type Bill, debtsOf, duesOf, findById, type Member, partsWhere, totalOfParts } from "@splitter/ledger";
 import { describeCredit, describeDebt, describeSetOff, joinFacts, type Locale } from "@splitter/locale";
 import type { Content } from "./markup";
 import { remark, row, table } from "./page";
@@ -16,7 +16,7 @@ export function standings({ bills, members }: { bills: Bill[]; members: Member[]
         const minor = totalOfParts(partsWhere(bills, (payment) => payment.source === source));
         return minor > 0 && `${t(`source.${source}`)} ${money(minor)}`;
     });
-    const debts = debtsOf(bills, "")
+    const debts = debtsOf(duesOf(bills), "")
         .filter(({ creditorId }) => creditorId)
         .map((debt) =>
             row([

@@ -109,7 +109,7 @@ async function expectAgreement(state, driver) {
                 currencyDecimals: 2,
             })
         );
-    expect(arrearsOf(app.selectUnpaidBills(state, flat.id), TODAY).unpaidMinor).toBe(billed - paid);
+    expect(arrearsOf(app.selectDues(state, flat.id), TODAY).unpaidMinor).toBe(billed - paid);
     expect(history({})).toMatchObject({
         billedMinor: billed,
         paidMinor: paid,
@@ -141,7 +141,12 @@ async function expectAgreement(state, driver) {
             paymentsMinor: paidIn,
             dueMinor,
         });
-        expect(app.selectOpenBalances(state, flat.id).get(id)?.dueMinor ?? 0).toBe(dueMinor);
+        expect(
+            arrearsOf(
+                app.selectDues(state).filter(({ memberId }) => memberId === id),
+                TODAY
+            ).unpaidMinor
+        ).toBe(dueMinor);
     }
 
     const cells = await driver.query(

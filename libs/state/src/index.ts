@@ -14,3 +14,4 @@ export type { UndoableOutcome } from "./thunks/writeBooks";
 export * from "./thunks/files";
 export * from "./thunks/meterReadings";
 export { importBills } from "./thunks/importing";
+export * from "./thunks/histories";

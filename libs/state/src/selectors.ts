@@ -1,14 +1,17 @@
-import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import {
     allot,
     type Allotment,
     type Bill,
-    type BillMonth,
     billsIn,
     type Category,
     type Books,
     type Change,
+    type Day,
     type Directory,
+    type Due,
+    dueOnBill,
+    monthOf,
     findById,
     type Household,
     type Member,
@@ -20,7 +23,7 @@ import {
 } from "@splitter/ledger";
 import { categoryTable, householdTable, memberTable } from "./slices/directory";
 import type { SplitDraft } from "./slices/splitPreview";
-import type { History } from "./slices/bills";
+import type { History } from "./slices/histories";
 import type { LedgerState } from "./store";
 
 export const selectSettings = (state: LedgerState): Settings => state.settings;
@@ -55,44 +58,55 @@ function inHousehold<Item extends { householdId: string }>(items: Item[], househ
 // From here on, leaving the household out means every household.
 
 export const selectMembersOf = createSelector([selectMembers, householdIdOf], inHousehold<Member>);
-export const selectUnpaidBills = createSelector(
-    [(state: LedgerState) => state.bills.unpaid, householdIdOf],
-    inHousehold<Bill>
-);
+export const selectDues = createSelector([(state: LedgerState) => state.unpaid.dues, householdIdOf], inHousehold<Due>);
+export const selectUpcomingBills = (state: LedgerState): Bill[] => state.unpaid.upcoming;
 
 export const selectHouseholdIds = createSelector([selectHouseholds, householdIdOf], (households, householdId) =>
     households.map(({ id }) => id).filter((id) => !householdId || id === householdId)
 );
 
+const historiesOf = (state: LedgerState, householdId?: string): (History | undefined)[] =>
+    selectHouseholdIds(state, householdId).map((id) => state.histories[id]);
+
+export const selectHistoryIsBegun = (state: LedgerState, householdId?: string): boolean =>
+    historiesOf(state, householdId).every(Boolean);
 export const selectHistoryIsRead = (state: LedgerState, householdId?: string): boolean =>
-    selectHouseholdIds(state, householdId).every((id) => state.bills.histories[id]);
+    historiesOf(state, householdId).every((history) => history?.completeFrom === null);
 
-const NO_MONTHS: BillMonth[] = [];
-export const selectMonths = (state: LedgerState, householdId: string): BillMonth[] =>
-    state.bills.histories[householdId]?.months ?? NO_MONTHS;
+/** While a history is being read, every bill and payment from this day on is there already. */
+export const selectCompleteFrom = (state: LedgerState, householdId?: string): Day | undefined =>
+    historiesOf(state, householdId)
+        .flatMap((history) => history?.completeFrom ?? [])
+        .sort()
+        .at(-1);
 
-const selectHistories = (state: LedgerState): LedgerState["bills"]["histories"] => state.bills.histories;
-const selectBillsOfHousehold = createSelector([selectMonths], billsIn);
-const allBillsIn = lruMemoize((histories: LedgerState["bills"]["histories"]) =>
-    Object.values(histories)
-        .flatMap(({ months }) => billsIn(months))
-        .sort(newestFirst)
-);
-
-/** Newest first. Empty until the history has been read. */
-export const selectBills = (state: LedgerState, householdId?: string): Bill[] =>
-    householdId ? selectBillsOfHousehold(state, householdId) : allBillsIn(selectHistories(state));
+const NONE: never[] = [];
 
 /** Selects one household's list, or every household's. */
 function selectorOfList<Row>(listIn: (history: History) => Row[]): (state: LedgerState, householdId?: string) => Row[] {
-    const none: Row[] = [];
-    const allIn = lruMemoize((histories: Record<string, History>) => Object.values(histories).flatMap(listIn));
-    return (state, householdId) => {
-        if (!householdId) return allIn(selectHistories(state));
-        const history = selectHistories(state)[householdId];
-        return history ? listIn(history) : none;
-    };
+    const joined = weakMapMemoize((...lists: Row[][]) => lists.flat());
+    return (state, householdId) =>
+        joined(...historiesOf(state, householdId).map((history) => (history ? listIn(history) : NONE)));
 }
+
+/** Also those months of which only some bills have been read. */
+export const selectReadMonths = selectorOfList(({ months }) => months);
+
+/** Only complete months, and so at first only the latest. */
+export const selectMonths = createSelector([selectReadMonths, selectCompleteFrom], (months, from) =>
+    from ? months.filter(({ month }) => month >= monthOf(from)) : months
+);
+
+/** Newest first, and at first only the latest. Nothing may be totalled from these. */
+export const selectLatestBills = createSelector([selectMonths, selectHouseholdIds], (months, householdIds) =>
+    householdIds.length > 1 ? billsIn(months).sort(newestFirst) : billsIn(months)
+);
+
+/** Newest first. Empty until the whole history has been read. */
+export const selectBills = (state: LedgerState, householdId?: string): Bill[] =>
+    selectHistoryIsRead(state, householdId) ? selectLatestBills(state, householdId) : NONE;
+
+export const selectUnpaidBills = createSelector([selectBills], (bills) => bills.filter((bill) => dueOnBill(bill) > 0));
 export const selectCredits = selectorOfList(({ credits }) => credits);
 export const selectMeterReadings = selectorOfList(({ meterReadings }) => meterReadings);
 export const selectBooks = createSelector([selectBills, selectCredits], (bills, credits): Books => ({
@@ -101,8 +115,8 @@ export const selectBooks = createSelector([selectBills, selectCredits], (bills, 
 }));
 
 export function selectBill(state: LedgerState, id?: string): Bill | undefined {
-    for (const { months } of id ? Object.values(selectHistories(state)) : []) {
-        for (const { bills } of months) {
+    for (const householdId of id ? Object.keys(state.histories) : []) {
+        for (const { bills } of selectMonths(state, householdId)) {
             const bill = findById(bills, id);
             if (bill) return bill;
         }
@@ -110,10 +124,9 @@ export function selectBill(state: LedgerState, id?: string): Bill | undefined {
     return undefined;
 }
 
-const NO_CHANGES: Change[] = [];
 /** In the order they were stored. */
 export const selectChanges = createSelector(
-    [(state: LedgerState) => state.changes ?? NO_CHANGES, householdIdOf],
+    [(state: LedgerState) => state.changes ?? NONE, householdIdOf],
     inHousehold<Change>
 );
 

@@ -9,7 +9,8 @@ import {
 import type { Instant } from "@splitter/ledger";
 import type { Repository } from "@splitter/storage";
 import { Mutex } from "async-mutex";
-import { billsReducer } from "./slices/bills";
+import { historiesReducer } from "./slices/histories";
+import { unpaidReducer } from "./slices/unpaid";
 import { changesReducer } from "./slices/changes";
 import { directory } from "./slices/directory";
 import { seriesTailsReducer } from "./slices/seriesTails";
@@ -28,7 +29,8 @@ type ThunkServices = Services & { turns: Mutex };
 const reducer = combineReducers({
     settings,
     directory,
-    bills: billsReducer,
+    unpaid: unpaidReducer,
+    histories: historiesReducer,
     changes: changesReducer,
     seriesTails: seriesTailsReducer,
     splitPreview,

@@ -3,7 +3,9 @@ import type {
     Change,
     Credit,
     DayRange,
+    Day,
     Directory,
+    Due,
     FileContents,
     KeepFile,
     MeterReading,
@@ -25,6 +27,11 @@ export interface BillQuery extends DayRange {
     paidFromCreditOf?: string;
     transferId?: string;
     notFullyPaid?: true;
+    /** Not fully paid, and due on this day or later. */
+    dueFrom?: Day;
+    /** See `lastDayOf`. */
+    lastDayFrom?: Day | null;
+    lastDayBefore?: Day | null;
     lastAdded?: true;
     /** This many of each household and category, those whose periods end latest. */
     latestOfEachSeries?: number;
@@ -57,6 +64,10 @@ export interface Repository {
     readDirectory(): Promise<Directory>;
     readBills(query: BillQuery): Promise<Bill[]>;
     countBills(query: BillQuery): Promise<BillCount>;
+    /** The end of the period of the bill that follows this many later ones. */
+    readNthPeriodEnd(query: BillQuery, skipped: number): Promise<Day | null>;
+    /** Summed, and in no order. */
+    readDues(): Promise<Due[]>;
     readCredits(query: RecordQuery): Promise<Credit[]>;
     readMeterReadings(query: RecordQuery): Promise<MeterReading[]>;
     readChanges(query: ChangeQuery): Promise<Change[]>;

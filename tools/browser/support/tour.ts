@@ -29,12 +29,14 @@ export async function tour(keeper: Keeper, records: Snapshot, look: (name: strin
     await open("member-form", t("common.edit"));
     await visit("household-form", `/household-form?householdId=${household.id}`, t("household.edit"));
     await visit("import", `/households/${household.id}/import`, t("import.intro"));
-const chooser = page.waitForEvent("filechooser");
-await keeper.tap(t("import.choose"));
-await (await chooser).setFiles({ name: "gas.csv", mimeType: "text/csv", buffer: Buffer.from("Month,Gas,Rent\n2001-01,4000,9000") });
-await keeper.text(t("import.firstBills")).waitFor();
-await look("import-preview");
-await visit("statement", `/members/${member.id}`, t("statement.charged"));
+    const chooser = page.waitForEvent("filechooser");
+    await keeper.tap(t("import.choose"));
+    await (
+        await chooser
+    ).setFiles({ name: "gas.csv", mimeType: "text/csv", buffer: Buffer.from("Month,Gas,Rent\n2001-01,4000,9000") });
+    await keeper.text(t("import.firstBills")).waitFor();
+    await look("import-preview");
+    await visit("statement", `/members/${member.id}`, t("statement.charged"));
     await open("settle", t("transfer.settle"));
     await visit("bill", `/bills/${bill.id}`, t("bill.timeline"));
     await attach(keeper, "bill.png", await drawnPicture(page, "image/png", 600, 800));

@@ -107,7 +107,8 @@ export function HouseholdTabs({ route, navigation }: ScreenProps<"Household">): 
             >
                 <Tabs.Screen name="Bills">
                     {() => (
-                        <WithHistory householdId={householdId}>
+                        <WithHistory householdId={householdId} latestWillDo>
+                            {" "}
                             <BillsTab householdId={householdId} />
                         </WithHistory>
                     )}

@@ -1,6 +1,6 @@
 import { dueOnBill, type LocalClock, REMINDER_HOUR, wantedReminders } from "@splitter/ledger";
 import { localDay, localTime } from "@splitter/locale";
-import { selectSettings, selectUnpaidBills } from "@splitter/state";
+import { selectSettings, selectUpcomingBills } from "@splitter/state";
 import { useEffect, useState } from "react";
 import { useLocale } from "@/hooks/locale";
 import { useNames } from "@/hooks/names";
@@ -14,7 +14,7 @@ const localOf: LocalClock["localOf"] = (at) => ({ day: localDay(new Date(at)), h
 export function Reminders(): null {
     const locale = useLocale();
     const names = useNames();
-    const bills = useLedger(selectUnpaidBills);
+    const bills = useLedger(selectUpcomingBills);
 
     const { remindersOn, remindDaysBefore, remindersSetAt, faceLock } = useLedger(selectSettings);
     const [alignNotifications] = useState(createNotificationAligner);

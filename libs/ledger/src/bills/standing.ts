@@ -31,10 +31,17 @@ export function statusOf(owedMinor: number, dueMinor: number): PaymentStatus {
 
 export const shareStatus = (share: Share): PaymentStatus => statusOf(share.shareMinor, dueOnShare(share));
 
-export function isOverdue(bill: Bill, dueMinor: number, today: Day): boolean {
+export function isOverdue(bill: Pick<Bill, "dueDate">, dueMinor: number, today: Day): boolean {
     return dueMinor > 0 && bill.dueDate !== null && today > bill.dueDate;
 }
 
 export function shareOf(bill: Bill, memberId: string): Share | undefined {
     return bill.shares.find((share) => share.memberId === memberId);
+}
+
+/** The last day on which the bill shows in a history: its period's end, or a later payment's day. */
+export function lastDayOf({ periodEnd, shares }: Bill): Day {
+    let last = periodEnd;
+    for (const { payments } of shares) for (const { paidOn } of payments) if (paidOn > last) last = paidOn;
+    return last;
 }

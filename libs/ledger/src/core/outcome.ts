@@ -1,4 +1,4 @@
-import type { Instant, RecordLists, Settings, StoredFile } from "../records";
+import type { Bill, Instant, RecordLists, Settings, StoredFile } from "../records";
 import type { StorageFailure } from "./storageFailure";
 
 export interface Overpayment {
@@ -69,6 +69,8 @@ export type Refusal =
 export interface Writes extends Partial<RecordLists> {
     settings?: Settings;
     files?: StoredFile[];
+    /** The stored versions of the bills that are rewritten or deleted, from which running sums are corrected. */
+    replacedBills?: Bill[];
     deleted?: Partial<Record<keyof RecordLists | "files", string[]>>;
 }
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import {
     arrearsOf,
+    duesOf,
     balancesByMember,
     isPaidAhead,
     monthlyTrend,
@@ -45,7 +46,7 @@ describe("a statement", () => {
     });
 
     it("sums what is unpaid and overdue", () => {
-        expect(arrearsOf(bills, "2025-04-01")).toEqual({ unpaidMinor: 29_000, overdueMinor: 8000 });
+        expect(arrearsOf(duesOf(bills), "2025-04-01")).toEqual({ unpaidMinor: 29_000, overdueMinor: 8000 });
     });
 });
 

@@ -4,6 +4,7 @@ import { sumOf } from "../core/arithmetic";
 import { compareText } from "../core/text";
 import type { Bill, Day, Share } from "../records";
 import { keyOfParties, type Parties } from "./credit";
+import type { Due } from "./dues";
 
 export interface OpenShare {
     bill: Bill;
@@ -62,23 +63,14 @@ export interface Debt extends Parties {
  * Who owes whom. Of two who owe each other, only the one who owes more is listed.
  * Those who are late come first, the longest late ahead; then the largest debts.
  */
-export function debtsOf(bills: readonly Bill[], today: Day): Debt[] {
+export function debtsOf(dues: readonly Due[], today: Day): Debt[] {
     const gross = new Map<string, Parties & Pick<Debt, "owedMinor" | "missedDay">>();
-    for (const { dueDate, shares, payerId } of bills) {
-        for (const share of shares) {
-            const dueMinor = dueOnShare(share);
-            if (dueMinor === 0) continue;
-            const key = keyOfParties(share.memberId, payerId);
-            const debt = gross.get(key) ?? {
-                memberId: share.memberId,
-                creditorId: payerId,
-                owedMinor: 0,
-                missedDay: null,
-            };
-            gross.set(key, debt);
-            debt.owedMinor += dueMinor;
-            if (dueDate && dueDate < (debt.missedDay ?? today)) debt.missedDay = dueDate;
-        }
+    for (const { memberId, creditorId, dueDate, dueMinor } of dues) {
+        const key = keyOfParties(memberId, creditorId);
+        const debt = gross.get(key) ?? { memberId, creditorId, owedMinor: 0, missedDay: null };
+        gross.set(key, debt);
+        debt.owedMinor += dueMinor;
+        if (dueDate && dueDate < (debt.missedDay ?? today)) debt.missedDay = dueDate;
     }
     return Array.from(gross.values(), (debt) => {
         const setOffMinor = gross.get(keyOfParties(debt.creditorId ?? "", debt.memberId))?.owedMinor ?? 0;

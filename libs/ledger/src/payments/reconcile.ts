@@ -165,5 +165,6 @@ export function reconcile(
         const change = recordChange(householdId, action ? [...action.steps, ...steps] : lostMoney, directory, stamp);
         writes.changes = [...(writes.changes ?? []).filter((other) => other !== action), change];
     }
-    return { ...accept(writes), consequences };
+    const replacedBills = replacedBy(writes, stored).bills;
+    return { ...accept(replacedBills.length > 0 ? { ...writes, replacedBills } : writes), consequences };
 }

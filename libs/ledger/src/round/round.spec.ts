@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { billsToEnter, debtsOf, dueWithinAWeek, planDismissal, readBackup, writeBackup } from "..";
+import { billsToEnter, debtsOf, duesOf, dueWithinAWeek, planDismissal, readBackup, writeBackup } from "..";
 import { ana, ben, billIn, billOf, chi, CREATED, directory, idOf, INTERNET, snapshotOf } from "../testing";
 
 const OTHER = idOf(24);
@@ -74,7 +74,7 @@ it("lists the late first, and what falls due from today to a week on", () => {
         billOf({ between: [ben], amountMinor: 5, dueDate: "2025-03-10" }),
         billOf({ between: [ana], amountMinor: 1, dueDate: "2025-03-18" }),
     ];
-    expect(debtsOf(bills, "2025-03-10")).toMatchObject([
+    expect(debtsOf(duesOf(bills), "2025-03-10")).toMatchObject([
         { memberId: ben.id, dueMinor: 65, missedDay: "2025-03-09" },
         { memberId: ana.id, dueMinor: 901, missedDay: null },
     ]);

@@ -1,12 +1,25 @@
 import { createAction } from "@reduxjs/toolkit";
-import type { Bill, Change, Directory, RecordLists, Settings, Writes } from "@splitter/ledger";
+import type { Bill, Change, Day, Directory, Due, RecordLists, Settings, Writes } from "@splitter/ledger";
+
+/** Whole months of a household's history: each bill that ends or was paid from this day on. Null is from the start. */
+export interface HistoryPage {
+    householdId: string;
+    from: Day | null;
+    bills: Bill[];
+}
 
 /** After a launch or a restore. Whatever was read before it is dropped. */
-export const ledgerOpened = createAction<{ settings: Settings; directory: Directory; unpaid: Bill[] }>("ledger/opened");
-export const historyRead = createAction<
-    { householdId: string } & Pick<RecordLists, "bills" | "credits" | "meterReadings">
->("history/read");
+export const ledgerOpened = createAction<{ settings: Settings; directory: Directory; dues: Due[]; upcoming: Bill[] }>(
+    "ledger/opened"
+);
+export const firstPageRead = createAction<HistoryPage & Pick<RecordLists, "credits" | "meterReadings">>(
+    "history/firstPageRead"
+);
+export const olderPageRead = createAction<HistoryPage>("history/olderPageRead");
 export const changesRead = createAction<Change[]>("changes/read");
 /** The very rows that the repository has just committed. */
 export const writesCommitted = createAction<Writes>("writes/committed");
 export const seriesTailsRead = createAction<Bill[]>("seriesTails/read");
+
+export const staleBillIds = ({ bills = [], deleted }: Writes): Set<string> =>
+    new Set([...bills.map(({ id }) => id), ...(deleted?.bills ?? [])]);

@@ -1,6 +1,6 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
 import type { Bill } from "@splitter/ledger";
-import { ledgerOpened, seriesTailsRead, writesCommitted } from "./events";
+import { ledgerOpened, seriesTailsRead, staleBillIds, writesCommitted } from "./events";
 
 /** The last bills of each household and category, which say what is to be entered next. */
 export interface SeriesTails {
@@ -15,8 +15,8 @@ export function seriesTailsReducer(state: SeriesTails = UNREAD, action: UnknownA
     if (ledgerOpened.match(action)) return UNREAD;
     if (seriesTailsRead.match(action)) return { bills: action.payload, needsReading: false };
     if (!writesCommitted.match(action)) return state;
-    const { bills = [], deleted } = action.payload;
-    const staleIds = new Set([...bills.map(({ id }) => id), ...(deleted?.bills ?? [])]);
+    const { bills = [] } = action.payload;
+    const staleIds = staleBillIds(action.payload);
     if (staleIds.size === 0) return state;
     return { bills: [...state.bills.filter(({ id }) => !staleIds.has(id)), ...bills], needsReading: true };
 }

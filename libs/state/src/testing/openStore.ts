@@ -10,7 +10,8 @@ import {
     selectMeterReadings,
 } from "../selectors";
 import { createLedgerStore, type LedgerStore, type Services } from "../store";
-import { loadHistories, openLedger } from "../thunks/loading";
+import { loadHistories } from "../thunks/histories";
+import { openLedger } from "../thunks/loading";
 
 /** A store that has launched and read every history. Its clock moves on a second with each write. */
 export async function openStore(repository: Repository, services: Partial<Services> = {}): Promise<LedgerStore> {
@@ -23,7 +24,7 @@ export async function openStore(repository: Repository, services: Partial<Servic
 }
 
 /** Everything that a screen could show from this store. */
-export async function shownBy(store: LedgerStore): Promise<Snapshot & { unpaid: object }> {
+export async function shownBy(store: LedgerStore): Promise<Snapshot & { dues: object }> {
     await store.dispatch(loadHistories(selectHouseholdIds(store.getState())));
     const state = store.getState();
     return {
@@ -33,6 +34,8 @@ export async function shownBy(store: LedgerStore): Promise<Snapshot & { unpaid: 
         credits: selectCredits(state),
         meterReadings: selectMeterReadings(state),
         changes: selectChanges(state),
-        unpaid: Object.fromEntries(state.bills.unpaid.map((bill) => [bill.id, bill])),
+        dues: Object.fromEntries(
+            state.unpaid.dues.map((due) => [[due.memberId, due.creditorId, due.dueDate].join(), due])
+        ),
     };
 }

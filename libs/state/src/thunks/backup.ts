@@ -4,6 +4,8 @@ import {
     type Backup,
     type BackupFault,
     dueOnBill,
+    duesOf,
+    sumDues,
     type Instant,
     LIMITS,
     type Progress,
@@ -16,6 +18,7 @@ import {
 import { failureOf, readSnapshot } from "@splitter/storage";
 import { ledgerOpened } from "../slices/events";
 import type { Thunk } from "../store";
+import { earliestToday } from "./loading";
 
 export interface ExportedBackup {
     createdAt: Instant;
@@ -88,8 +91,10 @@ export function restoreBackup(
             } catch (error) {
                 return { ok: false, refusal: failureOf(error) };
             }
-            const unpaid = snapshot.bills.filter((bill) => dueOnBill(bill) > 0);
-            dispatch(ledgerOpened({ settings, directory: snapshot, unpaid }));
+            const upcoming = snapshot.bills.filter(
+                (bill) => (bill.dueDate ?? "") >= earliestToday(now()) && dueOnBill(bill) > 0
+            );
+            dispatch(ledgerOpened({ settings, directory: snapshot, dues: sumDues(duesOf(snapshot.bills)), upcoming }));
             return { ok: true };
         });
     };

@@ -1,12 +1,24 @@
-import { type Currency, defaultSettings, deletedBillsIn, seedCategories, SERIES_TAIL } from "@splitter/ledger";
+import {
+    type Currency,
+    type Books,
+    type Day,
+    type Instant,
+    shiftDay,
+    defaultSettings,
+    deletedBillsIn,
+    seedCategories,
+    SERIES_TAIL,
+} from "@splitter/ledger";
 import type { BillCount, BillQuery } from "@splitter/storage";
-import { selectBill } from "../selectors";
-import { changesRead, historyRead, ledgerOpened, seriesTailsRead } from "../slices/events";
+import { ledgerOpened, seriesTailsRead } from "../slices/events";
 import type { Thunk } from "../store";
+
+/** In no time zone is it an earlier day. */
+export const earliestToday = (now: Instant): Day => shiftDay(now.slice(0, 10), { days: -1 });
 
 /** The first launch stores the settings and the built-in categories together, so they are seeded once. */
 export function openLedger(regionCurrency: Currency): Thunk<void> {
-    return (dispatch, _, { repository, turns, newId }) =>
+    return (dispatch, _, { repository, turns, newId, now }) =>
         turns.runExclusive(async () => {
             let settings = await repository.readSettings();
             if (!settings) {
@@ -14,7 +26,8 @@ export function openLedger(regionCurrency: Currency): Thunk<void> {
                 await repository.commit({ settings, categories: seedCategories(newId) });
             }
             const directory = await repository.readDirectory();
-            dispatch(ledgerOpened({ settings, directory, unpaid: await repository.readBills({ notFullyPaid: true }) }));
+            const upcoming = await repository.readBills({ dueFrom: earliestToday(now()) });
+            dispatch(ledgerOpened({ settings, directory, dues: await repository.readDues(), upcoming }));
         });
 }
 
@@ -26,28 +39,17 @@ export function loadSeriesTails(): Thunk<void> {
         });
 }
 
-export function loadHistories(householdIds: readonly string[]): Thunk<void> {
-    return (dispatch, getState, { repository, turns }) =>
-        turns.runExclusive(async () => {
-            if (!getState().changes) dispatch(changesRead(await repository.readChanges({})));
-            for (const householdId of householdIds) {
-                if (getState().bills.histories[householdId]) continue;
-                const bills = await repository.readBills({ householdId });
-                const credits = await repository.readCredits({ householdId });
-                const meterReadings = await repository.readMeterReadings({ householdId });
-                dispatch(historyRead({ householdId, bills, credits, meterReadings }));
-            }
-        });
-}
-
-/** For a bill reached by its address or a reminder, before anything says which household it is in. */
-export function loadHistoryOfBill(billId: string): Thunk<void> {
-    return async (dispatch, getState, { repository }) => {
-        if (selectBill(getState(), billId)) return;
-        const bills = await repository.readBills({ ids: [billId] });
-        await dispatch(loadHistories(bills.map((bill) => bill.householdId)));
-    };
-}
+/** What a transfer can be spread over, without waiting for the whole history. */
+export const readOpenBooks =
+    (householdId: string): Thunk<Books> =>
+    (_dispatch, _getState, { repository, turns }) =>
+        turns.runExclusive(async () => ({
+            // Asked for by household, SQLite would walk all of that household's bills.
+            bills: (await repository.readBills({ notFullyPaid: true })).filter(
+                (bill) => bill.householdId === householdId
+            ),
+            credits: await repository.readCredits({ householdId }),
+        }));
 
 /** One real amount, to show what a change of decimals would do to it. Deleted bills can come back, so they count. */
 export function findSampleAmount(): Thunk<number | null> {

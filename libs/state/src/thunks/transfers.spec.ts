@@ -1,4 +1,4 @@
-import { debtsOf, dueOnShare, queryHistory, readBackup, shareOf, statementOf, transferIn } from "@splitter/ledger";
+import { dueOnShare, queryHistory, readBackup, shareOf, statementOf, transferIn } from "@splitter/ledger";
 import { ana, ben, billIn, chi, flat, idOf, inputOf, nextId, snapshotOf } from "@splitter/ledger/testing";
 import { createMemoryRepository } from "@splitter/storage/testing";
 import { beforeEach, describe, expect, it } from "vitest";
@@ -44,7 +44,7 @@ describe("where two members pay providers", () => {
     });
 
     it("paying the difference clears both shares, with one Undo", async () => {
-        expect(debtsOf(books().bills, "2025-03-01").filter(({ setOffMinor }) => setOffMinor)).toMatchObject([
+        expect(app.selectDebts(store.getState(), "2025-03-01").filter(({ setOffMinor }) => setOffMinor)).toMatchObject([
             { memberId: ben.id, creditorId: ana.id, owedMinor: 4650, setOffMinor: 3000, dueMinor: 1650 },
         ]);
         const { undo } = await dispatch(app.settle(from(ben, ana), paying(1650)));

@@ -165,7 +165,9 @@ describe("members, categories and settings", () => {
             app.archiveMember(ana.id, true),
         ];
         expect(await together(...writes)).toEqual(["memberInUse", "categoryInUse", "ok", "ok"]);
-        expect(app.selectOpenBalances(store.getState(), flat.id).get(ana.id).dueMinor).toBe(6500);
+        expect(
+            app.selectDebts(store.getState(), "2025-06-01").find(({ memberId }) => memberId === ana.id).dueMinor
+        ).toBe(6500);
     });
 
     it("seeds the built-in categories once, and not after a restore", async () => {

@@ -97,6 +97,8 @@ export function createLedgerDatabase(files: DatabaseFiles): LedgerDatabase {
             readDirectory: () => onFile((file) => file.readDirectory()),
             readBills: (query) => onFile((file) => file.readBills(query)),
             countBills: (query) => onFile((file) => file.countBills(query)),
+            readNthPeriodEnd: (query, skipped) => onFile((file) => file.readNthPeriodEnd(query, skipped)),
+            readDues: () => onFile((file) => file.readDues()),
             readCredits: (query) => onFile((file) => file.readCredits(query)),
             readChanges: (query) => onFile((file) => file.readChanges(query)),
             readMeterReadings: (query) => onFile((file) => file.readMeterReadings(query)),

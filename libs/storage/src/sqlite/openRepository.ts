@@ -4,7 +4,7 @@ import { measureFiles, readFile } from "./fileRows";
 import { migrate } from "./migrate";
 import { USUAL_CACHE } from "./pageCache";
 import { readChanges, readCredits, readDirectory, readMeterReadings, readSettings } from "./reading";
-import { countBills, readBills } from "./readingBills";
+import { countBills, readBills, readDues, readNthPeriodEnd } from "./readingBills";
 import { applyWrites, replaceAll } from "./writing";
 
 /** Rejects, leaving the file as it is, if it cannot be read or comes from a newer version. */
@@ -20,6 +20,8 @@ export async function openRepository(database: SqlDriver): Promise<Repository> {
         readDirectory: () => read(readDirectory),
         readBills: (query) => read((driver) => readBills(driver, query)),
         countBills: (query) => read((driver) => countBills(driver, query)),
+        readNthPeriodEnd: (query, skipped) => read((driver) => readNthPeriodEnd(driver, query, skipped)),
+        readDues: () => read(readDues),
         readCredits: (query) => read((driver) => readCredits(driver, query)),
         readChanges: (query) => read((driver) => readChanges(driver, query)),
         readMeterReadings: (query) => read((driver) => readMeterReadings(driver, query)),

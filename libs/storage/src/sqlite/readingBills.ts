@@ -1,4 +1,4 @@
-import { type Bill, wholeBill } from "@splitter/ledger";
+import { type Bill, type Day, type Due, wholeBill } from "@splitter/ledger";
 import type { BillCount, BillQuery } from "../repository";
 import type { SqlDriver } from "./connection";
 import { rowReader } from "./rowReader";
@@ -22,6 +22,9 @@ const CONDITIONS: Record<keyof BillQuery, string> = {
     paidFromCreditOf:
         "id IN (SELECT billId FROM shares JOIN payments ON shareId = shares.id WHERE memberId = ? AND source = 'credit')",
     transferId: "id IN (SELECT billId FROM shares JOIN payments ON shareId = shares.id WHERE transferId = ?)",
+    dueFrom: "id IN (SELECT billId FROM dues JOIN shares ON shares.id = shareId WHERE dueDate >= ?)",
+    lastDayFrom: "lastDay >= ?",
+    lastDayBefore: "lastDay < ?",
     notFullyPaid: "id IN (SELECT billId FROM shares WHERE status <> 'paid')",
     latestOfEachSeries: `position IN (
         SELECT latest.position FROM households CROSS JOIN categories CROSS JOIN bills AS latest ON latest.position IN (
@@ -41,7 +44,7 @@ const withChildren = (row: string, child: string, table: string, where: string):
 ) || ']]'`;
 
 export async function readBills(driver: SqlDriver, query: BillQuery): Promise<Bill[]> {
-    const bills = rowReader("bills");
+    const bills = rowReader("bills", ["lastDay"]);
     const shares = rowReader("shares", ["billId", "status"]);
     const payments = rowReader("payments", ["shareId"]);
     const wholeShares = withChildren(shares.sql, payments.sql, "payments", "shareId = shares.id");
@@ -71,4 +74,24 @@ export async function countBills(driver: SqlDriver, query: BillQuery): Promise<B
         parameters
     );
     return count!;
+}
+
+export async function readNthPeriodEnd(driver: SqlDriver, query: BillQuery, skipped: number): Promise<Day | null> {
+    const [where, parameters] = whereOf(CONDITIONS, query);
+    const [bill] = await driver.query<{ periodEnd: Day }>(
+        `SELECT periodEnd FROM bills WHERE ${where} ORDER BY periodEnd DESC LIMIT 1 OFFSET ?`,
+        [...parameters, String(skipped)]
+    );
+    return bill?.periodEnd ?? null;
+}
+
+export async function readDues(driver: SqlDriver): Promise<Due[]> {
+    const [all] = await driver.query<{ json: string }>(
+        `SELECT json_group_array(json_object(
+            'householdId', householdId, 'memberId', memberId, 'creditorId', creditorId, 'dueDate', dueDate, 'dueMinor', dueMinor
+        )) AS json
+        FROM (SELECT dueDate, memberId, creditorId, sum(dueMinor) AS dueMinor FROM dues GROUP BY 1, 2, 3)
+        CROSS JOIN members ON members.id = memberId`
+    );
+    return JSON.parse(all!.json);
 }

@@ -1,11 +1,14 @@
-import type { FlatRecord, Settings, ShareWithStatus, TableName } from "@splitter/ledger";
+import type { Day, Due, FlatRecord, Settings, ShareWithStatus, TableName } from "@splitter/ledger";
 
-export type Table = TableName | "settings";
-export type RowOf<Name extends Table> = Name extends "shares"
-    ? ShareWithStatus
-    : Name extends TableName
-      ? FlatRecord<Name>
-      : Settings & { id: 1 };
+/** `status`, `lastDay` and the dues follow from a bill, and are written with it so that they can be searched and summed. */
+type Rows = { [Name in Exclude<TableName, "bills" | "shares">]: FlatRecord<Name> } & {
+    bills: FlatRecord<"bills"> & { lastDay: Day };
+    shares: ShareWithStatus;
+    dues: Omit<Due, "householdId"> & { shareId: string };
+    settings: Settings & { id: 1 };
+};
+export type Table = keyof Rows;
+export type RowOf<Name extends Table> = Rows[Name];
 
 /** "recurring" is text that many rows share, such as a member's id. A read keeps one copy of it. */
 export type ColumnKind = "text" | "recurring" | "integer" | "flag" | "json";
@@ -60,7 +63,7 @@ export const TABLE_MAP: {
         householdId: "recurring",
         categoryId: "recurring",
         periodStart: "text",
-        periodEnd: "recurring",
+        periodEnd: "recurring", lastDay: "text",
         dueDate: "text",
         amountMinor: "integer",
         prevReading: "integer",
@@ -97,6 +100,7 @@ export const TABLE_MAP: {
         source: "text",
         recordedAt: "text",
     },
+    dues: { shareId: "text", memberId: "text", creditorId: "text", dueDate: "text", dueMinor: "integer" },
     credits: {
         id: "text",
         householdId: "recurring",

@@ -1,6 +1,8 @@
 import {
     type Bill,
+    duesOf,
     flattenBills,
+    lastDayOf,
     type Progress,
     type RecordLists,
     type Snapshot,
@@ -58,10 +60,15 @@ async function deleteWhere(
 async function writeBills(driver: SqlDriver, whole: readonly Bill[]): Promise<void> {
     const { bills, shares, payments } = flattenBills(whole);
     const billIds = bills.map(({ id }) => id);
-    await upsert(driver, "bills", bills);
+    await upsert(
+        driver,
+        "bills",
+        bills.map((bill, at) => Object.assign(bill, { lastDay: lastDayOf(whole[at]!) }))
+    );
     await deleteWhere(driver, "shares", "billId", billIds);
     await insert(driver, "shares", shares);
     await insert(driver, "payments", payments);
+    await insert(driver, "dues", duesOf(whole));
 }
 
 async function writeInBatches(driver: SqlDriver, bills: readonly Bill[], onProgress?: Progress): Promise<void> {

@@ -2,6 +2,9 @@ import {
     type Bill,
     checkReferences,
     dueOnBill,
+    duesOf,
+    lastDayOf,
+    sumDues,
     findById,
     flattenBills,
     idsWithin,
@@ -42,6 +45,9 @@ function matches(bill: Bill, query: BillQuery): boolean {
             Boolean(shareOf(bill, query.paidFromCreditOf)?.payments.some(({ source }) => source === "credit"))) &&
         (!query.transferId || paymentsOn(bill).some((payment) => payment.transferId === query.transferId)) &&
         (!query.notFullyPaid || dueOnBill(bill) > 0) &&
+        (!query.dueFrom || (dueOnBill(bill) > 0 && (bill.dueDate ?? "") >= query.dueFrom)) &&
+        (!query.lastDayFrom || lastDayOf(bill) >= query.lastDayFrom) &&
+        (!query.lastDayBefore || lastDayOf(bill) < query.lastDayBefore) &&
         inRange(bill.periodEnd, query)
     );
 }
@@ -98,6 +104,12 @@ export function createMemoryRepository(): Repository {
             const bills = matching(query);
             return { bills: bills.length, payments: bills.flatMap(paymentsOn).length };
         },
+        readNthPeriodEnd: async (query, skipped) =>
+            matching(query)
+                .map(({ periodEnd }) => periodEnd)
+                .sort()
+                .at(-1 - skipped) ?? null,
+        readDues: async () => sumDues(duesOf(wholeBills(tables))),
         readCredits: async (query) => within(tables.credits, query),
         readChanges: async (query) => within(tables.changes, query),
         readMeterReadings: async (query) => within(tables.meterReadings, query),

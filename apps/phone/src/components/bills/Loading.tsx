@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import {
+    beginHistories,
     loadHistories,
+    selectHistoryIsBegun,
     loadHistoryOfBill,
     selectBill,
     selectHistoryIsRead,
@@ -15,6 +17,7 @@ import { FailureDetail } from "@/components/form/FailureNotice";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ScrollPage } from "@/components/ui/layout";
+import { nextPaint } from "@/device/nextPaint";
 import { useLocale } from "@/hooks/locale";
 import { useLedger, useLedgerDispatch } from "@/hooks/store";
 import { useOpenRestore } from "@/hooks/useOpenRestore";
@@ -38,13 +41,13 @@ export function NotFound(): ReactElement {
 }
 
 /** Runs the read while it is mounted, and says why if it fails. */
-export function Reading({
+export function Reading<Result>({
     read,
     onDone,
     quietly,
 }: {
-    read: Thunk<void>;
-    onDone?: () => void;
+    read: Thunk<Result>;
+    onDone?: (result: Result) => void;
     quietly?: boolean;
 }): ReactNode {
     const { t } = useLocale();
@@ -79,21 +82,48 @@ export function Reading({
     );
 }
 
-/** Shows its children once the household's history, or every household's, has been read. */
-export function WithHistory({ householdId, children }: { householdId?: string; children: ReactNode }): ReactNode {
-    const isRead = useLedger((state) => selectHistoryIsRead(state, householdId));
-    const ids = useLedger((state) => selectHouseholdIds(state, householdId));
-    const read = useMemo(() => loadHistories(ids), [ids]);
-    return isRead ? children : <Reading read={read} />;
+interface HistoryProps {
+    householdId?: string;
+    /** Its children can start with the latest months, while the rest is read behind them. */
+    latestWillDo?: boolean;
+    children: ReactNode;
 }
 
-/** A whole screen about one bill, shown once that bill and its household's history have been read. */
+/** Shows its children once the household's history, or every household's, has been read. */
+export function WithHistory({ householdId, latestWillDo, children }: HistoryProps): ReactNode {
+    const isRead = useLedger((state) => selectHistoryIsRead(state, householdId));
+    const isShown = useLedger((state) =>
+        (latestWillDo ? selectHistoryIsBegun : selectHistoryIsRead)(state, householdId)
+    );
+    const ids = useLedger((state) => selectHouseholdIds(state, householdId));
+    const read = useMemo(
+        (): Thunk<void> => async (dispatch) => {
+            await dispatch(beginHistories(ids));
+            if (latestWillDo) await nextPaint().then(nextPaint);
+            await dispatch(loadHistories(ids));
+        },
+        [ids, latestWillDo]
+    );
+    return (
+        <>
+            {isShown && children}
+            {!isRead && <Reading read={read} quietly={isShown} />}
+        </>
+    );
+}
+
+/** A whole screen about one bill, shown once its household's history has been read back to it. */
 export function WithBill({ billId, children }: { billId: string; children: (bill: Bill) => ReactNode }): ReactNode {
     const { t } = useLocale();
     const bill = useLedger((state) => selectBill(state, billId));
     const [soughtId, setSoughtId] = useState<string>();
     const reading = useMemo(() => ({ read: loadHistoryOfBill(billId), onDone: () => setSoughtId(billId) }), [billId]);
-    if (bill) return children(bill);
+    if (bill)
+        return (
+            <WithHistory householdId={bill.householdId} latestWillDo>
+                {children(bill)}
+            </WithHistory>
+        );
     if (soughtId === billId) return <NotFound />;
     return (
         <Screen title={t("bill.title")}>

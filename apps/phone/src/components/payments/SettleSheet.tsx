@@ -9,9 +9,11 @@ import {
     totalDue,
     transferAmountField,
     usualBelow,
+    type Books,
 } from "@splitter/ledger";
 import { describeSetOff, joinFacts, moneyReader } from "@splitter/locale";
-import { applyCredit, selectCredits, selectSeriesTails, selectUnpaidBills, settle } from "@splitter/state";
+import { applyCredit, selectSeriesTails, settle, readOpenBooks } from "@splitter/state";
+import { Reading } from "@/components/bills/Loading";
 import { type ReactElement, useMemo, useState } from "react";
 import { View } from "react-native";
 import { FormNotice } from "@/components/form/FormNotice";
@@ -37,8 +39,12 @@ interface Props {
     onClose: () => void;
 }
 
-/** One transfer of any amount, spread over what a member owes one creditor. */
-export function SettleSheet({ member, onClose, ...props }: Props): ReactElement {
+function TransferForm({
+    member,
+    onClose,
+    books: { bills: unpaid, credits },
+    ...props
+}: Props & { books: Books }): ReactElement {
     const locale = useLocale();
     const { t, money } = locale;
     const today = useToday();
@@ -49,8 +55,7 @@ export function SettleSheet({ member, onClose, ...props }: Props): ReactElement 
     const [transferId] = useState(newId);
     const [chosenId, setChosenId] = useState(props.creditorId);
     const [paysBack, setPaysBack] = useState(false);
-    const unpaid = useLedger((state) => selectUnpaidBills(state, householdId));
-    const credits = useLedger((state) => selectCredits(state, householdId));
+
     const recent = useLedger(selectSeriesTails).bills;
     const amountReader = useMemo(() => moneyReader(locale, transferAmountField), [locale]);
 
@@ -151,4 +156,12 @@ export function SettleSheet({ member, onClose, ...props }: Props): ReactElement 
             )}
         </PaymentForm>
     );
+}
+
+/** One transfer of any amount, spread over what a member owes one creditor. */
+export function SettleSheet(props: Props): ReactElement {
+    const { householdId } = props.member;
+    const [books, setBooks] = useState<Books>();
+    const read = useMemo(() => readOpenBooks(householdId), [householdId]);
+    return books ? <TransferForm {...props} books={books} /> : <Reading read={read} onDone={setBooks} quietly />;
 }

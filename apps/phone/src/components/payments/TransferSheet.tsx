@@ -1,6 +1,6 @@
 import { type PaymentPart, type Transfer, transferAmountField, transferIn } from "@splitter/ledger";
 import { joinFacts, moneyReader } from "@splitter/locale";
-import { deleteTransfer, editTransfer, selectBooks } from "@splitter/state";
+import { deleteTransfer, editTransfer, selectBooks, selectHistoryIsRead } from "@splitter/state";
 import { type ReactElement, useMemo } from "react";
 import { CategoryBadge } from "@/components/bills/Badges";
 import { Button } from "@/components/ui/Button";
@@ -53,7 +53,7 @@ function PaidParts({
     );
 }
 
-/** A whole transfer, to read, edit or delete. Its household's history has been read. */
+/** A whole transfer, to read, edit or delete. It opens once its household's history has been read. */
 export function TransferSheet({
     transferId,
     householdId,
@@ -67,7 +67,8 @@ export function TransferSheet({
     const books = useLedger((state) => selectBooks(state, householdId));
     const transfer = useMemo(() => transferIn(books, transferId), [books, transferId]);
     const amountReader = useMemo(() => moneyReader(locale, transferAmountField), [locale]);
-    if (!transfer) return null;
+    const isRead = useLedger((state) => selectHistoryIsRead(state, householdId));
+    if (!isRead || !transfer) return null;
     const isPaidBack = transfer.credit?.kind === "paidBack";
     const closeAnd = (go: () => unknown) => (): void => {
         onClose();

@@ -1,6 +1,6 @@
 import type { Payment, Share } from "@splitter/ledger";
 import { joinFacts, type Locale } from "@splitter/locale";
-import { selectTransferTotals } from "@splitter/state";
+import { selectHistoryIsRead, selectTransferTotals } from "@splitter/state";
 import { shallowEqual } from "react-redux";
 import { useLocale } from "@/hooks/locale";
 import { useLedger } from "@/hooks/store";
@@ -27,7 +27,9 @@ export function usePaymentWords({ payments }: Share, householdId: string): strin
     const totals = useLedger(
         (state) =>
             payments.map(({ transferId }) =>
-                transferId ? selectTransferTotals(state, householdId).get(transferId) : undefined
+                transferId && selectHistoryIsRead(state, householdId)
+                    ? selectTransferTotals(state, householdId).get(transferId)
+                    : undefined
             ),
         shallowEqual
     );

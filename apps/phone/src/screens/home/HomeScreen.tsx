@@ -1,4 +1,4 @@
-import { loadHistories, selectHouseholds } from "@splitter/state";
+import { beginHistories, selectHouseholds } from "@splitter/state";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { AddButton } from "@/components/ui/AddButton";
@@ -21,7 +21,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
     const households = useLedger(selectHouseholds);
     const create = (): void => navigation.navigate("HouseholdForm");
     // Started with the tap, so that the database works while the next screen is drawn. That screen reports a failure.
-    const startReading = (ids: string[]): void => void dispatch(loadHistories(ids)).catch(() => undefined);
+    const startReading = (ids: string[]): void => void dispatch(beginHistories(ids)).catch(() => undefined);
     function openHistory(): void {
         startReading(households.map(({ id }) => id));
         navigation.navigate("History");

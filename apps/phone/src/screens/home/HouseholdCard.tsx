@@ -1,5 +1,5 @@
 import { arrearsOf, type Household } from "@splitter/ledger";
-import { selectMembersOf, selectUnpaidBills } from "@splitter/state";
+import { selectMembersOf, selectDues } from "@splitter/state";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Row } from "@/components/ui/Row";
@@ -13,8 +13,8 @@ export function HouseholdCard({ household, onPress }: { household: Household; on
     const { t, money } = useLocale();
     const colors = useColors();
     const members = useLedger((state) => selectMembersOf(state, household.id));
-    const unpaid = useLedger((state) => selectUnpaidBills(state, household.id));
-    const { unpaidMinor, overdueMinor } = arrearsOf(unpaid, useToday());
+    const dues = useLedger((state) => selectDues(state, household.id));
+    const { unpaidMinor, overdueMinor } = arrearsOf(dues, useToday());
     const word = t(unpaidMinor > 0 ? "status.unpaid" : "home.nothingUnpaid");
     const standing = overdueMinor > 0 ? `${word}\n${t("home.overdue", { amount: money(overdueMinor) })}` : word;
     return (

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { arrearsOf, dueOnBill, findById } from "@splitter/ledger";
-import { selectBilledCategories, selectMembersOf, selectMonths, selectUnpaidBills } from "@splitter/state";
+import { selectBilledCategories, selectMembersOf, selectMonths, selectDues } from "@splitter/state";
 import { type ReactElement, useMemo, useState } from "react";
 import { View } from "react-native";
 import { AddButton } from "@/components/ui/AddButton";
@@ -39,8 +39,8 @@ const renderItem = ({ item }: { item: BillListItem }): ReactElement => <ItemRow 
 function Arrears({ householdId }: { householdId: string }): ReactElement {
     const { t, money } = useLocale();
     const navigation = useNavigation();
-    const unpaid = useLedger((state) => selectUnpaidBills(state, householdId));
-    const { unpaidMinor, overdueMinor } = arrearsOf(unpaid, useToday());
+    const dues = useLedger((state) => selectDues(state, householdId));
+    const { unpaidMinor, overdueMinor } = arrearsOf(dues, useToday());
     const figures = [
         { label: t("status.unpaid"), value: unpaidMinor, status: "open", tone: "plain" },
         {

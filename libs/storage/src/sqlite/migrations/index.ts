@@ -1,4 +1,5 @@
 import type { SqlDriver } from "../connection";
+import { DUES_AND_LAST_DAYS } from "./duesAndLastDays";
 import { FILES_AND_READINGS } from "./filesAndReadings";
 import { FIRST_SCHEMA } from "./firstSchema";
 import { ONE_CHANGE_PER_ACTION } from "./oneChangePerAction";
@@ -28,4 +29,5 @@ export const MIGRATIONS: readonly Migration[] = [
     ],
     PAYERS_AND_CREDIT,
     FILES_AND_READINGS,
+    DUES_AND_LAST_DAYS,
 ];

@@ -1,0 +1,50 @@
+import { arrearsOf, duesOf, newestFirst, partsWhere } from "@splitter/ledger";
+import { inputOf, nextId, seededHistory } from "@splitter/ledger/testing";
+import { openRepository } from "@splitter/storage";
+import { openNodeDriver } from "@splitter/storage/testing";
+import { beforeEach, expect, it } from "vitest";
+import * as app from "..";
+import { openStore, shownBy } from "../testing/openStore";
+
+const history = seededHistory({ seed: 3, bills: 800, members: 2, openBills: 700 });
+const [{ id: householdId }] = history.households;
+const oldest = history.bills[0];
+oldest.shares[0].payments[0].paidOn = "2025-12-20";
+
+let repository, store;
+beforeEach(async () => {
+    repository = await openRepository(openNodeDriver());
+    await repository.replaceAll(history);
+    store = app.createLedgerStore({ repository, now: () => "2026-01-10T00:00:00.000Z", newId: nextId });
+    await store.dispatch(app.openLedger(history.settings));
+    await store.dispatch(app.beginHistories([householdId]));
+});
+
+it("launches with the sums of what is unpaid, and only the bills still to fall due", () => {
+    const state = store.getState();
+    expect(arrearsOf(app.selectDues(state), "2026-01-10")).toEqual(arrearsOf(duesOf(history.bills), "2026-01-10"));
+    expect(app.selectUpcomingBills(state)).toEqual(history.bills.slice(-4).filter((bill) => duesOf([bill]).length > 0));
+});
+
+it("starts with the latest months, with every payment made in them, and offers nothing to total", () => {
+    const state = store.getState();
+    const from = app.selectCompleteFrom(state, householdId);
+    expect(app.selectLatestBills(state, householdId)).toEqual(history.bills.slice(-20).sort(newestFirst));
+    expect(app.selectHistoryIndex(state, householdId).payments.filter(({ day }) => day >= from)).toHaveLength(
+        partsWhere(history.bills, ({ paidOn }) => paidOn >= from).length
+    );
+    expect([app.selectBills(state, householdId), app.selectBill(state, oldest.id)]).toEqual([[], undefined]);
+});
+
+it("ends up whole when writes come between its pages", async () => {
+    const loading = Promise.all([1, 2].map(() => store.dispatch(app.loadHistories([householdId]))));
+    for (const bill of [history.bills[5], history.bills[700]]) {
+        await store.dispatch(
+            app.editBill(bill.id, { terms: inputOf(bill, { note: "checked" }), seenUpdatedAt: bill.updatedAt })
+        );
+    }
+    await store.dispatch(app.deleteBill(history.bills[600].id));
+    await loading;
+    expect(await shownBy(store)).toEqual(await shownBy(await openStore(repository)));
+    expect(app.selectBills(store.getState())).toHaveLength(799);
+});
