@@ -74,3 +74,4 @@ export * from "./importing/importPlans";
 export * from "./importing/importSplit";
 export { isSameName } from "./directory/names";
 export * from "./payments/dues";
+export * from "./history/historyIndex";

@@ -1,5 +1,5 @@
-import { createSelector } from "@reduxjs/toolkit";
-import { billsIn, indexHistory, seriesOf, spendingBookOf, transferTotals } from "@splitter/ledger";
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
+import { indexPiece, joinIndex, seriesOf, spendingBookOf, transferTotals } from "@splitter/ledger";
 import {
     selectBills,
     selectBooks,
@@ -13,8 +13,10 @@ import type { LedgerState } from "./store";
 
 // Each is computed when a visible screen first asks for it after a write.
 
+const pieceOfMonth = weakMapMemoize(indexPiece);
+/** While a history is being read, only the entries from `selectCompleteFrom` on are all there. */
 export const selectHistoryIndex = createSelector([selectReadMonths, selectCredits], (months, credits) =>
-    indexHistory(billsIn(months), credits)
+    joinIndex(months.map(({ bills }) => pieceOfMonth(bills)), credits)
 );
 export const selectSpendingBook = createSelector([selectBills], spendingBookOf);
 

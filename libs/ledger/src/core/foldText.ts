@@ -1,5 +1,7 @@
 import { deburr } from "es-toolkit/string";
 
+const PLAIN_ASCII = /^[ -_a-~]*$/;
+
 /** Unicode lays every script's digits out in runs of ten, from zero to nine. */
 function plainDigit(digit: string): string {
     const code = digit.codePointAt(0)!;
@@ -10,7 +12,8 @@ function plainDigit(digit: string): string {
 
 /** Drops case and accents, and makes digits, quotes and dashes the plain ones. */
 export function foldText(text: string): string {
-    // Decomposed first, as deburr takes only Latin letters apart.
+    if (PLAIN_ASCII.test(text)) return text.toLowerCase();
+// Decomposed first, as deburr takes only Latin letters apart.
     return deburr(text.toLowerCase().normalize("NFD"))
         .replace(/(?![0-9])\p{Nd}/gu, plainDigit)
         .replace(/[‘’ʼ`´]/g, "'")

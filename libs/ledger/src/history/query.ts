@@ -4,7 +4,8 @@ import { sumOf } from "../core/arithmetic";
 import type { Bill, Day, Month, PaymentStatus } from "../records";
 import { compareText } from "../core/text";
 import type { PaymentPart } from "../payments/parts";
-import { type BillEntry, type HistoryEntry, type HistoryIndex, type PaymentEntry } from "./entries";
+import { type BillEntry, type HistoryEntry, type PaymentEntry } from "./entries";
+import type { HistoryIndex } from "./historyIndex";
 import { type SearchContext, searchTest } from "./search";
 
 /** "open" is anything with money still due: unpaid or partial. */

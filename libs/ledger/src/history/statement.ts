@@ -2,7 +2,8 @@ import { shareOf } from "../bills/standing";
 import type { DayRange } from "../calendar/days";
 import { compareText } from "../core/text";
 import type { Bill, Books, Day, Share } from "../records";
-import { isReceived, paymentEntries, type PaymentEntry } from "./entries";
+import { isReceived, type PaymentEntry } from "./entries";
+import { paymentEntriesOf } from "./historyIndex";
 
 export interface Charge {
     kind: "charge";
@@ -53,7 +54,7 @@ const SUMS = {
  * counted when it arrived. The bills are newest first.
  */
 export function statementOf(books: Books, memberId: string, { from, to }: DayRange = {}): Statement {
-    const entries: StatementLine["entry"][] = paymentEntries(books, memberId);
+    const entries: StatementLine["entry"][] = paymentEntriesOf(books, memberId);
     for (const bill of books.bills) {
         const share = shareOf(bill, memberId);
         if (share)

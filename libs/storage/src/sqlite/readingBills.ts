@@ -45,7 +45,7 @@ const withChildren = (row: string, child: string, table: string, where: string):
 
 export async function readBills(driver: SqlDriver, query: BillQuery): Promise<Bill[]> {
     const bills = rowReader("bills", ["lastDay"]);
-    const shares = rowReader("shares", ["billId", "status"]);
+    const shares = rowReader("shares", ["billId", "status"], ["payments"]);
     const payments = rowReader("payments", ["shareId"]);
     const wholeShares = withChildren(shares.sql, payments.sql, "payments", "shareId = shares.id");
     const wholeBills = withChildren(bills.sql, wholeShares, "shares", "billId = bills.id");

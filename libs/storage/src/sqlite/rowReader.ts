@@ -9,17 +9,20 @@ export interface RowReader<Row> {
 /** For one read, as it remembers the recurring texts that it has seen. */
 export function rowReader<Name extends Table, Skipped extends keyof RowOf<Name> = never>(
     table: Name,
-    skipped: readonly Skipped[] = []
-): RowReader<Omit<RowOf<Name>, Skipped>> {
+    skipped: readonly Skipped[] = [],
+/** Fields that the caller adds. */
+added: readonly string[] = [] ): RowReader<Omit<RowOf<Name>, Skipped>> {
     const columns = Object.entries(TABLE_MAP[table] as Record<string, ColumnKind>)
         .map(([name, kind]) => ({ name, kind }))
         .filter(({ name }) => !skipped.includes(name as Skipped));
     const selected = columns.map(({ name, kind }) => (kind === "json" ? `json(${name})` : name));
-    const seen = new Map<unknown, unknown>();
+    // A copy of a parsed object has all its fields in one block of memory. One that grows field by field has not.
+const blank: object = JSON.parse(JSON.stringify(Object.fromEntries([...columns.map(({ name }) => name), ...added].map((name) => [name, null]))));
+const seen = new Map<unknown, unknown>();
     return {
         sql: `json_array(${selected.join(", ")})`,
         decode(values) {
-            const row: Record<string, unknown> = {};
+            const row: Record<string, unknown> = { ...blank };
             for (let at = 0; at < columns.length; at++) {
                 const { name, kind } = columns[at]!;
                 const value = values[at];
