@@ -136,6 +136,11 @@ describe("what is left out", () => {
         );
     });
 
+    it("includes a use that cannot be read, but not its bill", async () => {
+        const found = await importOf("Month,Use,Water\n2025-01,7,1\n2025-02,#REF!,2\n2025-03,,3");
+        expect([found.bills.length, found.unreadMeters]).toEqual([3, [3]]);
+    });
+
     it("includes bills already there, even with a corrected amount, but not a second one of that day", async () => {
         const stored = [
             billOf({ categoryId: WATER, amountMinor: 100 }),

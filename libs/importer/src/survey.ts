@@ -45,6 +45,8 @@ export interface Survey {
     damagedWord: string | undefined;
     groups: Group[];
     leftOut: LeftOut[];
+    /** The lines whose bill comes without a use or reading that could not be read. */
+    unreadMeters: number[];
 }
 
 const LOST_LETTER = /\p{L}\ufffd|\ufffd\p{L}|\p{L}\?\p{L}{1,3}( |$)/u;
@@ -59,8 +61,8 @@ export function surveyOf(shape: Shape, answers: Answers, categories: readonly Ca
     const damagedWord = (
         table.headings.find(isDamaged) ?? table.rows.find(({ cells }) => cells.some(isDamaged))?.cells.find(isDamaged)
     )?.slice(0, 40);
-    if (lack) return { lack, doubts: {}, damagedWord, groups: [], leftOut: [] };
+    if (lack) return { lack, doubts: {}, damagedWord, groups: [], leftOut: [], unreadMeters: [] };
     const reader = createCellReader(table.rows, roles, locale.currencyDecimals, answers);
-    const { entries, leftOut } = readEntries(table, roles, lanesOf(columns, roles, table.titles), reader, locale);
-    return { lack, doubts: reader.doubts, damagedWord, groups: groupsOf(entries, categories, locale), leftOut };
+    const { entries, ...lines } = readEntries(table, roles, lanesOf(columns, roles, table.titles), reader, locale);
+    return { lack, doubts: reader.doubts, damagedWord, groups: groupsOf(entries, categories, locale), ...lines };
 }

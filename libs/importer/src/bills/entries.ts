@@ -71,7 +71,8 @@ export function readEntries(
     lanes: readonly Lane[],
     reader: CellReader,
     { currencyCode, currencyDecimals }: Currency
-): { entries: Entry[]; leftOut: LeftOut[] } {
+): { entries: Entry[]; leftOut: LeftOut[]; unreadMeters: number[] } {
+    const unreadMeters = new Set<number>();
     const [meaningOf, periodOf] = [rememberedMeanings(), periodReader(table, roles, reader)];
     const figures = lanes.map(({ amount: { at } }) =>
         table.rows.map(({ cells }) => reader.figure(cells[at], at, currencyDecimals))
@@ -104,7 +105,9 @@ export function readEntries(
     function entryOf(row: WordedRow, lane: Lane, period: RowPeriod, amountMinor: number): Entry {
         const quantityIn = (column: Column | undefined): number | null => {
             const figure = column ? reader.figure(row.cells[column.at], column.at, READING_DECIMALS) : null;
-            return figure !== null && figure >= 0 && figure <= LIMITS.reading ? figure : null;
+            if (figure !== null && figure >= 0 && figure <= LIMITS.reading) return figure;
+            if (column && !isBlank(row.cells[column.at])) unreadMeters.add(row.line);
+            return null;
         };
         const mark = String(row.cells[lane.estimated?.at ?? -1] ?? "");
         const unit = meaningOf(row.unit).unit ?? lane.unit;
@@ -148,5 +151,5 @@ export function readEntries(
             else entries.push(entryOf(worded, lane, period, amountMinor!));
         });
     });
-    return { entries, leftOut };
+    return { entries, leftOut, unreadMeters: [...unreadMeters] };
 }

@@ -37,7 +37,7 @@ export function ImportPreview({ importId, householdId, fileName, sheet, children
             proposalOf(survey, chosen, { stored, newId, hasResidents: (bill) => residentsIn(bill, split).length > 0 }),
         [survey, chosen, stored, split]
     );
-    const { lack, doubts, damagedWord } = survey;
+    const { lack, doubts, damagedWord, unreadMeters } = survey;
     const { bills, categories, leftOut } = proposal;
     const isSettled = (["dateOrder", "decimalMark"] as const).every(
         (question) => !doubts[question] || answers[question]
@@ -54,6 +54,12 @@ export function ImportPreview({ importId, householdId, fileName, sheet, children
                         <Notice kind="error" text={t("import.noBills")} cause={t("import.seeLeftOut")} />
                     )}
                     {damagedWord && <Notice kind="caution" text={t("import.lostLetters", { word: damagedWord })} />}
+                    {unreadMeters.length > 0 && (
+                        <Notice
+                            kind="caution"
+                            text={t("import.unreadMeters", { count: unreadMeters.length, line: unreadMeters[0] })}
+                        />
+                    )}
                     {isSettled && skipped > 0 && (
                         <Notice kind="caution" text={t("import.skipped", { count: skipped })} />
                     )}
