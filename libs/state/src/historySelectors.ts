@@ -16,7 +16,10 @@ import type { LedgerState } from "./store";
 const pieceOfMonth = weakMapMemoize(indexPiece);
 /** While a history is being read, only the entries from `selectCompleteFrom` on are all there. */
 export const selectHistoryIndex = createSelector([selectReadMonths, selectCredits], (months, credits) =>
-    joinIndex(months.map(({ bills }) => pieceOfMonth(bills)), credits)
+    joinIndex(
+        months.map(({ bills }) => pieceOfMonth(bills)),
+        credits
+    )
 );
 export const selectSpendingBook = createSelector([selectBills], spendingBookOf);
 

@@ -13,7 +13,7 @@ function plainDigit(digit: string): string {
 /** Drops case and accents, and makes digits, quotes and dashes the plain ones. */
 export function foldText(text: string): string {
     if (PLAIN_ASCII.test(text)) return text.toLowerCase();
-// Decomposed first, as deburr takes only Latin letters apart.
+    // Decomposed first, as deburr takes only Latin letters apart.
     return deburr(text.toLowerCase().normalize("NFD"))
         .replace(/(?![0-9])\p{Nd}/gu, plainDigit)
         .replace(/[‘’ʼ`´]/g, "'")

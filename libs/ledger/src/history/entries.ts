@@ -34,4 +34,3 @@ export const creditorIdOf = ({ credit, parts }: PaymentEntry): string | null =>
 export const noteOf = ({ credit, parts }: PaymentEntry): string | null => (credit ?? parts[0]!.payment).note;
 
 export type HistoryEntry = BillEntry | PaymentEntry;
-

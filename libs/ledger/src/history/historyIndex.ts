@@ -27,7 +27,17 @@ const wordsOf = (note: string | null): string => (note ? foldText(note) : "");
 
 function entryOfPart(part: PaymentPart): PaymentEntry {
     const { id: key, paidOn: day, amountMinor, note, source } = part.payment;
-    return { kind: "payment", key, day, amountMinor, words: wordsOf(note), memberId: part.share.memberId, source, parts: [part], credit: undefined };
+    return {
+        kind: "payment",
+        key,
+        day,
+        amountMinor,
+        words: wordsOf(note),
+        memberId: part.share.memberId,
+        source,
+        parts: [part],
+        credit: undefined,
+    };
 }
 
 function entryOfCredit(credit: Credit): PaymentEntry {
@@ -68,9 +78,18 @@ function transferEntries(parts: readonly PaymentPart[], credits: readonly Credit
 }
 
 function joinPayments(pieces: readonly GatheredPayments[], credits: readonly Credit[]): PaymentEntry[] {
-    const transfers = groupBy(transferEntries(pieces.flatMap(({ transferParts }) => transferParts), credits), (entry) => entry.day);
+    const transfers = groupBy(
+        transferEntries(
+            pieces.flatMap(({ transferParts }) => transferParts),
+            credits
+        ),
+        (entry) => entry.day
+    );
     // There are far fewer days than payments, so sorting the days is the cheaper way.
-    const days = groupBy([transfers, ...pieces.map(({ singlesByDay }) => singlesByDay)].flatMap((byDay) => [...byDay]), ([day]) => day);
+    const days = groupBy(
+        [transfers, ...pieces.map(({ singlesByDay }) => singlesByDay)].flatMap((byDay) => [...byDay]),
+        ([day]) => day
+    );
     const entries: PaymentEntry[] = [];
     for (const day of [...days.keys()].sort().reverse()) {
         for (const [, sameDay] of days.get(day)!) for (const entry of sameDay) entries.push(entry);
@@ -80,16 +99,32 @@ function joinPayments(pieces: readonly GatheredPayments[], credits: readonly Cre
 
 /** Newest first, as the bills are. */
 export const paymentEntriesOf = ({ bills, credits }: Books, memberId: string): PaymentEntry[] =>
-    joinPayments([gatherPayments(bills, memberId)], credits.filter((credit) => credit.memberId === memberId));
+    joinPayments(
+        [gatherPayments(bills, memberId)],
+        credits.filter((credit) => credit.memberId === memberId)
+    );
 
 export const billEntries = (bills: readonly Bill[]): BillEntry[] =>
-    bills.map((bill) => ({ kind: "bill", key: bill.id, day: bill.periodEnd, amountMinor: bill.amountMinor, words: wordsOf(bill.note), bill, dueMinor: dueOnBill(bill) }));
+    bills.map((bill) => ({
+        kind: "bill",
+        key: bill.id,
+        day: bill.periodEnd,
+        amountMinor: bill.amountMinor,
+        words: wordsOf(bill.note),
+        bill,
+        dueMinor: dueOnBill(bill),
+    }));
 
-export const indexPiece = (bills: readonly Bill[]): IndexPiece => ({ bills: billEntries(bills), ...gatherPayments(bills) });
+export const indexPiece = (bills: readonly Bill[]): IndexPiece => ({
+    bills: billEntries(bills),
+    ...gatherPayments(bills),
+});
 
 export function joinIndex(pieces: readonly IndexPiece[], credits: readonly Credit[]): HistoryIndex {
     return {
-        bills: ([] as BillEntry[]).concat(...pieces.map(({ bills }) => bills)).sort((left, right) => newestFirst(left.bill, right.bill)),
+        bills: ([] as BillEntry[])
+            .concat(...pieces.map(({ bills }) => bills))
+            .sort((left, right) => newestFirst(left.bill, right.bill)),
         payments: joinPayments(pieces, credits),
     };
 }

@@ -10,15 +10,18 @@ export interface RowReader<Row> {
 export function rowReader<Name extends Table, Skipped extends keyof RowOf<Name> = never>(
     table: Name,
     skipped: readonly Skipped[] = [],
-/** Fields that the caller adds. */
-added: readonly string[] = [] ): RowReader<Omit<RowOf<Name>, Skipped>> {
+    /** Fields that the caller adds. */
+    added: readonly string[] = []
+): RowReader<Omit<RowOf<Name>, Skipped>> {
     const columns = Object.entries(TABLE_MAP[table] as Record<string, ColumnKind>)
         .map(([name, kind]) => ({ name, kind }))
         .filter(({ name }) => !skipped.includes(name as Skipped));
     const selected = columns.map(({ name, kind }) => (kind === "json" ? `json(${name})` : name));
     // A copy of a parsed object has all its fields in one block of memory. One that grows field by field has not.
-const blank: object = JSON.parse(JSON.stringify(Object.fromEntries([...columns.map(({ name }) => name), ...added].map((name) => [name, null]))));
-const seen = new Map<unknown, unknown>();
+    const blank: object = JSON.parse(
+        JSON.stringify(Object.fromEntries([...columns.map(({ name }) => name), ...added].map((name) => [name, null])))
+    );
+    const seen = new Map<unknown, unknown>();
     return {
         sql: `json_array(${selected.join(", ")})`,
         decode(values) {

@@ -10,7 +10,13 @@ import {
     withMonthHeadings,
 } from "@splitter/ledger";
 import { currencySign, joinFacts } from "@splitter/locale";
-import { selectCategories, selectHistoryIndex, selectHouseholds, selectMembers } from "@splitter/state";
+import {
+    selectCategories,
+    selectCompleteFrom,
+    selectHistoryIndex,
+    selectHouseholds,
+    selectMembers,
+} from "@splitter/state";
 import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef } from "react";
 import { useEntryOpening } from "@/components/payments/useEntryOpening";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -77,6 +83,7 @@ export const EntriesView = memo(function EntriesView({ filter, text, onClear }: 
     const today = useToday();
     const { householdId, ...conditions } = filter;
     const index = useLedger((state) => selectHistoryIndex(state, householdId));
+    const completeFrom = useLedger((state) => selectCompleteFrom(state, householdId));
     const households = useLedger(selectHouseholds);
     const members = useLedger(selectMembers);
     const categories = useLedger(selectCategories);
@@ -91,12 +98,15 @@ export const EntriesView = memo(function EntriesView({ filter, text, onClear }: 
         const currencySigns = [currencyCode, currencySign(currencyCode)];
         const entries = queryHistory(
             index,
-            { ...filter, text },
+            { ...filter, text, ...(completeFrom && { from: completeFrom }) },
             { members, subjects, today, currencyDecimals, currencySigns }
         );
         const byAmount = filter.order === "largest" || filter.order === "smallest";
-        return { items: byAmount ? entries : withMonthHeadings(entries), totals: totalsOf(entries) };
-    }, [index, filter, text, namesHousehold, households, members, categories, locale, today]);
+        return {
+            items: byAmount ? entries : withMonthHeadings(entries),
+            totals: completeFrom ? null : totalsOf(entries),
+        };
+    }, [index, completeFrom, filter, text, namesHousehold, households, members, categories, locale, today]);
 
     // A new question is answered from the top. A write, or coming back from a bill, keeps the place.
     const list = useRef<FlashListRef<Item>>(null);
@@ -127,7 +137,7 @@ export const EntriesView = memo(function EntriesView({ filter, text, onClear }: 
                 ref={list}
                 data={items}
                 renderItem={renderItem}
-                ListEmptyComponent={empty}
+                ListEmptyComponent={totals && empty}
                 keyboardDismissMode="on-drag"
             />
             {sheet}

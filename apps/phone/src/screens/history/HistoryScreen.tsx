@@ -29,7 +29,7 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">): Re
     useAddressedSearch({ route, navigation }, filter, text);
     // The typed letter shows at once, and the list follows. Not useDeferredValue: FlashList changes its own state
     // while it renders, so it must not be interrupted.
-    const [soughtText, setSoughtText] = useState("");
+    const [soughtText, setSoughtText] = useState(text ?? "");
     useEffect(() => {
         const timer = setTimeout(() => setSoughtText(text ?? ""));
         return () => clearTimeout(timer);
@@ -42,6 +42,10 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">): Re
         setFilter((current) => ({ householdId: current.householdId }));
         setText((current) => current && "");
     }, []);
+    // Anything narrower is a question, which half a history must not answer.
+    const listsEverything =
+        view === "entries" && !soughtText && !Object.values({ ...filter, householdId: "" }).some(Boolean);
+
     function search(): void {
         setView("entries");
         setText("");
@@ -68,7 +72,7 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">): Re
                     onChange={setView}
                 />
             )}
-            <WithHistory householdId={householdId}>
+            <WithHistory householdId={householdId} latestWillDo={listsEverything}>
                 {view === "entries" ? (
                     <FilterChips filter={filter} onChange={narrow} />
                 ) : (

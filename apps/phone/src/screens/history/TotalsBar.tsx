@@ -10,7 +10,8 @@ import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 
 interface Props {
-    totals: HistoryTotals;
+    /** Null until the whole history has been read. */
+    totals: HistoryTotals | null;
     kind: HistoryFilter["kind"];
     /** Left out when there is nothing to clear. */
     onClear?: () => void;
@@ -19,22 +20,27 @@ interface Props {
 /** Billed, paid and due describe the matching bills. The matching payments have a sum of their own. */
 export function TotalsBar({ totals, kind, onClear }: Props): ReactElement {
     const { t, money } = useLocale();
-    const counts = joinFacts(
-        kind !== "payment" && t("common.bills", { count: totals.billCount }),
-        kind !== "bill" && `${t("common.payments", { count: totals.paymentCount })} (${money(totals.paymentsMinor)})`,
-        ...(["own", "setOff", "credit", "paidBack"] as const).map(
-            (source) => totals.otherMinor[source] > 0 && `${t(`source.${source}`)} ${money(totals.otherMinor[source])}`
-        )
-    );
+    const figure = (minor: number | undefined): string => (minor === undefined ? "…" : money(minor));
+    const counts = !totals
+        ? t("common.loading")
+        : joinFacts(
+              kind !== "payment" && t("common.bills", { count: totals.billCount }),
+              kind !== "bill" &&
+                  `${t("common.payments", { count: totals.paymentCount })} (${money(totals.paymentsMinor)})`,
+              ...(["own", "setOff", "credit", "paidBack"] as const).map(
+                  (source) =>
+                      totals.otherMinor[source] > 0 && `${t(`source.${source}`)} ${money(totals.otherMinor[source])}`
+              )
+          );
     return (
         <View role="group" aria-label={t("history.totals")}>
             <View style={[layout.inset, { paddingTop: 4, paddingBottom: 8, gap: 4 }]}>
                 {kind !== "payment" && (
                     <Figures
                         figures={[
-                            { label: t("history.billed"), value: money(totals.billedMinor) },
-                            { label: t("common.paid"), value: money(totals.paidMinor) },
-                            { label: t("common.stillDue"), value: money(totals.dueMinor) },
+                            { label: t("history.billed"), value: figure(totals?.billedMinor) },
+                            { label: t("common.paid"), value: figure(totals?.paidMinor) },
+                            { label: t("common.stillDue"), value: figure(totals?.dueMinor) },
                         ]}
                     />
                 )}
