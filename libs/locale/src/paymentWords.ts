@@ -7,7 +7,6 @@ import {
     paidFrom,
     type PaymentEntry,
     type Share,
-    recordedSince,
 } from "@splitter/ledger";
 import { joinFacts, type Locale } from "./locale";
 
@@ -67,7 +66,7 @@ export function describeConsequence(
     { t, money }: Locale
 ): string {
     if (consequence.kind === "goesWithImport") {
-        const { edited, payments, files } = recordedSince(consequence.bill);
+        const { edited, payments, files } = consequence;
         const since = joinFacts(
             edited && t("import.edited"),
             payments > 0 && t("common.payments", { count: payments }),

@@ -108,7 +108,6 @@ export function HouseholdTabs({ route, navigation }: ScreenProps<"Household">): 
                 <Tabs.Screen name="Bills">
                     {() => (
                         <WithHistory householdId={householdId} latestWillDo>
-                            {" "}
                             <BillsTab householdId={householdId} />
                         </WithHistory>
                     )}

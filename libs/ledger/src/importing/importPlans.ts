@@ -1,4 +1,5 @@
 import { planNewBill } from "../bills/billPlans";
+import { billIdOf } from "../changes/log";
 import { onBill, recordChange } from "../changes/record";
 import { sumOf } from "../core/arithmetic";
 import { LIMITS } from "../core/limits";
@@ -39,7 +40,9 @@ function paidAsImported(bill: Bill, stamp: Stamp): Bill {
 
 export function planImport(wanted: Import, directory: Directory, stamp: Stamp): Outcome {
     const { importId, householdId, split, countsAsPaid } = wanted;
-    const grown = { ...directory, categories: [...directory.categories] };
+    // Past bills also go to those who have left and been archived since.
+    const members = directory.members.map((member) => ({ ...member, archived: false }));
+    const grown = { ...directory, members, categories: [...directory.categories] };
     for (const category of wanted.categories) {
         const outcome = planCategory(category.id, category, grown);
         if (!outcome.ok) return outcome;
@@ -68,9 +71,11 @@ export function planImport(wanted: Import, directory: Directory, stamp: Stamp): 
 }
 
 /** What the keeper has added to a bill since it was imported. */
-export function recordedSince(bill: Bill): { edited: boolean; payments: number; files: number } {
+function recordedSince(bill: Bill, changedIds: ReadonlySet<unknown>): Extract<Consequence, { kind: "goesWithImport" }> {
     return {
-        edited: bill.updatedAt !== bill.createdAt,
+        kind: "goesWithImport",
+        bill,
+        edited: changedIds.has(bill.id),
         payments: bill.shares
             .flatMap(({ payments }) => payments)
             .filter(({ source }) => source !== "imported" && source !== "own").length,
@@ -81,13 +86,18 @@ export function recordedSince(bill: Bill): { edited: boolean; payments: number; 
 /** Bills that have been worked on are deleted one by one, so that each can be brought back. The others leave no record. */
 export function planImportUndo(
     change: Change,
+    log: readonly Change[],
     bills: readonly Bill[],
     unusedCategoryIds: readonly string[],
     directory: Directory,
     stamp: Stamp
 ): Outcome & { consequences?: Consequence[] } {
     if (change.undoneAt) return refuse({ code: "alreadyUndone" });
-    const workedOn = bills.filter((bill) => Object.values(recordedSince(bill)).some(Boolean));
+    const changedIds = new Set(log.flatMap(({ undoneAt, steps }) => (undoneAt ? [] : steps.map(billIdOf))));
+    const consequences = bills
+        .map((bill) => recordedSince(bill, changedIds))
+        .filter(({ edited, payments, files }) => edited || payments + files > 0);
+    const workedOn = consequences.map(({ bill }) => bill);
     const deletions = workedOn.map((bill) =>
         recordChange(bill.householdId, [{ kind: "billDeleted", ...onBill(bill), bill }], directory, stamp)
     );
@@ -97,6 +107,6 @@ export function planImportUndo(
             deleted: { bills: bills.map(({ id }) => id), categories },
             changes: [{ ...change, undoneAt: stamp.now }, ...deletions],
         }),
-        consequences: workedOn.map((bill) => ({ kind: "goesWithImport", bill })),
+        consequences,
     };
 }

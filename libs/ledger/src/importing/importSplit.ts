@@ -13,13 +13,14 @@ export interface ImportSplit {
     percents: Record<string, number> | null;
 }
 
-/** The percentages of the household's latest bill, and each member's own weight where that bill has none. */
+/** The percentages of the household's latest bill. Anyone else has their own weight, or else an average one. */
 export function usualPercents(members: readonly Member[], latest: Bill | undefined): Record<string, number> {
     const stays = latest?.working?.kind === "days" ? latest.working.parts : [];
+    const average = Math.floor(WHOLE_PERCENT / (latest?.shares ?? members).length);
     const percentOf = ({ id, defaultWeight }: Member): number =>
         (latest && shareOf(latest, id)?.percent) ??
         stays.find(({ memberId }) => memberId === id)?.percent ??
-        defaultWeight;
+        (defaultWeight || average);
     return Object.fromEntries(members.map((member) => [member.id, percentOf(member)]));
 }
 

@@ -5,14 +5,14 @@ import { billIn } from "../testing";
 
 const using = (month, daily) => billIn(month, { statedUse: daily * 1000 * dayCount(billIn(month)) });
 
-it("weighs bills by their days, and counts no day of a bill without a use", () => {
+it("weighs bills by their days, and leaves out in both years a month whose use one of them lacks", () => {
     const before = [using("2022-01", 4), using("2022-02", 4), using("2022-04", 4), using("2022-12", 90)];
     const now = [using("2023-01", 8), billIn("2023-02"), using("2023-04", 2), billIn("2023-12")];
     expect(yearOnYear([...before, ...now], 2023)).toEqual({
         first: "2023-01",
         last: "2023-04",
         now: { use: 308_000, days: 61, dailyUse: 5049 },
-        before: { use: 356_000, days: 89, dailyUse: 4000 },
+        before: { use: 244_000, days: 61, dailyUse: 4000 },
         change: 2600,
     });
 });

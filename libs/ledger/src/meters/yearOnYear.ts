@@ -1,5 +1,14 @@
 import { billUse } from "../bills/readings";
-import { dayCount, type DayRange, inRange, monthNumberOf, rangeOfMonths, rangeOfYear, toMonth } from "../calendar/days";
+import {
+    dayCount,
+    type DayRange,
+    inRange,
+    monthNumberOf,
+    rangeOfMonths,
+    rangeOfYear,
+    shiftDay,
+    toMonth,
+} from "../calendar/days";
 import { scaleDown, scaleRounded, sumOf } from "../core/arithmetic";
 import { WHOLE_PERCENT } from "../core/limits";
 import type { Bill, Month } from "../records";
@@ -33,6 +42,15 @@ export interface YearOnYear {
     change: number | null;
 }
 
+/** Leaves out the bills that fall into a gap of the other year, which lies this many months before theirs. */
+function withCounterpart(bills: readonly Bill[], otherYear: readonly Bill[], months: number): Bill[] {
+    const covered = otherYear.map(({ periodStart, periodEnd }) => ({
+        from: shiftDay(periodStart, { months }),
+        to: shiftDay(periodEnd, { months }),
+    }));
+    return bills.filter((bill) => covered.some(({ from, to }) => bill.periodStart <= to && from <= bill.periodEnd));
+}
+
 /** Covers only the run of months that both years' bills span, so that a summer is not held against a winter. */
 export function yearOnYear(series: readonly Bill[], year: number): YearOnYear | null {
     const years = [year, year - 1];
@@ -42,8 +60,11 @@ export function yearOnYear(series: readonly Bill[], year: number): YearOnYear | 
     const first = Math.max(...billed.map((months) => Math.min(...months)));
     const last = Math.min(...billed.map((months) => Math.max(...months)));
     if (first > last) return null;
-    const [now, before] = years.map((each) =>
-        meteredUseIn(series, rangeOfMonths(toMonth(each, first), toMonth(each, last)))
+    const [ofNow = [], ofBefore = []] = years.map((each) =>
+        meteredIn(series, rangeOfMonths(toMonth(each, first), toMonth(each, last)))
+    );
+    const [now, before] = [withCounterpart(ofNow, ofBefore, 12), withCounterpart(ofBefore, ofNow, -12)].map((bills) =>
+        meteredUseIn(bills, {})
     );
     if (!now || !before) return null;
     const change =

@@ -4,7 +4,7 @@ import { partsWhere } from "./parts";
 
 /** Something that the keeper did not ask for, and should know before it is saved. */
 export type Consequence =
-    | { kind: "goesWithImport"; bill: Bill }
+    | { kind: "goesWithImport"; bill: Bill; edited: boolean; payments: number; files: number }
     | ({ bill: Bill; memberId: string; amountMinor: number } & (
           | { kind: "opensAgain" | "becomesOwnShare" }
           | { kind: "changesHands" | "becomesCredit"; fromId: string | null }

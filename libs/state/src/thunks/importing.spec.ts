@@ -64,6 +64,28 @@ it("goes by the latest bill's percentages, and uses no credit even when left unp
     expect(bills().map(dueOnBill)).toEqual([7300, 7300, 7300]);
 });
 
+it("gives a former member with no weight their part, though they are archived", async () => {
+    const former = { ...ben, archived: true, movedOut: "2024-01-31", defaultWeight: 0 };
+    await repository.commit({ members: [former] });
+    store = await openStore(repository);
+    const split = usualSplit([members[0], former], {
+        ...billIn("2025-01", { between: [ana, chi] }),
+        splitMethod: "percent",
+    });
+    await store.dispatch(app.importBills({ ...wanted, split }));
+    expect(bills().map(({ shares }) => shares.map(({ shareMinor }) => shareMinor))).toEqual([
+        [3650, 3650],
+        [7300],
+        [7300],
+    ]);
+});
+
+it("counts a deleted imported payment as work on its bill", async () => {
+    await store.dispatch(app.importBills(wanted));
+    await store.dispatch(app.deletePayment(bills()[0].id, bills()[0].shares[1].payments[0].id));
+    expect((await store.dispatch(app.undoChange(log()[0]))).pending.consequences).toMatchObject([{ edited: true }]);
+});
+
 it("is undone with the category that it added", async () => {
     await store.dispatch(app.importBills(wanted));
     await store.dispatch(app.undoChange(log()[0]));

@@ -35,5 +35,5 @@ export async function planTakingBack(
             bills.filter((bill) => bill.categoryId === categoryId).length;
         if (planCategoryDeletion(categoryId, others, readings, log).ok) unusedIds.push(categoryId);
     }
-    return planImportUndo(change, bills, unusedIds, directory, stamp);
+    return planImportUndo(change, log, bills, unusedIds, directory, stamp);
 }

@@ -56,7 +56,7 @@ export function SplitChoices({ members, latest, split, onChange, children }: Pro
                     </CheckRow>
                 ))}
                 {members.length > 1 && <RowNote lines={4} text={t("import.splitText")} />}
-                <View style={{ marginTop: 8 }}>{children}</View>{" "}
+                <View style={{ marginTop: 8 }}>{children}</View>
             </View>
         </Section>
     );
