@@ -14,6 +14,7 @@ export interface HistoryShape {
     lastMonth?: Month;
     /** How many of the newest bills are left partly unpaid. */
     openBills?: number;
+    neverPaid?: boolean;
     /** How many shares in a hundred are paid in two parts. */
     instalments?: number;
 }
@@ -58,7 +59,7 @@ export function seededHistory(shape: HistoryShape): Snapshot {
     const meters = new Map<string, number>();
 
     function paymentsOf(shareMinor: number, periodEnd: string, open: boolean): Payment[] {
-        if (open && between(0, 1) === 0) return [];
+        if (shape.neverPaid || (open && between(0, 1) === 0)) return [];
         const amounts = spread(shareMinor, between(1, 100) <= instalments ? [1, 1] : [1]).filter(Boolean);
         return amounts.map((amountMinor) => ({
             ...plainPayment,
