@@ -38,7 +38,7 @@ const UNUSED_PERMISSIONS = [
 const config: ExpoConfig = {
     name: "Bill Splitter",
     slug: "bill-splitter",
-    version: "1.0.0",
+    version: "1.1.0",
     platforms: ["ios", "android", "web"],
     orientation: "portrait",
     userInterfaceStyle: "automatic",

@@ -9,15 +9,17 @@ import { Keeper } from "../browser/support/Keeper";
 
 // The README's screenshots, of an invented household.
 
-const TODAY = new Date("2026-01-12T12:00:00");
+const TODAY = new Date("2026-01-14T12:00:00");
 const DRAWN_MS = 800;
 
 const history = seededHistory({ seed: 14, bills: 96, members: 3, openBills: 4, instalments: 0 });
-const records = { ...history, bills: history.bills.map((bill) => ({ ...bill, note: null })) };
+// December's internet bill is still to be entered.
+const records = { ...history, bills: history.bills.toSpliced(-2, 1).map((bill) => ({ ...bill, note: null })) };
 const household = `/households/${records.households[0]!.id}`;
 const open = records.bills.find((candidate) => candidate.readings && dueOnBill(candidate) > 0)!;
 
 const SHOTS = [
+    { name: "home", address: "/", colorScheme: "light" },
     { name: "bills", address: `${household}/bills`, colorScheme: "light" },
     { name: "bill", address: `/bills/${open.id}`, colorScheme: "light" },
     { name: "history", address: "/history", colorScheme: "dark" },
