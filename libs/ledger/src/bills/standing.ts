@@ -22,7 +22,11 @@ export const paidFrom = (source: Payment["source"], { payments }: Share): number
     totalPaid(payments.filter((payment) => payment.source === source));
 
 export const dueOnShare = (share: Share): number => share.shareMinor - paidOnShare(share);
-export const dueOnBill = (bill: Bill): number => sumOf(bill.shares, dueOnShare);
+export function dueOnBill({ shares }: Bill): number {
+    let due = 0;
+    for (let at = 0; at < shares.length; at++) due += dueOnShare(shares[at]!);
+    return due;
+}
 
 export function statusOf(owedMinor: number, dueMinor: number): PaymentStatus {
     if (dueMinor === 0) return "paid";

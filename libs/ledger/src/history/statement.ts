@@ -1,6 +1,5 @@
 import { shareOf } from "../bills/standing";
 import type { DayRange } from "../calendar/days";
-import { compareText } from "../core/text";
 import type { Bill, Books, Day, Share } from "../records";
 import { isReceived, type PaymentEntry } from "./entries";
 import { paymentEntriesOf } from "./historyIndex";
@@ -49,16 +48,22 @@ const SUMS = {
     money: "paidMinor",
 } as const;
 
+/** Both lists are newest first. */
+function takeOldest(charges: Charge[], payments: PaymentEntry[]): StatementLine["entry"] | undefined {
+    const [charge, payment] = [charges[charges.length - 1], payments[payments.length - 1]];
+    return charge && (!payment || charge.day <= payment.day) ? charges.pop() : payments.pop();
+}
+
 /**
  * A share is charged at its period's end, ahead of that day's payments. Using credit makes no line, as its money was
  * counted when it arrived. The bills are newest first.
  */
 export function statementOf(books: Books, memberId: string, { from, to }: DayRange = {}): Statement {
-    const entries: StatementLine["entry"][] = paymentEntriesOf(books, memberId);
+    const charges: Charge[] = [];
     for (const bill of books.bills) {
         const share = shareOf(bill, memberId);
         if (share)
-            entries.push({
+            charges.push({
                 kind: "charge",
                 key: share.id,
                 day: bill.periodEnd,
@@ -67,6 +72,11 @@ export function statementOf(books: Books, memberId: string, { from, to }: DayRan
                 share,
             });
     }
+
+    const payments = paymentEntriesOf(
+        charges,
+        books.credits.filter((credit) => credit.memberId === memberId)
+    );
 
     const statement: Statement = {
         lines: [],
@@ -78,7 +88,7 @@ export function statementOf(books: Books, memberId: string, { from, to }: DayRan
         paidBackMinor: 0,
         closingMinor: 0,
     };
-    for (const entry of entries.reverse().sort((left, right) => compareText(left.day, right.day))) {
+    for (let entry = takeOldest(charges, payments); entry; entry = takeOldest(charges, payments)) {
         const { key, day, amountMinor } = entry;
         if (to && day > to) break;
         const source = entry.kind === "payment" && (entry.source ?? "money");
