@@ -1,8 +1,17 @@
 import { copyFileSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { readBackup, upgradeFirstReleaseChanges } from "@splitter/ledger";
-import { idOf } from "@splitter/ledger/testing";
+import {
+    attachmentsIn,
+    duesOf,
+    fileInMemory,
+    lastDayOf,
+    openBackup,
+    readBackup,
+    sumDues,
+    upgradeFirstReleaseChanges,
+} from "@splitter/ledger";
+import { idOf, madeUpFile } from "@splitter/ledger/testing";
 import { openRepository, readSnapshot } from "@splitter/storage";
 import { damageIn, openNodeDriver } from "@splitter/storage/testing";
 import { describe, expect, it, onTestFinished } from "vitest";
@@ -20,12 +29,25 @@ async function upgraded(name, ...beforehand) {
     for (const statement of beforehand) await driver.query(statement);
     const repository = await openRepository(driver);
     expect(await damageIn(driver)).toEqual([]);
+    const bills = await repository.readBills({});
+    expect(new Set(await repository.readDues())).toEqual(new Set(sumDues(duesOf(bills))));
+    for (const day of bills.map(lastDayOf))
+        expect(await repository.readBills({ lastDayFrom: day })).toEqual(
+            bills.filter((bill) => lastDayOf(bill) >= day)
+        );
     return repository;
 }
 
 async function restored(text) {
     const repository = await openRepository(openNodeDriver());
     await repository.replaceAll(readBackup(text).backup.snapshot);
+    return repository;
+}
+
+async function restoredFile(name) {
+    const repository = await openRepository(openNodeDriver());
+    const { backup } = await openBackup(fileInMemory(readFileSync(released(name))));
+    await (await openStore(repository)).dispatch(app.restoreBackup(backup, {}));
     return repository;
 }
 
@@ -99,5 +121,28 @@ describe("what version 1.0.0 stored", () => {
         const before = await repository.countBills({});
         await (await openStore(repository)).dispatch(app.undoChange(changes[3]));
         expect(await repository.countBills({})).toEqual({ bills: before.bills + 1, payments: before.payments + 1 });
+    });
+});
+
+describe("what version 1.1.0 stored", () => {
+    const { beforeAttaching, afterAttaching } = JSON.parse(readFileSync(released("1.1.0.expected.json"), "utf8"));
+
+    it.each([
+        ["its database", () => upgraded("1.1.0.db"), afterAttaching, 4],
+        ["its zip", () => restoredFile("1.1.0.backup.zip"), afterAttaching, 4],
+        ["its backup without attachments", () => restoredFile("1.1.0.backup.json"), beforeAttaching, 0],
+    ])("opens whole from %s, and its changes can be taken back", async (_, open, { settings, ...lists }, fileCount) => {
+        const repository = await open();
+        const snapshot = await readSnapshot(repository);
+        expect(snapshot).toMatchObject({ ...lists, settings: { currencyCode: settings.currencyCode } });
+        expect(attachmentsIn(snapshot)).toHaveLength(fileCount);
+        for (const { id, name, size } of attachmentsIn(snapshot))
+            expect(await repository.readFile(id, "bytes")).toEqual(madeUpFile(name, size).bytes);
+
+        const { dispatch } = await openStore(repository);
+        for (const change of snapshot.changes.toReversed()) {
+            const outcome = await dispatch(app.undoChange(change));
+            expect(outcome.pending ? await dispatch(outcome.pending.proceed) : outcome).toMatchObject({ ok: true });
+        }
     });
 });
