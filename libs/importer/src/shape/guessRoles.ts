@@ -1,6 +1,6 @@
 import { groupBy } from "@splitter/ledger";
 import { meaningOf } from "../words/meaning";
-import { type Column, looksLikeMoney, ownRole, type Role } from "./columns";
+import { type Column, looksLikeMoney, ownRole, type Role, ROLES } from "./columns";
 
 /** Of those with the highest score above zero, the first. */
 function bestOf(columns: readonly Column[], scoreOf: (column: Column) => number): Column | undefined {
@@ -63,19 +63,17 @@ function amountColumns(figures: readonly Column[], hasCategories: boolean): Colu
     return [...utilities, ...others];
 }
 
-export const SINGLE_ROLES: readonly Role[] = [
-    "date",
-    "start",
-    "end",
-    "period",
-    "days",
-    "day",
-    "month",
-    "year",
-    "due",
-    "unit",
-    "currency",
-];
+const REPEATABLE_ROLES: ReadonlySet<Role> = new Set([
+    "ignored",
+    "amount",
+    "use",
+    "reading",
+    "previousReading",
+    "estimated",
+    "category",
+    "note",
+]);
+export const SINGLE_ROLES = ROLES.filter((role) => !REPEATABLE_ROLES.has(role));
 
 export function guessRoles(columns: readonly Column[]): Role[] {
     const own = columns.map(ownRole);
