@@ -251,7 +251,7 @@ test("a meter's log marks estimates, meter changes, gaps and jumps", async ({ ke
     await keeper.tap("Meters", "tab");
     await keeper.tap(/^Electricity/);
     await keeper.tap(
-        /2\skWh a day \$2\.00 per kWh Estimated · Meter changed · Gap of 59 days before · Doesn't continue from 310 60\skWh/
+        /60\skWh 2\skWh a day \$2\.00 per kWh Estimated · Meter changed · Gap of 59 days before · Doesn't continue from 310$/
     );
     await keeper.tap("Meter log");
     await expect(keeper.control(/^Use per day, last 2 bills\. 31 Jan 2025: 10\skWh/, "img")).toBeVisible();

@@ -33,7 +33,7 @@ function failWritesWith(message) {
 }
 
 test("damage met while reading says so and leads to Restore", async () => {
-    await launchWithDamaged("billsByHousehold");
+    await launchWithDamaged("billsByPeriodEnd");
     await tap(/Flat 3B/);
     await find(DAMAGED);
     await tap("Restore a backup");

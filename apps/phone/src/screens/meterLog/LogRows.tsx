@@ -1,6 +1,7 @@
 import { type MeterReading, type ReadingLine, type MeterLogLine, billUse, unitCost } from "@splitter/ledger";
 import { DASH, describeReadings, describeStretch, joinFacts } from "@splitter/locale";
 import { type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
@@ -38,14 +39,9 @@ export function BillLogRow({
     );
     const [period, amount] = [locale.period(bill), locale.money(bill.amountMinor)];
     const read = readings ? describeReadings(readings, locale) : t("readings.none");
-    // A screen reader meets the row without its headings.
-    const spoken = [period, read, use !== null && rates, marks, use !== null && quantity(use, unit), amount];
+
     return (
-        <Tappable
-            aria-label={spoken.filter(Boolean).join(" ")}
-            style={[logRow, { borderColor: colors.outlineVariant }]}
-            onPress={() => openBill(bill.id)}
-        >
+        <Tappable style={[logRow, { borderColor: colors.outlineVariant }]} onPress={() => openBill(bill.id)}>
             <LogColumns
                 cells={[
                     [use === null ? DASH : quantity(use), amount],
@@ -58,6 +54,7 @@ export function BillLogRow({
                     {read}
                 </Text>
             </LogColumns>
+            {use !== null && <Text style={styles.onlySpoken}>{`${quantity(use, unit)} ${rates}`}</Text>}
             {marks ? (
                 <Text variant="caption" tone="caution">
                     {marks}
@@ -94,3 +91,8 @@ export function ReadingLogRow({
         </Row>
     );
 }
+
+const styles = StyleSheet.create({
+    // A screen reader meets the row without its headings.
+    onlySpoken: { position: "absolute", width: 1, height: 1, overflow: "hidden" },
+});
