@@ -1,7 +1,7 @@
 import { noteField, moreThanDueRefusal, type PaymentInput } from "@splitter/ledger";
 import { dayReader, type FieldReader, textReader } from "@splitter/locale";
 import type { Thunk, UndoableOutcome } from "@splitter/state";
-import { type ReactElement, type ReactNode, useMemo } from "react";
+import { memo, type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { Text } from "@/components/ui/Text";
 import { useAgreedDispatch } from "@/hooks/useAgreedDispatch";
@@ -38,8 +38,12 @@ interface Props {
     children: (amountMinor: number | null, leave: Leave) => ReactNode;
 }
 
-/** The sheet for a payment, an edit of one, or a transfer. */
-export function PaymentForm(props: Props): ReactElement {
+interface HeldProps extends Props {
+    isHeld: boolean;
+    onHold: (isHeld: boolean) => void;
+}
+
+function PaymentFields(props: HeldProps): ReactElement {
     const { initial, roomMinor = Infinity, amountReader, onClose } = props;
     const locale = useLocale();
     const { t } = locale;
@@ -66,7 +70,9 @@ export function PaymentForm(props: Props): ReactElement {
     const saving = useSaving(
         form,
         async (input) => {
+            props.onHold(true);
             const outcome = await dispatch(props.write(input));
+            if (!outcome?.ok) props.onHold(false);
             return outcome && { ...outcome, input };
         },
         (outcome) => {
@@ -102,4 +108,13 @@ export function PaymentForm(props: Props): ReactElement {
             <Field control={form.control} name="note" label={t("common.note")} reader={readers.note} />
         </FormSheet>
     );
+}
+
+// A saved payment reaches the store before its sheet closes. The sheet would redraw, and check it against itself.
+const HeldWhileSaving = memo(PaymentFields, (_, { isHeld }) => isHeld);
+
+/** The sheet for a payment, an edit of one, or a transfer. */
+export function PaymentForm(props: Props): ReactElement {
+    const [isHeld, setIsHeld] = useState(false);
+    return <HeldWhileSaving {...props} isHeld={isHeld} onHold={setIsHeld} />;
 }
