@@ -1,5 +1,5 @@
 import { type Attachment, type AttachmentEdits, LIMITS } from "@splitter/ledger";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { layout } from "@/components/ui/layout";
 import { openPdf } from "@/device/scratchFiles";
@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** Shows the stored files as the edits would leave them. It writes nothing itself. */
-export function AttachmentsField({ stored, edits, onChange }: Props): ReactElement {
+export const AttachmentsField = memo(function AttachmentsField({ stored, edits, onChange }: Props): ReactElement {
     const dispatch = useLedgerDispatch();
     const [problem, setProblem] = useState<Problem | null>(null);
     const [viewed, setViewed] = useState<number | null>(null);
@@ -66,4 +66,4 @@ export function AttachmentsField({ stored, edits, onChange }: Props): ReactEleme
             {viewed !== null && <PhotoViewer photos={photos} first={viewed} onClose={() => setViewed(null)} />}
         </View>
     );
-}
+});

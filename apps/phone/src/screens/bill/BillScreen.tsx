@@ -34,7 +34,12 @@ import { WhyItChanged } from "./WhyItChanged";
 
 type Props = Pick<ScreenProps<"Bill">, "navigation"> & { bill: Bill; justAdded: boolean };
 
-function Background({ bill, series }: { bill: Bill; series: Bill[] }): ReactElement {
+interface BackgroundProps {
+    bill: Bill;
+    series: Bill[];
+}
+
+function Background({ bill, series }: BackgroundProps): ReactElement {
     const unit = useNames().category(bill.categoryId)?.unit ?? "";
     const use = billUse(bill);
     const { previous } = neighboursOf(series, bill);
@@ -56,6 +61,14 @@ function Background({ bill, series }: { bill: Bill; series: Bill[] }): ReactElem
     );
 }
 
+/** What lies below the shares is drawn after them, so that the page answers a tap at once. */
+function DeferredBackground({ bill, series }: BackgroundProps): ReactNode {
+    return useDeferredValue<ReactNode>(
+        useMemo(() => <Background bill={bill} series={series} />, [bill, series]),
+        null
+    );
+}
+
 function BillPage({ bill, justAdded, navigation }: Props): ReactElement {
     const locale = useLocale();
     const { t } = locale;
@@ -67,12 +80,6 @@ function BillPage({ bill, justAdded, navigation }: Props): ReactElement {
     const category = names.category(bill.categoryId);
     const series = useLedger((state) => selectSeries(state, householdId, bill.categoryId));
     const { previous, next } = neighboursOf(series, bill);
-
-    // What lies below the first screenful is drawn after it, so that the page answers a tap at once.
-    const background = useDeferredValue<ReactNode>(
-        useMemo(() => <Background bill={bill} series={series} />, [bill, series]),
-        null
-    );
 
     async function remove(): Promise<void> {
         if (!(await confirm(t("bill.deleteQuestion", { amount: locale.money(bill.amountMinor) }), t("common.delete"))))
@@ -134,7 +141,7 @@ function BillPage({ bill, justAdded, navigation }: Props): ReactElement {
                 </View>
                 {justAdded && <NextToEnter householdId={householdId} />}
                 <Shares bill={bill} />
-                {background}
+                <DeferredBackground bill={bill} series={series} />
             </ScrollPage>
         </Screen>
     );

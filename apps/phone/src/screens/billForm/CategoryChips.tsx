@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { type Category, findById } from "@splitter/ledger";
-import { type ReactElement, useEffect, useRef } from "react";
+import { memo, type ReactElement, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
 import { Icon, isIconName } from "@/components/ui/Icon";
@@ -12,7 +12,7 @@ interface Props {
     onChoose: (id: string) => void;
 }
 
-export function CategoryChips({ categories, chosenId, onChoose }: Props): ReactElement {
+export const CategoryChips = memo(function CategoryChips({ categories, chosenId, onChoose }: Props): ReactElement {
     const locale = useLocale();
     const navigation = useNavigation();
     const beforeAdding = useRef<Category[] | null>(null);
@@ -48,7 +48,7 @@ export function CategoryChips({ categories, chosenId, onChoose }: Props): ReactE
             />
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, marginTop: -8, marginBottom: 4 },

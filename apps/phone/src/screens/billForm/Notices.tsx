@@ -1,6 +1,6 @@
 import { type Notice as Caution, noticesFor } from "@splitter/ledger";
 import { describeNotice } from "@splitter/locale";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { Notice } from "@/components/ui/Notice";
 import { useLocale } from "@/hooks/locale";
@@ -22,7 +22,13 @@ const GROUPS: Record<
     },
 };
 
-export function Notices({ billForm, about }: { billForm: BillForm; about: keyof typeof GROUPS }): ReactElement | null {
+export const Notices = memo(function Notices({
+    billForm,
+    about,
+}: {
+    billForm: BillForm;
+    about: keyof typeof GROUPS;
+}): ReactElement | null {
     const locale = useLocale();
     const { readers, others, unit } = billForm;
     const { fields, codes } = GROUPS[about];
@@ -43,4 +49,4 @@ export function Notices({ billForm, about }: { billForm: BillForm; about: keyof 
             ))}
         </View>
     );
-}
+});

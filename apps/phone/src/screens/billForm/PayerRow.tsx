@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { useQuestions } from "@/components/ui/Questions";
@@ -8,7 +8,7 @@ import { GUTTER } from "@/theme";
 import { type BillForm, useValues } from "./useBillForm";
 import type { BillSetting } from "./values";
 
-export function PayerRow({
+export const PayerRow = memo(function PayerRow({
     billForm,
     setting: { members, edited },
 }: {
@@ -38,6 +38,6 @@ export function PayerRow({
             />
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({ row: { marginHorizontal: -GUTTER, marginTop: -12, marginBottom: 4 } });

@@ -1,5 +1,5 @@
 import { type DuePeriod, monthOf, periodAfter, SERIES_TAIL, setsRhythm, stepPeriod } from "@splitter/ledger";
-import { type ReactElement, useRef, useState } from "react";
+import { memo, type ReactElement, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { DateField } from "@/components/form/DateField";
 import { FieldPair } from "@/components/form/FieldPair";
@@ -56,7 +56,7 @@ function DateFields({ billForm: { form, readers }, period, onChange }: DatesProp
     );
 }
 
-export function PeriodSection({
+export const PeriodSection = memo(function PeriodSection({
     billForm,
     offersToContinue,
 }: {
@@ -110,7 +110,7 @@ export function PeriodSection({
                 )}
         </>
     );
-}
+});
 
 const styles = StyleSheet.create({
     folded: { gap: 12, marginRight: -12 },

@@ -1,5 +1,5 @@
 import { billUse, dailyUse, pairRefusal } from "@splitter/ledger";
-import { type ReactElement, useMemo, useState } from "react";
+import { memo, type ReactElement, useMemo, useState } from "react";
 import { useFormState } from "react-hook-form";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -59,7 +59,7 @@ function ReadingPairFields({ billForm, values, names, onTyped }: PairProps): Rea
     );
 }
 
-export function ReadingsSection({ billForm }: { billForm: BillForm }): ReactElement {
+export const ReadingsSection = memo(function ReadingsSection({ billForm }: { billForm: BillForm }): ReactElement {
     const { t, quantity, rough } = useLocale();
     const { form, readers, unit, change } = billForm;
     const values = useValues(billForm, WATCHED);
@@ -139,4 +139,4 @@ export function ReadingsSection({ billForm }: { billForm: BillForm }): ReactElem
             </View>
         </>
     );
-}
+});

@@ -5,6 +5,7 @@ import {
     type PaymentEntry,
     listedKind,
     type MonthHeading as Heading,
+    noteOf,
     queryHistory,
     totalsOf,
     withMonthHeadings,
@@ -33,7 +34,13 @@ import { TotalsBar } from "./TotalsBar";
 
 type Item = HistoryEntry | Heading;
 
-function ItemRow({
+/** Only a note shows what is sought, so a key leaves the other rows as they are. */
+function hasNote(item: Item): boolean {
+    if (item.kind === "payment") return Boolean(noteOf(item)) || item.parts.some(({ payment }) => payment.note);
+    return item.kind === "bill" && Boolean(item.bill.note);
+}
+
+const ItemRow = memo(function ItemRow({
     item,
     namesHousehold,
     sought,
@@ -69,7 +76,7 @@ function ItemRow({
             sought={sought}
         />
     );
-}
+});
 
 interface Props {
     filter: Filter;
@@ -120,7 +127,7 @@ export const EntriesView = memo(function EntriesView({ filter, text, onClear }: 
     const { open, sheet } = useEntryOpening();
     const renderItem = useCallback(
         ({ item }: { item: Item }) => (
-            <ItemRow item={item} namesHousehold={namesHousehold} sought={text} onOpen={open} />
+            <ItemRow item={item} namesHousehold={namesHousehold} sought={hasNote(item) ? text : ""} onOpen={open} />
         ),
         [namesHousehold, text, open]
     );

@@ -6,6 +6,7 @@ import {
     selectHouseholds,
     selectMembersOf,
 } from "@splitter/state";
+import { dequal } from "dequal/lite";
 import { memo, type ReactElement } from "react";
 import { ChipRow } from "@/components/ui/Chip";
 import { useLocale } from "@/hooks/locale";
@@ -42,6 +43,19 @@ export function HouseholdChip({ filter, onChange }: Props): ReactElement | null 
     );
 }
 
+interface ChipProps extends Pick<Props, "onChange"> {
+    field: keyof Filter;
+    name: string;
+    options: Answer<unknown>[];
+    value: unknown;
+    defaultLabel?: string;
+}
+
+/** Its options are told apart by value, so a choice redraws only its own chip. */
+const FilterChip = memo(function FilterChip({ field, onChange, ...chip }: ChipProps): ReactElement {
+    return <ChoiceChip {...chip} onChange={(value) => onChange({ [field]: value })} />;
+}, dequal);
+
 export const FilterChips = memo(function FilterChips({ filter, onChange }: Props): ReactElement {
     const locale = useLocale();
     const { t } = locale;
@@ -63,18 +77,8 @@ export const FilterChips = memo(function FilterChips({ filter, onChange }: Props
         options: Answer<NonNullable<Filter[Key]>>[],
         defaultLabel?: string
     ): [unknown, ReactElement] {
-        const change = (value: Filter[Key] | undefined): void => onChange({ [key]: value });
-        return [
-            filter[key],
-            <ChoiceChip<Filter[Key]>
-                key={key}
-                name={name}
-                options={options}
-                value={filter[key]}
-                defaultLabel={defaultLabel}
-                onChange={change}
-            />,
-        ];
+        const chip = { field: key, name, options, defaultLabel, onChange };
+        return [filter[key], <FilterChip key={key} {...chip} value={filter[key]} />];
     }
     const chips: [unknown, ReactElement][] = [
         [filter.householdId, <HouseholdChip key="household" filter={filter} onChange={onChange} />],

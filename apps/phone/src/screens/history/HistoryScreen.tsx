@@ -46,6 +46,7 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">): Re
     const listsEverything =
         view === "entries" && !soughtText && !Object.values({ ...filter, householdId: "" }).some(Boolean);
 
+    const closeSearch = useCallback(() => setText(null), []);
     function search(): void {
         setView("entries");
         setText("");
@@ -61,7 +62,7 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">): Re
             />
         </>
     );
-    const bar = text === null ? undefined : <SearchBar text={text} onChange={setText} onClose={() => setText(null)} />;
+    const bar = text === null ? undefined : <SearchBar text={text} onChange={setText} onClose={closeSearch} />;
     return (
         <Screen title={t("history.title")} subtitle={household?.name} actions={actions} bar={bar}>
             {!bar && (

@@ -1,5 +1,5 @@
 import { LIMITS } from "@splitter/ledger";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { IconAction } from "@/components/ui/Button";
 import { layout } from "@/components/ui/layout";
@@ -13,7 +13,7 @@ interface Props {
     onClose: () => void;
 }
 
-export function SearchBar({ text, onChange, onClose }: Props): ReactElement {
+export const SearchBar = memo(function SearchBar({ text, onChange, onClose }: Props): ReactElement {
     const { t } = useLocale();
     const colors = useColors();
     return (
@@ -36,7 +36,7 @@ export function SearchBar({ text, onChange, onClose }: Props): ReactElement {
             />
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     field: {

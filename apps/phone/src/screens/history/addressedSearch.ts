@@ -2,6 +2,7 @@ import { LIMITS } from "@splitter/ledger";
 import { useEffect } from "react";
 import { shallowEqual } from "react-redux";
 import * as z from "zod";
+import { nextPaint } from "@/device/nextPaint";
 import type { ScreenProps } from "@/navigation/routes";
 import { ATTACHMENTS, type Filter, KINDS, ORDERS, STATUSES } from "./FilterChips";
 
@@ -31,7 +32,11 @@ export const textIn = ({ params }: Props["route"]): string | undefined => textSc
 export function useAddressedSearch({ route, navigation }: Props, filter: Filter, typed: string | null): void {
     useEffect(() => {
         const chosen = filterSchema.parse(filter);
-        if (!shallowEqual(chosen, filterIn(route))) navigation.replaceParams({ ...chosen, text: textIn(route) });
+        if (shallowEqual(chosen, filterIn(route))) return;
+        // The list is shown first, as a new address renders the whole navigator.
+        let isLatest = true;
+        void nextPaint().then(() => isLatest && navigation.replaceParams({ ...chosen, text: textIn(route) }));
+        return () => void (isLatest = false);
     }, [navigation, route, filter]);
     useEffect(() => {
         const text = textSchema.parse(typed);

@@ -1,6 +1,6 @@
 import { joinsBill, shareOf } from "@splitter/ledger";
 import { archiveMember } from "@splitter/state";
-import { type ReactNode, useEffect, useRef } from "react";
+import { memo, type ReactNode, useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { FormNotice } from "@/components/form/FormNotice";
 import { Button } from "@/components/ui/Button";
@@ -10,7 +10,7 @@ import { type BillForm, useValues } from "../useBillForm";
 import { type BillSetting, periodOf } from "../values";
 
 /** Archived members join no bill, though one often arrives after they have left. */
-export function ArchivedResidents({
+export const ArchivedResidents = memo(function ArchivedResidents({
     billForm,
     setting: { members, edited, preceding },
 }: {
@@ -44,4 +44,4 @@ export function ArchivedResidents({
                 action={<Button label={t("working.unarchive", { name })} onPress={() => unarchive(id)} />}
             />
         ));
-}
+});

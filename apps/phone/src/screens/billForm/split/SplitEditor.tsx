@@ -11,7 +11,7 @@ import {
     WHOLE_PERCENT,
 } from "@splitter/ledger";
 import { DASH, describeStay, joinFacts } from "@splitter/locale";
-import { Fragment, type ReactElement } from "react";
+import { memo, Fragment, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { CheckRow } from "@/components/ui/CheckRow";
 import { Notice } from "@/components/ui/Notice";
@@ -25,7 +25,13 @@ import { SplitSummary } from "./SplitSummary";
 import { SubMeterFields } from "./SubMeterFields";
 import { useSplitPreview } from "./useSplitPreview";
 
-export function SplitEditor({ billForm, setting }: { billForm: BillForm; setting: BillSetting }): ReactElement {
+export const SplitEditor = memo(function SplitEditor({
+    billForm,
+    setting,
+}: {
+    billForm: BillForm;
+    setting: BillSetting;
+}): ReactElement {
     const { edited, preceding, members } = setting;
     const locale = useLocale();
     const { t, money } = locale;
@@ -121,6 +127,6 @@ export function SplitEditor({ billForm, setting }: { billForm: BillForm; setting
             {overpaid && <Notice kind="error" text={names.refusal(overpaid)} />}
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({ editor: { gap: 2, marginBottom: 16 } });
