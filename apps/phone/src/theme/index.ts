@@ -1,4 +1,5 @@
 import { createContext, use } from "react";
+import { StyleSheet } from "react-native";
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
 
 export const REGULAR_FONT = "Roboto_400Regular";
@@ -8,6 +9,8 @@ export const GUTTER = 16;
 export const TOUCH_TARGET = 48;
 /** In a wider window the app is centred at this width. */
 export const APP_WIDTH = 520;
+/** How long a sheet takes to slide up. */
+export const RISE_MS = 150;
 
 const LIGHT = {
     primary: "#005FAF",
@@ -32,6 +35,7 @@ const LIGHT = {
     errorContainer: "#FFEDEA",
     backdrop: "rgba(20, 24, 32, 0.5)",
     ripple: "rgba(26, 28, 30, 0.12)",
+    hover: "rgba(26, 28, 30, 0.06)",
     raised: "#E9EFF9",
     dialog: "#FDFCFF",
     paid: "#1B5E20",
@@ -62,6 +66,7 @@ const DARK: typeof LIGHT = {
     errorContainer: "#33191A",
     backdrop: "rgba(0, 0, 0, 0.6)",
     ripple: "rgba(227, 226, 230, 0.12)",
+    hover: "rgba(227, 226, 230, 0.06)",
     raised: "#1F242B",
     dialog: "#1B1F25",
     paid: "#81C784",
@@ -103,9 +108,16 @@ export function flatOnDialog(theme: AppTheme): AppTheme {
     return { ...theme, colors: { ...theme.colors, surface: dialog, elevation: { ...elevation, level3: dialog } } };
 }
 
-/** For a part of Paper that shows a result, which should not wait for a fade. */
-export const UNANIMATED = { animation: { scale: 0 } };
-
 export const ColorsContext = createContext(lightTheme.colors);
 
 export const useColors = (): AppTheme["colors"] => use(ColorsContext);
+
+/** A hook for styles that are made once for each theme. One made during a render is processed on every render. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+    stylesIn: (colors: AppTheme["colors"]) => Styles
+): () => Styles {
+    const made = new Map([lightTheme, darkTheme].map(({ colors }) => [colors, StyleSheet.create(stylesIn(colors))]));
+    return function useThemedStyles() {
+        return made.get(useColors())!;
+    };
+}

@@ -1,5 +1,5 @@
 import type { Category, PaymentEntry } from "@splitter/ledger";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Icon, type IconName, isIconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -8,9 +8,9 @@ import { useColors } from "@/theme";
 /** A hex colour of three or six digits, at about a fifth of its strength. */
 const tintOf = (color: string): string => color + (color.length === 4 ? "3" : "2E");
 
-export function IconBadge({ icon, color }: { icon: IconName; color: string }): ReactElement {
+export const IconBadge = memo(function IconBadge({ icon, color }: { icon: IconName; color: string }): ReactElement {
     return <Icon name={icon} size={22} color={color} style={[styles.badge, { backgroundColor: tintOf(color) }]} />;
-}
+});
 
 /** A backup may name an icon that this version does not have. */
 export function CategoryBadge({ category }: { category: Pick<Category, "icon" | "color"> | undefined }): ReactElement {

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from "react";
-import { Platform, StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { Platform, TextInput, type TextInputProps, View } from "react-native";
 import { Text } from "@/components/ui/Text";
-import { REGULAR_FONT, TOUCH_TARGET, useColors } from "@/theme";
+import { REGULAR_FONT, themedStyles, TOUCH_TARGET, useColors } from "@/theme";
 
 interface Props extends TextInputProps {
     ref?: Ref<TextInput>;
@@ -22,16 +22,10 @@ const IN_A_BROWSER = Platform.select<object>({ web: { fieldSizing: "content", ou
 /** Material's filled field. Paper's cuts a label that is longer than the field, where this one wraps. */
 export function TextBox({ label, affix, trailing, invalid, large, onFocus, onBlur, ...input }: Props): ReactElement {
     const colors = useColors();
+    const styles = useStyles();
     const [focused, setFocused] = useState(false);
-    const line = invalid ? colors.error : focused ? colors.primary : colors.onSurfaceVariant;
     return (
-        <View
-            style={[
-                styles.box,
-                (focused || invalid) && styles.marked,
-                { backgroundColor: colors.surfaceVariant, borderColor: line },
-            ]}
-        >
+        <View style={[styles.box, (focused || invalid) && styles.marked, invalid && styles.invalid]}>
             {label ? (
                 <Text
                     aria-hidden
@@ -56,12 +50,7 @@ export function TextBox({ label, affix, trailing, invalid, large, onFocus, onBlu
                         onBlur?.(event);
                     }}
                     cursorColor={colors.primary}
-                    style={[
-                        styles.input,
-                        label ? styles.belowLabel : null,
-                        large && styles.large,
-                        { color: colors.onSurface },
-                    ]}
+                    style={[styles.input, label ? styles.belowLabel : null, large && styles.large]}
                 />
                 {affix ? (
                     <Text
@@ -80,9 +69,17 @@ export function TextBox({ label, affix, trailing, invalid, large, onFocus, onBlu
     );
 }
 
-const styles = StyleSheet.create({
-    box: { borderTopLeftRadius: 4, borderTopRightRadius: 4, borderBottomWidth: 1, paddingBottom: 1 },
-    marked: { borderBottomWidth: 2, paddingBottom: 0 },
+const useStyles = themedStyles((colors) => ({
+    box: {
+        borderTopLeftRadius: 4,
+        borderTopRightRadius: 4,
+        borderBottomWidth: 1,
+        paddingBottom: 1,
+        backgroundColor: colors.surfaceVariant,
+        borderColor: colors.onSurfaceVariant,
+    },
+    marked: { borderBottomWidth: 2, paddingBottom: 0, borderColor: colors.primary },
+    invalid: { borderColor: colors.error },
     label: { paddingHorizontal: 12, paddingTop: 6 },
     line: { flexDirection: "row", alignItems: "center" },
     underLabel: { marginTop: -LABEL_HEIGHT },
@@ -95,9 +92,10 @@ const styles = StyleSheet.create({
         paddingVertical: 0,
         fontFamily: REGULAR_FONT,
         fontSize: 16,
+        color: colors.onSurface,
         ...IN_A_BROWSER,
     },
     belowLabel: { paddingTop: LABEL_HEIGHT + 3, paddingBottom: 9 },
     large: { fontSize: 32, paddingBottom: 4 },
     affix: { maxWidth: "40%", paddingRight: 12 },
-});
+}));

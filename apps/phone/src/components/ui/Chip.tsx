@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { GUTTER, useColors } from "@/theme";
+import { GUTTER, themedStyles } from "@/theme";
 import { Icon } from "./Icon";
 import { layout } from "./layout";
 import { Tappable } from "./Tappable";
@@ -19,8 +19,7 @@ interface Props {
 }
 
 export function Chip({ label, active, onPress, chooses, icon, acts }: Props): ReactElement {
-    const colors = useColors();
-    const fill = active ? colors.secondaryContainer : "transparent";
+    const looks = useLooks();
     return (
         <Tappable
             role={chooses || acts ? "button" : "radio"}
@@ -29,7 +28,7 @@ export function Chip({ label, active, onPress, chooses, icon, acts }: Props): Re
             onPress={onPress}
             style={styles.target}
         >
-            <View style={[styles.chip, { backgroundColor: fill, borderColor: active ? fill : colors.outline }]}>
+            <View style={[styles.chip, active ? looks.active : looks.idle]}>
                 {icon ?? (active && !chooses ? <Icon name="check" size={18} tone="plain" /> : null)}
                 <Text variant="label" tone={active ? "plain" : "muted"} style={layout.shrink}>
                     {label}
@@ -59,6 +58,11 @@ export function ChipRow({ rewindOn, children }: PropsWithChildren<{ rewindOn?: n
         </ScrollView>
     );
 }
+
+const useLooks = themedStyles(({ outline, secondaryContainer }) => ({
+    idle: { borderColor: outline },
+    active: { backgroundColor: secondaryContainer, borderColor: secondaryContainer },
+}));
 
 const styles = StyleSheet.create({
     target: { flexShrink: 1, justifyContent: "center", borderRadius: 8 },

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { type StyleProp, StyleSheet, Text, type TextStyle } from "react-native";
 import { type Tone, useToneStyle } from "./Text";
 
@@ -19,7 +19,7 @@ interface Props {
  * Always decoration: its glyph would otherwise be read out as part of a control's name. The font is loaded at launch,
  * so one Text does the work of the icon set's three nested components.
  */
-export function Icon({ name, size = 24, tone = "muted", color, style }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, size = 24, tone = "muted", color, style }: Props): ReactElement {
     const own = (color !== undefined || size !== 24) && { fontSize: size, ...(color && { color }) };
     return (
         <Text
@@ -31,7 +31,7 @@ export function Icon({ name, size = 24, tone = "muted", color, style }: Props): 
             {String.fromCodePoint(MaterialCommunityIcons.glyphMap[name] as number)}
         </Text>
     );
-}
+});
 
 const styles = StyleSheet.create({
     icon: { fontFamily: MaterialCommunityIcons.getFontFamily(), fontSize: 24 },

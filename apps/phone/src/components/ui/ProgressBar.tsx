@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { ProgressBar as PaperProgressBar } from "react-native-paper";
-import { UNANIMATED, useColors } from "@/theme";
+import { useColors } from "@/theme";
 
 interface Props {
     label: string;
@@ -10,24 +9,22 @@ interface Props {
     color?: string;
 }
 
+/** Paper's measures itself and draws again, even with its animation off. */
 export function ProgressBar({ label, fraction, color }: Props): ReactElement {
     const colors = useColors();
     return (
-        // In a browser Paper's bar takes its parent's whole height.
-        <View style={styles.track}>
-            <PaperProgressBar
-                progress={fraction}
-                color={color}
-                theme={UNANIMATED}
-                aria-label={label}
-                aria-busy={false}
-                aria-valuemin={0}
-                aria-valuemax={100}
-                aria-valuenow={Math.floor(fraction * 100)}
-                style={[styles.track, { backgroundColor: colors.outlineVariant }]}
-            />
+        <View
+            accessible
+            role="progressbar"
+            aria-label={label}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={Math.floor(fraction * 100)}
+            style={[styles.track, { backgroundColor: colors.outlineVariant }]}
+        >
+            <View style={{ flex: 1, width: `${(fraction || 0) * 100}%`, backgroundColor: color ?? colors.primary }} />
         </View>
     );
 }
 
-const styles = StyleSheet.create({ track: { height: 6, borderRadius: 3 } });
+const styles = StyleSheet.create({ track: { height: 6, borderRadius: 3, overflow: "hidden" } });

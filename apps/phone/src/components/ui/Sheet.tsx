@@ -1,6 +1,5 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import Animated, { SlideInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLocale } from "@/hooks/locale";
 import { GUTTER, useColors } from "@/theme";
@@ -8,9 +7,8 @@ import { IconAction } from "./Button";
 import type { DialogProps } from "./Dialog";
 import { layout } from "./layout";
 import { Backdrop, Overlay } from "./Overlay";
+import { RisingView } from "./RisingView";
 import { Text } from "./Text";
-
-const SLIDE_UP = SlideInDown.duration(150);
 
 /**
  * A short form that rises from the bottom, with its actions in its own bar. Paper's modal is a live region, in which
@@ -24,8 +22,7 @@ export function Sheet({ title, onDismiss, actions, children }: PropsWithChildren
     return (
         <Overlay onEscape={onDismiss}>
             <Backdrop onDismiss={onDismiss} />
-            <Animated.View
-                entering={SLIDE_UP}
+            <RisingView
                 role="dialog"
                 aria-modal
                 aria-label={title}
@@ -42,7 +39,7 @@ export function Sheet({ title, onDismiss, actions, children }: PropsWithChildren
                 <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
                     {children}
                 </ScrollView>
-            </Animated.View>
+            </RisingView>
         </Overlay>
     );
 }

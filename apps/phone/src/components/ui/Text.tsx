@@ -1,6 +1,6 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from "react-native";
-import { darkTheme, lightTheme, MEDIUM_FONT, REGULAR_FONT, useColors } from "@/theme";
+import { MEDIUM_FONT, REGULAR_FONT, themedStyles } from "@/theme";
 
 const TONES = {
     plain: "onSurface",
@@ -13,17 +13,11 @@ const TONES = {
 } as const;
 export type Tone = keyof typeof TONES;
 
-// Made once for each theme: a style object made during a render has to be processed on every render.
-const toneStyles = new Map(
-    [lightTheme, darkTheme].map(({ colors }) => [
-        colors,
-        StyleSheet.create(
-            Object.fromEntries(Object.entries(TONES).map(([tone, key]) => [tone, { color: colors[key] }]))
-        ),
-    ])
+const useToneStyles = themedStyles((colors) =>
+    Object.fromEntries(Object.entries(TONES).map(([tone, key]) => [tone, { color: colors[key] }]))
 );
 
-export const useToneStyle = (tone: Tone): TextStyle | undefined => toneStyles.get(useColors())?.[tone];
+export const useToneStyle = (tone: Tone): TextStyle | undefined => useToneStyles()[tone];
 
 const variants = StyleSheet.create({
     display: { fontFamily: REGULAR_FONT, fontSize: 32, lineHeight: 40 },
@@ -40,6 +34,6 @@ interface Props extends TextProps {
     tone?: Tone;
 }
 
-export function Text({ variant = "body", tone = "plain", style, ...props }: Props): ReactElement {
+export const Text = memo(function Text({ variant = "body", tone = "plain", style, ...props }: Props): ReactElement {
     return <NativeText {...props} style={[variants[variant], useToneStyle(tone), style]} />;
-}
+});

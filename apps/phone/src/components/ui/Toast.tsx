@@ -1,21 +1,23 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { sumOf } from "@splitter/ledger";
 import type { Locale } from "@splitter/locale";
-import { createContext, type PropsWithChildren, type ReactElement, use, useCallback, useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
-import { Snackbar } from "react-native-paper";
+import {
+    createContext,
+    type PropsWithChildren,
+    type ReactElement,
+    use,
+    useCallback,
+    useMemo,
+    useState,
+    useSyncExternalStore,
+} from "react";
 import { useLocale } from "@/hooks/locale";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { actOnce } from "@/device/taps";
-import { TOUCH_TARGET, UNANIMATED, useColors } from "@/theme";
-import { Text } from "./Text";
-
-const SHOWN_MS = { plain: 4000, withAction: 10_000 };
+import { Snackbar, type SnackbarAction } from "./Snackbar";
 
 interface Message {
     /** A function is given the language in use when it is shown, which a restore may just have changed. */
     text: string | ((t: Locale["t"]) => string);
-    action?: { label: string; run: () => void };
+    action?: SnackbarAction;
 }
 
 interface Toast {
@@ -35,73 +37,62 @@ export function useSnackbarClearance(height: number): void {
     useFocusEffect(useCallback(() => keepClear(height), [keepClear, height]));
 }
 
-interface ShownProps {
-    message: Message;
-    lift: number;
-    onDone: () => void;
+type Shown = { message: Message; serial: number } | null;
+
+interface ShownStore {
+    get: () => Shown;
+    set: (shown: Shown) => void;
+    subscribe: (notify: () => void) => () => void;
 }
 
-function ShownMessage({ message, lift, onDone }: ShownProps): ReactElement {
-    const { t } = useLocale();
-    const { inverseOnSurface } = useColors();
-    const { action } = message;
-    const text = typeof message.text === "string" ? message.text : message.text(t);
-    useAnnouncement(text);
-    function press(): void {
-        actOnce();
-        action?.run();
-    }
-    return (
-        <Snackbar
-            visible
-            role="status"
-            theme={UNANIMATED}
-            elevation={0}
-            duration={action ? SHOWN_MS.withAction : SHOWN_MS.plain}
-            action={action && { label: action.label, onPress: press, contentStyle: styles.action }}
-            onDismiss={onDone}
-            wrapperStyle={{ bottom: lift }}
-            // Paper would let a tap through to whatever the snackbar hides.
-            pointerEvents="auto"
-        >
-            {/* Paper's own text would grow with a long word, and push the action off the screen. */}
-            <Text variant="detail" style={{ color: inverseOnSurface }}>
-                {text}
-            </Text>
-        </Snackbar>
-    );
+/** React draws a store's change at once, so a message shares a frame with the write that it tells of. */
+function createShownStore(): ShownStore {
+    let current: Shown = null;
+    let listener: (() => void) | undefined;
+    return {
+        get: () => current,
+        set(shown) {
+            current = shown;
+            listener?.();
+        },
+        subscribe(notify) {
+            listener = notify;
+            return () => (listener = undefined);
+        },
+    };
 }
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
-    const [shown, setShown] = useState<{ message: Message; serial: number } | null>(null);
+    const { t } = useLocale();
+    const [store] = useState(createShownStore);
+    const shown = useSyncExternalStore(store.subscribe, store.get);
     const [lifts, setLifts] = useState<{ height: number }[]>([]);
     const toast = useMemo<Toast>(() => {
         let serial = 0;
         return {
-            show: (message) => setShown({ message, serial: serial++ }),
-            hide: () => setShown(null),
+            show: (message) => store.set({ message, serial: serial++ }),
+            hide: () => store.set(null),
             keepClear(height) {
                 const lift = { height };
                 setLifts((others) => [...others, lift]);
                 return () => setLifts((all) => all.filter((other) => other !== lift));
             },
         };
-    }, []);
+    }, [store]);
     return (
         <ToastContext value={toast}>
             {children}
             {shown && (
-                <ShownMessage
-                    // Paper starts its timer once, so each message gets a snackbar of its own.
+                <Snackbar
+                    // Each message gets its full time.
                     key={shown.serial}
-                    message={shown.message}
+                    text={typeof shown.message.text === "string" ? shown.message.text : shown.message.text(t)}
+                    action={shown.message.action}
                     lift={sumOf(lifts, ({ height }) => height)}
-                    // Paper dismisses after the action, which may already have shown the next message.
-                    onDone={() => setShown((latest) => (latest === shown ? null : latest))}
+                    // The action may already have shown the next message.
+                    onDone={() => store.get() === shown && toast.hide()}
                 />
             )}
         </ToastContext>
     );
 }
-
-const styles = StyleSheet.create({ action: { minHeight: TOUCH_TARGET } });
