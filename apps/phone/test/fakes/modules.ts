@@ -11,6 +11,7 @@ function statementOf(driver, sql) {
     let rows;
     return {
         async executeAsync(parameters) {
+            rows = undefined;
             rows = await driver.query(sql, parameters);
             return { getAllAsync: async () => rows };
         },
