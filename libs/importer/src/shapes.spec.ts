@@ -103,6 +103,11 @@ describe("a sheet's shape", () => {
         ]);
     });
 
+    it("takes steadily rising figures for amounts where another column holds the readings", async () => {
+        const rows = Array.from({ length: 12 }, (_, at) => `${at + 1}/2024,${at * 300},${90 + at}`);
+        expect((await importOf(["Month,Reading,Electricity", ...rows].join("\n"))).bills).toHaveLength(12);
+    });
+
     it("is the same in a workbook", async () => {
         const file = await workbookOf({
             Water: [

@@ -80,7 +80,8 @@ export function stepsOf(column: Column): number[] {
     return figures.slice(1).map((figure, at) => figure - figures[at]!);
 }
 
-function runsLikeAMeter(column: Column): boolean {
+export function runsLikeAMeter(column: Column): boolean {
+    if (!column.meaning.utility || column.meaning.has("total", "paid", "money", "part")) return false;
     const directions = stepsOf(column).map(Math.sign).filter(Boolean);
     const keepsMoving = directions.length > Math.max(LONGEST_RISE_OF_BILLS, column.sample.length / 2);
     return keepsMoving && new Set(directions).size === 1 && !looksLikeMoney(column);
@@ -114,7 +115,7 @@ function figureRole(column: Column): Role | undefined {
     if (has("use")) return "use";
     if (has("previous", "start")) return "previousReading";
     if (has("reading", "current", "end")) return "reading";
-    if (column.meaning.utility && !has("total", "paid") && runsLikeAMeter(column)) return "reading";
+
     return saysUse || has("unit") || (has("count") && column.meaning.utility) ? "use" : undefined;
 }
 

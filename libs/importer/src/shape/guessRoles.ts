@@ -1,6 +1,6 @@
 import { groupBy } from "@splitter/ledger";
 import { meaningOf } from "../words/meaning";
-import { type Column, looksLikeMoney, ownRole, type Role, ROLES } from "./columns";
+import { type Column, looksLikeMoney, ownRole, type Role, ROLES, runsLikeAMeter } from "./columns";
 
 /** Of those with the highest score above zero, the first. */
 function bestOf(columns: readonly Column[], scoreOf: (column: Column) => number): Column | undefined {
@@ -76,7 +76,11 @@ const REPEATABLE_ROLES: ReadonlySet<Role> = new Set([
 export const SINGLE_ROLES = ROLES.filter((role) => !REPEATABLE_ROLES.has(role));
 
 export function guessRoles(columns: readonly Column[]): Role[] {
-    const own = columns.map(ownRole);
+    const headed = columns.map(ownRole);
+    // A sheet that heads its readings as such has no others.
+    const own = headed.map((role, at) =>
+        role === "figures" && !headed.includes("reading") && runsLikeAMeter(columns[at]!) ? "reading" : role
+    );
     const having = (role: (typeof own)[number]): Column[] => columns.filter(({ at }) => own[at] === role);
     const category = bestOf(having("words"), categoryScore);
     const amounts = amountColumns(having("figures"), category !== undefined && categoryScore(category) > 1);
