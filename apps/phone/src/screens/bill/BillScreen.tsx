@@ -41,11 +41,9 @@ interface BackgroundProps {
 
 function Background({ bill, series }: BackgroundProps): ReactElement {
     const unit = useNames().category(bill.categoryId)?.unit ?? "";
-    const use = billUse(bill);
     const { previous } = neighboursOf(series, bill);
     return (
         <>
-            {use !== null && <ReadingsCard bill={bill} use={use} unit={unit} />}
             <BillAttachments bill={bill} />
             {previous && (
                 <WhyItChanged
@@ -61,7 +59,7 @@ function Background({ bill, series }: BackgroundProps): ReactElement {
     );
 }
 
-/** What lies below the shares is drawn after them, so that the page answers a tap at once. */
+/** What lies below the shares and readings is drawn after them, so that the page answers a tap at once. */
 function DeferredBackground({ bill, series }: BackgroundProps): ReactNode {
     return useDeferredValue<ReactNode>(
         useMemo(() => <Background bill={bill} series={series} />, [bill, series]),
@@ -80,6 +78,7 @@ function BillPage({ bill, justAdded, navigation }: Props): ReactElement {
     const category = names.category(bill.categoryId);
     const series = useLedger((state) => selectSeries(state, householdId, bill.categoryId));
     const { previous, next } = neighboursOf(series, bill);
+    const use = billUse(bill);
 
     async function remove(): Promise<void> {
         if (!(await confirm(t("bill.deleteQuestion", { amount: locale.money(bill.amountMinor) }), t("common.delete"))))
@@ -141,6 +140,7 @@ function BillPage({ bill, justAdded, navigation }: Props): ReactElement {
                 </View>
                 {justAdded && <NextToEnter householdId={householdId} />}
                 <Shares bill={bill} />
+                {use !== null && <ReadingsCard bill={bill} use={use} unit={category?.unit ?? ""} />}
                 <DeferredBackground bill={bill} series={series} />
             </ScrollPage>
         </Screen>
