@@ -26,13 +26,16 @@ import { useLocale } from "@/hooks/locale";
 import { useNames } from "@/hooks/names";
 import { useLedger } from "@/hooks/store";
 import { useToday } from "@/hooks/today";
-import { BillRow } from "@/components/bills/BillRow";
+import { useBillRow } from "@/components/bills/BillRow";
 import { MonthHeading } from "@/components/bills/MonthHeading";
 import type { Filter } from "./FilterChips";
-import { PaymentEntryRow } from "./PaymentEntryRow";
+import { usePaymentEntryRow } from "./usePaymentEntryRow";
 import { TotalsBar } from "./TotalsBar";
 
 type Item = HistoryEntry | Heading;
+
+/** Bills and payments are both a `Row`, so a new filter refills the rows in view and builds none. */
+const shapeOf = ({ kind }: Item): string => (kind === "month" ? "heading" : "row");
 
 /** Only a note shows what is sought, so a key leaves the other rows as they are. */
 function hasNote(item: Item): boolean {
@@ -53,6 +56,8 @@ const ItemRow = memo(function ItemRow({
 }): ReactElement {
     const { t, money } = useLocale();
     const names = useNames();
+    const billRow = useBillRow();
+    const paymentRow = usePaymentEntryRow();
     if (item.kind === "month") {
         const { billCount, billedMinor, paymentCount, paymentsMinor } = item.totals;
         const totals = joinFacts(
@@ -65,17 +70,8 @@ const ItemRow = memo(function ItemRow({
     const householdName = namesHousehold
         ? names.household(item.kind === "bill" ? item.bill.householdId : householdIdOf(item))
         : undefined;
-    if (item.kind === "payment")
-        return <PaymentEntryRow entry={item} householdName={householdName} sought={sought} onOpen={onOpen} />;
-    return (
-        <BillRow
-            bill={item.bill}
-            amountMinor={item.amountMinor}
-            dueMinor={item.dueMinor}
-            householdName={householdName}
-            sought={sought}
-        />
-    );
+    if (item.kind === "payment") return paymentRow({ entry: item, householdName, sought, onOpen });
+    return billRow({ bill: item.bill, amountMinor: item.amountMinor, dueMinor: item.dueMinor, householdName, sought });
 });
 
 interface Props {
@@ -143,6 +139,7 @@ export const EntriesView = memo(function EntriesView({ filter, text, onClear }: 
             <List<Item>
                 ref={list}
                 data={items}
+                getItemType={shapeOf}
                 renderItem={renderItem}
                 ListEmptyComponent={totals && empty}
                 keyboardDismissMode="on-drag"
