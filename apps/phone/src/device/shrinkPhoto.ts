@@ -1,7 +1,6 @@
 import { type FileContents, LIMITS } from "@splitter/ledger";
-import { ImageManipulator, type ImageManipulatorContext, type ImageRef, SaveFormat } from "expo-image-manipulator";
-import { Platform } from "react-native";
-import { dropScratch, readScratch, scratchUri } from "./scratchFiles";
+import type { DecodedPicture } from "./decodedPicture";
+import { decodePicture } from "./decodePicture";
 
 /** An A4 page at 225 dots an inch. Counted by area, so that a long screenshot keeps its width. */
 const PHOTO_PIXELS = 5_000_000;
@@ -9,20 +8,13 @@ const THUMBNAIL_PIXELS = 120_000;
 /** Small print suffers less from compression than from fewer pixels, so quality gives way first. */
 const QUALITIES = [0.75, 0.55, 0.4];
 
-const render = (context: ImageManipulatorContext): Promise<ImageRef> =>
-    context.renderAsync().finally(() => context.release());
-
-async function jpegWithin(original: ImageRef, pixels: number, maxBytes: number): Promise<Uint8Array> {
+async function jpegWithin(original: DecodedPicture, pixels: number, maxBytes: number): Promise<Uint8Array> {
     const scale = Math.min(1, Math.sqrt(pixels / (original.width * original.height)));
     const size = { width: Math.ceil(original.width * scale), height: Math.ceil(original.height * scale) };
-    const context = ImageManipulator.manipulate(original).resize(size);
-    // What is transparent would turn black. Only the browser's manipulator can paint a ground.
-    if (Platform.OS === "web") context.extent({ ...size, backgroundColor: "white" });
-    const image = await render(context);
+    const image = await original.resized(size);
     try {
-        for (const compress of QUALITIES) {
-            const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress });
-            const bytes = await readScratch(uri).finally(() => dropScratch(uri));
+        for (const quality of QUALITIES) {
+            const bytes = await image.toJpeg(quality);
             if (bytes.length <= maxBytes) return bytes;
         }
     } finally {
@@ -31,10 +23,9 @@ async function jpegWithin(original: ImageRef, pixels: number, maxBytes: number):
     return jpegWithin(original, (size.width * size.height) / 2, maxBytes);
 }
 
-/** Decoding turns a picture upright and leaves the camera's data behind. Gives null for what cannot be decoded. */
+/**  Gives null for what cannot be decoded. */
 export async function shrinkPhoto(picture: Uint8Array): Promise<FileContents | null> {
-    const uri = scratchUri(picture);
-    const original = await render(ImageManipulator.manipulate(uri)).catch(() => null);
+    const original = await decodePicture(picture);
     try {
         return (
             original && {
@@ -44,6 +35,5 @@ export async function shrinkPhoto(picture: Uint8Array): Promise<FileContents | n
         );
     } finally {
         original?.release();
-        dropScratch(uri);
     }
 }
