@@ -4,7 +4,8 @@ import { foldText } from "../core/foldText";
 import { groupBy } from "../core/lists";
 import type { PaymentPart } from "../payments/parts";
 import type { Bill, Credit, Day, Share } from "../records";
-import type { BillEntry, PaymentEntry } from "./entries";
+import { type BillEntry, type PaymentEntry, transferIdOf } from "./entries";
+import { groupByMonth } from "./months";
 
 /** The rows of a history, newest first, made once for any number of searches. */
 export interface HistoryIndex {
@@ -14,8 +15,8 @@ export interface HistoryIndex {
 
 interface GatheredPayments {
     singlesByDay: Map<Day, PaymentEntry[]>;
-    /** Their transfers may go on in other bills. */
-    transferParts: PaymentPart[];
+    /** These may go on in other bills. */
+    transfers: Map<string, PaymentEntry>;
 }
 
 /** The entries of some bills, such as a month's. After a write, only the pieces that it touched are made again. */
@@ -24,6 +25,9 @@ export interface IndexPiece extends GatheredPayments {
 }
 
 const wordsOf = (note: string | null): string => (note ? foldText(note) : "");
+
+const transferKeyOf = (entry: PaymentEntry): string =>
+    `${transferIdOf(entry)}${entry.day}${entry.memberId}${entry.source}`;
 
 function entryOfPart(part: PaymentPart): PaymentEntry {
     const { id: key, paidOn: day, amountMinor, note, source } = part.payment;
@@ -46,11 +50,19 @@ function entryOfCredit(credit: Credit): PaymentEntry {
     return { kind: "payment", key, day, amountMinor, words: wordsOf(note), memberId, source, parts: [], credit };
 }
 
-function gather({ singlesByDay, transferParts }: GatheredPayments, bill: Bill, share: Share): void {
+function addToTransfer(transfers: Map<string, PaymentEntry>, entry: PaymentEntry, key = transferKeyOf(entry)): void {
+    const transfer = transfers.get(key);
+    if (!transfer) return void transfers.set(key, { ...entry, parts: [...entry.parts] });
+    transfer.parts.push(...entry.parts);
+    transfer.amountMinor += entry.amountMinor;
+    if (!transfer.words.includes(entry.words)) transfer.words += `\n${entry.words}`;
+}
+
+function gather({ singlesByDay, transfers }: GatheredPayments, bill: Bill, share: Share): void {
     for (const payment of share.payments) {
         const part = { bill, share, payment };
         if (payment.transferId) {
-            transferParts.push(part);
+            addToTransfer(transfers, entryOfPart(part));
             continue;
         }
         const sameDay = singlesByDay.get(payment.paidOn);
@@ -59,29 +71,11 @@ function gather({ singlesByDay, transferParts }: GatheredPayments, bill: Bill, s
     }
 }
 
-function transferEntries(parts: readonly PaymentPart[], credits: readonly Credit[]): Iterable<PaymentEntry> {
-    const transfers = new Map<string, PaymentEntry>();
-    function add(transferId: string | null, entry: PaymentEntry): void {
-        const key = `${transferId}${entry.day}${entry.memberId}${entry.source}`;
-        const transfer = transfers.get(key);
-        if (!transfer) return void transfers.set(key, entry);
-        transfer.parts.push(...entry.parts);
-        transfer.amountMinor += entry.amountMinor;
-        if (!transfer.words.includes(entry.words)) transfer.words += `\n${entry.words}`;
-    }
-    for (const credit of [...credits].reverse()) add(credit.id, entryOfCredit(credit));
-    for (const part of parts) add(part.payment.transferId, entryOfPart(part));
-    return transfers.values();
-}
-
 function joinPayments(pieces: readonly GatheredPayments[], credits: readonly Credit[]): PaymentEntry[] {
-    const transfers = groupBy(
-        transferEntries(
-            pieces.flatMap(({ transferParts }) => transferParts),
-            credits
-        ),
-        (entry) => entry.day
-    );
+    const whole = new Map<string, PaymentEntry>();
+    for (const credit of [...credits].reverse()) addToTransfer(whole, entryOfCredit(credit));
+    for (const piece of pieces) for (const [key, entry] of piece.transfers) addToTransfer(whole, entry, key);
+    const transfers = groupBy(whole.values(), (entry) => entry.day);
     // There are far fewer days than payments, so sorting the days is the cheaper way.
     const days = groupBy(
         [transfers, ...pieces.map(({ singlesByDay }) => singlesByDay)].flatMap((byDay) => [...byDay]),
@@ -99,7 +93,7 @@ export function paymentEntriesOf(
     shares: readonly Omit<PaymentPart, "payment">[],
     credits: readonly Credit[]
 ): PaymentEntry[] {
-    const gathered: GatheredPayments = { singlesByDay: new Map(), transferParts: [] };
+    const gathered: GatheredPayments = { singlesByDay: new Map(), transfers: new Map() };
     for (const { bill, share } of shares) gather(gathered, bill, share);
     return joinPayments([gathered], credits);
 }
@@ -116,7 +110,7 @@ export const billEntries = (bills: readonly Bill[]): BillEntry[] =>
     }));
 
 export function indexPiece(bills: readonly Bill[]): IndexPiece {
-    const piece: IndexPiece = { bills: billEntries(bills), singlesByDay: new Map(), transferParts: [] };
+    const piece: IndexPiece = { bills: billEntries(bills), singlesByDay: new Map(), transfers: new Map() };
     for (const bill of bills) for (const share of bill.shares) gather(piece, bill, share);
     return piece;
 }
@@ -131,4 +125,7 @@ export function joinIndex(pieces: readonly IndexPiece[], credits: readonly Credi
 }
 
 export const indexHistory = (bills: readonly Bill[], credits: readonly Credit[] = []): HistoryIndex =>
-    joinIndex([indexPiece([...bills].sort(newestFirst))], credits);
+    joinIndex(
+        groupByMonth(bills).map((month) => indexPiece(month.bills)),
+        credits
+    );
