@@ -17,6 +17,7 @@ import { FailureDetail } from "@/components/form/FailureNotice";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ScrollPage } from "@/components/ui/layout";
+import { Text } from "@/components/ui/Text";
 import { nextPaint } from "@/device/nextPaint";
 import { useLocale } from "@/hooks/locale";
 import { useLedger, useLedgerDispatch } from "@/hooks/store";
@@ -82,11 +83,20 @@ export function Reading<Result>({
     );
 }
 
+function StillReading(): ReactElement {
+    const { t } = useLocale();
+    return (
+        <Text variant="caption" style={[styles.stillReading, { backgroundColor: useColors().secondaryContainer }]}>
+            {t("common.readingOlder")}
+        </Text>
+    );
+}
+
 interface HistoryProps {
     householdId?: string;
     /** Its children can start with the latest months, while the rest is read behind them. */
     latestWillDo?: boolean;
-    children: ReactNode;
+    children?: ReactNode;
 }
 
 /** Shows its children once the household's history, or every household's, has been read. */
@@ -108,11 +118,12 @@ export function WithHistory({ householdId, latestWillDo, children }: HistoryProp
         <>
             {isShown && children}
             {!isRead && <Reading read={read} quietly={isShown} />}
+            {!isRead && isShown && <StillReading />}
         </>
     );
 }
 
-/** A whole screen about one bill, shown once its household's history has been read back to it. */
+/** A whole screen about one bill, shown at once for one of the latest, and else once its history has been read. */
 export function WithBill({ billId, children }: { billId: string; children: (bill: Bill) => ReactNode }): ReactNode {
     const { t } = useLocale();
     const bill = useLedger((state) => selectBill(state, billId));
@@ -132,4 +143,15 @@ export function WithBill({ billId, children }: { billId: string; children: (bill
     );
 }
 
-const styles = StyleSheet.create({ spinner: { marginTop: 64 } });
+const styles = StyleSheet.create({
+    spinner: { marginVertical: 64 },
+    stillReading: {
+        position: "absolute",
+        bottom: 32,
+        alignSelf: "center",
+        paddingHorizontal: 12,
+        paddingVertical: 6,
+        borderRadius: 14,
+        pointerEvents: "none",
+    },
+});

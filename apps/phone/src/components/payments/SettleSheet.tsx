@@ -12,7 +12,18 @@ import {
     type Books,
 } from "@splitter/ledger";
 import { describeSetOff, joinFacts, moneyReader } from "@splitter/locale";
-import { applyCredit, selectSeriesTails, settle, readOpenBooks } from "@splitter/state";
+import {
+    applyCredit,
+    selectSeriesTails,
+    settle,
+    readOpenBooks,
+    type LedgerState,
+    selectCredits,
+    selectHistoryIsRead,
+    selectUnpaidBills,
+} from "@splitter/state";
+import { useStore } from "react-redux";
+import { Sheet } from "@/components/ui/Sheet";
 import { Reading } from "@/components/bills/Loading";
 import { type ReactElement, useMemo, useState } from "react";
 import { View } from "react-native";
@@ -161,7 +172,18 @@ function TransferForm({
 /** One transfer of any amount, spread over what a member owes one creditor. */
 export function SettleSheet(props: Props): ReactElement {
     const { householdId } = props.member;
-    const [books, setBooks] = useState<Books>();
+    const { t } = useLocale();
+    const store = useStore<LedgerState>();
+    const [books, setBooks] = useState<Books | undefined>(() => {
+        const state = store.getState();
+        if (!selectHistoryIsRead(state, householdId)) return undefined;
+        return { bills: selectUnpaidBills(state, householdId), credits: selectCredits(state, householdId) };
+    });
     const read = useMemo(() => readOpenBooks(householdId), [householdId]);
-    return books ? <TransferForm {...props} books={books} /> : <Reading read={read} onDone={setBooks} quietly />;
+    if (books) return <TransferForm {...props} books={books} />;
+    return (
+        <Sheet title={t("transfer.settle")} onDismiss={props.onClose} actions={null}>
+            <Reading read={read} onDone={setBooks} />
+        </Sheet>
+    );
 }

@@ -3,6 +3,8 @@ import { joinFacts, moneyReader } from "@splitter/locale";
 import { deleteTransfer, editTransfer, selectBooks, selectHistoryIsRead } from "@splitter/state";
 import { type ReactElement, useMemo } from "react";
 import { CategoryBadge } from "@/components/bills/Badges";
+import { WithHistory } from "@/components/bills/Loading";
+import { Sheet } from "@/components/ui/Sheet";
 import { Button } from "@/components/ui/Button";
 import { GrowingList } from "@/components/ui/GrowingList";
 import { Section } from "@/components/ui/layout";
@@ -68,7 +70,14 @@ export function TransferSheet({
     const transfer = useMemo(() => transferIn(books, transferId), [books, transferId]);
     const amountReader = useMemo(() => moneyReader(locale, transferAmountField), [locale]);
     const isRead = useLedger((state) => selectHistoryIsRead(state, householdId));
-    if (!isRead || !transfer) return null;
+    if (!isRead) {
+        return (
+            <Sheet title={t("common.loading")} onDismiss={onClose} actions={null}>
+                <WithHistory householdId={householdId} />
+            </Sheet>
+        );
+    }
+    if (!transfer) return null;
     const isPaidBack = transfer.credit?.kind === "paidBack";
     const closeAnd = (go: () => unknown) => (): void => {
         onClose();
