@@ -30,7 +30,7 @@ async function upgraded(name, ...beforehand) {
     const repository = await openRepository(driver);
     expect(await damageIn(driver)).toEqual([]);
     const bills = await repository.readBills({});
-    expect(new Set(await repository.readDues())).toEqual(new Set(sumDues(duesOf(bills))));
+    expect(new Set(await repository.readDues("2025-03-01"))).toEqual(new Set(sumDues(duesOf(bills), "2025-03-01")));
     for (const day of bills.map(lastDayOf))
         expect(await repository.readBills({ lastDayFrom: day })).toEqual(
             bills.filter((bill) => lastDayOf(bill) >= day)

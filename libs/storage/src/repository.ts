@@ -66,8 +66,8 @@ export interface Repository {
     countBills(query: BillQuery): Promise<BillCount>;
     /** The end of the period of the bill that follows this many later ones. */
     readNthPeriodEnd(query: BillQuery, skipped: number): Promise<Day | null>;
-    /** Summed, and in no order. */
-    readDues(): Promise<Due[]>;
+    /** Summed as `sumDues` does, and in no order. */
+    readDues(today: Day): Promise<Due[]>;
     readCredits(query: RecordQuery): Promise<Credit[]>;
     readMeterReadings(query: RecordQuery): Promise<MeterReading[]>;
     readChanges(query: ChangeQuery): Promise<Change[]>;

@@ -22,18 +22,18 @@ export function duesOf(bills: readonly Bill[]): (Due & { shareId: string })[] {
     return dues;
 }
 
-/** Adds up those of the same parties and day, less any that no longer stand. */
-export function sumDues(dues: readonly Due[], gone: readonly Due[] = []): Due[] {
+/**
+ * Adds up those of the same parties and day, less any that no longer stand. All days before `today` are one sum under the
+ * earliest of them, which stays even if that day's share is among the gone.
+ */
+export function sumDues(dues: readonly Due[], today: Day, gone: readonly Due[] = []): Due[] {
     const sums = new Map<string, Due>();
     function add({ householdId, memberId, creditorId, dueDate, dueMinor }: Due, sign: number): void {
-        const key = `${memberId}${creditorId}${dueDate}`;
-        sums.set(key, {
-            householdId,
-            memberId,
-            creditorId,
-            dueDate,
-            dueMinor: (sums.get(key)?.dueMinor ?? 0) + sign * dueMinor,
-        });
+        const key = `${memberId}${creditorId}${dueDate && dueDate < today ? "" : dueDate}`;
+        const sum = sums.get(key) ?? { householdId, memberId, creditorId, dueDate, dueMinor: 0 };
+        sums.set(key, sum);
+        sum.dueMinor += sign * dueMinor;
+        if (dueDate && dueDate < sum.dueDate!) sum.dueDate = dueDate;
     }
     for (const due of dues) add(due, 1);
     for (const due of gone) add(due, -1);

@@ -91,7 +91,7 @@ export function seededHistory(shape: HistoryShape): Snapshot {
             categoryId,
             periodStart,
             periodEnd,
-            dueDate: shiftDay(periodEnd, { days: 20 }),
+            dueDate: shiftDay(periodEnd, { days: 20 - (Math.floor((index % billsPerMonth) / 4) % 20) }),
             amountMinor,
             readings: usual.use ? { previous, current, estimated: false, oldMeter: null } : null,
             splitMethod,

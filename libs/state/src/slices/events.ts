@@ -8,14 +8,20 @@ export interface HistoryPage {
     bills: Bill[];
 }
 
+export interface SummedDues {
+    dues: Due[];
+    summedOn: Day;
+}
+
 /** After a launch or a restore. Whatever was read before it is dropped. */
-export const ledgerOpened = createAction<{ settings: Settings; directory: Directory; dues: Due[]; upcoming: Bill[] }>(
+export const ledgerOpened = createAction<{ settings: Settings; directory: Directory; upcoming: Bill[] } & SummedDues>(
     "ledger/opened"
 );
 export const firstPageRead = createAction<HistoryPage & Pick<RecordLists, "credits" | "meterReadings">>(
     "history/firstPageRead"
 );
 export const olderPageRead = createAction<HistoryPage>("history/olderPageRead");
+export const duesRead = createAction<SummedDues>("dues/read");
 export const changesRead = createAction<Change[]>("changes/read");
 /** The very rows that the repository has just committed. */
 export const writesCommitted = createAction<Writes>("writes/committed");

@@ -35,7 +35,14 @@ export async function shownBy(store: LedgerStore): Promise<Snapshot & { dues: ob
         meterReadings: selectMeterReadings(state),
         changes: selectChanges(state),
         dues: Object.fromEntries(
-            state.unpaid.dues.map((due) => [[due.memberId, due.creditorId, due.dueDate].join(), due])
+            state.unpaid.dues.map((due) => [
+                [
+                    due.memberId,
+                    due.creditorId,
+                    due.dueDate && (due.dueDate < state.unpaid.summedOn || due.dueDate),
+                ].join(),
+                due.dueMinor,
+            ])
         ),
     };
 }

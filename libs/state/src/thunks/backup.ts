@@ -91,10 +91,17 @@ export function restoreBackup(
             } catch (error) {
                 return { ok: false, refusal: failureOf(error) };
             }
-            const upcoming = snapshot.bills.filter(
-                (bill) => (bill.dueDate ?? "") >= earliestToday(now()) && dueOnBill(bill) > 0
+            const summedOn = earliestToday(now());
+            const upcoming = snapshot.bills.filter((bill) => (bill.dueDate ?? "") >= summedOn && dueOnBill(bill) > 0);
+            dispatch(
+                ledgerOpened({
+                    settings,
+                    directory: snapshot,
+                    dues: sumDues(duesOf(snapshot.bills), summedOn),
+                    summedOn,
+                    upcoming,
+                })
             );
-            dispatch(ledgerOpened({ settings, directory: snapshot, dues: sumDues(duesOf(snapshot.bills)), upcoming }));
             return { ok: true };
         });
     };

@@ -1,4 +1,4 @@
-import { arrearsOf, duesOf, newestFirst, partsWhere } from "@splitter/ledger";
+import { arrearsOf, debtsOf, duesOf, newestFirst, partsWhere } from "@splitter/ledger";
 import { inputOf, nextId, seededHistory } from "@splitter/ledger/testing";
 import { openRepository } from "@splitter/storage";
 import { openNodeDriver } from "@splitter/storage/testing";
@@ -11,11 +11,12 @@ const [{ id: householdId }] = history.households;
 const oldest = history.bills[0];
 oldest.shares[0].payments[0].paidOn = "2025-12-20";
 
+const now = () => "2026-01-10T00:00:00.000Z";
 let repository, store;
 beforeEach(async () => {
     repository = await openRepository(openNodeDriver());
     await repository.replaceAll(history);
-    store = app.createLedgerStore({ repository, now: () => "2026-01-10T00:00:00.000Z", newId: nextId });
+    store = app.createLedgerStore({ repository, now, newId: nextId });
     await store.dispatch(app.openLedger(history.settings));
     await store.dispatch(app.beginHistories([householdId]));
 });
@@ -24,6 +25,14 @@ it("launches with the sums of what is unpaid, and only the bills still to fall d
     const state = store.getState();
     expect(arrearsOf(app.selectDues(state), "2026-01-10")).toEqual(arrearsOf(duesOf(history.bills), "2026-01-10"));
     expect(app.selectUpcomingBills(state)).toEqual(history.bills.slice(-4).filter((bill) => duesOf([bill]).length > 0));
+});
+
+it("moves the day that a member is late from once their oldest bill is gone", async () => {
+    const [gone, ...rest] = history.bills.filter((bill) => duesOf([bill]).length > 0);
+    await store.dispatch(app.deleteBill(gone.id));
+    await store.dispatch(app.loadSeriesTails());
+    expect(app.selectDebts(store.getState(), "2026-01-10")).toEqual(debtsOf(duesOf(rest), "2026-01-10"));
+    expect(app.selectDues(store.getState()).length).toBeLessThanOrEqual(4);
 });
 
 it("starts with the latest months, with every payment made in them, and offers nothing to total", () => {
@@ -45,6 +54,6 @@ it("ends up whole when writes come between its pages", async () => {
     }
     await store.dispatch(app.deleteBill(history.bills[600].id));
     await loading;
-    expect(await shownBy(store)).toEqual(await shownBy(await openStore(repository)));
+    expect(await shownBy(store)).toEqual(await shownBy(await openStore(repository, { now })));
     expect(app.selectBills(store.getState())).toHaveLength(799);
 });

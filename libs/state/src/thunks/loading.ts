@@ -10,7 +10,7 @@ import {
     SERIES_TAIL,
 } from "@splitter/ledger";
 import type { BillCount, BillQuery } from "@splitter/storage";
-import { ledgerOpened, seriesTailsRead } from "../slices/events";
+import { duesRead, ledgerOpened, seriesTailsRead } from "../slices/events";
 import type { Thunk } from "../store";
 
 /** In no time zone is it an earlier day. */
@@ -26,15 +26,24 @@ export function openLedger(regionCurrency: Currency): Thunk<void> {
                 await repository.commit({ settings, categories: seedCategories(newId) });
             }
             const directory = await repository.readDirectory();
-            const upcoming = await repository.readBills({ dueFrom: earliestToday(now()) });
-            dispatch(ledgerOpened({ settings, directory, dues: await repository.readDues(), upcoming }));
+            const summedOn = earliestToday(now());
+            const upcoming = await repository.readBills({ dueFrom: summedOn });
+            dispatch(
+                ledgerOpened({ settings, directory, dues: await repository.readDues(summedOn), summedOn, upcoming })
+            );
         });
 }
 
+/** After a write it also reads the dues again, as only the repository knows which is now the longest overdue. */
 export function loadSeriesTails(): Thunk<void> {
     return (dispatch, getState, { repository, turns }) =>
         turns.runExclusive(async () => {
-            if (getState().seriesTails.needsReading)
+            const {
+                seriesTails,
+                unpaid: { summedOn, hasChanged },
+            } = getState();
+            if (hasChanged) dispatch(duesRead({ dues: await repository.readDues(summedOn), summedOn }));
+            if (seriesTails.needsReading)
                 dispatch(seriesTailsRead(await repository.readBills({ latestOfEachSeries: SERIES_TAIL })));
         });
 }

@@ -98,7 +98,7 @@ export function createLedgerDatabase(files: DatabaseFiles): LedgerDatabase {
             readBills: (query) => onFile((file) => file.readBills(query)),
             countBills: (query) => onFile((file) => file.countBills(query)),
             readNthPeriodEnd: (query, skipped) => onFile((file) => file.readNthPeriodEnd(query, skipped)),
-            readDues: () => onFile((file) => file.readDues()),
+            readDues: (today) => onFile((file) => file.readDues(today)),
             readCredits: (query) => onFile((file) => file.readCredits(query)),
             readChanges: (query) => onFile((file) => file.readChanges(query)),
             readMeterReadings: (query) => onFile((file) => file.readMeterReadings(query)),

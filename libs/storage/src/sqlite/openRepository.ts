@@ -21,7 +21,7 @@ export async function openRepository(database: SqlDriver): Promise<Repository> {
         readBills: (query) => read((driver) => readBills(driver, query)),
         countBills: (query) => read((driver) => countBills(driver, query)),
         readNthPeriodEnd: (query, skipped) => read((driver) => readNthPeriodEnd(driver, query, skipped)),
-        readDues: () => read(readDues),
+        readDues: (today) => read((driver) => readDues(driver, today)),
         readCredits: (query) => read((driver) => readCredits(driver, query)),
         readChanges: (query) => read((driver) => readChanges(driver, query)),
         readMeterReadings: (query) => read((driver) => readMeterReadings(driver, query)),

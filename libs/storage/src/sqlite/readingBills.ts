@@ -85,13 +85,20 @@ export async function readNthPeriodEnd(driver: SqlDriver, query: BillQuery, skip
     return bill?.periodEnd ?? null;
 }
 
-export async function readDues(driver: SqlDriver): Promise<Due[]> {
+export async function readDues(driver: SqlDriver, today: Day): Promise<Due[]> {
     const [all] = await driver.query<{ json: string }>(
         `SELECT json_group_array(json_object(
             'householdId', householdId, 'memberId', memberId, 'creditorId', creditorId, 'dueDate', dueDate, 'dueMinor', dueMinor
         )) AS json
-        FROM (SELECT dueDate, memberId, creditorId, sum(dueMinor) AS dueMinor FROM dues GROUP BY 1, 2, 3)
-        CROSS JOIN members ON members.id = memberId`
+        FROM (
+            SELECT memberId, creditorId, min(dueDate) AS dueDate, sum(dueMinor) AS dueMinor
+            FROM dues INDEXED BY duesByParties WHERE dueDate < ? GROUP BY 1, 2
+            UNION ALL SELECT memberId, creditorId, dueDate, sum(dueMinor)
+            FROM dues INDEXED BY duesByDay WHERE dueDate >= ? GROUP BY 1, 2, 3
+            UNION ALL SELECT memberId, creditorId, NULL, sum(dueMinor)
+            FROM dues INDEXED BY duesByParties WHERE dueDate IS NULL GROUP BY 1, 2
+        ) CROSS JOIN members ON members.id = memberId`,
+        [today, today]
     );
     return JSON.parse(all!.json);
 }

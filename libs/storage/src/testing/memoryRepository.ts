@@ -109,7 +109,7 @@ export function createMemoryRepository(): Repository {
                 .map(({ periodEnd }) => periodEnd)
                 .sort()
                 .at(-1 - skipped) ?? null,
-        readDues: async () => sumDues(duesOf(wholeBills(tables))),
+        readDues: async (today) => sumDues(duesOf(wholeBills(tables)), today),
         readCredits: async (query) => within(tables.credits, query),
         readChanges: async (query) => within(tables.changes, query),
         readMeterReadings: async (query) => within(tables.meterReadings, query),

@@ -11,7 +11,8 @@ export const DUES_AND_LAST_DAYS = [
             shareMinor - (SELECT coalesce(sum(amountMinor), 0) FROM payments WHERE shareId = shares.id) AS dueMinor
         FROM shares JOIN bills ON bills.id = billId WHERE status <> 'paid'
     ) WHERE dueMinor > 0`,
-    "CREATE INDEX duesByDay ON dues (dueDate, memberId, creditorId, dueMinor)",
+    "CREATE INDEX duesByParties ON dues (memberId, creditorId, dueDate, dueMinor)",
+    "CREATE INDEX duesByDay ON dues (dueDate)",
     "ALTER TABLE bills ADD COLUMN lastDay TEXT NOT NULL DEFAULT ''",
     `UPDATE bills SET lastDay = max(periodEnd, (
         SELECT coalesce(max(paidOn), '') FROM shares JOIN payments ON shareId = shares.id WHERE billId = bills.id
