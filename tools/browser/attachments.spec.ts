@@ -41,12 +41,12 @@ test("a turned JPEG with a location, a PNG and a PDF are stored upright, small a
         await keeper.control(`Open ${name}`).waitFor();
     }
     await page.goto("/settings/backup");
-const backup = await keeper.downloadBackup();
-await keeper.restore(snapshotOf([], { households: [], members: [] }));
-await keeper.restore(backup.contents);
-await page.goto(`/bills/${bill.id}`);
+    const backup = await keeper.downloadBackup();
+    await keeper.restore(snapshotOf([], { households: [], members: [] }));
+    await keeper.restore(backup.contents);
+    await page.goto(`/bills/${bill.id}`);
 
-const thumbnail = await examine(keeper.control("Open meter.jpg").locator("img"));
+    const thumbnail = await examine(keeper.control("Open meter.jpg").locator("img"));
     expect(thumbnail.bytes.length).toBeLessThanOrEqual(LIMITS.thumbnailBytes / 2);
     await keeper.tap("Open meter.jpg");
     const photo = await examine(viewed(page, "meter.jpg"));

@@ -21,7 +21,7 @@ import { HistoryScreen } from "@/screens/history/HistoryScreen";
 import { HomeScreen } from "@/screens/home/HomeScreen";
 import { HouseholdFormScreen } from "@/screens/household/HouseholdFormScreen";
 import { MemberFormScreen } from "@/screens/household/MemberFormScreen";
-import { ImportScreen } from "@/screens/import/ImportScreen";
+import type { ImportScreen } from "@/screens/import/ImportScreen";
 import { MeterLogScreen } from "@/screens/meterLog/MeterLogScreen";
 import { CrashGuard } from "@/screens/recovery/CrashGuard";
 import { ReportScreen } from "@/screens/report/ReportScreen";
@@ -34,6 +34,9 @@ import { HouseholdTabs } from "./HouseholdTabs";
 import type { Routes } from "./routes";
 
 const Stack = createNativeStackNavigator<Routes>();
+
+/** On first use, so that a launch does not run the spreadsheet libraries. */
+const loadImportScreen = (): typeof ImportScreen => require("@/screens/import/ImportScreen").ImportScreen;
 
 interface FrameProps {
     children: ReactElement;
@@ -89,7 +92,7 @@ export function RootStack(): ReactElement {
                 <Stack.Screen name="BillForm" component={BillFormScreen} />
                 <Stack.Screen name="Bill" component={BillScreen} />
                 <Stack.Screen name="History" component={HistoryScreen} />
-                <Stack.Screen name="Import" component={ImportScreen} />
+                <Stack.Screen name="Import" getComponent={loadImportScreen} />
                 <Stack.Screen name="MeterLog" component={MeterLogScreen} />
                 <Stack.Screen name="Report" component={ReportScreen} />
                 <Stack.Screen name="Settings" component={SettingsScreen} />
