@@ -10,19 +10,19 @@ async function openNewBill(keeper, snapshot = snapshotOf()) {
     await keeper.tap("Add bill");
 }
 
-test("1. Empty start", async ({ keeper, page }) => {
-    await page.goto("/");
+test("1. Empty start", async ({ keeper }) => {
+    await keeper.open("/");
     await expect(keeper.text("Create your first household")).toBeVisible();
     await keeper.tap("History");
     await expect(keeper.text("0 bills · 0 payments ($0.00)")).toBeVisible();
 });
 
-test("2. Create a household", async ({ keeper, page }) => {
-    await page.goto("/");
+test("2. Create a household", async ({ keeper }) => {
+    await keeper.open("/");
     await keeper.tap("Create household");
     await keeper.save({ Name: "Flat 3B", "Cycle start day": "5" });
     await expect(keeper.control(/^Flat 3B 0 members/)).toBeVisible();
-    await page.reload();
+    await keeper.reload();
     await keeper.tap(/^Flat 3B 0 members/);
     await keeper.tap(/^More for/);
     await keeper.tap("Edit household");
@@ -30,14 +30,14 @@ test("2. Create a household", async ({ keeper, page }) => {
 });
 
 test("3. Equal split", async ({ keeper, page }) => {
-    await page.goto("/");
+    await keeper.open("/");
     await keeper.createHousehold("Flat 3B", ["Ana", "Ben", "Chi"]);
     await keeper.tap("Add bill");
     await keeper.enter({ Amount: "100.00" });
     await expect(page.getByRole("checkbox")).toContainText(["Ana$33.34", "Ben$33.33", "Chi$33.33"]);
     await keeper.save();
     await expect(page).toHaveURL(/\/bills\/[\da-f-]+$/);
-    await page.reload();
+    await keeper.reload();
     await expect(keeper.group("Shares")).toContainText(/Ana\$33\.34Unpaid.*Ben\$33\.33Unpaid.*Chi\$33\.33Unpaid/);
 });
 
@@ -65,7 +65,7 @@ test("5. Reading check", async ({ keeper }) => {
     await expect(keeper.group(/^Consumption: 50\skWh/)).toBeVisible();
 });
 
-test("6. Partial payment", async ({ keeper, page }) => {
+test("6. Partial payment", async ({ keeper }) => {
     const bill = billIn("2025-02");
     await keeper.startAt(`/bills/${bill.id}`, snapshotOf([bill]));
     await keeper.tap(/^Ana/);
@@ -74,7 +74,7 @@ test("6. Partial payment", async ({ keeper, page }) => {
     await expect(keeper.field("Amount")).toHaveValue("25.00");
     await keeper.save();
     await expect(keeper.control(/^Ana .* \$40\.00 Paid$/)).toBeVisible();
-    await page.reload();
+    await keeper.reload();
     await expect(keeper.control(/^Ana .* \$40\.00 Paid$/)).toBeVisible();
 });
 
@@ -111,9 +111,9 @@ test("9. PDF report", async ({ keeper, page }) => {
     );
 });
 
-test("10. Backup round trip", async ({ keeper, page }) => {
+test("10. Backup round trip", async ({ keeper }) => {
     await keeper.restore(snapshotOf([billIn("2025-01", { readings: readingsOf(1.5, 2), paid: [1500] })]));
-    await page.goto("/settings/backup");
+    await keeper.open("/settings/backup");
     const backup = await keeper.downloadBackup();
     expect(backup.name).toMatch(/^bill-splitter-backup-2025-03-10-05\d{4}\.json$/);
     await keeper.back();
@@ -128,7 +128,7 @@ test("10. Backup round trip", async ({ keeper, page }) => {
     await expect(keeper.group("Bills. In the file: 1. On this device: 0")).toBeVisible();
     await keeper.tap("Replace all data");
     await expect(keeper.control(/^Flat 3B 3 members \$105\.00/)).toBeVisible();
-    await page.goto("/settings/backup");
+    await keeper.open("/settings/backup");
     const [before, after] = [backup, await keeper.downloadBackup()].map(({ contents }) => ({
         ...JSON.parse(contents),
         createdAt: null,
@@ -138,12 +138,12 @@ test("10. Backup round trip", async ({ keeper, page }) => {
     expect(after.members).toHaveLength(directory.members.length);
 });
 
-test("11. Bad restore", async ({ keeper, page }) => {
+test("11. Bad restore", async ({ keeper }) => {
     await keeper.restore(snapshotOf([billIn("2025-01")]));
-    await page.goto("/settings/backup");
+    await keeper.open("/settings/backup");
     await keeper.pickFile(Buffer.from("milk\neggs\n"));
     await expect(keeper.text("This file is not a valid backup")).toBeVisible();
     await expect(keeper.text("It isn't JSON, or it has been cut short.")).toBeVisible();
-    await page.goto("/");
+    await keeper.open("/");
     await expect(keeper.control(/^Flat 3B 3 members \$120\.00/)).toBeVisible();
 });

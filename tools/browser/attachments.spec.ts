@@ -40,11 +40,11 @@ test("a turned JPEG with a location, a PNG and a PDF are stored upright, small a
         await attach(keeper, name, contents);
         await keeper.control(`Open ${name}`).waitFor();
     }
-    await page.goto("/settings/backup");
+    await keeper.open("/settings/backup");
     const backup = await keeper.downloadBackup();
     await keeper.restore(snapshotOf([], { households: [], members: [] }));
     await keeper.restore(backup.contents);
-    await page.goto(`/bills/${bill.id}`);
+    await keeper.open(`/bills/${bill.id}`);
 
     const thumbnail = await examine(keeper.control("Open meter.jpg").locator("img"));
     expect(thumbnail.bytes.length).toBeLessThanOrEqual(LIMITS.thumbnailBytes / 2);
@@ -99,15 +99,15 @@ test("rows show a paperclip, History filters by it, and a removed file comes bac
     await keeper.startAt("/history", records);
     await expect(keeper.control(/^Category/)).toBeVisible();
     await expect(keeper.control(/^Attachments/)).toBeHidden();
-    await page.goto(`/bills/${bill.id}`);
+    await keeper.open(`/bills/${bill.id}`);
     await attach(keeper, "paper.pdf", await page.pdf());
     await keeper.tap("Remove paper.pdf");
     await keeper.tap("Undo");
     await keeper.control("Open paper.pdf").waitFor();
-    await page.goto(`/households/${flat.id}/bills`);
+    await keeper.open(`/households/${flat.id}/bills`);
     await expect(keeper.control(/Has attachments/)).toHaveCount(1);
 
-    await page.goto("/history");
+    await keeper.open("/history");
     await expect(keeper.control(/Electricity/)).toHaveCount(2);
     await keeper.choose(/^Attachments/, "With attachments");
     await expect(keeper.control(/Electricity/)).toHaveCount(1);
@@ -116,7 +116,7 @@ test("rows show a paperclip, History filters by it, and a removed file comes bac
     await keeper.tap("Remove paper.pdf");
     await keeper.save({ [keeper.t("common.note")]: "Wrong paper" });
     await keeper.control("Undo").waitFor();
-    await page.goto("/history");
+    await keeper.open("/history");
     await keeper.tap(keeper.t("history.changes"), "tab");
     await keeper.tap("Erase for good");
     await page.getByRole("dialog").getByRole("button", { name: "Erase for good" }).click();

@@ -90,13 +90,13 @@ test("dates can be picked or typed, in the device's order and without a year", a
     await expect(keeper.text("Overdue by 1 day")).toBeVisible();
 });
 
-test("typing the consumption fills in the current reading, or else is stored alone", async ({ keeper, page }) => {
+test("typing the consumption fills in the current reading, or else is stored alone", async ({ keeper }) => {
     await keeper.startAt(FORM, snapshotOf([january]));
     await keeper.enter({ Consumption: "42,5" });
     await expect(keeper.field("Current reading")).toHaveValue("542.5");
     await keeper.tap("Water", "radio");
     await expect(keeper.field("Current reading")).toHaveValue("");
-    await page.goto(FORM);
+    await keeper.open(FORM);
     await keeper.tap("Water", "radio");
     await keeper.save({ Amount: "9", Consumption: "7" });
     await expect(keeper.group("Meter readings")).toContainText(/No readings.*Consumption7\sm³/);
@@ -221,7 +221,6 @@ test("leaving a changed form asks first, with the app's Back and the browser's",
 
 test("in Vietnamese, errors are translated, typed text stays, and an ambiguous reading takes one tap", async ({
     keeper,
-    page,
 }) => {
     await keeper.startAt(FORM, inVietnam(snapshotOf([february])));
     await keeper.save({ "Số tiền": "12,5", "Chỉ số mới": "1.250" });
@@ -234,6 +233,6 @@ test("in Vietnamese, errors are translated, typed text stays, and an ambiguous r
     await expect(keeper.text(/^Số tiền này cao hơn ba lần/)).toBeVisible();
     await keeper.control("Lưu").dblclick();
     await expect(keeper.group("Phần của từng người")).toContainText(/33\.334\s₫.*33\.333\s₫.*33\.333\s₫/);
-    await page.goto("/history");
+    await keeper.open("/history");
     await expect(keeper.text(/^2 hóa đơn/)).toBeVisible();
 });

@@ -48,9 +48,9 @@ test("a couple who each pay a provider keep a year with one transfer a month", a
     await keeper.tap("Undo");
     await keeper.back();
     await expect(keeper.control(/Owes Ana/)).toContainText("$35.00");
-    await page.goto("/history");
+    await keeper.open("/history");
     await expect(page.getByText(/11 payments \(\$385\.00\)/)).toBeVisible();
-    await page.goto(`/members/${ben.id}`);
+    await keeper.open(`/members/${ben.id}`);
     expect(await keeper.printedBy("Send statement as PDF")).toMatch(/To pay now: \$35\.00.*To Ana/);
 });
 
@@ -67,20 +67,20 @@ test("a tenant pays ahead all year, the yearly bill takes its share, and the res
     }
     await expect(keeper.text("$960.00 credit").first()).toBeVisible();
 
-    await page.goto(BILLS);
+    await keeper.open(BILLS);
     await addBill(keeper, "Electricity", "900", { from: "2024-01-01", to: "2024-12-31" });
     await expect(page.getByText("$900.00 from credit")).toBeVisible();
     await saveBill(keeper);
     await expect(keeper.control(/^Electricity .*\$900\.00 Paid/)).toBeVisible();
 
-    await page.goto("/history");
+    await keeper.open("/history");
     await expect(page.getByText(/12 payments \(\$960\.00\)/)).toBeVisible();
     await keeper.tap(/^Ben paid .*\$80\.00/);
     await keeper.tap("Delete transfer");
     await expect(page.getByText(/\$20\.00 of Ben's share is open again/)).toBeVisible();
     await keeper.tap("Cancel");
 
-    await page.goto(MEMBERS);
+    await keeper.open(MEMBERS);
     await expect(keeper.control(/^Ben .*\$60\.00 credit/)).toBeVisible();
     await keeper.tap(keeper.t("common.actions", { name: "Ben" }));
     await keeper.tap("Pay ahead");
@@ -103,7 +103,7 @@ test("a rounded-up transfer is found by its amount, and its credit can be kept o
     await keeper.tap("Use credit", "checkbox");
     await saveBill(keeper);
     await expect(keeper.control(/^Electricity .*\$75\.00 Unpaid/)).toBeVisible();
-    await page.goto("/history");
+    await keeper.open("/history");
     await keeper.tap("Search");
     await page.getByRole("searchbox").fill("500");
     await keeper.tap(/^Ben paid .*\$500\.00/);

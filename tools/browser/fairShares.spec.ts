@@ -54,7 +54,7 @@ test("a student house keeps a year of quarters in which one leaves and another c
     await expect(keeper.control(/^Ana 92 of 92 days \$61\.17/)).toBeVisible();
 });
 
-test("a house with a meter in each room keeps a year from the meters alone", async ({ keeper, page }) => {
+test("a house with a meter in each room keeps a year from the meters alone", async ({ keeper }) => {
     await keeper.startAt(`/households/${flat.id}/bill-form`, house);
     await keeper.tap("More ways to split");
     await keeper.tap("By sub-meter", "radio");
@@ -85,9 +85,9 @@ test("a house with a meter in each room keeps a year from the meters alone", asy
         );
     }
     const working = /1,200 → 1,320: 120\skWh \+ 35 common/;
-    await page.goto(`/members/${ana.id}`);
+    await keeper.open(`/members/${ana.id}`);
     expect(await keeper.printedBy("Send statement as PDF")).toMatch(working);
-    await page.goto("/report");
+    await keeper.open("/report");
     await keeper.enter({ From: "" });
     expect(await keeper.printedBy("Generate PDF")).toMatch(working);
 });

@@ -71,14 +71,14 @@ test("a category's filter stays in sight after its only bill is deleted", async 
     await expect(keeper.control("Category: Water")).toBeVisible();
 });
 
-test("Statistics and Spending give the same two changes for a year that stops early", async ({ keeper, page }) => {
+test("Statistics and Spending give the same two changes for a year that stops early", async ({ keeper }) => {
     const amounts = Object.entries({ "2021-06": 20_000, "2021-12": 20_000, "2022-06": 22_489 });
     await keeper.startAt(OF_FLAT, snapshotOf(amounts.map(([month, amountMinor]) => billIn(month, { amountMinor }))));
     const sameMonths = keeper.group("Against Jan–Jun 2021: +12.4%: +$24.89");
     await keeper.tap("Spending", "tab");
     await expect(sameMonths).toBeVisible();
     await expect(keeper.text("The year's bills stop in June 2022. Against all of 2021: −43.8%.")).toBeVisible();
-    await page.goto(`/households/${flat.id}/stats`);
+    await keeper.open(`/households/${flat.id}/stats`);
     await keeper.tap("Yearly", "radio");
     await expect(keeper.group(/^Trend: −43\.8%/)).toBeVisible();
     await expect(keeper.text("The year's bills stop in June 2022.")).toBeVisible();
@@ -97,7 +97,7 @@ test("Spending and Report keep their choices across households, and a PDF names 
     await expect(keeper.control("Total, 2025 so far: $125.00")).toBeVisible();
     await expect(keeper.control("Yearly", "radio")).toBeChecked();
 
-    await page.goto(OF_FLAT);
+    await keeper.open(OF_FLAT);
     await keeper.tap("Report");
     await keeper.enter({ From: "1 Feb 2025" });
     await keeper.tap("Water", "checkbox");
@@ -198,7 +198,7 @@ test("changes can be reverted, brought back or erased, and say why when they can
     await keeper.tap("Delete");
     await expect(keeper.control(/^Flat 3B .*\$150\.60 Unpaid/)).toBeVisible();
 
-    await page.goto("/settings/backup");
+    await keeper.open("/settings/backup");
     await keeper.pickFile((await keeper.downloadBackup()).contents);
     await keeper.tap("Replace all data");
     await keeper.tap("History");

@@ -44,7 +44,7 @@ test("a download is previewed, imported as paid, and next month adds only what i
     await keeper.tap("Mark everyone paid");
     await keeper.group("Still due: $0.00").waitFor();
 
-    await page.goto("/history");
+    await keeper.open("/history");
     await keeper.tap("Changes", "tab");
     await keeper.tap(/^Revert/);
     await expect(

@@ -25,14 +25,14 @@ test("a reading between bills shows its use and an estimate, and the next bill o
     await expect(keeper.field("Consumption")).toHaveValue("310");
 });
 
-test("a meter starts with a reading before it has any bill", async ({ keeper, page }) => {
+test("a meter starts with a reading before it has any bill", async ({ keeper }) => {
     await keeper.startAt("/history", snapshotOf([january]));
     await keeper.tap("Meters", "tab");
     await keeper.tap(/^Water/);
     await keeper.tap("Record a reading");
     await keeper.save({ Reading: "412.5", Date: "2025-03-01" });
     await expect(keeper.control(/^Read on 1 Mar 2025/)).toBeVisible();
-    await page.goto(`/households/${january.householdId}/bill-form`);
+    await keeper.open(`/households/${january.householdId}/bill-form`);
     await keeper.tap("Water", "radio");
     await keeper.tap("Start at 412.5, read on 1 Mar 2025");
     await expect(keeper.field("Previous reading")).toHaveValue("412.5");

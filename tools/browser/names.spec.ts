@@ -25,7 +25,7 @@ test("a category's translated name is taken too, and an archived one is offered 
     await expect(keeper.control("Nước m³")).toBeVisible();
 });
 
-test("odd names from an older backup restore, reorder no figures, and back up unchanged", async ({ keeper, page }) => {
+test("odd names from an older backup restore, reorder no figures, and back up unchanged", async ({ keeper }) => {
     const members = [
         { ...ana, name: "\u200b" },
         { ...ben, name: "\u2069\u202e" },
@@ -38,7 +38,7 @@ test("odd names from an older backup restore, reorder no figures, and back up un
     await expect(lines).toHaveCount(3);
     for (const line of await lines.all()) expect(await drawnOrder(line)).toBe("paid$12.34");
 
-    await page.goto("/settings/backup");
+    await keeper.open("/settings/backup");
     const backup = JSON.parse((await keeper.downloadBackup()).contents);
     expect([...backup.members, ...backup.categories].map(({ name }) => name)).toEqual(
         [...members, ...categories].map(({ name }) => name)

@@ -15,7 +15,7 @@ test("a search by date and its filters survive a reload, and so does clearing th
     const field = keeper.control("Search", "searchbox");
     await field.fill("tháng 3/2010");
     await expect(page).toHaveURL(/text=.*2010/);
-    await page.reload();
+    await keeper.reload();
     await expect(field).toHaveValue("tháng 3/2010");
     await expect(keeper.control("Kind: Bills")).toBeVisible();
     await expect(keeper.group("Totals")).toContainText("Billed$30.00");

@@ -43,7 +43,7 @@ for (const [what, room] of [
     }) => {
         await keeper.restore(records);
         const freeSpace = await leaveRoom(page, origin, room);
-        await page.goto(`/bills/${bill.id}`);
+        await keeper.open(`/bills/${bill.id}`);
         await keeper.tap(/^Ben/);
         await keeper.save({ Amount: "5", "Note (optional)": LONG_NOTE });
         await expect(keeper.text(FULL)).toBeVisible();
@@ -54,7 +54,7 @@ for (const [what, room] of [
         await keeper.tap(/^Chi/);
         await keeper.save({ Amount: "10" });
         await keeper.text("Paid $10.00 · $30.00 due").waitFor();
-        await page.goto("/");
+        await keeper.open("/");
         await expect(keeper.control(/^Flat 3B/)).toContainText("$1,990.00");
     });
 }
@@ -66,7 +66,7 @@ test("a restore that runs out of room keeps the old records, and works once ther
 }) => {
     await keeper.restore(records);
     const freeSpace = await leaveRoom(page, origin, 3_000_000);
-    await page.goto("/settings/backup");
+    await keeper.open("/settings/backup");
     await keeper.pickFile(Buffer.from(writeBackup(seededHistory({ seed: 3, bills: 2000 }), CREATED)));
     await keeper.tap("Replace all data");
     await expect(keeper.text(FULL)).toBeVisible();
@@ -77,7 +77,7 @@ test("a restore that runs out of room keeps the old records, and works once ther
     await freeSpace();
     await keeper.tap("Replace all data");
     await keeper.text("Backup restored").waitFor();
-    await page.goto("/history");
+    await keeper.open("/history");
     await expect(keeper.text(/^2,000 bills/)).toBeVisible();
     expect(await visitPool(page)).toEqual({ "ledger-2.db": "SQLite" });
 });

@@ -2,8 +2,8 @@ import { billIn, directory, flat, snapshotOf, WATER } from "@splitter/ledger/tes
 import { expect, test } from "./support/fixtures";
 import { printedPages } from "./support/pdf";
 
-test("a new household takes its members' names and skips blank ones", async ({ keeper, page }) => {
-    await page.goto("/");
+test("a new household takes its members' names and skips blank ones", async ({ keeper }) => {
+    await keeper.open("/");
     await keeper.tap(keeper.t("home.add"));
     await keeper.enter({ Name: "Loft", "Member 1": "Zoe", "Member 2": "zoe", "Member 3": "Abe" });
     await expect(keeper.text(/already has a member named Zoe/)).toBeVisible();

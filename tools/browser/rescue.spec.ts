@@ -14,13 +14,13 @@ test("a database that will not open is rescued eight times over, and the last on
     await keeper.restore(records);
     for (let number = 1; number <= 8; number++) {
         await visitPool(page, { name: `ledger-${number}.db`, at: 0, text: "broken" });
-        await page.goto("/");
+        await keeper.open("/");
         await expect(keeper.text(/^The file that holds them is damaged/)).toBeVisible();
         await keeper.pickFile(backup);
         await keeper.tap("Replace all data");
         await expect(keeper.control(HOME_CARD)).toBeVisible();
     }
-    await page.reload();
+    await keeper.reload();
     await expect(keeper.control(HOME_CARD)).toBeVisible();
     expect(await visitPool(page)).toEqual({ "ledger-8.db": "broken", "ledger-9.db": "SQLite" });
 });
@@ -36,7 +36,7 @@ test("the database that release 1.0.0 named in localStorage is the one in use, u
     page,
 }) => {
     await page.addInitScript(() => localStorage.setItem("databaseName", "ledger-1700000000000.db"));
-    await page.goto("/");
+    await keeper.open("/");
     await keeper.text("Create your first household").waitFor();
     expect(await visitPool(page)).toEqual({ "ledger-1700000000000.db": "SQLite" });
     await keeper.startAt("/", records);
@@ -48,7 +48,7 @@ test("a photo is refused as another kind of file, and a backup shows its househo
     keeper,
     page,
 }) => {
-    await page.goto("/settings/backup");
+    await keeper.open("/settings/backup");
     await keeper.pickFile(await page.screenshot({ type: "jpeg" }));
     await expect(keeper.text(/^It is another kind of file/)).toBeVisible();
     await keeper.pickFile(backup);

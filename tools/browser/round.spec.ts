@@ -74,7 +74,7 @@ test("three households' bills for the month take 30 actions", async ({ keeper, p
 });
 
 test("a household of three has its first split bill in 9 actions", async ({ keeper, page }) => {
-    await page.goto("/");
+    await keeper.open("/");
     const actions = await countActions(page, async () => {
         await keeper.tap("Create household");
         await keeper.save({ Name: "Flat 3B", "Member 1": "Ana", "Member 2": "Ben", "Member 3": "Chi" });

@@ -25,7 +25,7 @@ test("a second tab says that the app is open elsewhere, and takes over once the 
 
 test("the app asks for persistent storage", async ({ keeper, page }) => {
     await page.addInitScript(() => (navigator.storage.persist = async () => (window.askedToPersist = true)));
-    await page.goto("/");
+    await keeper.open("/");
     await keeper.text("Create your first household").waitFor();
     expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
 });
@@ -42,7 +42,7 @@ test("restoring 12,000 bills shows progress, and closing the page half-way chang
     await keeper.tap("Replace all data");
     await page.waitForFunction(() => document.querySelector("[role=progressbar]")?.ariaValueNow > 0);
     await expect(async () => {
-        await page.goto("/");
+        await keeper.open("/");
         await keeper.text(/^(Households|The app is open elsewhere|Your records couldn't be opened)$/).waitFor();
         expect.soft(await keeper.text("Your records couldn't be opened").count()).toBe(0);
         expect(await keeper.control(HOME_CARD).count()).toBe(1);
@@ -57,7 +57,7 @@ test("a 200 MB file is refused unread", async ({ keeper, page }) => {
     await page.addInitScript(() => {
         Blob.prototype.arrayBuffer = FileReader.prototype.readAsDataURL = () => console.error("The file was read");
     });
-    await page.goto("/settings/backup");
+    await keeper.open("/settings/backup");
     const path = test.info().outputPath("huge.json");
     writeFileSync(path, "");
     await truncate(path, 200_000_000);
@@ -65,8 +65,8 @@ test("a 200 MB file is refused unread", async ({ keeper, page }) => {
     await expect(keeper.text("It is larger than 100 MB.")).toBeVisible();
 });
 
-test("a damaged backup is refused with its cause", async ({ keeper, page }) => {
-    await page.goto("/settings/backup");
+test("a damaged backup is refused with its cause", async ({ keeper }) => {
+    await keeper.open("/settings/backup");
     const text = writeBackup(records, CREATED);
     await keeper.pickFile(Buffer.from(text.replace("2025-01-31", "2025-02-31")));
     await expect(keeper.text("Bills, entry 1 (periodEnd): There is no such date")).toBeVisible();
@@ -77,12 +77,12 @@ test("a damaged backup is refused with its cause", async ({ keeper, page }) => {
 });
 
 test("home mentions the backup after 60 days with changes, until dismissed or made", async ({ keeper, page }) => {
-    await page.goto("/");
+    await keeper.open("/");
     await keeper.createHousehold("Flat 3B", []);
     const line = keeper.text("No backup for 60 days.");
     async function expectOn(day, shown) {
         await page.clock.setSystemTime(new Date(`${day}T20:00:00Z`));
-        await page.goto("/");
+        await keeper.open("/");
         await keeper.control(/^Flat 3B/).waitFor();
         await expect(line).toHaveCount(shown);
     }
@@ -97,14 +97,14 @@ test("home mentions the backup after 60 days with changes, until dismissed or ma
     await expectOn("2026-07-10", 0);
 });
 
-test("an address of something that does not exist offers a way home", async ({ keeper, page }) => {
+test("an address of something that does not exist offers a way home", async ({ keeper }) => {
     for (const address of [
         "/bills/none",
         "/members/constructor",
         "/households/__proto__/bills",
         "/households/none/bill-form",
     ]) {
-        await page.goto(address);
+        await keeper.open(address);
         await keeper.tap("Go to households");
         await expect(keeper.text("Create your first household")).toBeVisible();
     }

@@ -18,7 +18,7 @@ function doubleTapper(keeper) {
     };
 }
 
-test("a double tap pays, saves or deletes once on a bill", async ({ keeper, page }) => {
+test("a double tap pays, saves or deletes once on a bill", async ({ keeper }) => {
     const twice = doubleTapper(keeper);
     const paid = (amount) => keeper.group(`Paid: ${amount}`);
     await keeper.startAt(`/bills/${bill.id}`, snapshotOf([bill]));
@@ -41,7 +41,7 @@ test("a double tap pays, saves or deletes once on a bill", async ({ keeper, page
     await twice("Delete bill", keeper.control("Delete"), 1);
     await twice("Delete", keeper.text("Bill deleted"));
 
-    await page.goto("/history");
+    await keeper.open("/history");
     await keeper.tap("Changes", "tab");
     await twice(/^Erase for good/, keeper.control("Cancel"), 1);
     await twice(/^Erase for good/, keeper.group(/^Bill deleted/));
@@ -54,7 +54,7 @@ const shared = snapshotOf(
     ["2025-01", "2025-02"].map((month) => billIn(month, { amountMinor: 10_000, between: [ana, ben] }))
 );
 
-test("a double tap settles, saves or deletes once in a household", async ({ keeper, page }) => {
+test("a double tap settles, saves or deletes once in a household", async ({ keeper }) => {
     const twice = doubleTapper(keeper);
     await keeper.startAt(`/households/${flat.id}/members`, shared);
     await twice("Settle for Ana", keeper.field("Amount"), 1);
@@ -67,10 +67,10 @@ test("a double tap settles, saves or deletes once in a household", async ({ keep
     await twice("Delete", keeper.control(/^Ben .*Owes \$100\.00/));
     await expect(keeper.control("More for Dee")).toHaveCount(0);
 
-    await page.goto("/history");
+    await keeper.open("/history");
     await keeper.tap(/^Ana paid .*Transfer/);
     await twice("Delete transfer", keeper.text("Transfer deleted"));
-    await page.goto(`/households/${flat.id}/bills`);
+    await keeper.open(`/households/${flat.id}/bills`);
     await keeper.tap("Add bill");
     await keeper.enter({ Amount: "90" });
     await twice("Save", keeper.group("Still due: $90.00"));
@@ -103,7 +103,7 @@ test("a double tap answers no question in Settings", async ({ keeper, page }) =>
     await twice("Delete", keeper.text("Delete the category Heating?"), 1);
     await twice("Delete", keeper.control("Add category"));
     await expect(keeper.control("More for Heating")).toHaveCount(0);
-    await page.goto("/settings/backup");
+    await keeper.open("/settings/backup");
     await keeper.pickFile((await keeper.downloadBackup()).contents);
     await twice("Replace all data", keeper.control("History"));
 });

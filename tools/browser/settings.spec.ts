@@ -29,11 +29,11 @@ async function manage(keeper, name, ...taps) {
 }
 
 test("appearance and language apply at once and persist", async ({ keeper, page }) => {
-    await page.goto("/settings");
+    await keeper.open("/settings");
     await keeper.choose(/^Appearance/, "Dark");
     await keeper.choose(/^Language/, "Tiếng Việt");
     await expect(keeper.control("Giao diện Tối")).toBeVisible();
-    await page.reload();
+    await keeper.reload();
     await expect(keeper.control(/^Khóa bằng khuôn mặt Cần điện thoại/, "switch")).toBeDisabled();
     await expect(page.locator("html")).toHaveAttribute("lang", "vi");
     await expect(page.locator("body")).toHaveCSS("background-color", "rgb(20, 22, 25)");
@@ -42,14 +42,14 @@ test("appearance and language apply at once and persist", async ({ keeper, page 
 test.describe("in a Vietnamese browser", () => {
     test.use({ locale: "vi-VN", timezoneId: "Asia/Ho_Chi_Minh" });
 
-    test("the first launch is in Vietnamese and in đồng", async ({ keeper, page }) => {
-        await page.goto("/settings");
+    test("the first launch is in Vietnamese and in đồng", async ({ keeper }) => {
+        await keeper.open("/settings");
         await expect(keeper.control("Tiền tệ VND – Đồng Việt Nam")).toBeVisible();
     });
 });
 
-test("a currency brings its decimals, and with bills it asks", async ({ keeper, page }) => {
-    await page.goto("/settings");
+test("a currency brings its decimals, and with bills it asks", async ({ keeper }) => {
+    await keeper.open("/settings");
     await chooseCurrency(keeper, "kuwait");
     await expect(keeper.control("Decimal places 3")).toBeVisible();
 
@@ -67,7 +67,7 @@ test("a currency brings its decimals, and with bills it asks", async ({ keeper, 
 });
 
 test("currency search lists its matches, likeliest first", async ({ keeper, page }) => {
-    await page.goto("/settings");
+    await keeper.open("/settings");
     await keeper.tap(/^Currency/);
     for (const [text, code] of Object.entries({ yen: "JPY", dollar: "USD", pound: "GBP" })) {
         await keeper.enter({ "Find a currency": text });
@@ -121,7 +121,7 @@ test("a bi-monthly household chooses the months in which its cycles start", asyn
     await expect(keeper.text("Counts in April 2025")).toBeVisible();
 });
 
-test("categories are added, relabelled after a question, and archived when in use", async ({ keeper, page }) => {
+test("categories are added, relabelled after a question, and archived when in use", async ({ keeper }) => {
     await keeper.startAt("/settings/categories", records);
     await keeper.tap("Add category");
     await keeper.tap("Radiator", "radio");
@@ -138,7 +138,7 @@ test("categories are added, relabelled after a question, and archived when in us
     await manage(keeper, "Other", "Delete", "Delete");
     await expect(keeper.control("Electricity Archived · MWh")).toBeVisible();
     await expect(keeper.control(/^Other/)).toHaveCount(0);
-    await page.goto(`/households/${flat.id}/bill-form`);
+    await keeper.open(`/households/${flat.id}/bill-form`);
     await expect(keeper.control("Category", "radiogroup").getByRole("radio")).toHaveText([
         /Water$/,
         /Internet$/,
@@ -146,12 +146,12 @@ test("categories are added, relabelled after a question, and archived when in us
     ]);
 });
 
-test("a built-in category edited in Vietnamese is still translated in English", async ({ keeper, page }) => {
+test("a built-in category edited in Vietnamese is still translated in English", async ({ keeper }) => {
     await keeper.startAt("/settings/categories", inVietnam(records));
     await keeper.tap("Nước m³");
     await keeper.save({ "Đơn vị (không bắt buộc)": "khối" });
     await expect(keeper.control("Nước khối")).toBeVisible();
-    await page.goto("/settings");
+    await keeper.open("/settings");
     await keeper.choose(/^Ngôn ngữ/, "English");
     await keeper.tap(/^Categories/);
     await expect(keeper.control("Water khối")).toBeVisible();

@@ -20,7 +20,7 @@ test.describe("a Vietnamese flat", () => {
 
     test("keeps a year in đồng, with a zero too many and a bill entered twice", async ({ keeper, page }) => {
         keeper.language = "vi";
-        await page.goto("/");
+        await keeper.open("/");
         await keeper.createHousehold("Căn hộ 3B", ["Đức", "Hương", "Thảo"]);
         await startInApril2024(keeper, "900.000đ", "8420", "8720");
         for (let month = 1; month < 12; month++) {
@@ -59,7 +59,7 @@ test.describe("a Vietnamese flat", () => {
 });
 
 test("a US house keeps a year in which someone is taken off the bills and pays up later", async ({ keeper, page }) => {
-    await page.goto("/");
+    await keeper.open("/");
     await keeper.createHousehold("Elm Street", ["Ana", "Ben", "Chi"]);
     await startInApril2024(keeper, "$90", "0", "500");
     for (let month = 1; month < 12; month++) {
@@ -92,6 +92,6 @@ test("a US house keeps a year in which someone is taken off the bills and pays u
     await keeper.tap("Settle");
     await keeper.save();
     await expect(keeper.group("Paid: $168.00")).toBeVisible();
-    await page.goto("/");
+    await keeper.open("/");
     await expect(keeper.control(/^Elm Street 2 members \$867\.00/)).toBeVisible();
 });

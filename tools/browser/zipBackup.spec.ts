@@ -10,7 +10,7 @@ const ROOM = /^Photos and PDFs: 2, taking 11 MB/;
 
 test("a backup's attachments are all there after a restore into an empty app", async ({ keeper, page, browser }) => {
     await keeper.restore(await zipOf(files));
-    await page.goto("/settings/backup");
+    await keeper.open("/settings/backup");
     const { name, contents } = await keeper.downloadBackup();
     expect(name).toMatch(/^bill-splitter-backup-.*\.zip$/);
 
@@ -36,16 +36,16 @@ test("a backup's attachments are all there after a restore into an empty app", a
 test("a zip rescues a database that will not open", async ({ keeper, page }) => {
     await keeper.restore(snapshotOf([]));
     await visitPool(page, { name: "ledger-1.db", at: 0, text: "broken" });
-    await page.goto("/");
+    await keeper.open("/");
     await keeper.pickFile(await zipOf(files));
     await keeper.tap("Replace all data");
     await keeper.control(/^Flat 3B 3 members/).waitFor();
-    await page.goto("/settings/backup");
+    await keeper.open("/settings/backup");
     await expect(keeper.text(ROOM)).toBeVisible();
 });
 
 test("Cancel stops a restore, and leaves nothing of it", async ({ keeper, page }) => {
-    await page.goto("/settings/backup");
+    await keeper.open("/settings/backup");
     await keeper.pickFile(await zipOf([1, 2, 3, 4].map((number) => madeUpFile(`${number}.pdf`, 10_000_000))));
     await keeper.tap("Replace all data");
     await page.getByRole("dialog", { name: "Restoring" }).getByRole("button", { name: "Cancel" }).click();

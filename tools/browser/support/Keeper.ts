@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import type { Locator, Page } from "@playwright/test";
 import { type Snapshot, writeBackup } from "@splitter/ledger";
 import { type Language, translator } from "@splitter/locale";
+import { addressCaughtUp } from "./address";
 
 type Role = Parameters<Page["getByRole"]>[0];
 type Name = string | RegExp;
@@ -59,6 +60,16 @@ export class Keeper {
         await this.page.getByRole("dialog").getByRole("radio", { name: choice, exact: true }).click();
     }
 
+    async open(address: string): Promise<void> {
+        await addressCaughtUp(this.page);
+        await this.page.goto(address);
+    }
+
+    async reload(): Promise<void> {
+        await addressCaughtUp(this.page);
+        await this.page.reload();
+    }
+
     back(): Promise<void> {
         return this.tap(this.t("common.back"));
     }
@@ -90,7 +101,7 @@ export class Keeper {
 
     /** Ends on home. */
     async restore(source: Snapshot | string | Buffer, language: Language = this.language): Promise<void> {
-        await this.page.goto("/settings/backup");
+        await this.open("/settings/backup");
         await this.pickFile(
             typeof source === "string" || Buffer.isBuffer(source)
                 ? source
@@ -105,7 +116,7 @@ export class Keeper {
     async startAt(address: string, snapshot: Snapshot): Promise<void> {
         const { language } = snapshot.settings;
         await this.restore(snapshot, language === "system" ? this.language : language);
-        await this.page.goto(address);
+        await this.open(address);
     }
 
     /** From the Backup screen. */

@@ -1,6 +1,7 @@
 import type { AddressInfo } from "node:net";
 import { test as base, expect } from "@playwright/test";
 import { serveSite } from "@splitter/launcher";
+import { watchAddress } from "./address";
 import { SITE_FOLDER } from "./chromium";
 import { Keeper } from "./Keeper";
 
@@ -31,6 +32,7 @@ export const test = base.extend<{ keeper: Keeper; realClock: boolean }, { origin
             context.on("console", (message) => void (message.type() === "error" && faults.push(message.text())));
             context.on("weberror", (fault) => faults.push(String(fault.error())));
             if (!realClock) await context.clock.setSystemTime(NOW);
+            await watchAddress(context);
             await provide(new Keeper(page));
             expect(faults).toEqual([]);
         },

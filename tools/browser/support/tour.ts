@@ -10,7 +10,7 @@ export async function tour(keeper: Keeper, records: Snapshot, look: (name: strin
     await keeper.startAt("/", records);
     const { t } = keeper;
     async function visit(name: string, address: string, landmark: string): Promise<void> {
-        await page.goto(address);
+        await keeper.open(address);
         await keeper.text(landmark).first().waitFor();
         await look(name);
     }
@@ -64,7 +64,7 @@ export async function tour(keeper: Keeper, records: Snapshot, look: (name: strin
     await open("currency", new RegExp(`^${t("settings.currency")}`));
     await visit("categories", "/settings/categories", t("category.title"));
     await open("category-form", t("category.add"));
-    await page.goto("/settings/backup");
+    await keeper.open("/settings/backup");
     await keeper.pickFile((await keeper.downloadBackup()).contents);
     await keeper.text(t("backup.replace")).waitFor();
     await look("backup");
