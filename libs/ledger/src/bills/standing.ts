@@ -39,8 +39,25 @@ export function isOverdue(bill: Pick<Bill, "dueDate">, dueMinor: number, today: 
     return dueMinor > 0 && bill.dueDate !== null && today > bill.dueDate;
 }
 
-export function shareOf(bill: Bill, memberId: string): Share | undefined {
-    return bill.shares.find((share) => share.memberId === memberId);
+export function shareOf({ shares }: Bill, memberId: string): Share | undefined {
+    for (let at = 0; at < shares.length; at++) if (shares[at]!.memberId === memberId) return shares[at];
+    return undefined;
+}
+
+/** `shareOf` for bill after bill. A member's share nearly always stands where it stood in the last one. */
+export function shareFinder(memberId: string): (bill: Bill) => Share | undefined {
+    let [place, sought] = [0, memberId];
+    return (bill) => {
+        let share = bill.shares[place];
+        if (share?.memberId !== sought) {
+            share = shareOf(bill, sought);
+            if (!share) return undefined;
+            place = bill.shares.indexOf(share);
+        }
+        // Bills that were read together hold one copy of the id, which need not be compared letter by letter.
+        sought = share.memberId;
+        return share;
+    };
 }
 
 /** The last day on which the bill shows in a history: its period's end, or a later payment's day. */

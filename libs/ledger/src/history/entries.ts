@@ -1,4 +1,5 @@
 import { isMoney } from "../bills/standing";
+import { foldText } from "../core/foldText";
 import type { PaymentPart } from "../payments/parts";
 import type { Bill, Credit, Day, Payment } from "../records";
 
@@ -10,10 +11,17 @@ interface EntryBase {
     words: string;
 }
 
+export const wordsOf = (note: string | null): string => (note ? foldText(note) : "");
+
 export interface BillEntry extends EntryBase {
     kind: "bill";
     bill: Bill;
     dueMinor: number;
+}
+
+/** The figures are the whole bill's, or one share's. */
+export function billEntry(bill: Bill, words: string, amountMinor: number, dueMinor: number): BillEntry {
+    return { kind: "bill", key: bill.id, day: bill.periodEnd, amountMinor, words, bill, dueMinor };
 }
 
 /** One payment, or those of one transfer that share a day and a source, with what was kept of it as credit. */
@@ -21,7 +29,9 @@ export interface PaymentEntry extends EntryBase {
     kind: "payment";
     memberId: string;
     source: Payment["source"] | "paidBack";
-    parts: PaymentPart[];
+    /** The bill of a single payment. Null for a transfer. */
+    bill: Bill | null;
+    readonly parts: PaymentPart[];
     credit: Credit | undefined;
 }
 

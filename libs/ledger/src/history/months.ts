@@ -1,6 +1,6 @@
 import { newestFirst } from "../bills/series";
 import { monthOf } from "../calendar/days";
-import { groupBy } from "../core/lists";
+import { groupBy, joinLists } from "../core/lists";
 import type { Bill, Month } from "../records";
 import { compareText } from "../core/text";
 
@@ -17,11 +17,7 @@ export function groupByMonth(bills: readonly Bill[]): BillMonth[] {
     return Array.from(groups, ([month, group]) => ({ month, bills: group.sort(newestFirst) })).sort(latestMonthFirst);
 }
 
-export function billsIn(months: readonly BillMonth[]): Bill[] {
-    const bills: Bill[] = [];
-    for (const month of months) for (const bill of month.bills) bills.push(bill);
-    return bills;
-}
+export const billsIn = (months: readonly BillMonth[]): Bill[] => joinLists(months.map(({ bills }) => bills));
 
 /** Rebuilds only the months that a write touches; the others stay the same objects. */
 export function applyToMonths(

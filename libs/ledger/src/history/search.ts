@@ -1,6 +1,6 @@
 import { foldText } from "../core/foldText";
 import type { Bill } from "../records";
-import type { HistoryEntry } from "./entries";
+import type { HistoryEntry, PaymentEntry } from "./entries";
 import { type AmountSpan, type SoughtTerm, termsOf } from "./soughtAmounts";
 import { dayTest, splitDatePhrases } from "./soughtDates";
 
@@ -36,7 +36,20 @@ function amountTest(spans: readonly AmountSpan[]): AmountTest | null {
 
 const hasAmount = (entry: HistoryEntry, test: AmountTest): boolean =>
     test(entry.amountMinor) ||
-    (entry.kind === "bill" ? test(entry.bill.amountMinor) : entry.parts.some((part) => test(part.payment.amountMinor)));
+    (entry.kind === "bill"
+        ? test(entry.bill.amountMinor)
+        : !entry.bill && entry.parts.some((part) => test(part.payment.amountMinor)));
+
+/** For a text that is usually the same in entry after entry. */
+function rememberingLast(test: (text: string) => boolean): (text: string) => boolean {
+    let last: string | undefined;
+    let answer = false;
+    return (text) => {
+        if (text !== last) answer = test(text);
+        last = text;
+        return answer;
+    };
+}
 
 function termTest({ text: word, spans }: SoughtTerm, context: SearchContext): EntryTest {
     const idsIn = (named: readonly Named[]): Set<string> =>
@@ -44,11 +57,12 @@ function termTest({ text: word, spans }: SoughtTerm, context: SearchContext): En
     const [members, subjects] = [idsIn(context.members), idsIn(context.subjects)];
     const isAmount = amountTest(spans);
     const isDay = dayTest(word);
-    const isSubject = (bill: Bill): boolean => subjects.has(bill.categoryId) || subjects.has(bill.householdId);
+    const isHousehold = rememberingLast((id) => subjects.has(id));
+    const isSubject = (bill: Bill): boolean => isHousehold(bill.householdId) || subjects.has(bill.categoryId);
+    const inTransfer = ({ parts, credit }: PaymentEntry): boolean =>
+        parts.some((part) => isSubject(part.bill)) || (credit !== undefined && isHousehold(credit.householdId));
     const hasSubject = (entry: HistoryEntry): boolean =>
-        entry.kind === "bill"
-            ? isSubject(entry.bill)
-            : entry.parts.some((part) => isSubject(part.bill)) || subjects.has(entry.credit?.householdId ?? "");
+        entry.bill ? isSubject(entry.bill) : entry.kind === "payment" && inTransfer(entry);
     const hasMember = (entry: HistoryEntry): boolean =>
         entry.kind === "bill"
             ? entry.bill.shares.some((share) => members.has(share.memberId))
@@ -58,7 +72,7 @@ function termTest({ text: word, spans }: SoughtTerm, context: SearchContext): En
         (subjects.size > 0 && hasSubject(entry)) ||
         (members.size > 0 && hasMember(entry)) ||
         (isAmount !== null && hasAmount(entry, isAmount)) ||
-        entry.words.includes(word);
+        (entry.words !== "" && entry.words.includes(word));
 }
 
 const allOf = (tests: EntryTest[]): EntryTest => tests.reduce((left, right) => (entry) => left(entry) && right(entry));
@@ -96,6 +110,7 @@ function wordTests(foldedText: string, context: SearchContext): EntryTest[] {
 
 /** Each word must be found in a note, a name, a category, an amount or the date. Null with nothing to look for. */
 export function searchTest(text: string, context: SearchContext): EntryTest | null {
+    if (!text) return null;
     const { phrases, rest } = splitDatePhrases(foldText(text));
     const tests = [...phrases.map((phrase) => datePhraseTest(phrase, text, context)), ...wordTests(rest, context)];
     return tests.length > 0 ? allOf(tests) : null;

@@ -13,6 +13,7 @@ export interface SoughtTerm {
 const LETTER_SIGNS = ["d", "dong", "fr", "ft", "kc", "kr", "lei", "rm", "rp", "rs", "zl"];
 const SYMBOL = "[a-z]{0,2}[$£¥฿\\u20a0-\\u20c0]";
 const FIGURES = "\\d{1,3}(?: \\d{1,3})+(?:[.,٫]\\d*)?|\\d[\\d.,'٫٬]*";
+const LONE_SYMBOL = new RegExp(`^${SYMBOL}$`);
 const MOST_DIGITS = 12;
 
 function termPattern(currencySigns: readonly string[]): RegExp {
@@ -59,8 +60,9 @@ function spansOf([, figures, scale, tail = ""]: RegExpMatchArray, decimals: numb
 
 /** The text and the signs are folded. A currency symbol standing alone means nothing, and is no term. */
 export function termsOf(text: string, decimals: number, currencySigns: readonly string[]): SoughtTerm[] {
-    const matches = text.trim().replace(/\s+/g, " ").matchAll(termPattern(currencySigns));
+    const pattern = /\d/.test(text) ? termPattern(currencySigns) : /\S+/g;
+    const matches = text.trim().replace(/\s+/g, " ").matchAll(pattern);
     return Array.from(matches, (match) => ({ text: match[0], spans: spansOf(match, decimals) })).filter(
-        (term) => !new RegExp(`^${SYMBOL}$`).test(term.text)
+        (term) => !LONE_SYMBOL.test(term.text)
     );
 }
