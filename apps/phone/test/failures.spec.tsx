@@ -1,5 +1,6 @@
 import { LIMITS, writeBackup } from "@splitter/ledger";
 import { billIn, CREATED, snapshotOf } from "@splitter/ledger/testing";
+import { isWrite } from "@splitter/storage/testing";
 import { screen } from "@testing-library/react-native";
 import { phone } from "./fakes/phone";
 import { damageTable, eventually, find, launch, relaunch, save, stored, tap } from "./keeper";
@@ -28,7 +29,7 @@ async function restore() {
 
 function failWritesWith(message) {
     phone.drivers.at(-1).fails = (sql) => {
-        if (sql === "COMMIT") throw new Error(message);
+        if (isWrite(sql)) throw new Error(message);
     };
 }
 

@@ -1,5 +1,6 @@
 export type { BillCount, BillQuery, ChangeQuery, FileRoom, Repository } from "./repository";
 export type { SqlDriver, SqlValue } from "./sqlite/connection";
+export { keepingStatements } from "./sqlite/keepingStatements";
 export { NewerDatabaseError } from "./sqlite/migrate";
 export { openRepository } from "./sqlite/openRepository";
 export { readSnapshot } from "./readSnapshot";

@@ -1,6 +1,13 @@
 import type { Currency } from "@splitter/ledger";
 import { deviceCurrency } from "@splitter/locale";
-import { createLedgerStore, type LedgerStore, loadSeriesTails, openLedger, restoreBackup } from "@splitter/state";
+import {
+    createLedgerStore,
+    type LedgerStore,
+    loadSeriesTails,
+    openLedger,
+    prepareForWrites,
+    restoreBackup,
+} from "@splitter/state";
 import { createLedgerDatabase, failureOf, NewerDatabaseError } from "@splitter/storage";
 import { getLocales } from "expo-localization";
 import { claimDatabase, databaseFiles } from "@/device/database";
@@ -10,6 +17,9 @@ import type { Restore } from "@/screens/backup/RestoreSection";
 import type { FailedLaunch, LaunchProblem } from "@/screens/recovery/RecoveryScreen";
 
 export type Launch = { store: LedgerStore } | FailedLaunch;
+
+/** By then the first screen has asked for what it needs. */
+const FIRST_SCREEN_MS = 300;
 
 export const regionCurrency = (): Currency => deviceCurrency(getLocales()[0]);
 
@@ -36,6 +46,8 @@ export async function launch(onLaunch: (launched: Launch) => void): Promise<void
         // Home reads them again if this fails, and says why.
         await store.dispatch(loadSeriesTails()).catch(() => undefined);
         onLaunch({ store });
+        // The first write says why, if this fails.
+        setTimeout(() => store.dispatch(prepareForWrites()).catch(() => undefined), FIRST_SCREEN_MS);
     } catch (error) {
         await close();
         onLaunch({ problem: problemOf(error), failure: failureOf(error), restore });

@@ -32,6 +32,7 @@ export const sqlite = {
         phone.openDatabases.add(name);
         return {
             prepareAsync: async (sql) => statementOf(driver, sql),
+            execAsync: (script) => driver.run(script),
             isInTransactionAsync: driver.inTransaction,
             closeAsync: () => driver.close().then(() => phone.openDatabases.delete(name)),
         };

@@ -69,7 +69,7 @@ export type Refusal =
 export interface Writes extends Partial<RecordLists> {
     settings?: Settings;
     files?: StoredFile[];
-    /** The stored versions of the bills that are rewritten or deleted, from which running sums are corrected. */
+    /** The bills that are rewritten or deleted, as read in the same turn. Only what differs from them is stored and summed. */
     replacedBills?: Bill[];
     deleted?: Partial<Record<keyof RecordLists | "files", string[]>>;
 }

@@ -34,6 +34,14 @@ export function openLedger(regionCurrency: Currency): Thunk<void> {
         });
 }
 
+/** Reads and writes nothing, but has SQLite compile what every write uses while it would otherwise be idle. */
+export const prepareForWrites =
+    (): Thunk<void> =>
+    async (_dispatch, _getState, { repository }) => {
+        await repository.commit({});
+        await repository.readBills({ ids: [] });
+    };
+
 /** After a write it also reads the dues again, as only the repository knows which is now the longest overdue. */
 export function loadSeriesTails(): Thunk<void> {
     return (dispatch, getState, { repository, turns }) =>

@@ -13,7 +13,7 @@ const LEFT = {
 };
 
 it.each([
-    ["INSERT INTO payments", "old"],
+    ["INSERT INTO writes", "old"],
     ["COMMIT", "old"],
     ["add mark", "old"],
     ["close ledger-1.db", "new"],

@@ -6,12 +6,14 @@ export type SqlValue = string | Uint8Array | null;
 export interface SqlDriver {
     /** Runs one statement and returns its rows. */
     query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+    /** Runs statements that take no values, up to the first that fails. */
+    run(script: string): Promise<void>;
     inTransaction(): Promise<boolean>;
     close(): Promise<void>;
 }
 
 export interface Connection {
-    read<Result>(work: (driver: SqlDriver) => Promise<Result>): Promise<Result>;
+    inTurn<Result>(work: (driver: SqlDriver) => Promise<Result>): Promise<Result>;
     transact(work: (driver: SqlDriver) => Promise<void>): Promise<void>;
 }
 
@@ -25,22 +27,22 @@ export function connect(driver: SqlDriver): Connection {
 
     async function rollBack(): Promise<void> {
         // After some errors, such as a full disk, SQLite has already rolled back.
-        if (await driver.inTransaction()) await driver.query("ROLLBACK");
+        if (await driver.inTransaction()) await driver.run("ROLLBACK");
         needsRollback = false;
     }
 
-    const read: Connection["read"] = (work) =>
+    const inTurn: Connection["inTurn"] = (work) =>
         queue.runExclusive(async () => {
             if (needsRollback) await rollBack();
             return work(driver);
         });
 
     const transact: Connection["transact"] = (work) =>
-        read(async () => {
+        inTurn(async () => {
             try {
-                await driver.query("BEGIN IMMEDIATE");
+                await driver.run("BEGIN IMMEDIATE");
                 await work(driver);
-                await driver.query("COMMIT");
+                await driver.run("COMMIT");
             } catch (error) {
                 needsRollback = true;
                 // A failed rollback must not hide the first error. The next turn tries it again.
@@ -49,5 +51,5 @@ export function connect(driver: SqlDriver): Connection {
             }
         });
 
-    return { read, transact };
+    return { inTurn, transact };
 }

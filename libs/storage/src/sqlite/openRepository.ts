@@ -1,20 +1,34 @@
 import type { Repository } from "../repository";
-import { connect, type SqlDriver } from "./connection";
+import { connect, type Connection, type SqlDriver } from "./connection";
 import { measureFiles, readFile } from "./fileRows";
 import { migrate } from "./migrate";
 import { USUAL_CACHE } from "./pageCache";
 import { readChanges, readCredits, readDirectory, readMeterReadings, readSettings } from "./reading";
 import { countBills, readBills, readDues, readNthPeriodEnd } from "./readingBills";
-import { applyWrites, replaceAll } from "./writing";
+import { CREATE_STEPS } from "./writeSteps";
+import { commit, replaceAll } from "./writing";
+
+const PRAGMAS = [
+    "PRAGMA foreign_keys = ON",
+    // What the keeper erases for good should not linger in free pages.
+    "PRAGMA secure_delete = ON",
+    // As on a phone. A browser would open a file for each long statement's own journal.
+    "PRAGMA temp_store = MEMORY",
+    USUAL_CACHE,
+];
 
 /** Rejects, leaving the file as it is, if it cannot be read or comes from a newer version. */
 export async function openRepository(database: SqlDriver): Promise<Repository> {
-    // What the keeper erases for good should not linger in free pages.
-    await database.query("PRAGMA secure_delete = ON");
-    await database.query(USUAL_CACHE);
+    await database.run(PRAGMAS.join(";"));
     const connection = connect(database);
     await migrate(connection);
-    const { read, transact } = connection;
+    const read = connection.inTurn;
+    let hasSteps = false;
+    async function forWriting(): Promise<Connection> {
+        if (!hasSteps) await connection.inTurn((driver) => driver.run(CREATE_STEPS));
+        hasSteps = true;
+        return connection;
+    }
     return {
         readSettings: () => read(readSettings),
         readDirectory: () => read(readDirectory),
@@ -27,7 +41,7 @@ export async function openRepository(database: SqlDriver): Promise<Repository> {
         readMeterReadings: (query) => read((driver) => readMeterReadings(driver, query)),
         readFile: (id, part) => read((driver) => readFile(driver, id, part)),
         measureFiles: () => read(measureFiles),
-        commit: (writes, onProgress) => transact((driver) => applyWrites(driver, writes, onProgress)),
-        replaceAll: (...contents) => transact((driver) => replaceAll(driver, ...contents)),
+        commit: async (...contents) => commit(await forWriting(), ...contents),
+        replaceAll: async (...contents) => replaceAll(await forWriting(), ...contents),
     };
 }

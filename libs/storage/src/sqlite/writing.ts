@@ -1,106 +1,70 @@
-import {
-    type Bill,
-    duesOf,
-    flattenBills,
-    lastDayOf,
-    type Progress,
-    type RecordLists,
-    type Snapshot,
-    TABLE_NAMES,
-    type Writes,
-} from "@splitter/ledger";
+import type { Bill, Progress, Snapshot, Writes } from "@splitter/ledger";
 import type { FileSupply } from "../repository";
-import type { SqlDriver } from "./connection";
+import { billSteps } from "./billSteps";
+import type { Connection, SqlDriver } from "./connection";
 import { insertFile } from "./fileRows";
 import { BULK_CACHE, USUAL_CACHE } from "./pageCache";
-import { type RowOf, type Table, TABLE_MAP } from "./tableMap";
+import { TABLE_MAP } from "./tableMap";
+import { LISTS, type StepRows, takeSteps, valuesOf } from "./writeSteps";
 
 const BILLS_PER_BATCH = 250;
 
-/** Parents first. Shares and payments go with their bills. */
-const LISTS = TABLE_NAMES.filter((name): name is keyof RecordLists => name !== "shares" && name !== "payments");
-
-/** Rows travel as one JSON parameter: one statement a table, with no limit on the number of values. */
-async function insert<Name extends Table>(
-    driver: SqlDriver,
-    table: Name,
-    rows: readonly RowOf<Name>[],
-    onConflict = ""
-): Promise<void> {
-    if (rows.length === 0) return;
-    const columns = Object.keys(TABLE_MAP[table]);
-    const values = rows.map((row) => columns.map((column) => (row as Record<string, unknown>)[column]));
-    await driver.query(
-        `INSERT INTO ${table} (${columns.join(", ")})
-        SELECT ${columns.map((_, index) => `value ->> ${index}`).join(", ")} FROM json_each(?) WHERE true ${onConflict}`,
-        [JSON.stringify(values)]
-    );
+/** All but the bills and the files that are written. */
+function otherSteps(writes: Writes): StepRows {
+    const { deleted = {}, settings } = writes;
+    const rows: StepRows = {
+        filesGone: deleted.files,
+        settings: settings && valuesOf("settings", [{ id: 1, ...settings }]),
+    };
+    for (const list of LISTS) {
+        rows[`${list}Gone`] = deleted[list];
+        if (list !== "bills") rows[list] = valuesOf(list, writes[list]);
+    }
+    return rows;
 }
 
-function upsert<Name extends Table>(driver: SqlDriver, table: Name, rows: readonly RowOf<Name>[] = []): Promise<void> {
-    const updates = Object.keys(TABLE_MAP[table])
-        .filter((column) => column !== "id")
-        .map((column) => `${column} = excluded.${column}`);
-    return insert(driver, table, rows, `ON CONFLICT (id) DO UPDATE SET ${updates.join(", ")}`);
+function stillStored({ replacedBills = [], deleted }: Writes): Map<string, Bill> {
+    const stored = new Map(replacedBills.map((bill) => [bill.id, bill]));
+    for (const id of deleted?.bills ?? []) stored.delete(id);
+    return stored;
 }
 
-async function deleteWhere(
-    driver: SqlDriver,
-    table: Table | "files",
-    column: string,
-    ids: string[] = []
-): Promise<void> {
-    if (ids.length === 0) return;
-    await driver.query(`DELETE FROM ${table} WHERE ${column} IN (SELECT value FROM json_each(?))`, [
-        JSON.stringify(ids),
-    ]);
-}
-
-/** A bill's shares and payments are written anew under their own ids, which also rewrites each stored status. */
-async function writeBills(driver: SqlDriver, whole: readonly Bill[]): Promise<void> {
-    const { bills, shares, payments } = flattenBills(whole);
-    const billIds = bills.map(({ id }) => id);
-    await upsert(
-        driver,
-        "bills",
-        bills.map((bill, at) => Object.assign(bill, { lastDay: lastDayOf(whole[at]!) }))
-    );
-    await deleteWhere(driver, "shares", "billId", billIds);
-    await insert(driver, "shares", shares);
-    await insert(driver, "payments", payments);
-    await insert(driver, "dues", duesOf(whole));
-}
-
-async function writeInBatches(driver: SqlDriver, bills: readonly Bill[], onProgress?: Progress): Promise<void> {
-    const isBulk = bills.length > BILLS_PER_BATCH;
-    if (isBulk) await driver.query(BULK_CACHE);
+async function writeInBatches(driver: SqlDriver, writes: Writes, onProgress?: Progress): Promise<void> {
+    const { bills = [], files = [] } = writes;
+    const [stored, isBulk] = [stillStored(writes), bills.length > BILLS_PER_BATCH];
+    await takeSteps(driver, otherSteps(writes));
+    if (isBulk) await driver.run(BULK_CACHE);
     for (let done = 0; done < bills.length; done += BILLS_PER_BATCH) {
         await onProgress?.(done / bills.length);
-        await writeBills(driver, bills.slice(done, done + BILLS_PER_BATCH));
+        await takeSteps(driver, billSteps(bills.slice(done, done + BILLS_PER_BATCH), stored));
     }
-    if (isBulk) await driver.query(USUAL_CACHE);
+    if (isBulk) await driver.run(USUAL_CACHE);
+    for (const file of files) await insertFile(driver, file);
 }
 
-export async function applyWrites(driver: SqlDriver, writes: Writes, onProgress?: Progress): Promise<void> {
-    for (const table of [...LISTS].reverse()) await deleteWhere(driver, table, "id", writes.deleted?.[table]);
-    for (const table of LISTS) {
-        await (table === "bills"
-            ? writeInBatches(driver, writes.bills ?? [], onProgress)
-            : upsert(driver, table, writes[table]));
-    }
-    await deleteWhere(driver, "files", "id", writes.deleted?.files);
-    for (const file of writes.files ?? []) await insertFile(driver, file);
-    if (writes.settings) await upsert(driver, "settings", [{ id: 1, ...writes.settings }]);
+export function commit({ inTurn, transact }: Connection, writes: Writes, onProgress?: Progress): Promise<void> {
+    const { bills = [], files = [] } = writes;
+    if (bills.length > BILLS_PER_BATCH || files.length > 0)
+        return transact((driver) => writeInBatches(driver, writes, onProgress));
+    // One statement is a transaction by itself.
+    return inTurn((driver) => takeSteps(driver, { ...otherSteps(writes), ...billSteps(bills, stillStored(writes)) }));
 }
 
-export async function replaceAll(
-    driver: SqlDriver,
+export function replaceAll(
+    { transact }: Connection,
     snapshot: Snapshot,
     onProgress?: Progress,
     eachFile?: FileSupply
 ): Promise<void> {
-    for (const table of Object.keys(TABLE_MAP).reverse()) await driver.query(`DELETE FROM ${table}`);
-    await applyWrites(driver, snapshot, onProgress);
-    await onProgress?.(1);
-    await eachFile?.((file) => insertFile(driver, file));
+    return transact(async (driver) => {
+        await driver.run(
+            Object.keys(TABLE_MAP)
+                .reverse()
+                .map((table) => `DELETE FROM ${table}`)
+                .join(";")
+        );
+        await writeInBatches(driver, snapshot, onProgress);
+        await onProgress?.(1);
+        await eachFile?.((file) => insertFile(driver, file));
+    });
 }

@@ -5,14 +5,18 @@ export interface FaultyDriver extends SqlDriver {
     fails: (sql: string) => boolean;
 }
 
+export const isWrite = (sql: string): boolean => sql.startsWith("INSERT INTO writes");
+
 export function withFaults(driver: SqlDriver): FaultyDriver {
+    async function unlessFailing<Result>(sql: string, work: () => Promise<Result>): Promise<Result> {
+        if (faulty.fails(sql)) throw new Error("disk I/O error");
+        return work();
+    }
     const faulty: FaultyDriver = {
         ...driver,
         fails: () => false,
-        query: async (sql, parameters) => {
-            if (faulty.fails(sql)) throw new Error("disk I/O error");
-            return driver.query(sql, parameters);
-        },
+        query: (sql, parameters) => unlessFailing(sql, () => driver.query(sql, parameters)),
+        run: (script) => unlessFailing(script, () => driver.run(script)),
     };
     return faulty;
 }

@@ -14,6 +14,7 @@ export function nodeFiles(folder: string, beforeStep?: (step: string) => void): 
             const driver = await step(`open ${name}`, () => openNodeDriver(join(folder, name)));
             return {
                 query: (sql, parameters) => step(sql, () => driver.query(sql, parameters)),
+                run: (script) => step(script, () => driver.run(script)),
                 inTransaction: driver.inTransaction,
                 close: () => step(`close ${name}`, driver.close),
             };
