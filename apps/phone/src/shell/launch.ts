@@ -3,7 +3,7 @@ import { deviceCurrency } from "@splitter/locale";
 import {
     createLedgerStore,
     type LedgerStore,
-    loadSeriesTails,
+    refreshRound,
     openLedger,
     prepareForWrites,
     restoreBackup,
@@ -44,7 +44,7 @@ export async function launch(onLaunch: (launched: Launch) => void): Promise<void
         wasLocked = (await repository.readSettings())?.faceLock ?? false;
         await store.dispatch(openLedger(regionCurrency()));
         // Home reads them again if this fails, and says why.
-        await store.dispatch(loadSeriesTails()).catch(() => undefined);
+        await store.dispatch(refreshRound()).catch(() => undefined);
         onLaunch({ store });
         // The first write says why, if this fails.
         setTimeout(() => store.dispatch(prepareForWrites()).catch(() => undefined), FIRST_SCREEN_MS);

@@ -30,7 +30,7 @@ it("launches with the sums of what is unpaid, and only the bills still to fall d
 it("moves the day that a member is late from once their oldest bill is gone", async () => {
     const [gone, ...rest] = history.bills.filter((bill) => duesOf([bill]).length > 0);
     await store.dispatch(app.deleteBill(gone.id));
-    await store.dispatch(app.loadSeriesTails());
+    await store.dispatch(app.refreshRound());
     expect(app.selectDebts(store.getState(), "2026-01-10")).toEqual(debtsOf(duesOf(rest), "2026-01-10"));
     expect(app.selectDues(store.getState()).length).toBeLessThanOrEqual(4);
 });

@@ -42,8 +42,8 @@ export const prepareForWrites =
         await repository.readBills({ ids: [] });
     };
 
-/** After a write it also reads the dues again, as only the repository knows which is now the longest overdue. */
-export function loadSeriesTails(): Thunk<void> {
+/** Reads what only the repository knows after a write: the last bills of each series, and which due is longest overdue. */
+export function refreshRound(): Thunk<void> {
     return (dispatch, getState, { repository, turns }) =>
         turns.runExclusive(async () => {
             const {

@@ -1,5 +1,5 @@
 import {
-    loadSeriesTails,
+    refreshRound,
     selectBillsToEnter,
     selectDebts,
     selectDueSoon,
@@ -26,7 +26,7 @@ import { DismissButton } from "./DismissButton";
 import { FirstStepRow } from "./FirstStepRow";
 import { FoldedSection } from "./FoldedSection";
 
-const READ_TAILS = loadSeriesTails();
+const REFRESH_ROUND = refreshRound();
 
 /** What needs doing, across all households. */
 export function Round(): ReactElement {
@@ -85,7 +85,7 @@ export function Round(): ReactElement {
                     />
                 )}
             />
-            {tails.needsReading && <Reading quietly read={READ_TAILS} />}
+            {tails.needsReading && <Reading quietly read={REFRESH_ROUND} />}
             {isDone && (
                 <View style={[layout.line, layout.block]}>
                     <Icon name="check-circle-outline" size={20} tone="paid" />
