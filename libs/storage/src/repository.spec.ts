@@ -63,8 +63,9 @@ describe.each([
         [{ memberId: ben.id }, [january]],
         [{ transferId: idOf(8) }, [march]],
         [{ from: "2025-01-31", to: "2025-02-28" }, [january, away]],
-        [{ notFullyPaid: true }, [january, away]],
-        [{ notFullyPaid: true, householdId: flat.id, to: null }, [january]],
+        [{ owedBy: [ana.id, dee.id] }, [january, away]],
+        [{ owedBy: [dee.id] }, [away]],
+        [{ owedBy: [ana.id, dee.id], householdId: flat.id, to: null }, [january]],
         [{ lastAdded: true }, [away]],
     ])("reads and counts bills by %j", async (query, bills) => {
         expect(await repository.readBills(query)).toEqual(bills);
@@ -92,7 +93,7 @@ describe.each([
             members: [renamed, ana, ben, dee],
             bills: [reopened, january, away],
         });
-        expect(await repository.countBills({ notFullyPaid: true })).toEqual({ bills: 3, payments: 1 });
+        expect(await repository.countBills({ owedBy: [ana.id, dee.id] })).toEqual({ bills: 3, payments: 1 });
     });
 
     it("deletes a household with its members, bills, payments and changes", async () => {

@@ -26,7 +26,8 @@ export interface BillQuery extends DayRange {
     memberId?: string;
     paidFromCreditOf?: string;
     transferId?: string;
-    notFullyPaid?: true;
+    /** Bills on which one of these members still owes something. */
+    owedBy?: readonly string[];
     /** Not fully paid, and due on this day or later. */
     dueFrom?: Day;
     /** See `lastDayOf`. */

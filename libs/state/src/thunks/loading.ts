@@ -10,6 +10,7 @@ import {
     SERIES_TAIL,
 } from "@splitter/ledger";
 import type { BillCount, BillQuery } from "@splitter/storage";
+import { selectMembersOf } from "../selectors";
 import { duesRead, ledgerOpened, seriesTailsRead } from "../slices/events";
 import type { Thunk } from "../store";
 
@@ -59,12 +60,9 @@ export function refreshRound(): Thunk<void> {
 /** What a transfer can be spread over, without waiting for the whole history. */
 export const readOpenBooks =
     (householdId: string): Thunk<Books> =>
-    (_dispatch, _getState, { repository, turns }) =>
+    (_dispatch, getState, { repository, turns }) =>
         turns.runExclusive(async () => ({
-            // Asked for by household, SQLite would walk all of that household's bills.
-            bills: (await repository.readBills({ notFullyPaid: true })).filter(
-                (bill) => bill.householdId === householdId
-            ),
+            bills: await repository.readBills({ owedBy: selectMembersOf(getState(), householdId).map(({ id }) => id) }),
             credits: await repository.readCredits({ householdId }),
         }));
 

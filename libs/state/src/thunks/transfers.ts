@@ -24,16 +24,17 @@ const once = ({ transferId }: TransferIdentity, plan: BooksPlan): Thunk<Undoable
     });
 
 export const settle = (identity: TransferIdentity, input: PaymentInput): Thunk<UndoableOutcome> =>
-    once(identity, async ({ repository, stamp }) =>
-        planTransfer(identity, input, await repository.readBills({ notFullyPaid: true }), stamp)
-    );
+    once(identity, async ({ repository, stamp }) => {
+        const owedBy = [identity.memberId, identity.creditorId ?? []].flat();
+        return planTransfer(identity, input, await repository.readBills({ owedBy }), stamp);
+    });
 
 export const payBack = (identity: TransferIdentity, input: PaymentInput): Thunk<UndoableOutcome> =>
     once(identity, ({ directory }) => planPayingBack(identity, input, directory));
 
 export const applyCredit = (parties: Parties): Thunk<UndoableOutcome> =>
     undoable(async ({ repository, directory, stamp }) =>
-        planCreditUse(parties, await repository.readBills({ notFullyPaid: true }), directory, stamp)
+        planCreditUse(parties, await repository.readBills({ owedBy: [parties.memberId] }), directory, stamp)
     );
 
 export const editTransfer = ({ transferId, memberId }: Known, input: PaymentInput): Thunk<UndoableOutcome> =>

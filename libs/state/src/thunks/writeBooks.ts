@@ -92,7 +92,7 @@ export function writeBooks(
 export async function readTransfer(repository: Repository, transferId: string, memberId: string): Promise<Books> {
     const bills = [
         ...(await repository.readBills({ transferId })),
-        ...(await repository.readBills({ memberId, notFullyPaid: true })),
+        ...(await repository.readBills({ owedBy: [memberId] })),
     ];
     return {
         bills: [...new Map(bills.map((bill) => [bill.id, bill])).values()],

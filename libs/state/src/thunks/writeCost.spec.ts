@@ -1,13 +1,14 @@
 import { ana, billIn, flat, idOf, inputOf, snapshotOf } from "@splitter/ledger/testing";
 import { openRepository, readSnapshot } from "@splitter/storage";
 import { isWrite, openNodeDriver, withFaults } from "@splitter/storage/testing";
-import { beforeEach, expect, it } from "vitest";
+import { beforeEach, expect, it, vi } from "vitest";
 import * as app from "..";
 import { openStore } from "../testing/openStore";
 
 const bill = billIn("2025-01", { dueDate: "2025-02-10", paid: [1500, 4000] });
 const [share, paidShare] = bill.shares;
 const onShare = { billId: bill.id, shareId: share.id };
+const transfer = { householdId: flat.id, memberId: ana.id, creditorId: null, transferId: idOf(52) };
 const terms = { amountMinor: 2500, paidOn: "2025-04-01", note: null };
 
 let driver, repository, store;
@@ -25,6 +26,24 @@ it("saves a payment with one read and one write, and leaves the other shares' ro
     await store.dispatch(app.savePayment({ id: idOf(51), ...onShare }, terms));
     expect(statements.map(isWrite)).toEqual([false, true]);
     expect(await othersRows()).toEqual(before);
+});
+
+it.each([
+    ["the open books", app.readOpenBooks(flat.id)],
+    ["a transfer", app.settle(transfer, terms)],
+    ["using credit", app.applyCredit(transfer)],
+])("reads no other household's bills for %s", async (_, thunk) => {
+    const cottage = { ...flat, id: idOf(2) };
+    const dee = { ...ana, id: idOf(14), householdId: cottage.id };
+    const bills = [billIn("2025-02", { householdId: cottage.id, between: [dee] })];
+    await repository.commit({ households: [cottage], members: [dee], bills });
+    const reopened = await openStore(repository);
+    const { mock } = vi.spyOn(repository, "readBills");
+    await reopened.dispatch(thunk);
+    expect(mock.settledResults.flatMap(({ value }) => value.map((read) => read.householdId))).toEqual([
+        flat.id,
+        flat.id,
+    ]);
 });
 
 it("changes nothing by preparing for writes", async () => {
@@ -49,13 +68,7 @@ it.each([
     ["a payment", app.savePayment({ id: idOf(51), ...onShare }, terms)],
     ["an edit of a payment", app.savePayment({ id: share.payments[0].id, ...onShare }, terms)],
     ["deleting a payment", app.deletePayment(bill.id, paidShare.payments[0].id)],
-    [
-        "a transfer",
-        app.settle(
-            { householdId: flat.id, memberId: ana.id, creditorId: null, transferId: idOf(52) },
-            { ...terms, amountMinor: 3000 }
-        ),
-    ],
+    ["a transfer", app.settle(transfer, { ...terms, amountMinor: 3000 })],
     [
         "a new due date",
         app.editBill(bill.id, { terms: inputOf(bill, { dueDate: "2025-03-01" }), seenUpdatedAt: bill.updatedAt }),

@@ -25,7 +25,9 @@ const CONDITIONS: Record<keyof BillQuery, string> = {
     dueFrom: "id IN (SELECT billId FROM dues JOIN shares ON shares.id = shareId WHERE dueDate >= ?)",
     lastDayFrom: "lastDay >= ?",
     lastDayBefore: "lastDay < ?",
-    notFullyPaid: "id IN (SELECT billId FROM shares WHERE status <> 'paid')",
+    owedBy: `id IN (
+        SELECT billId FROM dues JOIN shares ON shares.id = shareId WHERE dues.memberId IN (SELECT value FROM json_each(?))
+    )`,
     latestOfEachSeries: `position IN (
         SELECT latest.position FROM households CROSS JOIN categories CROSS JOIN bills AS latest ON latest.position IN (
             SELECT position FROM bills WHERE householdId = households.id AND categoryId = categories.id

@@ -44,7 +44,7 @@ function matches(bill: Bill, query: BillQuery): boolean {
         (!query.paidFromCreditOf ||
             Boolean(shareOf(bill, query.paidFromCreditOf)?.payments.some(({ source }) => source === "credit"))) &&
         (!query.transferId || paymentsOn(bill).some((payment) => payment.transferId === query.transferId)) &&
-        (!query.notFullyPaid || dueOnBill(bill) > 0) &&
+        (!query.owedBy || duesOf([bill]).some(({ memberId }) => query.owedBy?.includes(memberId))) &&
         (!query.dueFrom || (dueOnBill(bill) > 0 && (bill.dueDate ?? "") >= query.dueFrom)) &&
         (!query.lastDayFrom || lastDayOf(bill) >= query.lastDayFrom) &&
         (!query.lastDayBefore || lastDayOf(bill) < query.lastDayBefore) &&
