@@ -1,4 +1,3 @@
-import { groupBy, joinLists } from "../core/lists";
 import type { Day } from "../records";
 
 /** Joins two lists that are newest first. On one day the payments come before the bills, as they usually follow them. */
@@ -20,13 +19,21 @@ export function mergeByDay<Paid extends { day: Day }, Billed extends { day: Day 
     return merged;
 }
 
-/** Equal amounts keep their order. Only the different amounts are sorted, and as numbers, which needs no callback. */
+/** Equal amounts keep their order. Each amount and its place make one number, as numbers are sorted without a callback. */
 export function sortByAmount<Entry extends { amountMinor: number }>(
     entries: readonly Entry[],
     first: "largest" | "smallest"
 ): Entry[] {
-    const byAmount = groupBy(entries, (entry) => entry.amountMinor);
-    const amounts = new Float64Array(byAmount.keys()).sort();
-    if (first === "largest") amounts.reverse();
-    return joinLists(Array.from(amounts, (amountMinor) => byAmount.get(amountMinor)!));
+    const sign = first === "largest" ? -1 : 1;
+    const places = 2 ** Math.ceil(Math.log2(entries.length + 1));
+    const keys = new Float64Array(entries.length);
+    for (let at = 0; at < entries.length; at++) {
+        const key = sign * entries[at]!.amountMinor * places + at;
+        // A huge transfer in a long list leaves no room for its place.
+        if (!Number.isSafeInteger(key))
+            return [...entries].sort((left, right) => sign * (left.amountMinor - right.amountMinor));
+        keys[at] = key;
+    }
+    keys.sort();
+    return entries.map((_, at) => entries[keys[at]! & (places - 1)]!);
 }
