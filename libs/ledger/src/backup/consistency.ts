@@ -14,12 +14,19 @@ export function checkReferences(tables: Tables): void {
     const known = new Map<TableName, Set<unknown>>();
     for (const table of TABLE_NAMES) {
         const ids = new Set<unknown>();
-        const references = Object.entries(REFERENCES[table]);
+        const references = Object.entries(REFERENCES[table]).map(([field, parent]) => ({
+            field,
+            parentIds: known.get(parent)!,
+            /** Neighbouring rows mostly have the same parent. */
+            lastId: null as unknown,
+        }));
         tables[table].forEach((row: Record<string, unknown>, index) => {
             if (ids.add(row["id"]).size === index)
                 throw new InvalidBackup({ code: "repeatedId", table, row: index + 1 });
-            for (const [field, parent] of references) {
-                if (row[field] === null || known.get(parent)?.has(row[field])) continue;
+            for (const reference of references) {
+                const { field, parentIds, lastId } = reference;
+                const id = (reference.lastId = row[field]);
+                if (id === null || id === lastId || parentIds.has(id)) continue;
                 throw new InvalidBackup({ code: "orphan", table, row: index + 1, field });
             }
         });
@@ -31,7 +38,7 @@ function checkRow(table: TableName, index: number, refusal: Refusal | null): voi
     if (refusal) throw new InvalidBackup({ code: "badRow", table, row: index + 1, field: "", refusal });
 }
 
-export function checkBills({ bills, members }: Snapshot): void {
+function checkBills({ bills, members }: Snapshot): void {
     const homes = new Map(members.map((member) => [member.id, member.householdId]));
     bills.forEach((bill, index) => {
         const foreign =
@@ -42,7 +49,7 @@ export function checkBills({ bills, members }: Snapshot): void {
 }
 
 /** Each member's credit is what was kept, less what was used and paid back, and each set-off has two equal sides. */
-export function checkCredit(snapshot: Snapshot): void {
+function checkCredit(snapshot: Snapshot): void {
     const { members, credits, bills } = snapshot;
     credits.forEach(({ householdId, memberId, holderId }, index) => {
         const foreign = [memberId, holderId ?? memberId].some(
@@ -63,7 +70,7 @@ export function checkCredit(snapshot: Snapshot): void {
 }
 
 /** A deleted bill must be as sound as a live one, and nothing that can come back may share an id with anything else. */
-export function checkChanges({ bills, changes }: Snapshot): void {
+function checkChanges({ bills, changes }: Snapshot): void {
     const returning = new Map<string, number>();
     function checkFree(id: string): void {
         const row = returning.get(id);
@@ -87,9 +94,18 @@ export function checkChanges({ bills, changes }: Snapshot): void {
 }
 
 /** Two attachments with one id would share their bytes, and erasing one would empty the other. */
-export function checkAttachments(snapshot: Snapshot): void {
+function checkAttachments(snapshot: Snapshot): void {
     const ids = new Set<string>();
     attachmentsIn(snapshot).forEach(({ id, name }, index) => {
         if (ids.add(id).size === index) throw new InvalidBackup({ code: "fileRepeated", name });
     });
+}
+
+/** What must hold between rows that are each well formed. The tables and the snapshot hold the same records. */
+export function checkConsistency(tables: Tables, snapshot: Snapshot): void {
+    checkReferences(tables);
+    checkBills(snapshot);
+    checkCredit(snapshot);
+    checkChanges(snapshot);
+    checkAttachments(snapshot);
 }

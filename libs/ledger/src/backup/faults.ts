@@ -20,7 +20,7 @@ export type BackupFault =
     | ({ code: "orphan"; field: string } & RowPlace)
     | ({ code: "badRow"; field: string; refusal: Refusal } & RowPlace);
 
-/** Carries a fault out of the reader's nested loops. It never leaves the reader. */
+/** Carries a fault out of the checks' nested loops. It never leaves this folder. */
 export class InvalidBackup extends Error {
     readonly fault: BackupFault;
 
@@ -28,4 +28,9 @@ export class InvalidBackup extends Error {
         super(fault.code);
         this.fault = fault;
     }
+}
+
+export function faultIn(error: unknown): BackupFault {
+    if (error instanceof InvalidBackup) return error.fault;
+    throw error;
 }

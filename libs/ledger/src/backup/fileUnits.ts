@@ -16,10 +16,10 @@ function objectRescaler(schema: z.ZodObject, scale: Scale): Rescale | null {
     });
     if (fields.length === 0) return null;
     return (value) => {
-        if (!isObject(value) || !fields.some(({ name }) => value[name])) return value;
-        const copy = { ...value };
-        for (const { name, rescale } of fields) if (value[name]) copy[name] = rescale(value[name]);
-        return copy;
+        if (!isObject(value)) return value;
+        let copy: typeof value | undefined;
+        for (const { name, rescale } of fields) if (value[name]) (copy ??= { ...value })[name] = rescale(value[name]);
+        return copy ?? value;
     };
 }
 

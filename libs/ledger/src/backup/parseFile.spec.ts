@@ -15,3 +15,12 @@ it.each([
 it("reads UTF-16 in either byte order", () => {
     expect([utf16, Buffer.from(utf16).swap16()].map(decodeText).map(parseFile)).toEqual([{ format: 1 }, { format: 1 }]);
 });
+
+it("counts the brackets outside strings only, however a string ends", () => {
+    const deep = "[".repeat(40);
+    for (const note of ["", "\\", '"', '\\"', '"\\'].flatMap((marks) => [marks + deep, deep + marks])) {
+        expect(parseFile(JSON.stringify({ note, format: 1, more: deep }))).toMatchObject({ note });
+        expect(() => parseFile(`[${JSON.stringify(note)},${deep}`)).toThrow("tooDeep");
+    }
+    expect(() => parseFile(`{"note":"${deep}`)).toThrow("notJson");
+});

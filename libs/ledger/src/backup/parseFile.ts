@@ -11,16 +11,22 @@ const CHARACTERS_PER_CONTAINER = 30;
 const CHARACTERS_PER_VALUE = 10;
 const FREE_OF_EACH = 10_000;
 
+function endOfString(text: string, start: number): number {
+    const quote = text.indexOf('"', start + 1);
+    if (quote > 0 && text.charCodeAt(quote - 1) !== BACKSLASH) return quote;
+    let at = start + 1;
+    while (at < text.length && text.charCodeAt(at) !== QUOTE) at += text.charCodeAt(at) === BACKSLASH ? 2 : 1;
+    return at;
+}
+
 /** JSON.parse would take gigabytes over a file of nothing but brackets or commas, so they are counted first. */
 function nestsTooMuch(text: string): boolean {
     let depth = 0;
     let containersLeft = FREE_OF_EACH + text.length / CHARACTERS_PER_CONTAINER;
     let valuesLeft = FREE_OF_EACH + text.length / CHARACTERS_PER_VALUE;
-    let inString = false;
     for (let at = 0; at < text.length; at++) {
         const code = text.charCodeAt(at);
-        if (code === QUOTE) inString = !inString;
-        else if (inString) at += code === BACKSLASH ? 1 : 0;
+        if (code === QUOTE) at = endOfString(text, at);
         else if (code === COMMA && --valuesLeft < 0) return true;
         else if (code === CLOSE_LIST || code === CLOSE_OBJECT) depth--;
         else if (code === OPEN_LIST || code === OPEN_OBJECT) {
@@ -39,10 +45,14 @@ function parseJson(text: string): unknown {
     }
 }
 
+/** The app never stores U+FFFD, so it can only stand for bytes that were not UTF-8. */
+export function checkEncoding(text: string): void {
+    if (text.includes("\ufffd")) throw new InvalidBackup({ code: /^\s*\{/.test(text) ? "notUtf8" : "notText" });
+}
+
 export function parseFile(text: string): Record<string, unknown> {
     if (text.length > LIMITS.backupBytes) throw new InvalidBackup({ code: "tooLarge" });
-    // The app never stores U+FFFD, so it can only stand for bytes that were not UTF-8.
-    if (text.includes("\ufffd")) throw new InvalidBackup({ code: /^\s*\{/.test(text) ? "notUtf8" : "notText" });
+    checkEncoding(text);
     if (nestsTooMuch(text)) throw new InvalidBackup({ code: "tooDeep" });
     const file = parseJson(text);
     if (typeof file !== "object" || file === null || !("format" in file)) throw new InvalidBackup({ code: "noFormat" });

@@ -1,5 +1,5 @@
 import { groupBy } from "../core/lists";
-import type { Bill, PaymentStatus, Share } from "../records";
+import type { Bill, Payment, PaymentStatus, Share } from "../records";
 import type { FlatRecord, Tables } from "../records/tables";
 import { readingPair } from "./readings";
 import { shareStatus } from "./standing";
@@ -13,8 +13,9 @@ export function flattenBills(whole: readonly Bill[]): BillTables & { shares: Sha
     const bills: Tables["bills"] = [];
     const shares: ShareWithStatus[] = [];
     const payments: Tables["payments"] = [];
-    for (const { shares: billShares, readings, ...bill } of whole) {
+    for (const { id, shares: billShares, readings, ...bill } of whole) {
         bills.push({
+            id,
             ...bill,
             prevReading: readings?.previous ?? null,
             currReading: readings?.current ?? null,
@@ -24,7 +25,7 @@ export function flattenBills(whole: readonly Bill[]): BillTables & { shares: Sha
         });
         for (const share of billShares) {
             const { payments: sharePayments, ...fields } = share;
-            shares.push(Object.assign(fields, { billId: bill.id, status: shareStatus(share) }));
+            shares.push(Object.assign(fields, { billId: id, status: shareStatus(share) }));
             for (const payment of sharePayments) payments.push({ shareId: share.id, ...payment });
         }
     }
@@ -38,6 +39,8 @@ export function wholeBill(flat: FlatRecord<"bills">, shares: Share[]): Bill {
     return { readings: pair && { estimated: estimated ?? false, oldMeter, ...pair }, shares, ...fields };
 }
 
+const withoutShareId = ({ shareId: _shareId, ...payment }: FlatRecord<"payments">): Payment => payment;
+
 export function wholeBills({ bills, shares, payments }: BillTables): Bill[] {
     const sharesOf = groupBy(shares, (share) => share.billId);
     const paymentsOf = groupBy(payments, (payment) => payment.shareId);
@@ -45,9 +48,7 @@ export function wholeBills({ bills, shares, payments }: BillTables): Bill[] {
         billId: _billId,
         status: _status,
         ...share
-    }: FlatRecord<"shares"> & Partial<ShareWithStatus>): Share => ({
-        payments: (paymentsOf.get(share.id) ?? []).map(({ shareId: _shareId, ...payment }) => payment),
-        ...share,
-    });
+    }: FlatRecord<"shares"> & Partial<ShareWithStatus>): Share =>
+        Object.assign(share, { payments: paymentsOf.get(share.id)?.map(withoutShareId) ?? [] });
     return bills.map((bill) => wholeBill(bill, (sharesOf.get(bill.id) ?? []).map(wholeShare)));
 }

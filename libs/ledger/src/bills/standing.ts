@@ -18,8 +18,11 @@ export const isBinding = (payment: Payment): boolean => isMoney(payment) || paym
 export const totalPaid = (payments: readonly { amountMinor: number }[]): number =>
     sumOf(payments, ({ amountMinor }) => amountMinor);
 
-export const paidFrom = (source: Payment["source"], { payments }: Share): number =>
-    totalPaid(payments.filter((payment) => payment.source === source));
+export function paidFrom(source: Payment["source"], { payments }: Share): number {
+    let paid = 0;
+    for (const payment of payments) if (payment.source === source) paid += payment.amountMinor;
+    return paid;
+}
 
 export const dueOnShare = (share: Share): number => share.shareMinor - paidOnShare(share);
 export function dueOnBill({ shares }: Bill): number {

@@ -73,22 +73,30 @@ scaledFields.add(readingField, { decimals: READING_DECIMALS }).add(percentField,
 /** A transfer spans bills, so a bill's limit does not apply to it. It can be zero where a set-off pays everything. */
 export const transferAmountField = countUpTo(LIMITS.transferMinor, { code: "transferTooLarge" });
 
+const [FIRST_DAY, LAST_DAY] = [`${LIMITS.firstYear}-01-01`, `${LIMITS.lastYear}-12-31`];
+
 export const dayField = z.string().check(
     obeys((day) => {
-        if (!/^\d{4}-\d\d-\d\d$/.test(day)) return { code: "dateShape" };
-        if (!z.regexes.date.test(day)) return { code: "impossibleDate" };
-        const year = Number(day.slice(0, 4));
-        return year < LIMITS.firstYear || year > LIMITS.lastYear ? { code: "yearOutOfRange" } : null;
+        if (!z.regexes.date.test(day)) return { code: /^\d{4}-\d\d-\d\d$/.test(day) ? "impossibleDate" : "dateShape" };
+        return day < FIRST_DAY || day > LAST_DAY ? { code: "yearOutOfRange" } : null;
     })
 );
+
+/** A time that the app wrote needs no tidying. */
+const unlessOurs =
+    (tidy: (text: string) => string) =>
+    (text: string): string =>
+        text.length === 24 && text[10] === "T" && text[23] === "Z" ? text : tidy(text);
+
+function inUtc(text: string): string {
+    const time = new Date(text);
+    return Number.isNaN(time.getTime()) ? text : time.toISOString();
+}
 
 /** Gives UTC. ISO 8601 also allows a space for the T and an offset without its colon. */
 export const instantField = z
     .string()
-    .overwrite((text) => text.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
+    .overwrite(unlessOurs((text) => text.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2")))
     .check(z.iso.datetime({ offset: true }))
-    .overwrite((text) => {
-        const time = new Date(text);
-        return Number.isNaN(time.getTime()) ? text : time.toISOString();
-    })
+    .overwrite(unlessOurs(inUtc))
     .check(z.iso.datetime());

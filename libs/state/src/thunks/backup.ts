@@ -3,16 +3,15 @@ import {
     attachmentsIn,
     type Backup,
     type BackupFault,
+    type CheckedBackup,
     dueOnBill,
     duesOf,
     sumDues,
     type Instant,
-    LIMITS,
     type Progress,
-    readBackup,
     type StorageFailure,
-    writeBackup,
     type WriteBytes,
+    writeCheckedBackup,
     writeZip,
 } from "@splitter/ledger";
 import { failureOf, readSnapshot } from "@splitter/storage";
@@ -20,19 +19,10 @@ import { ledgerOpened } from "../slices/events";
 import type { Thunk } from "../store";
 import { earliestToday } from "./loading";
 
-export interface ExportedBackup {
+export interface ExportedBackup extends CheckedBackup {
     createdAt: Instant;
-    text: string;
     /** With any, the text alone is no backup: `packBackup` joins it to their bytes. */
     attachments: Attachment[];
-    /** Why Restore would refuse this file. With a fault, it must not count as a backup. */
-    fault: BackupFault | null;
-}
-
-function faultOf(text: string): BackupFault | null {
-    if (new TextEncoder().encode(text).length > LIMITS.backupBytes) return { code: "tooLarge" };
-    const reading = readBackup(text);
-    return reading.ok ? null : reading.fault;
 }
 
 export function exportBackup(): Thunk<ExportedBackup> {
@@ -40,8 +30,7 @@ export function exportBackup(): Thunk<ExportedBackup> {
         turns.runExclusive(async () => {
             const createdAt = now();
             const snapshot = await readSnapshot(repository);
-            const text = writeBackup(snapshot, createdAt);
-            return { createdAt, text, attachments: attachmentsIn(snapshot), fault: faultOf(text) };
+            return { createdAt, attachments: attachmentsIn(snapshot), ...writeCheckedBackup(snapshot, createdAt) };
         });
 }
 
