@@ -23,6 +23,9 @@ export const settingsRow = settingsSchema.omit({ unbackedSince: true, backupNudg
 
 export const FILE_ROWS: { [Name in TableName]: z.ZodType<FlatRecord<Name>> } = {
     ...TABLE_SCHEMAS,
+    // These must equal another row's id, whose form is checked there.
+    shares: TABLE_SCHEMAS.shares.extend({ billId: z.string(), memberId: z.string() }),
+    payments: TABLE_SCHEMAS.payments.extend({ shareId: z.string() }),
     households: householdSchema
         .extend({ cycleStartMonth: optional(householdSchema.shape.cycleStartMonth) })
         .transform((row) => ({

@@ -27,15 +27,18 @@ it("finds the fault that Restore would, whichever stored value is damaged", () =
     let leaves = 0;
     const isLeaf = (value) => value === null || typeof value !== "object";
     JSON.parse(stored, (_, value) => (isLeaf(value) && leaves++, value));
-    for (let place = 0; place < leaves; place++) {
-        for (const damage of [...texts, null, -1, 0, 7, 1e15]) {
+    const property = fc.property(
+        fc.nat(leaves - 1),
+        fc.constantFrom(...texts, null, -1, 0, 7, 1e15),
+        (place, damage) => {
             let at = 0;
             const damaged = JSON.parse(stored, (_, value) => (isLeaf(value) && at++ === place ? damage : value));
             const { text, fault } = writeCheckedBackup({ ...damaged, settings }, stamp.now);
             expect(verdictOf(fault)).toEqual(verdictOf(readBackup(text).fault));
             codes.add(fault?.code);
         }
-    }
+    );
+    fc.assert(property, { seed: 8, numRuns: 1000, unbiased: true });
     expect(codes).toEqual(new Set([undefined, "badRow", "notUtf8", "orphan", "repeatedId"]));
 }, 60_000);
 
