@@ -17,7 +17,19 @@ import {
     totalOfParts,
     writeBackup,
 } from "..";
-import { ana, ben, billIn, chi, CREATED, flat, idOf, nextId, plainPayment, seededHistory } from "../testing";
+import {
+    ana,
+    ben,
+    billIn,
+    chi,
+    CREATED,
+    flat,
+    idOf,
+    nextId,
+    paidByTransfers,
+    plainPayment,
+    seededHistory,
+} from "../testing";
 
 const members = [ana, ben, chi];
 const context = { today: "2025-04-01", currencyDecimals: 2, members, subjects: [] };
@@ -112,7 +124,7 @@ it("finds each member's shares wherever they stand in a bill", () => {
 });
 
 it("agrees with the recount on a history that is paid by transfers to its payers", () => {
-    const history = seededHistory({ seed: 18, bills: 60, byTransfer: true });
+    const history = paidByTransfers(seededHistory({ seed: 18, bills: 60 }));
     const bills = [...history.bills].sort(newestFirst);
     expect(readBackup(writeBackup(history, CREATED)).ok).toBe(true);
     expect(indexHistory(bills).payments.some(({ parts }) => parts.length > 1)).toBe(true);

@@ -1,3 +1,4 @@
 export * from "./builders";
 export * from "./seededHistory";
 export * from "./attachedFiles";
+export * from "./paidByTransfers";
