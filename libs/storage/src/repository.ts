@@ -58,7 +58,10 @@ export interface FileRoom {
 
 export type FileSupply = (keep: KeepFile) => Promise<void>;
 
-/** Stores records and holds no rules. Lists come back in the order their records were first stored. */
+/**
+ * Stores records and holds no rules. Lists come back in the order their records were first stored. Reads that are asked
+ * for together cost about as much as one, and fail together.
+ */
 export interface Repository {
     /** Null until the first launch has stored them. */
     readSettings(): Promise<Settings | null>;

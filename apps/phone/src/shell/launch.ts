@@ -30,7 +30,7 @@ function problemOf(error: unknown): LaunchProblem {
 
 /** A database that cannot be opened is left exactly as it is. If a restore rescues it, `onLaunch` hears again. */
 export async function launch(onLaunch: (launched: Launch) => void): Promise<void> {
-    const { repository, open, close } = createLedgerDatabase(databaseFiles);
+    const { repository, open, tidy, close } = createLedgerDatabase(databaseFiles);
     const store = createLedgerStore({ repository, newId, now: () => new Date().toISOString() });
     let wasLocked = false;
     const restore: Restore = async (backup, options) => {
@@ -41,15 +41,22 @@ export async function launch(onLaunch: (launched: Launch) => void): Promise<void
     try {
         await claimDatabase();
         await open();
-        wasLocked = (await repository.readSettings())?.faceLock ?? false;
         await store.dispatch(openLedger(regionCurrency()));
         // Home reads them again if this fails, and says why.
         await store.dispatch(refreshRound()).catch(() => undefined);
         onLaunch({ store });
-        // The first write says why, if this fails.
-        setTimeout(() => store.dispatch(prepareForWrites()).catch(() => undefined), FIRST_SCREEN_MS);
+        setTimeout(() => {
+            // If this fails, so does the first write, which says why.
+            void store
+                .dispatch(prepareForWrites())
+                .catch(() => undefined)
+                .then(tidy);
+        }, FIRST_SCREEN_MS);
     } catch (error) {
+        wasLocked = (await repository.readSettings().catch(() => null))?.faceLock ?? false;
         await close();
+        // A rescue may need the room. Another tab's files are not ours to remove.
+        if (!(error instanceof OpenElsewhereError)) await tidy();
         onLaunch({ problem: problemOf(error), failure: failureOf(error), restore });
     }
 }

@@ -21,17 +21,19 @@ export const earliestToday = (now: Instant): Day => shiftDay(now.slice(0, 10), {
 export function openLedger(regionCurrency: Currency): Thunk<void> {
     return (dispatch, _, { repository, turns, newId, now }) =>
         turns.runExclusive(async () => {
-            let settings = await repository.readSettings();
+            const summedOn = earliestToday(now());
+            let [settings, directory, dues, upcoming] = await Promise.all([
+                repository.readSettings(),
+                repository.readDirectory(),
+                repository.readDues(summedOn),
+                repository.readBills({ dueFrom: summedOn }),
+            ]);
             if (!settings) {
                 settings = defaultSettings(regionCurrency);
                 await repository.commit({ settings, categories: seedCategories(newId) });
+                directory = await repository.readDirectory();
             }
-            const directory = await repository.readDirectory();
-            const summedOn = earliestToday(now());
-            const upcoming = await repository.readBills({ dueFrom: summedOn });
-            dispatch(
-                ledgerOpened({ settings, directory, dues: await repository.readDues(summedOn), summedOn, upcoming })
-            );
+            dispatch(ledgerOpened({ settings, directory, dues, summedOn, upcoming }));
         });
 }
 
@@ -61,10 +63,14 @@ export function refreshRound(): Thunk<void> {
 export const readOpenBooks =
     (householdId: string): Thunk<Books> =>
     (_dispatch, getState, { repository, turns }) =>
-        turns.runExclusive(async () => ({
-            bills: await repository.readBills({ owedBy: selectMembersOf(getState(), householdId).map(({ id }) => id) }),
-            credits: await repository.readCredits({ householdId }),
-        }));
+        turns.runExclusive(async () => {
+            const owedBy = selectMembersOf(getState(), householdId).map(({ id }) => id);
+            const [bills, credits] = await Promise.all([
+                repository.readBills({ owedBy }),
+                repository.readCredits({ householdId }),
+            ]);
+            return { bills, credits };
+        });
 
 /** One real amount, to show what a change of decimals would do to it. Deleted bills can come back, so they count. */
 export function findSampleAmount(): Thunk<number | null> {

@@ -18,8 +18,10 @@ type Known = Pick<TransferIdentity, "transferId" | "memberId">;
 /** A transfer gets its id when its sheet opens, so saving twice writes once. */
 const once = ({ transferId }: TransferIdentity, plan: BooksPlan): Thunk<UndoableOutcome> =>
     undoable(async (turn) => {
-        const { bills } = await turn.repository.countBills({ transferId });
-        const credits = await turn.repository.readCredits({ ids: [transferId] });
+        const [{ bills }, credits] = await Promise.all([
+            turn.repository.countBills({ transferId }),
+            turn.repository.readCredits({ ids: [transferId] }),
+        ]);
         return bills + credits.length > 0 ? accept({}) : plan(turn);
     });
 

@@ -90,12 +90,10 @@ export function writeBooks(
 
 /** A transfer's bills and credit, and the unpaid bills that a larger amount could pay. */
 export async function readTransfer(repository: Repository, transferId: string, memberId: string): Promise<Books> {
-    const bills = [
-        ...(await repository.readBills({ transferId })),
-        ...(await repository.readBills({ owedBy: [memberId] })),
-    ];
-    return {
-        bills: [...new Map(bills.map((bill) => [bill.id, bill])).values()],
-        credits: await repository.readCredits({ ids: [transferId] }),
-    };
+    const [paid, unpaid, credits] = await Promise.all([
+        repository.readBills({ transferId }),
+        repository.readBills({ owedBy: [memberId] }),
+        repository.readCredits({ ids: [transferId] }),
+    ]);
+    return { bills: [...new Map([...paid, ...unpaid].map((bill) => [bill.id, bill])).values()], credits };
 }

@@ -35,6 +35,7 @@ it.each([
     rmSync(join(folder, "ledger-2.db.lock"), { recursive: true, force: true });
 
     await database.open();
+    await database.tidy();
     expect([await readSnapshot(database.repository), readdirSync(folder)]).toEqual(LEFT[kept]);
     await database.close();
 });

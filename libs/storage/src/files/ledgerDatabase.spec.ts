@@ -52,6 +52,7 @@ async function foundAtLaunch(files) {
         .open()
         .then(() => readSnapshot(database.repository))
         .catch(failureOf)
+        .finally(database.tidy)
         .finally(database.close);
 }
 
@@ -169,4 +170,21 @@ it("opens the database to which release 1.0.0 moved on, and keeps the one that i
         "ledger-in-use-1700000000001-aside-0",
         "ledger.db",
     ]);
+});
+
+it("answers reads that are asked for together with one statement, each with its own rows in order", async () => {
+    const steps = [];
+    const { repository, close } = await launch(nodeFiles(folderOf({ "ledger.db": sound }), (step) => steps.push(step)));
+    const { households, members, categories, bills, settings } = old;
+    steps.length = 0;
+    const answers = await Promise.all([
+        repository.readBills({ householdId: households[0].id }),
+        repository.readCredits({}),
+        repository.readDirectory(),
+        repository.readBills({ ids: [bills[9].id, bills[3].id] }),
+        repository.readSettings(),
+    ]);
+    expect(answers).toEqual([bills, [], { households, members, categories }, [bills[3], bills[9]], settings]);
+    expect(steps).toHaveLength(1);
+    await close();
 });

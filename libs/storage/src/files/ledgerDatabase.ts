@@ -1,4 +1,4 @@
-import { Mutex } from "async-mutex";
+import { Semaphore } from "async-mutex";
 import { failureOf } from "../failure";
 import type { Repository } from "../repository";
 import type { SqlDriver } from "../sqlite/connection";
@@ -21,6 +21,8 @@ export interface LedgerDatabase {
     open(): Promise<void>;
     /** Fills a new file, and switches to it only when it is whole. The old file is never written to. */
     replace(fill: Fill): Promise<void>;
+    /** Removes what an interrupted restore left behind. It never rejects. */
+    tidy(): Promise<void>;
     close(): Promise<void>;
 }
 
@@ -29,6 +31,8 @@ interface OpenFile {
     repository: Repository;
     metDamage: boolean;
 }
+
+const ALL_PLACES = 100;
 
 const closeQuietly = (driver: SqlDriver): Promise<void> => driver.close().catch(() => undefined);
 
@@ -51,8 +55,9 @@ async function isSound(file: OpenFile | undefined): Promise<boolean> {
 }
 
 export function createLedgerDatabase(files: DatabaseFiles): LedgerDatabase {
-    // No read is under way on a file while it is being replaced.
-    const queue = new Mutex();
+    // Reads and writes take one place each, so none is under way on a file while it is being replaced.
+    const places = new Semaphore(ALL_PLACES);
+    const alone = (work: () => Promise<void>): Promise<void> => places.runExclusive(work, ALL_PLACES);
     let inUse: OpenFile | undefined;
 
     async function moveTo(file: OpenFile | undefined): Promise<void> {
@@ -60,27 +65,26 @@ export function createLedgerDatabase(files: DatabaseFiles): LedgerDatabase {
         inUse = file;
     }
 
-    const switchTo = (opening: () => Promise<OpenFile>): Promise<void> =>
-        queue.runExclusive(() =>
-            opening()
+    async function fillNext(fill: Fill): Promise<OpenFile> {
+        const old = await currentMark(files);
+        const next = { inUse: old.inUse + 1, aside: (await isSound(inUse)) ? old.aside : old.inUse };
+        await removeDatabase(files, next.inUse);
+        return openFile(files, next.inUse, async (repository) => {
+            await fill(repository);
+            // This is the switch: a launch before it finds the old records, and one after it the new.
+            await files.addMark(markName(next));
+        });
+    }
+
+    const replace = (fill: Fill): Promise<void> =>
+        alone(() =>
+            fillNext(fill)
                 .then(moveTo)
                 .finally(() => removeLeftovers(files))
         );
 
-    const replace = (fill: Fill): Promise<void> =>
-        switchTo(async () => {
-            const old = await currentMark(files);
-            const next = { inUse: old.inUse + 1, aside: (await isSound(inUse)) ? old.aside : old.inUse };
-            await removeDatabase(files, next.inUse);
-            return openFile(files, next.inUse, async (repository) => {
-                await fill(repository);
-                // This is the switch: a launch before it finds the old records, and one after it the new.
-                await files.addMark(markName(next));
-            });
-        });
-
     const onFile = <Result>(work: (repository: Repository) => Promise<Result>): Promise<Result> =>
-        queue.runExclusive(async () => {
+        places.runExclusive(async () => {
             if (!inUse) throw new Error("The database is not open");
             try {
                 return await work(inUse.repository);
@@ -107,8 +111,9 @@ export function createLedgerDatabase(files: DatabaseFiles): LedgerDatabase {
             commit: (writes, onProgress) => onFile((file) => file.commit(writes, onProgress)),
             replaceAll: (...contents) => replace((file) => file.replaceAll(...contents)),
         },
-        open: () => switchTo(async () => openFile(files, (await currentMark(files)).inUse)),
+        open: () => alone(async () => moveTo(await openFile(files, (await currentMark(files)).inUse))),
         replace,
-        close: () => queue.runExclusive(() => moveTo(undefined)),
+        tidy: () => alone(() => removeLeftovers(files)),
+        close: () => alone(() => moveTo(undefined)),
     };
 }

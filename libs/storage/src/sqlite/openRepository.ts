@@ -5,6 +5,7 @@ import { migrate } from "./migrate";
 import { USUAL_CACHE } from "./pageCache";
 import { readChanges, readCredits, readDirectory, readMeterReadings, readSettings } from "./reading";
 import { countBills, readBills, readDues, readNthPeriodEnd } from "./readingBills";
+import { selectOn } from "./selecting";
 import { CREATE_STEPS } from "./writeSteps";
 import { commit, replaceAll } from "./writing";
 
@@ -22,25 +23,26 @@ export async function openRepository(database: SqlDriver): Promise<Repository> {
     await database.run(PRAGMAS.join(";"));
     const connection = connect(database);
     await migrate(connection);
-    const read = connection.inTurn;
+    const { inTurn } = connection;
+    const select = selectOn(connection);
     let hasSteps = false;
     async function forWriting(): Promise<Connection> {
-        if (!hasSteps) await connection.inTurn((driver) => driver.run(CREATE_STEPS));
+        if (!hasSteps) await inTurn((driver) => driver.run(CREATE_STEPS));
         hasSteps = true;
         return connection;
     }
     return {
-        readSettings: () => read(readSettings),
-        readDirectory: () => read(readDirectory),
-        readBills: (query) => read((driver) => readBills(driver, query)),
-        countBills: (query) => read((driver) => countBills(driver, query)),
-        readNthPeriodEnd: (query, skipped) => read((driver) => readNthPeriodEnd(driver, query, skipped)),
-        readDues: (today) => read((driver) => readDues(driver, today)),
-        readCredits: (query) => read((driver) => readCredits(driver, query)),
-        readChanges: (query) => read((driver) => readChanges(driver, query)),
-        readMeterReadings: (query) => read((driver) => readMeterReadings(driver, query)),
-        readFile: (id, part) => read((driver) => readFile(driver, id, part)),
-        measureFiles: () => read(measureFiles),
+        readSettings: () => readSettings(select),
+        readDirectory: () => readDirectory(select),
+        readBills: (query) => readBills(select, query),
+        countBills: (query) => countBills(select, query),
+        readNthPeriodEnd: (query, skipped) => readNthPeriodEnd(select, query, skipped),
+        readDues: (today) => readDues(select, today),
+        readCredits: (query) => readCredits(select, query),
+        readChanges: (query) => readChanges(select, query),
+        readMeterReadings: (query) => readMeterReadings(select, query),
+        readFile: (id, part) => inTurn((driver) => readFile(driver, id, part)),
+        measureFiles: () => inTurn(measureFiles),
         commit: async (...contents) => commit(await forWriting(), ...contents),
         replaceAll: async (...contents) => replaceAll(await forWriting(), ...contents),
     };

@@ -7,53 +7,54 @@ import {
     type Settings,
 } from "@splitter/ledger";
 import type { ChangeQuery, RecordQuery } from "../repository";
-import type { SqlDriver } from "./connection";
 import { rowReader } from "./rowReader";
+import type { Select } from "./selecting";
 import type { RowOf, Table } from "./tableMap";
 import { whereOf } from "./where";
 
 const CONDITIONS = { householdId: "householdId = ?", ids: "id IN (SELECT value FROM json_each(?))" };
 
-async function readTable<Name extends Table>(
-    driver: SqlDriver,
+function readTable<Name extends Table>(
+    select: Select,
     table: Name,
     where = "true",
-    parameters?: string[]
+    parameters: string[] = []
 ): Promise<RowOf<Name>[]> {
-    const { sql, decode } = rowReader(table);
-    const rows = await driver.query<{ json: string }>(
+    const { sql, blank, fillIn } = rowReader(table);
+    return select(
         `SELECT ${sql} AS json FROM ${table} WHERE ${where} ORDER BY rowid`,
-        parameters
+        parameters,
+        (values: unknown[]) => fillIn({ ...blank }, values) as RowOf<Name>
     );
-    return rows.map(({ json }) => decode(JSON.parse(json)) as RowOf<Name>);
 }
 
-export async function readSettings(driver: SqlDriver): Promise<Settings | null> {
-    const [row] = await readTable(driver, "settings");
+export async function readSettings(select: Select): Promise<Settings | null> {
+    const [row] = await readTable(select, "settings");
     if (!row) return null;
     const { id: _id, ...settings } = row;
     return settings;
 }
 
-export async function readDirectory(driver: SqlDriver): Promise<Directory> {
-    return {
-        households: await readTable(driver, "households"),
-        members: await readTable(driver, "members"),
-        categories: await readTable(driver, "categories"),
-    };
+export async function readDirectory(select: Select): Promise<Directory> {
+    const [households, members, categories] = await Promise.all([
+        readTable(select, "households"),
+        readTable(select, "members"),
+        readTable(select, "categories"),
+    ]);
+    return { households, members, categories };
 }
 
-export const readCredits = (driver: SqlDriver, query: RecordQuery): Promise<Credit[]> =>
-    readTable(driver, "credits", ...whereOf(CONDITIONS, query));
+export const readCredits = (select: Select, query: RecordQuery): Promise<Credit[]> =>
+    readTable(select, "credits", ...whereOf(CONDITIONS, query));
 
-export const readMeterReadings = (driver: SqlDriver, query: RecordQuery): Promise<MeterReading[]> =>
-    readTable(driver, "meterReadings", ...whereOf(CONDITIONS, query));
+export const readMeterReadings = (select: Select, query: RecordQuery): Promise<MeterReading[]> =>
+    readTable(select, "meterReadings", ...whereOf(CONDITIONS, query));
 
 /**
  * No migration reaches the records inside a change, so parsing gives them the fields that were added since. A change
  * that does not parse could not be taken back, and must not keep the bills from being shown or backed up.
  */
-export async function readChanges(driver: SqlDriver, query: ChangeQuery): Promise<Change[]> {
-    const rows = await readTable(driver, "changes", ...whereOf(CONDITIONS, query));
+export async function readChanges(select: Select, query: ChangeQuery): Promise<Change[]> {
+    const rows = await readTable(select, "changes", ...whereOf(CONDITIONS, query));
     return rows.flatMap((row) => changeSchema.safeParse(row).data ?? []);
 }

@@ -1,7 +1,7 @@
-import { type Bill, type Day, type Due, wholeBill } from "@splitter/ledger";
+import { type Bill, type Day, type Due, type Payment, type Share, wholeBill } from "@splitter/ledger";
 import type { BillCount, BillQuery } from "../repository";
-import type { SqlDriver } from "./connection";
 import { rowReader } from "./rowReader";
+import type { Select } from "./selecting";
 import { whereOf } from "./where";
 
 const CONDITIONS: Record<keyof BillQuery, string> = {
@@ -38,60 +38,67 @@ const CONDITIONS: Record<keyof BillQuery, string> = {
 };
 
 type Values = unknown[];
-type BillValues = [bill: Values, shares: [share: Values, payments: Values[]][]];
+type ShareValues = [share: Values, payments: Values[]];
+type BillValues = [bill: Values, shares: ShareValues[]];
 
 /** A row followed by the list of its children. Joined as text, which SQLite does not have to parse again. */
 const withChildren = (row: string, child: string, table: string, where: string): string => `'[' || ${row} || ',[' || (
     SELECT coalesce(group_concat(json), '') FROM (SELECT ${child} AS json FROM ${table} WHERE ${where} ORDER BY position)
 ) || ']]'`;
 
-export async function readBills(driver: SqlDriver, query: BillQuery): Promise<Bill[]> {
+/** An SQL expression for a bill with its shares and payments, and how to decode it. */
+function billReader(): { sql: string; decode(values: BillValues): Bill } {
     const bills = rowReader("bills", ["lastDay"]);
     const shares = rowReader("shares", ["billId", "status"], ["payments"]);
     const payments = rowReader("payments", ["shareId"]);
     const wholeShares = withChildren(shares.sql, payments.sql, "payments", "shareId = shares.id");
-    const wholeBills = withChildren(bills.sql, wholeShares, "shares", "billId = bills.id");
-    const [where, parameters] = whereOf(CONDITIONS, query);
-    const rows = await driver.query<{ json: string }>(
-        `SELECT ${wholeBills} AS json FROM bills WHERE ${where} ORDER BY position`,
-        parameters
-    );
-    return rows.map(({ json }) => {
-        const [bill, itsShares] = JSON.parse(json) as BillValues;
-        return wholeBill(
-            bills.decode(bill),
-            itsShares.map(([share, paid]) =>
-                Object.assign(shares.decode(share), { payments: paid.map(payments.decode) })
-            )
-        );
-    });
+    const decodePayment = (values: Values): Payment => payments.fillIn({ ...payments.blank }, values);
+    function decodeShare([values, paid]: ShareValues): Share {
+        const share = shares.fillIn({ ...shares.blank }, values) as Share;
+        share.payments = paid.map(decodePayment);
+        return share;
+    }
+    return {
+        sql: withChildren(bills.sql, wholeShares, "shares", "billId = bills.id"),
+        decode: ([values, itsShares]) =>
+            wholeBill(bills.fillIn({ ...bills.blank }, values), itsShares.map(decodeShare)),
+    };
 }
 
-export async function countBills(driver: SqlDriver, query: BillQuery): Promise<BillCount> {
+export function readBills(select: Select, query: BillQuery): Promise<Bill[]> {
+    const { sql, decode } = billReader();
     const [where, parameters] = whereOf(CONDITIONS, query);
-    const [count] = await driver.query<BillCount>(
-        `WITH matching AS (SELECT id FROM bills WHERE ${where})
-        SELECT (SELECT count(*) FROM matching) AS bills,
-            (SELECT count(*) FROM shares JOIN payments ON shareId = shares.id WHERE billId IN matching) AS payments`,
-        parameters
+    return select(`SELECT ${sql} AS json FROM bills WHERE ${where} ORDER BY position`, parameters, decode);
+}
+
+export async function countBills(select: Select, query: BillQuery): Promise<BillCount> {
+    const [where, parameters] = whereOf(CONDITIONS, query);
+    const [count] = await select(
+        `WITH matching AS (SELECT id FROM bills WHERE ${where}) SELECT json_array(
+            (SELECT count(*) FROM matching),
+            (SELECT count(*) FROM shares JOIN payments ON shareId = shares.id WHERE billId IN matching)
+        ) AS json`,
+        parameters,
+        ([bills, payments]: [number, number]) => ({ bills, payments })
     );
     return count!;
 }
 
-export async function readNthPeriodEnd(driver: SqlDriver, query: BillQuery, skipped: number): Promise<Day | null> {
+export async function readNthPeriodEnd(select: Select, query: BillQuery, skipped: number): Promise<Day | null> {
     const [where, parameters] = whereOf(CONDITIONS, query);
-    const [bill] = await driver.query<{ periodEnd: Day }>(
-        `SELECT periodEnd FROM bills WHERE ${where} ORDER BY periodEnd DESC LIMIT 1 OFFSET ?`,
-        [...parameters, String(skipped)]
+    const [periodEnd] = await select(
+        `SELECT json_quote(periodEnd) AS json FROM bills WHERE ${where} ORDER BY periodEnd DESC LIMIT 1 OFFSET ?`,
+        [...parameters, String(skipped)],
+        (day: Day) => day
     );
-    return bill?.periodEnd ?? null;
+    return periodEnd ?? null;
 }
 
-export async function readDues(driver: SqlDriver, today: Day): Promise<Due[]> {
-    const [all] = await driver.query<{ json: string }>(
-        `SELECT json_group_array(json_object(
+export function readDues(select: Select, today: Day): Promise<Due[]> {
+    return select(
+        `SELECT json_object(
             'householdId', householdId, 'memberId', memberId, 'creditorId', creditorId, 'dueDate', dueDate, 'dueMinor', dueMinor
-        )) AS json
+        ) AS json
         FROM (
             SELECT memberId, creditorId, min(dueDate) AS dueDate, sum(dueMinor) AS dueMinor
             FROM dues INDEXED BY duesByParties WHERE dueDate < ? GROUP BY 1, 2
@@ -100,7 +107,7 @@ export async function readDues(driver: SqlDriver, today: Day): Promise<Due[]> {
             UNION ALL SELECT memberId, creditorId, NULL, sum(dueMinor)
             FROM dues INDEXED BY duesByParties WHERE dueDate IS NULL GROUP BY 1, 2
         ) CROSS JOIN members ON members.id = memberId`,
-        [today, today]
+        [today, today],
+        (due: Due) => due
     );
-    return JSON.parse(all!.json);
 }

@@ -3,7 +3,10 @@ import { type ColumnKind, type RowOf, type Table, TABLE_MAP } from "./tableMap";
 export interface RowReader<Row> {
     /** An SQL expression for one row as a JSON array, which crosses to JavaScript far faster than its columns. */
     sql: string;
-    decode(values: unknown[]): Row;
+    /** Each caller copies it in its own code. One line that copied the rows of every table would be several times slower. */
+    blank: object;
+    /** Fills in a copy of `blank`. */
+    fillIn(copy: object, values: unknown[]): Row;
 }
 
 /** For one read, as it remembers the recurring texts that it has seen. */
@@ -24,13 +27,15 @@ export function rowReader<Name extends Table, Skipped extends keyof RowOf<Name> 
     const seen = new Map<unknown, unknown>();
     return {
         sql: `json_array(${selected.join(", ")})`,
-        decode(values) {
-            const row: Record<string, unknown> = { ...blank };
+        blank,
+        fillIn(copy, values) {
+            const row = copy as Record<string, unknown>;
             for (let at = 0; at < columns.length; at++) {
-                const { name, kind } = columns[at]!;
                 const value = values[at];
+                if (value === null) continue;
+                const { name, kind } = columns[at]!;
                 if (kind === "recurring") row[name] = seen.get(value) ?? (seen.set(value, value), value);
-                else row[name] = kind === "flag" && value !== null ? value === 1 : value;
+                else row[name] = kind === "flag" ? value === 1 : value;
             }
             return row as never;
         },
