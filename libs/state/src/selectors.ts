@@ -71,12 +71,12 @@ const historiesOf = (state: LedgerState, householdId?: string): (History | undef
 export const selectHistoryIsBegun = (state: LedgerState, householdId?: string): boolean =>
     historiesOf(state, householdId).every(Boolean);
 export const selectHistoryIsRead = (state: LedgerState, householdId?: string): boolean =>
-    historiesOf(state, householdId).every((history) => history?.completeFrom === null);
+    historiesOf(state, householdId).every((history) => history?.unread === null);
 
 /** While a history is being read, every bill and payment from this day on is there already. */
 export const selectCompleteFrom = (state: LedgerState, householdId?: string): Day | undefined =>
     historiesOf(state, householdId)
-        .flatMap((history) => history?.completeFrom ?? [])
+        .flatMap((history) => history?.unread?.before ?? [])
         .sort()
         .at(-1);
 

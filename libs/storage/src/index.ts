@@ -1,4 +1,4 @@
-export type { BillCount, BillQuery, ChangeQuery, FileRoom, Repository } from "./repository";
+export type { BillCount, BillPage, BillQuery, ChangeQuery, FileRoom, Repository } from "./repository";
 export type { SqlDriver, SqlValue } from "./sqlite/connection";
 export { keepingStatements } from "./sqlite/keepingStatements";
 export { NewerDatabaseError } from "./sqlite/migrate";

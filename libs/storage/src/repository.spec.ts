@@ -79,6 +79,14 @@ describe.each([
         expect(await repository.readBills({ latestOfEachSeries: 2 })).toEqual([march, january, away, april]);
     });
 
+    it("reads pages that miss no bill when an earlier one is deleted in between", async () => {
+        const first = await repository.readBillPage({}, 0, 2);
+        await repository.commit({ deleted: { bills: [march.id] } });
+        const second = await repository.readBillPage({}, first.next, 2);
+        expect([first.unpack(), second.unpack(), second.next]).toEqual([[march, january], [away], null]);
+        expect((await repository.readBillPage({ householdId: flat.id }, first.next, 2)).unpack()).toEqual([]);
+    });
+
     it("reads changes by household", async () => {
         expect(await repository.readChanges({ householdId: cottage.id })).toEqual([]);
         expect(await repository.readChanges({ householdId: flat.id })).toEqual([change]);

@@ -51,6 +51,13 @@ export interface BillCount {
     payments: number;
 }
 
+export interface BillPage {
+    /** Left to the caller, who can ask for the next page first, so that both threads have work. */
+    unpack(): Bill[];
+    /** Where the next page starts, unless this is the last. No write moves a bill from one side of it to the other. */
+    next: number | null;
+}
+
 export interface FileRoom {
     count: number;
     bytes: number;
@@ -67,6 +74,8 @@ export interface Repository {
     readSettings(): Promise<Settings | null>;
     readDirectory(): Promise<Directory>;
     readBills(query: BillQuery): Promise<Bill[]>;
+    /** The first page starts at 0. */
+    readBillPage(query: BillQuery, start: number, size: number): Promise<BillPage>;
     countBills(query: BillQuery): Promise<BillCount>;
     /** The end of the period of the bill that follows this many later ones. */
     readNthPeriodEnd(query: BillQuery, skipped: number): Promise<Day | null>;

@@ -1,12 +1,8 @@
 import { createAction } from "@reduxjs/toolkit";
 import type { Bill, Change, Day, Directory, Due, RecordLists, Settings, Writes } from "@splitter/ledger";
 
-/** Whole months of a household's history: each bill that ends or was paid from this day on. Null is from the start. */
-export interface HistoryPage {
-    householdId: string;
-    from: Day | null;
-    bills: Bill[];
-}
+/** The latest months of a household's history: each bill that ends or was paid from this day on. Null is from the start. */
+type FirstPage = Pick<RecordLists, "bills" | "credits" | "meterReadings"> & { householdId: string; from: Day | null };
 
 export interface SummedDues {
     dues: Due[];
@@ -17,10 +13,8 @@ export interface SummedDues {
 export const ledgerOpened = createAction<{ settings: Settings; directory: Directory; upcoming: Bill[] } & SummedDues>(
     "ledger/opened"
 );
-export const firstPageRead = createAction<HistoryPage & Pick<RecordLists, "credits" | "meterReadings">>(
-    "history/firstPageRead"
-);
-export const olderPageRead = createAction<HistoryPage>("history/olderPageRead");
+export const firstPageRead = createAction<FirstPage>("history/firstPageRead");
+export const olderBillsRead = createAction<{ householdId: string; bills: Bill[] }>("history/olderBillsRead");
 export const duesRead = createAction<SummedDues>("dues/read");
 export const changesRead = createAction<Change[]>("changes/read");
 /** The very rows that the repository has just committed. */

@@ -1,6 +1,7 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
 import {
     applyToMonths,
+    type Bill,
     type BillMonth,
     billsIn,
     type Credit,
@@ -10,16 +11,20 @@ import {
     withItem,
     type Writes,
 } from "@splitter/ledger";
-import { firstPageRead, type HistoryPage, ledgerOpened, olderPageRead, staleBillIds, writesCommitted } from "./events";
+import { firstPageRead, ledgerOpened, olderBillsRead, staleBillIds, writesCommitted } from "./events";
+
+/** The bills that are still to be read. `months` is complete only from this day on. */
+export interface Unread {
+    before: Day;
+}
 
 export interface History {
     months: BillMonth[];
     credits: Credit[];
     meterReadings: MeterReading[];
-    /** Until the whole history is read, `months` is complete only from this day on. */
-    completeFrom: Day | null;
-    /** Kept apart until the last one arrives, so that no screen is redrawn for each. */
-    olderPages: HistoryPage[];
+    unread: Unread | null;
+    /** Deleted while the older bills were being read, and so perhaps among them. */
+    goneIds: string[];
 }
 
 /** By household: read when first needed, then kept up to date from each write. */
@@ -38,21 +43,16 @@ function afterWrites(history: History, householdId: string, writes: Writes): His
         months: staleIds.size > 0 ? applyToMonths(history.months, bills.filter(isOurs), staleIds) : history.months,
         credits: updated(history.credits, credits, deleted.credits),
         meterReadings: updated(history.meterReadings, meterReadings, deleted.meterReadings),
-        olderPages: history.olderPages.map((page) => ({
-            ...page,
-            bills: page.bills.filter(({ id }) => !staleIds.has(id)),
-        })),
+        goneIds: history.unread ? [...history.goneIds, ...(deleted.bills ?? [])] : [],
     };
 }
 
-function withOlderPage(history: History, page: HistoryPage): History {
-    const olderPages = [...history.olderPages, page];
-    if (page.from) return { ...history, olderPages };
-    // A bill that was written before its page was read is there twice.
+function withOlderBills(history: History, bills: Bill[]): History {
+    // A bill that was written meanwhile is held already, in its latest version.
     const held = billsIn(history.months);
-    const heldIds = new Set(held.map(({ id }) => id));
-    const older = olderPages.flatMap(({ bills }) => bills.filter(({ id }) => !heldIds.has(id)));
-    return { ...history, months: groupByMonth([...held, ...older]), completeFrom: null, olderPages: [] };
+    const knownIds = new Set([...held.map(({ id }) => id), ...history.goneIds]);
+    const older = bills.filter(({ id }) => !knownIds.has(id));
+    return { ...history, months: groupByMonth([...held, ...older]), unread: null, goneIds: [] };
 }
 
 /** A plain reducer: Immer would walk and freeze every share and payment of a history. */
@@ -62,12 +62,17 @@ export function historiesReducer(state: Histories = {}, action: UnknownAction): 
         const { householdId, bills, from, ...lists } = action.payload;
         return {
             ...state,
-            [householdId]: { months: groupByMonth(bills), completeFrom: from, olderPages: [], ...lists },
+            [householdId]: {
+                months: groupByMonth(bills),
+                unread: from ? { before: from } : null,
+                goneIds: [],
+                ...lists,
+            },
         };
     }
-    if (olderPageRead.match(action)) {
-        const { householdId } = action.payload;
-        return { ...state, [householdId]: withOlderPage(state[householdId]!, action.payload) };
+    if (olderBillsRead.match(action)) {
+        const { householdId, bills } = action.payload;
+        return { ...state, [householdId]: withOlderBills(state[householdId]!, bills) };
     }
     if (!writesCommitted.match(action)) return state;
     const kept = Object.entries(state).filter(([id]) => !action.payload.deleted?.households?.includes(id));

@@ -2,7 +2,7 @@ import { arrearsOf, debtsOf, duesOf, newestFirst, partsWhere } from "@splitter/l
 import { inputOf, nextId, seededHistory } from "@splitter/ledger/testing";
 import { openRepository } from "@splitter/storage";
 import { openNodeDriver } from "@splitter/storage/testing";
-import { beforeEach, expect, it } from "vitest";
+import { beforeEach, expect, it, vi } from "vitest";
 import * as app from "..";
 import { openStore, shownBy } from "../testing/openStore";
 
@@ -56,4 +56,39 @@ it("ends up whole when writes come between its pages", async () => {
     await loading;
     expect(await shownBy(store)).toEqual(await shownBy(await openStore(repository, { now })));
     expect(app.selectBills(store.getState())).toHaveLength(799);
+});
+
+/** Loads the rest, and does the work once its first page has been read but not yet unpacked. */
+function loadAround(work) {
+    let working;
+    return store.dispatch(app.loadHistories([householdId], () => (working ??= work())));
+}
+
+it("keeps the edits and deletions of bills whose page had already been read", async () => {
+    const [edited, deleted, returned] = history.bills.slice(5);
+    await loadAround(async () => {
+        const edit = { terms: inputOf(edited, { note: "checked" }), seenUpdatedAt: edited.updatedAt };
+        await store.dispatch(app.editBill(edited.id, edit));
+        await store.dispatch(app.deleteBill(deleted.id));
+        await store.dispatch((await store.dispatch(app.deleteBill(returned.id))).undo);
+    });
+    expect(await shownBy(store)).toEqual(await shownBy(await openStore(repository, { now })));
+    expect(app.selectBills(store.getState())).toHaveLength(799);
+});
+
+it("drops the pages that it had read before a restore", async () => {
+    const snapshot = { ...history, bills: history.bills.slice(100) };
+    await loadAround(async () => {
+        await store.dispatch(app.restoreBackup({ snapshot }, {}));
+        await store.dispatch(app.beginHistories([householdId]));
+    });
+    expect(app.selectBills(store.getState())).toEqual(snapshot.bills.toSorted(newestFirst));
+});
+
+it("reads each page once for two screens, and tries again after a failure", async () => {
+    const readBillPage = vi.spyOn(repository, "readBillPage").mockRejectedValueOnce(new Error("disk I/O error"));
+    const load = () => store.dispatch(app.loadHistories([householdId]));
+    await expect(load()).rejects.toThrow("disk I/O error");
+    await Promise.all([load(), load()]);
+    expect([readBillPage.mock.calls.length, app.selectBills(store.getState()).length]).toEqual([5, 800]);
 });

@@ -1,63 +1,79 @@
-import { type Day, monthOf, shiftDay } from "@splitter/ledger";
-import type { Repository } from "@splitter/storage";
+import { type Bill, monthOf } from "@splitter/ledger";
+import type { BillPage } from "@splitter/storage";
 import { selectBill, selectHousehold } from "../selectors";
-import { changesRead, firstPageRead, type HistoryPage, olderPageRead } from "../slices/events";
+import { changesRead, firstPageRead, olderBillsRead } from "../slices/events";
+import type { Unread } from "../slices/histories";
 import type { Thunk } from "../store";
 
-/** A long history starts with a screenful. Each later page is small enough not to hold up a tap or a write. */
-const [FIRST_PAGE_BILLS, PAGE_BILLS] = [16, 300];
+/** A longer history starts with a screenful. */
+const [MOST_READ_AT_ONCE, SCREENFUL] = [300, 16];
+/** Few enough not to hold up a tap or a write. */
+const PAGE_BILLS = 200;
 
-async function startOfPage(
-    repository: Repository,
-    householdId: string,
-    size: number,
-    before?: Day
-): Promise<Day | null> {
-    const end = await repository.readNthPeriodEnd({ householdId, to: before && shiftDay(before, { days: -1 }) }, size);
-    return end && `${monthOf(end)}-01`;
-}
+/** Awaited before each older page is unpacked, to let the screen go first. */
+type Pause = () => Promise<void>;
 
-async function readPage(repository: Repository, householdId: string, before?: Day): Promise<HistoryPage> {
-    let from = await startOfPage(repository, householdId, PAGE_BILLS, before);
-    if (from && !before) from = await startOfPage(repository, householdId, FIRST_PAGE_BILLS);
-    return {
-        householdId,
-        from,
-        bills: await repository.readBills({ householdId, lastDayFrom: from, lastDayBefore: before }),
+/** To be called inside a turn. */
+function readFirstPage(householdId: string): Thunk<void> {
+    return async (dispatch, getState, { repository }) => {
+        const [changes, credits, meterReadings, isLong, screenfulEnd] = await Promise.all([
+            getState().changes ?? repository.readChanges({}),
+            repository.readCredits({ householdId }),
+            repository.readMeterReadings({ householdId }),
+            repository.readNthPeriodEnd({ householdId }, MOST_READ_AT_ONCE).then(Boolean),
+            repository.readNthPeriodEnd({ householdId }, SCREENFUL),
+        ]);
+        const from = isLong && screenfulEnd ? `${monthOf(screenfulEnd)}-01` : null;
+        const bills = await repository.readBills({ householdId, lastDayFrom: from });
+        dispatch(changesRead(changes));
+        dispatch(firstPageRead({ householdId, from, bills, credits, meterReadings }));
     };
 }
 
 export function beginHistories(householdIds: readonly string[]): Thunk<void> {
-    return (dispatch, getState, { repository, turns }) =>
+    return (dispatch, getState, { turns }) =>
         turns.runExclusive(async () => {
-            if (!getState().changes) dispatch(changesRead(await repository.readChanges({})));
-            for (const householdId of householdIds.filter((id) => !getState().histories[id])) {
-                const credits = await repository.readCredits({ householdId });
-                const meterReadings = await repository.readMeterReadings({ householdId });
-                dispatch(firstPageRead({ ...(await readPage(repository, householdId)), credits, meterReadings }));
-            }
-        });
-}
-
-function loadOlderPage(householdId: string): Thunk<void> {
-    return (dispatch, getState, { repository, turns }) =>
-        turns.runExclusive(async () => {
-            const history = getState().histories[householdId];
-            const before = history?.olderPages.at(-1)?.from ?? history?.completeFrom;
-            if (before) dispatch(olderPageRead(await readPage(repository, householdId, before)));
+            for (const id of householdIds) if (!getState().histories[id]) await dispatch(readFirstPage(id));
         });
 }
 
 /** Each page takes a turn of its own, so a write, a deletion or a restore can come in between. */
-export function loadHistories(householdIds: readonly string[]): Thunk<void> {
+function readOlderBills(householdId: string, unread: Unread, pause: Pause): Thunk<void> {
+    return async (dispatch, getState, { repository, turns }) => {
+        const isWanted = (): boolean => getState().histories[householdId]?.unread === unread;
+        const readPage = (start: number): Promise<BillPage> =>
+            turns.runExclusive(() =>
+                repository.readBillPage({ householdId, lastDayBefore: unread.before }, start, PAGE_BILLS)
+            );
+        const bills: Bill[] = [];
+        let page: BillPage | null = await readPage(0);
+        while (page && isWanted()) {
+            const { next, unpack }: BillPage = page;
+            [page] = await Promise.all([
+                next === null ? null : readPage(next),
+                pause().then(() => bills.push(...unpack())),
+            ]);
+        }
+        await turns.runExclusive(() => isWanted() && dispatch(olderBillsRead({ householdId, bills })));
+    };
+}
+
+/** Several screens may wait for the same history. */
+const underWay = new WeakMap<Unread, Promise<void>>();
+
+export function loadHistories(householdIds: readonly string[], pause: Pause = async () => undefined): Thunk<void> {
     return async (dispatch, getState) => {
         const nextUnread = (): string | undefined =>
-            householdIds.find(
-                (id) => selectHousehold(getState(), id) && getState().histories[id]?.completeFrom !== null
-            );
+            householdIds.find((id) => selectHousehold(getState(), id) && getState().histories[id]?.unread !== null);
         await dispatch(beginHistories(householdIds));
-        for (let id = nextUnread(); id; id = nextUnread())
-            await dispatch(getState().histories[id] ? loadOlderPage(id) : beginHistories([id]));
+        for (let id = nextUnread(); id; id = nextUnread()) {
+            const unread = getState().histories[id]?.unread;
+            if (unread && !underWay.has(unread)) {
+                const reading = dispatch(readOlderBills(id, unread, pause)).finally(() => underWay.delete(unread));
+                underWay.set(unread, reading);
+            }
+            await (unread ? underWay.get(unread) : dispatch(beginHistories([id])));
+        }
     };
 }
 

@@ -100,6 +100,7 @@ export function createLedgerDatabase(files: DatabaseFiles): LedgerDatabase {
             readSettings: () => onFile((file) => file.readSettings()),
             readDirectory: () => onFile((file) => file.readDirectory()),
             readBills: (query) => onFile((file) => file.readBills(query)),
+            readBillPage: (...page) => onFile((file) => file.readBillPage(...page)),
             countBills: (query) => onFile((file) => file.countBills(query)),
             readNthPeriodEnd: (query, skipped) => onFile((file) => file.readNthPeriodEnd(query, skipped)),
             readDues: (today) => onFile((file) => file.readDues(today)),

@@ -4,7 +4,7 @@ import { measureFiles, readFile } from "./fileRows";
 import { migrate } from "./migrate";
 import { USUAL_CACHE } from "./pageCache";
 import { readChanges, readCredits, readDirectory, readMeterReadings, readSettings } from "./reading";
-import { countBills, readBills, readDues, readNthPeriodEnd } from "./readingBills";
+import { countBills, readBillPage, readBills, readDues, readNthPeriodEnd } from "./readingBills";
 import { selectOn } from "./selecting";
 import { CREATE_STEPS } from "./writeSteps";
 import { commit, replaceAll } from "./writing";
@@ -35,6 +35,7 @@ export async function openRepository(database: SqlDriver): Promise<Repository> {
         readSettings: () => readSettings(select),
         readDirectory: () => readDirectory(select),
         readBills: (query) => readBills(select, query),
+        readBillPage: (...page) => inTurn((driver) => readBillPage(driver, ...page)),
         countBills: (query) => countBills(select, query),
         readNthPeriodEnd: (query, skipped) => readNthPeriodEnd(select, query, skipped),
         readDues: (today) => readDues(select, today),

@@ -1,5 +1,6 @@
 import { type Bill, type Day, type Due, type Payment, type Share, wholeBill } from "@splitter/ledger";
-import type { BillCount, BillQuery } from "../repository";
+import type { BillCount, BillPage, BillQuery } from "../repository";
+import type { SqlDriver } from "./connection";
 import { rowReader } from "./rowReader";
 import type { Select } from "./selecting";
 import { whereOf } from "./where";
@@ -69,6 +70,25 @@ export function readBills(select: Select, query: BillQuery): Promise<Bill[]> {
     const { sql, decode } = billReader();
     const [where, parameters] = whereOf(CONDITIONS, query);
     return select(`SELECT ${sql} AS json FROM bills WHERE ${where} ORDER BY position`, parameters, decode);
+}
+
+/** Walks the table from where the last page ended. With an index, each page would sort all the bills again. */
+export async function readBillPage(
+    driver: SqlDriver,
+    query: BillQuery,
+    start: number,
+    size: number
+): Promise<BillPage> {
+    const { sql, decode } = billReader();
+    const [where, parameters] = whereOf(CONDITIONS, query);
+    const [page] = await driver.query<{ json: string; count: number; last: number }>(
+        `SELECT '[' || coalesce(group_concat(json), '') || ']' AS json, count(*) AS count, max(position) AS last FROM (
+            SELECT position, ${sql} AS json FROM bills NOT INDEXED WHERE ${where} AND position >= ? ORDER BY position LIMIT ?
+        )`,
+        [...parameters, String(start), String(size)]
+    );
+    const { json, count, last } = page!;
+    return { unpack: () => (JSON.parse(json) as BillValues[]).map(decode), next: count < size ? null : last + 1 };
 }
 
 export async function countBills(select: Select, query: BillQuery): Promise<BillCount> {

@@ -86,6 +86,10 @@ function afterWrites(tables: Stored, writes: Writes): Stored {
 /** The same tables as arrays. */
 export function createMemoryRepository(): Repository {
     let tables = EMPTY;
+    /** Given to each bill when a page first meets it, and kept when earlier bills are deleted. */
+    const positions = new Map<string, number>();
+    const positionOf = ({ id }: { id: string }): number =>
+        positions.get(id) ?? positions.set(id, positions.size).size - 1;
     const matching = (query: BillQuery): Bill[] =>
         wholeBills(tables)
             .slice(query.lastAdded ? -1 : 0)
@@ -100,6 +104,13 @@ export function createMemoryRepository(): Repository {
             return { households, members, categories };
         },
         readBills: async (query) => matching(query),
+        readBillPage: async (query, start, size) => {
+            const bills = matching(query)
+                .filter((bill) => positionOf(bill) >= start)
+                .sort((left, right) => positionOf(left) - positionOf(right))
+                .slice(0, size);
+            return { unpack: () => bills, next: bills.length < size ? null : positionOf(bills.at(-1)!) + 1 };
+        },
         countBills: async (query) => {
             const bills = matching(query);
             return { bills: bills.length, payments: bills.flatMap(paymentsOn).length };

@@ -92,6 +92,8 @@ function StillReading(): ReactElement {
     );
 }
 
+const nextTask = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+
 interface HistoryProps {
     householdId?: string;
     /** Its children can start with the latest months, while the rest is read behind them. */
@@ -109,8 +111,8 @@ export function WithHistory({ householdId, latestWillDo, children }: HistoryProp
     const read = useMemo(
         (): Thunk<void> => async (dispatch) => {
             await dispatch(beginHistories(ids));
-            if (latestWillDo) await nextPaint().then(nextPaint);
-            await dispatch(loadHistories(ids));
+            const drawn = latestWillDo ? nextPaint().then(nextPaint) : Promise.resolve();
+            await dispatch(loadHistories(ids, () => drawn.then(nextTask)));
         },
         [ids, latestWillDo]
     );
