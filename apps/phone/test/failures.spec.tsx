@@ -1,6 +1,6 @@
 import { LIMITS, writeBackup } from "@splitter/ledger";
 import { billIn, CREATED, snapshotOf } from "@splitter/ledger/testing";
-import { isWrite } from "@splitter/storage/testing";
+import { isCommit } from "@splitter/storage/testing";
 import { screen } from "@testing-library/react-native";
 import { phone } from "./fakes/phone";
 import { damageTable, eventually, find, launch, relaunch, save, stored, tap } from "./keeper";
@@ -29,7 +29,7 @@ async function restore() {
 
 function failWritesWith(message) {
     phone.drivers.at(-1).fails = (sql) => {
-        if (isWrite(sql)) throw new Error(message);
+        if (isCommit(sql)) throw new Error(message);
     };
 }
 

@@ -1,7 +1,7 @@
 import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import { billIn, snapshotOf } from "@splitter/ledger/testing";
-import { isWrite } from "@splitter/storage/testing";
+import { isCommit } from "@splitter/storage/testing";
 import { screen } from "@testing-library/react-native";
 import { phone } from "./fakes/phone";
 import { control, doubleTap, eventually, field, fill, find, launch, relaunch, save, stored, tap } from "./keeper";
@@ -73,7 +73,7 @@ test("a failed save keeps what was typed and offers a retry, and a double tap wr
     await launch(snapshotOf());
     await tap(/Flat 3B/);
     await tap("Add bill");
-    phone.drivers.at(-1).fails = isWrite;
+    phone.drivers.at(-1).fails = isCommit;
     await save({ Amount: "60" });
     expect(await find(/This couldn't be saved/)).toBeOnTheScreen();
     expect(await field("Amount")).toHaveDisplayValue("60");

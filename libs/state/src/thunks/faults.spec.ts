@@ -19,7 +19,7 @@ import {
     inputOf,
 } from "@splitter/ledger/testing";
 import { openRepository } from "@splitter/storage";
-import { damageIn, isWrite, openNodeDriver, readWithFiles, withFaults } from "@splitter/storage/testing";
+import { damageIn, isCommit, openNodeDriver, readWithFiles, withFaults } from "@splitter/storage/testing";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import {
     addBill,
@@ -188,8 +188,8 @@ describe.each(Object.entries(WRITES))("%s", (_, write) => {
         }
     });
 
-    it("succeeds when tried again after both it and its rollback failed", async () => {
-        const injure = (driver) => (driver.fails = (sql) => isWrite(sql) || sql === "ROLLBACK");
+    it("succeeds when tried again after both its commit and its rollback failed", async () => {
+        const injure = (driver) => (driver.fails = (sql) => isCommit(sql) || sql === "ROLLBACK");
         const { stored } = await attempt(write, injure, async (store) =>
             expect((await store.dispatch(write)).ok).toBe(true)
         );

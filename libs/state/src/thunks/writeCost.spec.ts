@@ -1,6 +1,6 @@
 import { ana, billIn, flat, idOf, inputOf, snapshotOf } from "@splitter/ledger/testing";
 import { openRepository, readSnapshot } from "@splitter/storage";
-import { isWrite, openNodeDriver, withFaults } from "@splitter/storage/testing";
+import { isCommit, openNodeDriver, withFaults } from "@splitter/storage/testing";
 import { beforeEach, expect, it, vi } from "vitest";
 import * as app from "..";
 import { openStore } from "../testing/openStore";
@@ -20,11 +20,12 @@ beforeEach(async () => {
 });
 
 it("saves a payment with one read and one write, and leaves the other shares' rows where they are", async () => {
+    await store.dispatch(app.prepareForWrites());
     const othersRows = () => driver.query("SELECT position, id FROM payments WHERE shareId = ?", [paidShare.id]);
     const [before, statements] = [await othersRows(), []];
     driver.fails = (sql) => statements.push(sql) < 0;
     await store.dispatch(app.savePayment({ id: idOf(51), ...onShare }, terms));
-    expect(statements.map(isWrite)).toEqual([false, true]);
+    expect(statements.map(isCommit)).toEqual([false, true]);
     expect(await othersRows()).toEqual(before);
 });
 

@@ -13,7 +13,7 @@ const LEFT = {
 };
 
 it.each([
-    ["INSERT INTO writes", "old"],
+    ["INSERT INTO payments", "old"],
     ["COMMIT", "old"],
     ["add mark", "old"],
     ["close ledger-1.db", "new"],

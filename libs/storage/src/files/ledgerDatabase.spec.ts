@@ -188,3 +188,15 @@ it("answers reads that are asked for together with one statement, each with its 
     expect(steps).toHaveLength(1);
     await close();
 });
+
+it("keeps a journal on the disk for the writes that follow a restore", async () => {
+    const folder = folderOf({});
+    let namesAtCommit;
+    const { repository, close } = await launch(
+        nodeFiles(folder, (step) => step === "COMMIT" && (namesAtCommit = readdirSync(folder)))
+    );
+    await repository.replaceAll(restored);
+    await repository.commit(seededHistory({ seed: 3, bills: 260 }));
+    await close();
+    expect(namesAtCommit).toContain("ledger-1.db-journal");
+});

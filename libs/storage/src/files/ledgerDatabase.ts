@@ -36,12 +36,10 @@ const ALL_PLACES = 100;
 
 const closeQuietly = (driver: SqlDriver): Promise<void> => driver.close().catch(() => undefined);
 
-async function openFile(files: DatabaseFiles, number: number, fill?: Fill): Promise<OpenFile> {
+async function openFile(files: DatabaseFiles, number: number, open = openRepository): Promise<OpenFile> {
     const driver = await files.open(databaseName(number));
     try {
-        const repository = await openRepository(driver);
-        await fill?.(repository);
-        return { driver, repository, metDamage: false };
+        return { driver, repository: await open(driver), metDamage: false };
     } catch (error) {
         await closeQuietly(driver);
         throw error;
@@ -69,10 +67,15 @@ export function createLedgerDatabase(files: DatabaseFiles): LedgerDatabase {
         const old = await currentMark(files);
         const next = { inUse: old.inUse + 1, aside: (await isSound(inUse)) ? old.aside : old.inUse };
         await removeDatabase(files, next.inUse);
-        return openFile(files, next.inUse, async (repository) => {
+        return openFile(files, next.inUse, async (driver) => {
+            // Until it is marked, an interrupted file is thrown away, so it needs no journal on the disk.
+            await driver.run("PRAGMA journal_mode = MEMORY");
+            const repository = await openRepository(driver);
             await fill(repository);
+            await driver.run("PRAGMA journal_mode = DELETE");
             // This is the switch: a launch before it finds the old records, and one after it the new.
             await files.addMark(markName(next));
+            return repository;
         });
     }
 

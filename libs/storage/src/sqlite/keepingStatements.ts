@@ -8,7 +8,7 @@ interface Statement {
 type SqlLibrary = Omit<SqlDriver, "query"> & { prepare(sql: string): Promise<Statement> };
 
 /** Not a pragma, which may act as it is prepared. */
-const REUSABLE = /^(SELECT|WITH|INSERT)\b/;
+const REUSABLE = /^(SELECT|INSERT|UPDATE|DELETE)\b/;
 /** A statement holds on to its last values, so one that carried a photo or a restore is not kept. */
 const LONGEST_KEPT_VALUE = 20_000;
 

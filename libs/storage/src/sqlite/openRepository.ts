@@ -1,13 +1,12 @@
 import type { Repository } from "../repository";
-import { connect, type Connection, type SqlDriver } from "./connection";
+import { connect, type SqlDriver } from "./connection";
 import { measureFiles, readFile } from "./fileRows";
 import { migrate } from "./migrate";
 import { USUAL_CACHE } from "./pageCache";
 import { readChanges, readCredits, readDirectory, readMeterReadings, readSettings } from "./reading";
 import { countBills, readBillPage, readBills, readDues, readNthPeriodEnd } from "./readingBills";
 import { selectOn } from "./selecting";
-import { CREATE_STEPS } from "./writeSteps";
-import { commit, replaceAll } from "./writing";
+import { commitOn, replaceAll } from "./writing";
 
 const PRAGMAS = [
     "PRAGMA foreign_keys = ON",
@@ -25,12 +24,6 @@ export async function openRepository(database: SqlDriver): Promise<Repository> {
     await migrate(connection);
     const { inTurn } = connection;
     const select = selectOn(connection);
-    let hasSteps = false;
-    async function forWriting(): Promise<Connection> {
-        if (!hasSteps) await inTurn((driver) => driver.run(CREATE_STEPS));
-        hasSteps = true;
-        return connection;
-    }
     return {
         readSettings: () => readSettings(select),
         readDirectory: () => readDirectory(select),
@@ -44,7 +37,7 @@ export async function openRepository(database: SqlDriver): Promise<Repository> {
         readMeterReadings: (query) => readMeterReadings(select, query),
         readFile: (id, part) => inTurn((driver) => readFile(driver, id, part)),
         measureFiles: () => inTurn(measureFiles),
-        commit: async (...contents) => commit(await forWriting(), ...contents),
-        replaceAll: async (...contents) => replaceAll(await forWriting(), ...contents),
+        commit: commitOn(connection),
+        replaceAll: (...contents) => replaceAll(connection, ...contents),
     };
 }

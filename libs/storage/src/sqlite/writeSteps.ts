@@ -2,8 +2,8 @@ import { type RecordLists, TABLE_NAMES } from "@splitter/ledger";
 import type { SqlDriver } from "./connection";
 import { type RowOf, type Table, TABLE_MAP } from "./tableMap";
 
-// Each statement is a trip to SQLite's thread, and only a single statement can be given bound values. So a write is one
-// insert into a view, whose trigger takes every step. Each step gets its rows as one JSON list, of any length.
+// Each statement is a trip to SQLite's thread, and only a single statement can be given bound values. So a short write is
+// one insert into a view, whose trigger takes every step. Each step gets its rows as one JSON list, of any length.
 
 export type List = keyof RecordLists;
 
@@ -27,7 +27,9 @@ export function valuesOf<Name extends Table>(table: Name, rows: readonly RowOf<N
 
 function insert(table: Table): Step {
     const values = columnsOf(table).map((_, index) => `value ->> ${index}`);
-    return (rows) => `INSERT INTO ${table} (${columnsOf(table).join()}) SELECT ${values.join()} FROM ${rows}`;
+    // The offset keeps the subquery apart, so that a row is parsed once and not for each column.
+    return (rows) => `INSERT INTO ${table} (${columnsOf(table).join()})
+        SELECT ${values.join()} FROM (SELECT jsonb(value) AS value FROM ${rows} LIMIT -1 OFFSET 0)`;
 }
 
 function upsert(table: Table): Step {
@@ -68,9 +70,17 @@ export const CREATE_STEPS = `
 
 const TAKE_STEPS = `INSERT INTO writes VALUES (${NAMES.map(() => "?").join()})`;
 
-export async function takeSteps(driver: SqlDriver, rows: StepRows): Promise<void> {
+/** Needs `CREATE_STEPS`. As one statement, it is a transaction by itself. */
+export async function takeStepsAtOnce(driver: SqlDriver, rows: StepRows): Promise<void> {
     await driver.query(
         TAKE_STEPS,
         NAMES.map((name) => (rows[name]?.length ? JSON.stringify(rows[name]) : null))
     );
+}
+
+/** For many rows, which a trigger would copy before inserting them. */
+export async function takeEachStep(driver: SqlDriver, rows: StepRows): Promise<void> {
+    for (const [name, step] of STEPS) {
+        if (rows[name]?.length) await driver.query(step("json_each(?)"), [JSON.stringify(rows[name])]);
+    }
 }

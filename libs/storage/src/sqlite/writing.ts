@@ -1,11 +1,11 @@
 import type { Bill, Progress, Snapshot, Writes } from "@splitter/ledger";
-import type { FileSupply } from "../repository";
+import type { FileSupply, Repository } from "../repository";
 import { billSteps } from "./billSteps";
 import type { Connection, SqlDriver } from "./connection";
 import { insertFile } from "./fileRows";
 import { BULK_CACHE, USUAL_CACHE } from "./pageCache";
 import { TABLE_MAP } from "./tableMap";
-import { LISTS, type StepRows, takeSteps, valuesOf } from "./writeSteps";
+import { CREATE_STEPS, LISTS, type StepRows, takeEachStep, takeStepsAtOnce, valuesOf } from "./writeSteps";
 
 const BILLS_PER_BATCH = 250;
 
@@ -32,22 +32,28 @@ function stillStored({ replacedBills = [], deleted }: Writes): Map<string, Bill>
 async function writeInBatches(driver: SqlDriver, writes: Writes, onProgress?: Progress): Promise<void> {
     const { bills = [], files = [] } = writes;
     const [stored, isBulk] = [stillStored(writes), bills.length > BILLS_PER_BATCH];
-    await takeSteps(driver, otherSteps(writes));
+    await takeEachStep(driver, otherSteps(writes));
     if (isBulk) await driver.run(BULK_CACHE);
     for (let done = 0; done < bills.length; done += BILLS_PER_BATCH) {
         await onProgress?.(done / bills.length);
-        await takeSteps(driver, billSteps(bills.slice(done, done + BILLS_PER_BATCH), stored));
+        await takeEachStep(driver, billSteps(bills.slice(done, done + BILLS_PER_BATCH), stored));
     }
     if (isBulk) await driver.run(USUAL_CACHE);
     for (const file of files) await insertFile(driver, file);
 }
 
-export function commit({ inTurn, transact }: Connection, writes: Writes, onProgress?: Progress): Promise<void> {
-    const { bills = [], files = [] } = writes;
-    if (bills.length > BILLS_PER_BATCH || files.length > 0)
-        return transact((driver) => writeInBatches(driver, writes, onProgress));
-    // One statement is a transaction by itself.
-    return inTurn((driver) => takeSteps(driver, { ...otherSteps(writes), ...billSteps(bills, stillStored(writes)) }));
+export function commitOn({ inTurn, transact }: Connection): Repository["commit"] {
+    let hasSteps = false;
+    return (writes, onProgress) => {
+        const { bills = [], files = [] } = writes;
+        if (bills.length > BILLS_PER_BATCH || files.length > 0)
+            return transact((driver) => writeInBatches(driver, writes, onProgress));
+        return inTurn(async (driver) => {
+            if (!hasSteps) await driver.run(CREATE_STEPS);
+            hasSteps = true;
+            await takeStepsAtOnce(driver, { ...otherSteps(writes), ...billSteps(bills, stillStored(writes)) });
+        });
+    };
 }
 
 export function replaceAll(

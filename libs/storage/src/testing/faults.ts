@@ -5,7 +5,8 @@ export interface FaultyDriver extends SqlDriver {
     fails: (sql: string) => boolean;
 }
 
-export const isWrite = (sql: string): boolean => sql.startsWith("INSERT INTO writes");
+/** A short write is one statement, which commits by itself. */
+export const isCommit = (sql: string): boolean => sql === "COMMIT" || sql.startsWith("INSERT INTO writes");
 
 export function withFaults(driver: SqlDriver): FaultyDriver {
     async function unlessFailing<Result>(sql: string, work: () => Promise<Result>): Promise<Result> {

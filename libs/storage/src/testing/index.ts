@@ -1,5 +1,5 @@
 export { createMemoryRepository } from "./memoryRepository";
 export { openNodeDriver } from "./nodeDriver";
-export { damageIn, isWrite, withFaults } from "./faults";
+export { damageIn, isCommit, withFaults } from "./faults";
 export { nodeFiles } from "./nodeFiles";
 export { readWithFiles } from "./readWithFiles";
