@@ -1,5 +1,4 @@
 import { groupBy, joinLists, listAt } from "../core/lists";
-import { compareText } from "../core/text";
 import type { PaymentPart } from "../payments/parts";
 import type { Bill, Credit, Day, Payment, Share } from "../records";
 import { type PaymentEntry, wordsOf } from "./entries";
@@ -41,7 +40,8 @@ function emptyTransfer(
     source: PaymentEntry["source"],
     credit?: Credit
 ): PaymentEntry {
-    const [amountMinor, words] = [credit?.amountMinor ?? 0, wordsOf(note)];
+    const amountMinor = credit?.amountMinor ?? 0;
+    const words = wordsOf(note);
     return { kind: "payment", key, day, amountMinor, words, memberId, source, bill: null, parts: [], credit };
 }
 
@@ -110,8 +110,11 @@ function transfersByDay(pieces: readonly GatheredPayments[], credits: readonly C
 
 /** Newest first, as the pieces and their shares were. On one day, transfers come before single payments. */
 export function joinPayments(pieces: readonly GatheredPayments[], credits: readonly Credit[]): PaymentEntry[] {
-    const days = [...transfersByDay(pieces, credits).values()];
-    for (const { singlesByDay } of pieces) for (const sameDay of singlesByDay.values()) days.push(sameDay);
-    // There are far fewer days than payments, so sorting the days is the cheaper way.
-    return joinLists(days.sort((left, right) => compareText(right[0]!.day, left[0]!.day)));
+    const byDay = transfersByDay(pieces, credits);
+    const addDay = (singles: PaymentEntry[], day: Day): unknown =>
+        byDay.set(day, byDay.get(day)?.concat(singles) ?? singles);
+    for (const { singlesByDay } of pieces) singlesByDay.forEach(addDay);
+    // There are fewer days than payments, and texts are sorted without a callback.
+    const days = [...byDay.keys()].sort().reverse();
+    return joinLists(days.map((day) => byDay.get(day)!));
 }
