@@ -20,9 +20,9 @@ function readTable<Name extends Table>(
     where = "true",
     parameters: string[] = []
 ): Promise<RowOf<Name>[]> {
-    const { sql, blank, fillIn } = rowReader(table);
+    const { selected, blank, fillIn } = rowReader(table);
     return select(
-        `SELECT ${sql} AS json FROM ${table} WHERE ${where} ORDER BY rowid`,
+        `SELECT json_array(${selected.join()}) AS json FROM ${table} WHERE ${where} ORDER BY rowid`,
         parameters,
         (values: unknown[]) => fillIn({ ...blank }, values) as RowOf<Name>
     );

@@ -1,4 +1,4 @@
-import { type Bill, type Day, type Due, type Payment, type Share, wholeBill } from "@splitter/ledger";
+import { type Bill, type Day, type Due, type Share, wholeBill } from "@splitter/ledger";
 import type { BillCount, BillPage, BillQuery } from "../repository";
 import type { SqlDriver } from "./connection";
 import { rowReader } from "./rowReader";
@@ -39,30 +39,40 @@ const CONDITIONS: Record<keyof BillQuery, string> = {
 };
 
 type Values = unknown[];
-type ShareValues = [share: Values, payments: Values[]];
-type BillValues = [bill: Values, shares: ShareValues[]];
-
-/** A row followed by the list of its children. Joined as text, which SQLite does not have to parse again. */
-const withChildren = (row: string, child: string, table: string, where: string): string => `'[' || ${row} || ',[' || (
-    SELECT coalesce(group_concat(json), '') FROM (SELECT ${child} AS json FROM ${table} WHERE ${where} ORDER BY position)
-) || ']]'`;
+/** A line is a share followed by one of its payments, or by nulls if it has none. Each starts with its id. */
+type BillValues = [bill: Values, lines: Values[]];
 
 /** An SQL expression for a bill with its shares and payments, and how to decode it. */
 function billReader(): { sql: string; decode(values: BillValues): Bill } {
     const bills = rowReader("bills", ["lastDay"]);
     const shares = rowReader("shares", ["billId", "status"], ["payments"]);
     const payments = rowReader("payments", ["shareId"]);
-    const wholeShares = withChildren(shares.sql, payments.sql, "payments", "shareId = shares.id");
-    const decodePayment = (values: Values): Payment => payments.fillIn({ ...payments.blank }, values);
-    function decodeShare([values, paid]: ShareValues): Share {
-        const share = shares.fillIn({ ...shares.blank }, values) as Share;
-        share.payments = paid.map(decodePayment);
-        return share;
+    const paymentAt = shares.selected.length;
+
+    function sharesIn(lines: Values[]): Share[] {
+        const found: Share[] = [];
+        let share: Share | undefined;
+        for (const line of lines) {
+            const paid = line[paymentAt] ? [payments.fillIn({ ...payments.blank }, line, paymentAt)] : [];
+            if (share && share.id === line[0]) share.payments = share.payments.concat(paid);
+            else {
+                share = shares.fillIn({ ...shares.blank }, line) as Share;
+                share.payments = paid;
+                found.push(share);
+            }
+        }
+        // A list that has grown holds spare room.
+        return found.slice();
     }
+
     return {
-        sql: withChildren(bills.sql, wholeShares, "shares", "billId = bills.id"),
-        decode: ([values, itsShares]) =>
-            wholeBill(bills.fillIn({ ...bills.blank }, values), itsShares.map(decodeShare)),
+        // Joined as text, which SQLite does not have to parse again.
+        sql: `'[' || json_array(${bills.selected.join()}) || ',[' || (SELECT coalesce(group_concat(line), '') FROM (
+            SELECT json_array(${[...shares.selected, ...payments.selected].join()}) AS line
+            FROM shares LEFT JOIN payments ON shareId = shares.id
+            WHERE billId = bills.id ORDER BY shares.position, payments.position
+        )) || ']]'`,
+        decode: ([values, lines]) => wholeBill(bills.fillIn({ ...bills.blank }, values), sharesIn(lines)),
     };
 }
 

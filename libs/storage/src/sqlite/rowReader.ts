@@ -1,12 +1,12 @@
 import { type ColumnKind, type RowOf, type Table, TABLE_MAP } from "./tableMap";
 
 export interface RowReader<Row> {
-    /** An SQL expression for one row as a JSON array, which crosses to JavaScript far faster than its columns. */
-    sql: string;
+    /** For a `json_array`, which crosses to JavaScript far faster than separate columns. */
+    selected: string[];
     /** Each caller copies it in its own code. One line that copied the rows of every table would be several times slower. */
     blank: object;
-    /** Fills in a copy of `blank`. */
-    fillIn(copy: object, values: unknown[]): Row;
+    /** Fills in a copy of `blank` from the values, starting at the given one. */
+    fillIn(copy: object, values: unknown[], first?: number): Row;
 }
 
 /** For one read, as it remembers the recurring texts that it has seen. */
@@ -19,19 +19,19 @@ export function rowReader<Name extends Table, Skipped extends keyof RowOf<Name> 
     const columns = Object.entries(TABLE_MAP[table] as Record<string, ColumnKind>)
         .map(([name, kind]) => ({ name, kind }))
         .filter(({ name }) => !skipped.includes(name as Skipped));
-    const selected = columns.map(({ name, kind }) => (kind === "json" ? `json(${name})` : name));
+    const selected = columns.map(({ name, kind }) => (kind === "json" ? `json(${table}.${name})` : `${table}.${name}`));
     // A copy of a parsed object has all its fields in one block of memory. One that grows field by field has not.
     const blank: object = JSON.parse(
         JSON.stringify(Object.fromEntries([...columns.map(({ name }) => name), ...added].map((name) => [name, null])))
     );
     const seen = new Map<unknown, unknown>();
     return {
-        sql: `json_array(${selected.join(", ")})`,
+        selected,
         blank,
-        fillIn(copy, values) {
+        fillIn(copy, values, first = 0) {
             const row = copy as Record<string, unknown>;
             for (let at = 0; at < columns.length; at++) {
-                const value = values[at];
+                const value = values[first + at];
                 if (value === null) continue;
                 const { name, kind } = columns[at]!;
                 if (kind === "recurring") row[name] = seen.get(value) ?? (seen.set(value, value), value);
