@@ -5,7 +5,7 @@ import {
     type LedgerStore,
     refreshRound,
     openLedger,
-    prepareForWrites,
+    prepareStatements,
     restoreBackup,
 } from "@splitter/state";
 import { createLedgerDatabase, failureOf, NewerDatabaseError } from "@splitter/storage";
@@ -48,7 +48,7 @@ export async function launch(onLaunch: (launched: Launch) => void): Promise<void
         setTimeout(() => {
             // If this fails, so does the first write, which says why.
             void store
-                .dispatch(prepareForWrites())
+                .dispatch(prepareStatements())
                 .catch(() => undefined)
                 .then(tidy);
         }, FIRST_SCREEN_MS);

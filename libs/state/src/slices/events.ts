@@ -1,8 +1,16 @@
 import { createAction } from "@reduxjs/toolkit";
 import type { Bill, Change, Day, Directory, Due, RecordLists, Settings, Writes } from "@splitter/ledger";
 
-/** The latest months of a household's history: each bill that ends or was paid from this day on. Null is from the start. */
-type FirstPage = Pick<RecordLists, "bills" | "credits" | "meterReadings"> & { householdId: string; from: Day | null };
+/** The bills that are still to be read: those that neither end nor were paid from this day on. */
+export interface Unread {
+    before: Day;
+}
+
+/** A household's latest months, or all of them. */
+export interface FirstPage extends Pick<RecordLists, "bills" | "credits" | "meterReadings"> {
+    householdId: string;
+    unread: Unread | null;
+}
 
 export interface SummedDues {
     dues: Due[];

@@ -5,18 +5,12 @@ import {
     type BillMonth,
     billsIn,
     type Credit,
-    type Day,
     groupByMonth,
     type MeterReading,
     withItem,
     type Writes,
 } from "@splitter/ledger";
-import { firstPageRead, ledgerOpened, olderBillsRead, staleBillIds, writesCommitted } from "./events";
-
-/** The bills that are still to be read. `months` is complete only from this day on. */
-export interface Unread {
-    before: Day;
-}
+import { firstPageRead, ledgerOpened, olderBillsRead, staleBillIds, type Unread, writesCommitted } from "./events";
 
 export interface History {
     months: BillMonth[];
@@ -59,14 +53,13 @@ function withOlderBills(history: History, bills: Bill[]): History {
 export function historiesReducer(state: Histories = {}, action: UnknownAction): Histories {
     if (ledgerOpened.match(action)) return {};
     if (firstPageRead.match(action)) {
-        const { householdId, bills, from, ...lists } = action.payload;
+        const { householdId, bills, ...rest } = action.payload;
         return {
             ...state,
             [householdId]: {
                 months: groupByMonth(bills),
-                unread: from ? { before: from } : null,
                 goneIds: [],
-                ...lists,
+                ...rest,
             },
         };
     }

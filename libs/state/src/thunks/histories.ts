@@ -1,39 +1,67 @@
 import { type Bill, monthOf } from "@splitter/ledger";
-import type { BillPage } from "@splitter/storage";
+import type { BillPage, BillQuery, Repository } from "@splitter/storage";
 import { selectBill, selectHousehold } from "../selectors";
-import { changesRead, firstPageRead, olderBillsRead } from "../slices/events";
-import type { Unread } from "../slices/histories";
+import { changesRead, type FirstPage, firstPageRead, olderBillsRead, type Unread } from "../slices/events";
 import type { Thunk } from "../store";
 
 /** A longer history starts with a screenful. */
 const [MOST_READ_AT_ONCE, SCREENFUL] = [300, 16];
 /** Few enough not to hold up a tap or a write. */
 const PAGE_BILLS = 200;
+/** About as many as SQLite reads while the first screenful is drawn, when nothing can be tapped. */
+const HEAD_START_BILLS = 1000;
 
 /** Awaited before each older page is unpacked, to let the screen go first. */
 type Pause = () => Promise<void>;
 
-/** To be called inside a turn. */
-function readFirstPage(householdId: string): Thunk<void> {
-    return async (dispatch, getState, { repository }) => {
-        const [changes, credits, meterReadings, isLong, screenfulEnd] = await Promise.all([
-            getState().changes ?? repository.readChanges({}),
-            repository.readCredits({ householdId }),
-            repository.readMeterReadings({ householdId }),
-            repository.readNthPeriodEnd({ householdId }, MOST_READ_AT_ONCE).then(Boolean),
-            repository.readNthPeriodEnd({ householdId }, SCREENFUL),
-        ]);
-        const from = isLong && screenfulEnd ? `${monthOf(screenfulEnd)}-01` : null;
-        const bills = await repository.readBills({ householdId, lastDayFrom: from });
-        dispatch(changesRead(changes));
-        dispatch(firstPageRead({ householdId, from, bills, credits, meterReadings }));
-    };
+export const nextTask = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+
+export const olderBills = (householdId: string, { before }: Unread): BillQuery => ({
+    householdId,
+    lastDayBefore: before,
+});
+
+const headStarts = new WeakMap<Unread, Promise<BillPage | null>>();
+/** Several screens may wait for the same history. */
+const underWay = new WeakMap<Unread, Promise<void>>();
+
+async function readFirstPage(repository: Repository, householdId: string): Promise<FirstPage> {
+    const [credits, meterReadings, isLong, screenfulEnd] = await Promise.all([
+        repository.readCredits({ householdId }),
+        repository.readMeterReadings({ householdId }),
+        repository.readNthPeriodEnd({ householdId }, MOST_READ_AT_ONCE).then(Boolean),
+        repository.readNthPeriodEnd({ householdId }, SCREENFUL),
+    ]);
+    const unread = isLong && screenfulEnd ? { before: `${monthOf(screenfulEnd)}-01` } : null;
+    const bills = await repository.readBills({ householdId, lastDayFrom: unread?.before });
+    return { householdId, unread, bills, credits, meterReadings };
+}
+
+async function giveHeadStart(repository: Repository, pages: readonly FirstPage[]): Promise<void> {
+    const page = pages.find(({ unread }) => unread);
+    if (!page?.unread) return;
+    const reading = repository.readBillPage(olderBills(page.householdId, page.unread), 0, HEAD_START_BILLS);
+    // If it fails, those bills are read again like any others.
+    headStarts.set(
+        page.unread,
+        reading.catch(() => null)
+    );
+    // The request must be on its way before drawing takes the thread.
+    await nextTask();
 }
 
 export function beginHistories(householdIds: readonly string[]): Thunk<void> {
-    return (dispatch, getState, { turns }) =>
+    return (dispatch, getState, { repository, turns }) =>
         turns.runExclusive(async () => {
-            for (const id of householdIds) if (!getState().histories[id]) await dispatch(readFirstPage(id));
+            const pages: FirstPage[] = [];
+            async function readPages(): Promise<void> {
+                for (const id of householdIds)
+                    if (!getState().histories[id]) pages.push(await readFirstPage(repository, id));
+            }
+            const [changes] = await Promise.all([getState().changes ? null : repository.readChanges({}), readPages()]);
+            await giveHeadStart(repository, pages);
+            if (changes) dispatch(changesRead(changes));
+            for (const page of pages) dispatch(firstPageRead(page));
         });
 }
 
@@ -42,11 +70,9 @@ function readOlderBills(householdId: string, unread: Unread, pause: Pause): Thun
     return async (dispatch, getState, { repository, turns }) => {
         const isWanted = (): boolean => getState().histories[householdId]?.unread === unread;
         const readPage = (start: number): Promise<BillPage> =>
-            turns.runExclusive(() =>
-                repository.readBillPage({ householdId, lastDayBefore: unread.before }, start, PAGE_BILLS)
-            );
+            turns.runExclusive(() => repository.readBillPage(olderBills(householdId, unread), start, PAGE_BILLS));
         const bills: Bill[] = [];
-        let page: BillPage | null = await readPage(0);
+        let page: BillPage | null = (await headStarts.get(unread)) ?? (await readPage(0));
         while (page && isWanted()) {
             const { next, unpack }: BillPage = page;
             [page] = await Promise.all([
@@ -57,9 +83,6 @@ function readOlderBills(householdId: string, unread: Unread, pause: Pause): Thun
         await turns.runExclusive(() => isWanted() && dispatch(olderBillsRead({ householdId, bills })));
     };
 }
-
-/** Several screens may wait for the same history. */
-const underWay = new WeakMap<Unread, Promise<void>>();
 
 export function loadHistories(householdIds: readonly string[], pause: Pause = async () => undefined): Thunk<void> {
     return async (dispatch, getState) => {

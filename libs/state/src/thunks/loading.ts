@@ -13,6 +13,7 @@ import type { BillCount, BillQuery } from "@splitter/storage";
 import { selectMembersOf } from "../selectors";
 import { duesRead, ledgerOpened, seriesTailsRead } from "../slices/events";
 import type { Thunk } from "../store";
+import { olderBills } from "./histories";
 
 /** In no time zone is it an earlier day. */
 export const earliestToday = (now: Instant): Day => shiftDay(now.slice(0, 10), { days: -1 });
@@ -37,12 +38,13 @@ export function openLedger(regionCurrency: Currency): Thunk<void> {
         });
 }
 
-/** Reads and writes nothing, but has SQLite compile what every write uses while it would otherwise be idle. */
-export const prepareForWrites =
+/** Reads and writes nothing, but has SQLite compile what the first taps will use while it would otherwise be idle. */
+export const prepareStatements =
     (): Thunk<void> =>
     async (_dispatch, _getState, { repository }) => {
         await repository.commit({});
         await repository.readBills({ ids: [] });
+        await repository.readBillPage(olderBills("", { before: "" }), 0, 0);
     };
 
 /** Reads what only the repository knows after a write: the last bills of each series, and which due is longest overdue. */

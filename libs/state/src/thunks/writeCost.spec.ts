@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 it("saves a payment with one read and one write, and leaves the other shares' rows where they are", async () => {
-    await store.dispatch(app.prepareForWrites());
+    await store.dispatch(app.prepareStatements());
     const othersRows = () => driver.query("SELECT position, id FROM payments WHERE shareId = ?", [paidShare.id]);
     const [before, statements] = [await othersRows(), []];
     driver.fails = (sql) => statements.push(sql) < 0;
@@ -47,9 +47,9 @@ it.each([
     ]);
 });
 
-it("changes nothing by preparing for writes", async () => {
+it("changes nothing by preparing statements", async () => {
     const before = await driver.query("SELECT total_changes()");
-    await store.dispatch(app.prepareForWrites());
+    await store.dispatch(app.prepareStatements());
     expect(await driver.query("SELECT total_changes()")).toEqual(before);
 });
 

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import {
     beginHistories,
     loadHistories,
+    nextTask,
     selectHistoryIsBegun,
     loadHistoryOfBill,
     selectBill,
@@ -91,8 +92,6 @@ function StillReading(): ReactElement {
         </Text>
     );
 }
-
-const nextTask = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
 interface HistoryProps {
     householdId?: string;
