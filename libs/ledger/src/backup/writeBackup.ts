@@ -1,8 +1,9 @@
 import { flattenBills } from "../bills/flatBills";
 import { LIMITS, READING_DECIMALS } from "../core/limits";
+import { joinLists } from "../core/lists";
 import { fitsInBytes } from "../core/text";
-import type { Instant, Snapshot } from "../records";
-import { type FlatRecord, TABLE_NAMES, TABLE_SCHEMAS, type Tables } from "../records/tables";
+import type { Bill, Instant, Settings, Snapshot } from "../records";
+import { type FlatRecord, TABLE_NAMES, TABLE_SCHEMAS, type TableName, type Tables } from "../records/tables";
 import { checkConsistency } from "./consistency";
 import { type BackupFault, faultIn, InvalidBackup } from "./faults";
 import { toFileUnits } from "./fileUnits";
@@ -16,22 +17,46 @@ function addConsumption(bill: FlatRecord<"bills"> & { consumption?: number | nul
     bill.consumption = use && use / 10 ** READING_DECIMALS;
 }
 
-function tablesOf(snapshot: Snapshot): Tables {
-    const flat = flattenBills(snapshot.bills);
-    flat.bills.forEach(addConsumption);
-    return { ...snapshot, ...flat };
+/** Some of a backup's rows, and each table's as JSON without the brackets around them. */
+interface WrittenRows {
+    tables: Partial<Tables>;
+    texts: Record<TableName, string>;
 }
 
-const textOf = (tables: Tables, { settings }: Snapshot, createdAt: Instant): string =>
-    JSON.stringify({
-        format: BACKUP_FORMAT,
-        createdAt,
-        ...Object.fromEntries(TABLE_NAMES.map((name) => [name, tables[name].map(toFileUnits(TABLE_SCHEMAS[name]))])),
-        settings: settingsRow.parse({ ...settings, lastBackupAt: createdAt }),
-    });
+const byTable = <Value>(valueOf: (table: TableName) => Value): Record<TableName, Value> =>
+    Object.fromEntries(TABLE_NAMES.map((table) => [table, valueOf(table)])) as Record<TableName, Value>;
 
-export const writeBackup = (snapshot: Snapshot, createdAt: Instant): string =>
-    textOf(tablesOf(snapshot), snapshot, createdAt);
+function writeRows(tables: Partial<Tables>): WrittenRows {
+    const texts = byTable((table) => {
+        const rows = tables[table];
+        return rows?.length ? JSON.stringify(rows.map(toFileUnits(TABLE_SCHEMAS[table]))).slice(1, -1) : "";
+    });
+    return { tables, texts };
+}
+
+export interface WrittenBills extends WrittenRows {
+    bills: readonly Bill[];
+}
+
+/** Nearly all of a backup is its bills, so they can be written a page at a time while the next is being read. */
+export function writeBackupPage(bills: readonly Bill[]): WrittenBills {
+    const tables = flattenBills(bills);
+    tables.bills.forEach(addConsumption);
+    return { bills, ...writeRows(tables) };
+}
+
+function textOf(parts: readonly WrittenRows[], settings: Settings, createdAt: Instant): string {
+    const pieces = [`{"format":${BACKUP_FORMAT},"createdAt":${JSON.stringify(createdAt)}`];
+    for (const table of TABLE_NAMES) {
+        const texts = parts.map((part) => part.texts[table]).filter(Boolean);
+        pieces.push(`,"${table}":[`, ...texts.flatMap((text, at) => (at > 0 ? [",", text] : text)), "]");
+    }
+    pieces.push(`,"settings":${JSON.stringify(settingsRow.parse({ ...settings, lastBackupAt: createdAt }))}}`);
+    return pieces.join("");
+}
+
+export const writeBackup = ({ bills, settings, ...lists }: Snapshot, createdAt: Instant): string =>
+    textOf([writeRows(lists), writeBackupPage(bills)], settings, createdAt);
 
 export interface CheckedBackup {
     text: string;
@@ -39,10 +64,19 @@ export interface CheckedBackup {
     fault: BackupFault | null;
 }
 
-/** Puts the rows that it writes through Restore's own schemas and rules, which spares reading the text back. */
-export function writeCheckedBackup(snapshot: Snapshot, createdAt: Instant): CheckedBackup {
-    const tables = tablesOf(snapshot);
-    const text = textOf(tables, snapshot, createdAt);
+/**
+ * Puts the rows that it writes through Restore's own schemas and rules, which spares reading the text back.
+ * The pages hold the snapshot's bills.
+ */
+export function writeCheckedBackup(
+    snapshot: Snapshot,
+    createdAt: Instant,
+    pages: readonly WrittenBills[] = [writeBackupPage(snapshot.bills)]
+): CheckedBackup {
+    const { bills: _bills, settings, ...lists } = snapshot;
+    const parts = [writeRows(lists), ...pages];
+    const tables = byTable((table) => joinLists<unknown>(parts.map((part) => part.tables[table] ?? []))) as Tables;
+    const text = textOf(parts, settings, createdAt);
     try {
         if (!fitsInBytes(text, LIMITS.backupBytes)) throw new InvalidBackup({ code: "tooLarge" });
         checkEncoding(text);

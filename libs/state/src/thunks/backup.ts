@@ -8,15 +8,19 @@ import {
     duesOf,
     sumDues,
     type Instant,
+    joinLists,
     type Progress,
     type StorageFailure,
+    writeBackupPage,
     type WriteBytes,
     writeCheckedBackup,
     writeZip,
+    type WrittenBills,
 } from "@splitter/ledger";
-import { failureOf, readSnapshot } from "@splitter/storage";
+import { failureOf, readSnapshot, type Repository } from "@splitter/storage";
 import { ledgerOpened } from "../slices/events";
 import type { Thunk } from "../store";
+import { nextTask } from "./histories";
 import { earliestToday } from "./loading";
 
 export interface ExportedBackup extends CheckedBackup {
@@ -25,12 +29,32 @@ export interface ExportedBackup extends CheckedBackup {
     attachments: Attachment[];
 }
 
+const PAGE_BILLS = 300;
+
+/** SQLite has a thread of its own, and reads each page while the one before is written. */
+async function writeBillPages(repository: Repository): Promise<WrittenBills[]> {
+    const pages: WrittenBills[] = [];
+    let page = await repository.readBillPage({}, 0, PAGE_BILLS);
+    while (page.next !== null) {
+        const { unpack } = page;
+        [page] = await Promise.all([
+            repository.readBillPage({}, page.next, PAGE_BILLS),
+            // The request must be on its way before writing takes the thread.
+            nextTask().then(() => pages.push(writeBackupPage(unpack()))),
+        ]);
+    }
+    return [...pages, writeBackupPage(page.unpack())];
+}
+
 export function exportBackup(): Thunk<ExportedBackup> {
     return (_dispatch, _getState, { repository, turns, now }) =>
         turns.runExclusive(async () => {
             const createdAt = now();
-            const snapshot = await readSnapshot(repository);
-            return { createdAt, attachments: attachmentsIn(snapshot), ...writeCheckedBackup(snapshot, createdAt) };
+            const pages = await writeBillPages(repository);
+            const bills = joinLists(pages.map((page) => page.bills));
+            const snapshot = await readSnapshot({ ...repository, readBills: async () => bills });
+            const attachments = attachmentsIn(snapshot);
+            return { createdAt, attachments, ...writeCheckedBackup(snapshot, createdAt, pages) };
         });
 }
 
