@@ -13,7 +13,10 @@ interface EntryBase {
 
 export const wordsOf = (note: string | null): string => (note ? foldText(note) : "");
 
-export interface BillEntry extends EntryBase {
+/** What a bill is sought by. Its entry holds these too, so that a search need not reach into each bill. */
+export type Subject = Pick<Bill, "householdId" | "categoryId">;
+
+export interface BillEntry extends EntryBase, Subject {
     kind: "bill";
     bill: Bill;
     dueMinor: number;
@@ -21,7 +24,8 @@ export interface BillEntry extends EntryBase {
 
 /** The figures are the whole bill's, or one share's. */
 export function billEntry(bill: Bill, words: string, amountMinor: number, dueMinor: number): BillEntry {
-    return { kind: "bill", key: bill.id, day: bill.periodEnd, amountMinor, words, bill, dueMinor };
+    const { id: key, periodEnd: day, householdId, categoryId } = bill;
+    return { kind: "bill", key, day, amountMinor, words, householdId, categoryId, bill, dueMinor };
 }
 
 /** One payment, or those of one transfer that share a day and a source, with what was kept of it as credit. */

@@ -1,6 +1,5 @@
 import { foldText } from "../core/foldText";
-import type { Bill } from "../records";
-import type { HistoryEntry, PaymentEntry } from "./entries";
+import type { HistoryEntry, PaymentEntry, Subject } from "./entries";
 import { type AmountSpan, type SoughtTerm, termsOf } from "./soughtAmounts";
 import { dayTest, splitDatePhrases } from "./soughtDates";
 
@@ -58,11 +57,11 @@ function termTest({ text: word, spans }: SoughtTerm, context: SearchContext): En
     const isAmount = amountTest(spans);
     const isDay = dayTest(word);
     const isHousehold = rememberingLast((id) => subjects.has(id));
-    const isSubject = (bill: Bill): boolean => isHousehold(bill.householdId) || subjects.has(bill.categoryId);
+    const isSubject = (bill: Subject): boolean => isHousehold(bill.householdId) || subjects.has(bill.categoryId);
     const inTransfer = ({ parts, credit }: PaymentEntry): boolean =>
         parts.some((part) => isSubject(part.bill)) || (credit !== undefined && isHousehold(credit.householdId));
     const hasSubject = (entry: HistoryEntry): boolean =>
-        entry.bill ? isSubject(entry.bill) : entry.kind === "payment" && inTransfer(entry);
+        entry.kind === "bill" ? isSubject(entry) : entry.bill ? isSubject(entry.bill) : inTransfer(entry);
     const hasMember = (entry: HistoryEntry): boolean =>
         entry.kind === "bill"
             ? entry.bill.shares.some((share) => members.has(share.memberId))
