@@ -11,6 +11,7 @@ import {
     toDay,
     yearOf,
 } from "@splitter/ledger";
+import type { TFunction } from "i18next";
 import { withPlainDigits } from "./digits";
 import { type Language, translator } from "./translator";
 
@@ -35,8 +36,7 @@ export interface DateWriter {
     instant(instant: Instant): string;
 }
 
-export function createDateWriter(language: Language): DateWriter {
-    const t = translator.getFixedT(language);
+export function createDateWriter(language: Language, t: TFunction): DateWriter {
     const names = t("calendar.months").split(" ");
     const nameOf = (month: Month): string => names[monthNumberOf(month) - 1] ?? "";
     const dayAndMonth = (day: Day): string =>

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { isolateText, translator } from ".";
+import { createLocale, currencyOf, isolateText } from ".";
 
 const isolated = (text) => `\u200e\u2068${text}\u2069`;
 
@@ -8,7 +8,9 @@ it.each(["", "Ana", "Nguyễn Thị Hà", "李雷 👩\u200d🔧", "$5.00\n"])("
 });
 
 it.each(["דנה", "سارة", "Ana\u202e", "Ana\u200f"])("isolates %j in a sentence", (name) => {
-    expect(translator.t("payment.made", { name, amount: "$12.50" })).toBe(`${isolated(name)} paid $12.50`);
+    expect(createLocale("en", currencyOf("USD")).t("payment.made", { name, amount: "$12.50" })).toBe(
+        `${isolated(name)} paid $12.50`
+    );
 });
 
 it("lets no stray isolate or line break carry a direction out", () => {

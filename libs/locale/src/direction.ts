@@ -23,4 +23,5 @@ function isolateLine(line: string): string {
 }
 
 /** Keeps a user's text from reordering the words and figures beside it. Left-to-right text comes back as it is. */
-export const isolateText = (text: string): string => text.replace(/[^\n\u0085\u2029]+/g, isolateLine);
+export const isolateText = (text: string): string =>
+    !SETS_DIRECTION.test(text) ? text : text.replace(/[^\n\u0085\u2029]+/g, isolateLine);

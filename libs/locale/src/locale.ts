@@ -14,6 +14,7 @@ import { currencySign } from "./currencies";
 import { createDateWriter, type DateWriter } from "./dates";
 import { isolateText } from "./direction";
 import { writeNumber } from "./numbers";
+import { sentenceWriter } from "./sentences";
 import { type Language, translator } from "./translator";
 
 /** Stands for a figure that cannot be known. */
@@ -63,16 +64,19 @@ const decimalsOfPercent = (hundredths: number): number => (hundredths % 10 ? 2 :
 export function createLocale(
     language: Language,
     currency: Currency,
-    t: TFunction = translator.getFixedT(language),
+    lookUp: TFunction = translator.getFixedT(language),
     device?: Conventions
 ): Locale {
     const { currencyCode, currencyDecimals: decimals } = currency;
     const conventions = appConventions(language, device);
     const { marks } = conventions;
-    const dates = createDateWriter(language);
+
     const sign = currencySign(currencyCode);
     const trimmed = (count: number, places: number): string =>
         writeNumber(count, marks, { decimals: places, leastDecimals: 0 });
+    const writeCount = (whole: number): string => trimmed(whole, 0);
+    const t = sentenceWriter(lookUp, writeCount);
+    const dates = createDateWriter(language, t);
     const figure = (minor: number): string => writeNumber(minor, marks, { decimals });
 
     function withSign(digits: string): string {
@@ -123,7 +127,7 @@ export function createLocale(
         quantity,
         rough: (thousandths, unit) =>
             quantity(toReadDigits(thousandths, thousandths < 100 ? 0 : 1, READING_DECIMALS), unit),
-        count: (whole) => trimmed(whole, 0),
+        count: writeCount,
         percent,
         change: (hundredths) => {
             if (hundredths === null) return DASH;

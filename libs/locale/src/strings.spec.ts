@@ -1,7 +1,7 @@
 import { planBillEdit } from "@splitter/ledger";
 import { ana, ben, billOf, CREATED, directory, readingsOf, stamp, inputOf, WATER } from "@splitter/ledger/testing";
 import { expect, it } from "vitest";
-import { createLocale, currencyOf, describeChange, describeDeadline, resolveLanguage } from ".";
+import { createLocale, currencyOf, describeChange, describeDeadline, deviceConventions, resolveLanguage } from ".";
 import { en } from "./strings/en";
 import { vi } from "./strings/vi";
 
@@ -33,7 +33,24 @@ it("follows the first device language that it speaks", () => {
 
 it("keeps a name that looks like a placeholder or markup as text", () => {
     const text = english.t("payment.made", { name: "<b>{{amount}} $& $t(common.save)", amount: "$5" });
-    expect(text.replace("\u2060", "")).toBe("<b>{{amount}} $& $t(common.save) paid $5");
+    expect(text).toBe("<b>{{amount}} $& $t(common.save) paid $5");
+});
+
+it("groups a count in a sentence as the region does, and picks its plural each time", () => {
+    const device = deviceConventions({
+        languageCode: "de",
+        regionCode: "DE",
+        decimalSeparator: ",",
+        digitGroupingSeparator: ".",
+        firstWeekday: 2,
+    });
+    const { t } = createLocale("en", currencyOf("EUR"), undefined, device);
+    expect([12_000, 1, 2, 1].map((count) => t("common.bills", { count }))).toEqual([
+        "12.000 bills",
+        "1 bill",
+        "2 bills",
+        "1 bill",
+    ]);
 });
 
 it("translates a built-in category until it is renamed", () => {

@@ -2,7 +2,7 @@
 // oxlint-disable-next-line import/no-unassigned-import
 import "intl-pluralrules";
 import { createInstance, type i18n } from "i18next";
-import { isolateText } from "./direction";
+
 import { en } from "./strings/en";
 import { vi } from "./strings/vi";
 
@@ -20,8 +20,8 @@ void translator.init({
     resources: { en: { translation: en }, vi: { translation: vi } },
     lng: "en",
     initAsync: false,
-    // Nothing here is HTML. A word joiner keeps braces in a user's text from being taken for a placeholder.
-    interpolation: { escape: (text) => isolateText(text).replaceAll("{{", "{\u2060{") },
+    // Nothing here is HTML.
+    interpolation: { escapeValue: false },
 });
 
 /** The first of the device's languages that the app speaks, unless one is chosen. */
