@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type Ref, useLayoutEffect, useRef } from "react";
+import { type ReactElement, type Ref, useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { Platform, View, type ViewProps } from "react-native";
 import { layout } from "./layout";
 
@@ -9,8 +9,23 @@ interface Item {
     kind?: string;
 }
 
+interface Header extends Item {
+    element: ReactElement;
+}
+
+interface Props<Row> extends Pick<FlashListProps<Row>, "ListEmptyComponent" | "keyboardDismissMode"> {
+    ref?: Ref<ListRef>;
+    rows: readonly Row[];
+    renderRow: (row: Row) => ReactElement;
+    shapeOf?: (row: Row) => string;
+    header?: ReactElement;
+}
+
+export type ListRef = FlashListRef<Item>;
+
 const keyOf = ({ key }: Item): string => key;
 const kindOf = ({ kind }: Item): string => kind ?? "row";
+const isHeader = (item: Item): item is Header => item.kind === "header";
 // By default the list holds on to its first visible row, which would hide a row added above it.
 const UNANCHORED = { disabled: true };
 
@@ -18,7 +33,10 @@ const UNANCHORED = { disabled: true };
 const DRAW_DISTANCE = Platform.select({ web: 80 });
 
 /** By default the first screenful is drawn and measured two rows at a time. */
-const FIRST_DRAW = { initialDrawBatchSize: 6 };
+const FIRST_DRAW = { initialDrawBatchSize: 16 };
+/** FlashList works out a place for every row that it is given, so it is given more as the list is scrolled. */
+const FIRST_ROWS = 100;
+const SCREENS_AHEAD = 3;
 
 /** FlashList throws if a measurement arrives for a row that a shorter list has since moved or dropped. */
 function Cell({ onLayout, index: _index, ...props }: ViewProps & { index: number }): ReactElement {
@@ -31,12 +49,35 @@ function Cell({ onLayout, index: _index, ...props }: ViewProps & { index: number
 }
 
 /** Draws only the rows in view. */
-export function List<Row extends Item>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }): ReactElement {
+export function List<Row extends Item>({
+    rows,
+    renderRow,
+    shapeOf = kindOf,
+    header,
+    ...props
+}: Props<Row>): ReactElement {
+    const [reach, setReach] = useState(FIRST_ROWS);
+    // As a row, because FlashList draws as far past the screen's edge as a header of its own is tall.
+    const items = useMemo(
+        (): (Item | Header)[] => [
+            ...(header ? [{ key: "header", kind: "header", element: header }] : []),
+            ...rows.slice(0, reach),
+        ],
+        [header, rows, reach]
+    );
+    const renderItem = useCallback(
+        ({ item }: { item: Item }) => (isHeader(item) ? item.element : renderRow(item as Row)),
+        [renderRow]
+    );
     return (
         <FlashList
+            data={items}
+            renderItem={renderItem}
+            onEndReached={() => rows.length > reach && setReach(4 * reach)}
+            onEndReachedThreshold={SCREENS_AHEAD}
             CellRendererComponent={Cell}
             keyExtractor={keyOf}
-            getItemType={kindOf}
+            getItemType={(item) => (isHeader(item) ? "header" : shapeOf(item as Row))}
             maintainVisibleContentPosition={UNANCHORED}
             drawDistance={DRAW_DISTANCE}
             overrideProps={FIRST_DRAW}

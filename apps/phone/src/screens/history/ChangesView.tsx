@@ -91,7 +91,7 @@ function ChangeRow({ item: { change, canUndo, billId } }: { item: Item }): React
     );
 }
 
-const renderItem = ({ item }: { item: Item }): ReactElement => <ChangeRow item={item} />;
+const renderRow = (item: Item): ReactElement => <ChangeRow item={item} />;
 
 export function ChangesView({ householdId }: { householdId: string | undefined }): ReactElement {
     const { t } = useLocale();
@@ -110,5 +110,5 @@ export function ChangesView({ householdId }: { householdId: string | undefined }
             .reverse();
     }, [changes, bills]);
     const empty = <EmptyState icon="history" title={t("change.empty")} text={t("change.emptyText")} />;
-    return <List data={items} renderItem={renderItem} ListEmptyComponent={empty} />;
+    return <List rows={items} renderRow={renderRow} ListEmptyComponent={empty} />;
 }

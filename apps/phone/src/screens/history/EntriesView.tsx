@@ -1,4 +1,3 @@
-import type { FlashListRef } from "@shopify/flash-list";
 import {
     type HistoryEntry,
     householdIdOf,
@@ -21,7 +20,7 @@ import {
 import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef } from "react";
 import { useEntryOpening } from "@/components/payments/useEntryOpening";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { List } from "@/components/ui/List";
+import { List, type ListRef } from "@/components/ui/List";
 import { useLocale } from "@/hooks/locale";
 import { useNames } from "@/hooks/names";
 import { useLedger } from "@/hooks/store";
@@ -112,7 +111,7 @@ export const EntriesView = memo(function EntriesView({ filter, text, onClear }: 
     }, [index, completeFrom, filter, text, namesHousehold, households, members, categories, locale, today]);
 
     // A new question is answered from the top. A write, or coming back from a bill, keeps the place.
-    const list = useRef<FlashListRef<Item>>(null);
+    const list = useRef<ListRef>(null);
     const asked = useRef({ filter, text });
     useEffect(() => {
         if (asked.current.filter !== filter || asked.current.text !== text)
@@ -121,8 +120,8 @@ export const EntriesView = memo(function EntriesView({ filter, text, onClear }: 
     }, [filter, text]);
 
     const { open, sheet } = useEntryOpening();
-    const renderItem = useCallback(
-        ({ item }: { item: Item }) => (
+    const renderRow = useCallback(
+        (item: Item) => (
             <ItemRow item={item} namesHousehold={namesHousehold} sought={hasNote(item) ? text : ""} onOpen={open} />
         ),
         [namesHousehold, text, open]
@@ -136,11 +135,11 @@ export const EntriesView = memo(function EntriesView({ filter, text, onClear }: 
     return (
         <>
             <TotalsBar totals={totals} kind={listedKind(filter)} onClear={narrowed ? onClear : undefined} />
-            <List<Item>
+            <List
                 ref={list}
-                data={items}
-                getItemType={shapeOf}
-                renderItem={renderItem}
+                rows={items}
+                shapeOf={shapeOf}
+                renderRow={renderRow}
                 ListEmptyComponent={totals && empty}
                 keyboardDismissMode="on-drag"
             />

@@ -34,7 +34,7 @@ function ItemRow({ item }: { item: BillListItem }): ReactElement {
     return <BillRow bill={bill} amountMinor={bill.amountMinor} dueMinor={dueOnBill(bill)} showsPeriod={showsPeriod} />;
 }
 
-const renderItem = ({ item }: { item: BillListItem }): ReactElement => <ItemRow item={item} />;
+const renderRow = (item: BillListItem): ReactElement => <ItemRow item={item} />;
 
 function Arrears({ householdId }: { householdId: string }): ReactElement {
     const { t, money } = useLocale();
@@ -106,7 +106,7 @@ export function BillsTab({ householdId }: { householdId: string }): ReactElement
     return (
         <>
             {months.length > 0 ? (
-                <List data={items} renderItem={renderItem} ListHeaderComponent={header} />
+                <List rows={items} renderRow={renderRow} header={header} />
             ) : (
                 <ScrollPage>{hasMembers ? noBills : <NoMembers householdId={householdId} />}</ScrollPage>
             )}

@@ -54,8 +54,8 @@ export function MeterLogScreen({ route }: ScreenProps<"MeterLog">): ReactElement
         [series, readings, lines]
     );
     const unit = category?.unit ?? "";
-    const renderItem = useCallback(
-        ({ item: { line } }: { item: Item }) =>
+    const renderRow = useCallback(
+        ({ line }: Item) =>
             "bill" in line ? (
                 <BillLogRow line={line} unit={unit} />
             ) : (
@@ -88,7 +88,7 @@ export function MeterLogScreen({ route }: ScreenProps<"MeterLog">): ReactElement
         <Screen title={t("meter.title")} subtitle={joinFacts(locale.categoryName(category), household.name)}>
             <WithHistory householdId={householdId}>
                 {readings.length > 0 || lines.some(({ dailyUse }) => dailyUse !== null) ? (
-                    <List data={items} renderItem={renderItem} ListHeaderComponent={header} />
+                    <List rows={items} renderRow={renderRow} header={header} />
                 ) : (
                     <EmptyState icon="counter" title={t("meter.empty")} text={t("meter.emptyText")} />
                 )}

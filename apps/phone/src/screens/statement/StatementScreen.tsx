@@ -144,10 +144,7 @@ export function StatementScreen({ route, navigation }: ScreenProps<"Statement">)
     const member = useLedger((state) => selectMember(state, memberId));
     const household = useLedger((state) => selectHousehold(state, member?.householdId));
     const { open, sheet } = useEntryOpening();
-    const renderItem = useCallback(
-        ({ item }: { item: StatementLine }) => <StatementLineRow line={item} onOpen={open} />,
-        [open]
-    );
+    const renderRow = useCallback((line: StatementLine) => <StatementLineRow line={line} onOpen={open} />, [open]);
     const books = useLedger((state) => selectBooks(state, household?.id));
     const [range, setRange] = useState<DayRange>({});
     const statement = useMemo(() => statementOf(books, memberId, range), [books, memberId, range]);
@@ -173,11 +170,9 @@ export function StatementScreen({ route, navigation }: ScreenProps<"Statement">)
         <Screen title={member.name} subtitle={joinFacts(t("statement.title"), household.name)} actions={actions}>
             <WithHistory householdId={household.id}>
                 <List
-                    data={newestFirst}
-                    renderItem={renderItem}
-                    ListHeaderComponent={
-                        <Overview member={member} statement={statement} range={range} onRangeChange={setRange} />
-                    }
+                    rows={newestFirst}
+                    renderRow={renderRow}
+                    header={<Overview member={member} statement={statement} range={range} onRangeChange={setRange} />}
                 />
                 {sheet}
             </WithHistory>
