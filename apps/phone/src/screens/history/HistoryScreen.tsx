@@ -1,5 +1,6 @@
 import { selectHousehold } from "@splitter/state";
-import { type ReactElement, useCallback, useEffect, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement, useCallback, useMemo, useState } from "react";
 import { IconAction } from "@/components/ui/Button";
 import { ChipRow } from "@/components/ui/Chip";
 import { TabStrip } from "@/components/ui/Segments";
@@ -19,6 +20,27 @@ import { SpendingView } from "./SpendingView";
 
 const VIEWS = ["entries", "spending", "meters", "changes"] as const;
 
+const Actions = memo(function Actions({
+    householdId,
+    onSearch,
+}: {
+    householdId: string | undefined;
+    onSearch: () => void;
+}): ReactElement {
+    const { t } = useLocale();
+    const navigation = useNavigation();
+    return (
+        <>
+            <IconAction icon="magnify" label={t("history.search")} onPress={onSearch} />
+            <IconAction
+                icon="file-document-outline"
+                label={t("report.title")}
+                onPress={() => navigation.navigate("Report", householdId ? { householdId } : undefined)}
+            />
+        </>
+    );
+});
+
 export function HistoryScreen({ route, navigation }: ScreenProps<"History">): ReactElement {
     const { t } = useLocale();
     const [view, setView] = useState<(typeof VIEWS)[number]>("entries");
@@ -27,13 +49,7 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">): Re
     const period = usePickedPeriod();
     const [text, setText] = useState<string | null>(() => textIn(route) ?? null);
     useAddressedSearch({ route, navigation }, filter, text);
-    // The typed letter shows at once, and the list follows. Not useDeferredValue: FlashList changes its own state
-    // while it renders, so it must not be interrupted.
-    const [soughtText, setSoughtText] = useState(text ?? "");
-    useEffect(() => {
-        const timer = setTimeout(() => setSoughtText(text ?? ""));
-        return () => clearTimeout(timer);
-    }, [text]);
+
     const { householdId } = filter;
     const household = useLedger((state) => selectHousehold(state, householdId));
 
@@ -43,36 +59,29 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">): Re
         setText((current) => current && "");
     }, []);
     // Anything narrower is a question, which half a history must not answer.
-    const listsEverything =
-        view === "entries" && !soughtText && !Object.values({ ...filter, householdId: "" }).some(Boolean);
+    const listsEverything = view === "entries" && !text && !Object.values({ ...filter, householdId: "" }).some(Boolean);
 
     const closeSearch = useCallback(() => setText(null), []);
-    function search(): void {
+    const search = useCallback(() => {
         setView("entries");
         setText("");
-    }
-
-    const actions = (
-        <>
-            <IconAction icon="magnify" label={t("history.search")} onPress={search} />
-            <IconAction
-                icon="file-document-outline"
-                label={t("report.title")}
-                onPress={() => navigation.navigate("Report", householdId ? { householdId } : undefined)}
+    }, []);
+    const tabs = useMemo(
+        () => (
+            <TabStrip
+                label={t("history.title")}
+                options={VIEWS.map((value) => ({ value, label: t(`history.${value}`) }))}
+                value={view}
+                onChange={setView}
             />
-        </>
+        ),
+        [t, view]
     );
+    const actions = <Actions householdId={householdId} onSearch={search} />;
     const bar = text === null ? undefined : <SearchBar text={text} onChange={setText} onClose={closeSearch} />;
     return (
         <Screen title={t("history.title")} subtitle={household?.name} actions={actions} bar={bar}>
-            {!bar && (
-                <TabStrip
-                    label={t("history.title")}
-                    options={VIEWS.map((value) => ({ value, label: t(`history.${value}`) }))}
-                    value={view}
-                    onChange={setView}
-                />
-            )}
+            {!bar && tabs}
             <WithHistory householdId={householdId} latestWillDo={listsEverything}>
                 {view === "entries" ? (
                     <FilterChips filter={filter} onChange={narrow} />
@@ -82,7 +91,7 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">): Re
                     </ChipRow>
                 )}
 
-                {view === "entries" && <EntriesView filter={filter} text={soughtText} onClear={clear} />}
+                {view === "entries" && <EntriesView filter={filter} text={text ?? ""} onClear={clear} />}
                 {view === "spending" && <SpendingView householdId={householdId} period={period} />}
                 {view === "meters" && <MetersView householdId={householdId} />}
                 {view === "changes" && <ChangesView householdId={householdId} />}
