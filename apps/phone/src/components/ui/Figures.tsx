@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, type Tone } from "./Text";
 
@@ -8,6 +8,35 @@ export interface Figure {
     tone?: Tone;
     note?: string;
 }
+
+const LabelledFigure = memo(function LabelledFigure({
+    label,
+    value,
+    tone,
+    note,
+    large,
+}: Figure & { large?: boolean }): ReactElement {
+    return (
+        <View
+            accessible
+            role="group"
+            aria-label={[label, value, note].filter(Boolean).join(": ")}
+            style={styles.figure}
+        >
+            <Text variant="caption" tone="muted">
+                {label}
+            </Text>
+            <Text variant={large ? "headline" : "title"} tone={tone}>
+                {value}
+            </Text>
+            {note ? (
+                <Text variant="caption" tone="muted">
+                    {note}
+                </Text>
+            ) : null}
+        </View>
+    );
+});
 
 /** Labelled figures side by side. They wrap rather than shrink. */
 export function Figures({
@@ -21,26 +50,8 @@ export function Figures({
         <View style={styles.figures}>
             {figures
                 .filter((figure): figure is Figure => Boolean(figure))
-                .map(({ label, value, tone, note }) => (
-                    <View
-                        key={label}
-                        accessible
-                        role="group"
-                        aria-label={[label, value, note].filter(Boolean).join(": ")}
-                        style={styles.figure}
-                    >
-                        <Text variant="caption" tone="muted">
-                            {label}
-                        </Text>
-                        <Text variant={large ? "headline" : "title"} tone={tone}>
-                            {value}
-                        </Text>
-                        {note ? (
-                            <Text variant="caption" tone="muted">
-                                {note}
-                            </Text>
-                        ) : null}
-                    </View>
+                .map((figure) => (
+                    <LabelledFigure key={figure.label} {...figure} large={large} />
                 ))}
         </View>
     );

@@ -7,7 +7,7 @@ import {
     selectMember,
     selectSeriesTails,
 } from "@splitter/state";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { dueOnBill, type Parties } from "@splitter/ledger";
 import { BillRow } from "@/components/bills/BillRow";
@@ -28,8 +28,7 @@ import { FoldedSection } from "./FoldedSection";
 
 const REFRESH_ROUND = refreshRound();
 
-/** What needs doing, across all households. */
-export function Round(): ReactElement {
+const Chores = memo(function Chores({ onSettle }: { onSettle: (parties: Parties) => void }): ReactElement {
     const { t } = useLocale();
     const today = useToday();
     const names = useNames();
@@ -38,8 +37,7 @@ export function Round(): ReactElement {
     const toEnter = useLedger((state) => selectBillsToEnter(state, today));
     const debts = useLedger((state) => selectDebts(state, today));
     const dueSoon = useLedger((state) => selectDueSoon(state, today));
-    const [parties, setParties] = useState<Parties>();
-    const settling = useLedger((state) => selectMember(state, parties?.memberId));
+
     const several = households.length > 1;
     const isUnread = tails.needsReading && tails.bills.length === 0;
     const unstarted = isUnread
@@ -68,7 +66,7 @@ export function Round(): ReactElement {
                         key={`${debt.memberId}${debt.creditorId}`}
                         debt={debt}
                         namesHousehold={several}
-                        onSettle={() => setParties(debt)}
+                        onSettle={() => onSettle(debt)}
                     />
                 )}
             />
@@ -94,6 +92,17 @@ export function Round(): ReactElement {
                     </Text>
                 </View>
             )}
+        </>
+    );
+});
+
+/** What needs doing, across all households. */
+export function Round(): ReactElement {
+    const [parties, setParties] = useState<Parties>();
+    const settling = useLedger((state) => selectMember(state, parties?.memberId));
+    return (
+        <>
+            <Chores onSettle={setParties} />
             {settling && (
                 <SettleSheet member={settling} creditorId={parties?.creditorId} onClose={() => setParties(undefined)} />
             )}

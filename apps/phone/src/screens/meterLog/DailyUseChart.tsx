@@ -1,16 +1,16 @@
 import {
     type Category,
+    groupBy,
     meteredUseIn,
     type MeterLogLine,
     monthOf,
-    rangeOfMonths,
     READING_DECIMALS,
     shiftMonth,
     SLIGHT_GAP_DAYS,
     yearOf,
 } from "@splitter/ledger";
 import { DASH, joinFacts } from "@splitter/locale";
-import { type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { Heading, layout } from "@/components/ui/layout";
 import { columnCentre } from "@/components/charts/ChartFrame";
@@ -21,7 +21,13 @@ import { describeUse } from "../stats/yearWords";
 
 const CHARTED_BILLS = 24;
 
-export function DailyUseChart({ lines, category }: { lines: MeterLogLine[]; category: Category }): ReactElement {
+export const DailyUseChart = memo(function DailyUseChart({
+    lines,
+    category,
+}: {
+    lines: MeterLogLine[];
+    category: Category;
+}): ReactElement {
     const locale = useLocale();
     const series = lines.map(({ bill }) => bill);
     const latest = lines.find(({ dailyUse }) => dailyUse !== null)?.bill;
@@ -37,11 +43,12 @@ export function DailyUseChart({ lines, category }: { lines: MeterLogLine[]; cate
         hollow: line?.bill.readings?.estimated,
         figures: line && describeUse(locale.period(line.bill), meteredUseIn([line.bill], {}), category.unit, locale),
     }));
+    const months = groupBy(series, (bill) => monthOf(bill.periodEnd));
     const earlier = columns.map((line, index) => {
         const at = columnCentre(index, columns.length);
         if (!line) return { at, value: null, figures: null };
         const month = shiftMonth(monthOf(line.bill.periodEnd), -12);
-        const used = meteredUseIn(series, rangeOfMonths(month, month));
+        const used = meteredUseIn(months.get(month) ?? [], {});
         return {
             at,
             value: used && used.dailyUse,
@@ -73,4 +80,4 @@ export function DailyUseChart({ lines, category }: { lines: MeterLogLine[]; cate
             </View>
         </>
     );
-}
+});
