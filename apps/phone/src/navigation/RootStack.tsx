@@ -11,30 +11,21 @@ import { useTheme } from "react-native-paper";
 import { useLocale } from "@/hooks/locale";
 import { OverlayHost } from "@/components/ui/Overlay";
 import { useQuestions } from "@/components/ui/Questions";
+import { nextPaint } from "@/device/nextPaint";
 import { onNotificationTap } from "@/device/notifications";
-import { BackupScreen } from "@/screens/backup/BackupScreen";
-import { BillScreen } from "@/screens/bill/BillScreen";
-import { BillFormScreen } from "@/screens/billForm/BillFormScreen";
-import { CategoriesScreen } from "@/screens/categories/CategoriesScreen";
-import { CategoryFormScreen } from "@/screens/categories/CategoryFormScreen";
-import { HistoryScreen } from "@/screens/history/HistoryScreen";
 import { HomeScreen } from "@/screens/home/HomeScreen";
-import { HouseholdFormScreen } from "@/screens/household/HouseholdFormScreen";
-import { MemberFormScreen } from "@/screens/household/MemberFormScreen";
 import type { ImportScreen } from "@/screens/import/ImportScreen";
-import { MeterLogScreen } from "@/screens/meterLog/MeterLogScreen";
 import { CrashGuard } from "@/screens/recovery/CrashGuard";
-import { ReportScreen } from "@/screens/report/ReportScreen";
-import { SettingsScreen } from "@/screens/settings/SettingsScreen";
-import { StatementScreen } from "@/screens/statement/StatementScreen";
 import { addresses } from "./addresses";
 import { FrozenWhenHidden } from "./FrozenWhenHidden";
 import { STACK_OPTIONS } from "./hiding";
-import { HouseholdTabs } from "./HouseholdTabs";
+import type * as laterScreens from "./laterScreens";
 import type { Routes } from "./routes";
 
 const Stack = createNativeStackNavigator<Routes>();
 
+/** Home is drawn before the other screens' code is run. */
+const loadLaterScreens = (): typeof laterScreens => require("./laterScreens");
 /** On first use, so that a launch does not run the spreadsheet libraries. */
 const loadImportScreen = (): typeof ImportScreen => require("@/screens/import/ImportScreen").ImportScreen;
 
@@ -65,6 +56,8 @@ export function RootStack(): ReactElement {
         return { ...base, colors: { ...base.colors, background: colors.background } };
     }, [dark, colors]);
 
+    useEffect(() => void nextPaint().then(loadLaterScreens), []);
+
     // Pushed on top, so a half-filled form underneath is kept. With the lock on, this happens behind it.
     useEffect(() => {
         if (!ready) return undefined;
@@ -85,20 +78,20 @@ export function RootStack(): ReactElement {
         >
             <Stack.Navigator screenLayout={frame} screenOptions={STACK_OPTIONS}>
                 <Stack.Screen name="Home" component={HomeScreen} />
-                <Stack.Screen name="HouseholdForm" component={HouseholdFormScreen} />
-                <Stack.Screen name="Household" component={HouseholdTabs} />
-                <Stack.Screen name="MemberForm" component={MemberFormScreen} />
-                <Stack.Screen name="Statement" component={StatementScreen} />
-                <Stack.Screen name="BillForm" component={BillFormScreen} />
-                <Stack.Screen name="Bill" component={BillScreen} />
-                <Stack.Screen name="History" component={HistoryScreen} />
+                <Stack.Screen name="HouseholdForm" getComponent={() => loadLaterScreens().HouseholdFormScreen} />
+                <Stack.Screen name="Household" getComponent={() => loadLaterScreens().HouseholdTabs} />
+                <Stack.Screen name="MemberForm" getComponent={() => loadLaterScreens().MemberFormScreen} />
+                <Stack.Screen name="Statement" getComponent={() => loadLaterScreens().StatementScreen} />
+                <Stack.Screen name="BillForm" getComponent={() => loadLaterScreens().BillFormScreen} />
+                <Stack.Screen name="Bill" getComponent={() => loadLaterScreens().BillScreen} />
+                <Stack.Screen name="History" getComponent={() => loadLaterScreens().HistoryScreen} />
                 <Stack.Screen name="Import" getComponent={loadImportScreen} />
-                <Stack.Screen name="MeterLog" component={MeterLogScreen} />
-                <Stack.Screen name="Report" component={ReportScreen} />
-                <Stack.Screen name="Settings" component={SettingsScreen} />
-                <Stack.Screen name="Categories" component={CategoriesScreen} />
-                <Stack.Screen name="CategoryForm" component={CategoryFormScreen} />
-                <Stack.Screen name="Backup" component={BackupScreen} />
+                <Stack.Screen name="MeterLog" getComponent={() => loadLaterScreens().MeterLogScreen} />
+                <Stack.Screen name="Report" getComponent={() => loadLaterScreens().ReportScreen} />
+                <Stack.Screen name="Settings" getComponent={() => loadLaterScreens().SettingsScreen} />
+                <Stack.Screen name="Categories" getComponent={() => loadLaterScreens().CategoriesScreen} />
+                <Stack.Screen name="CategoryForm" getComponent={() => loadLaterScreens().CategoryFormScreen} />
+                <Stack.Screen name="Backup" getComponent={() => loadLaterScreens().BackupScreen} />
             </Stack.Navigator>
         </NavigationContainer>
     );

@@ -1,0 +1,13 @@
+export { BackupScreen } from "@/screens/backup/BackupScreen";
+export { BillScreen } from "@/screens/bill/BillScreen";
+export { BillFormScreen } from "@/screens/billForm/BillFormScreen";
+export { CategoriesScreen } from "@/screens/categories/CategoriesScreen";
+export { CategoryFormScreen } from "@/screens/categories/CategoryFormScreen";
+export { HistoryScreen } from "@/screens/history/HistoryScreen";
+export { HouseholdFormScreen } from "@/screens/household/HouseholdFormScreen";
+export { MemberFormScreen } from "@/screens/household/MemberFormScreen";
+export { MeterLogScreen } from "@/screens/meterLog/MeterLogScreen";
+export { ReportScreen } from "@/screens/report/ReportScreen";
+export { SettingsScreen } from "@/screens/settings/SettingsScreen";
+export { StatementScreen } from "@/screens/statement/StatementScreen";
+export { HouseholdTabs } from "./HouseholdTabs";
