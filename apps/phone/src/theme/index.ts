@@ -1,6 +1,6 @@
 import { createContext, use } from "react";
 import { StyleSheet } from "react-native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, type MD3Theme } from "react-native-paper";
 
 export const REGULAR_FONT = "Roboto_400Regular";
 export const MEDIUM_FONT = "Roboto_500Medium";
@@ -18,21 +18,32 @@ const LIGHT = {
     primaryContainer: "#D4E3FF",
     onPrimaryContainer: "#001C3A",
     secondary: "#545F71",
+    onSecondary: "#FFFFFF",
     secondaryContainer: "#D8E3F8",
     onSecondaryContainer: "#111C2B",
+    tertiary: "#6E5676",
+    onTertiary: "#FFFFFF",
+    tertiaryContainer: "#F7D8FF",
+    onTertiaryContainer: "#271430",
     background: "#FDFCFF",
     surface: "#FDFCFF",
     onBackground: "#1A1C1E",
     onSurface: "#1A1C1E",
     surfaceVariant: "#EDF1F9",
     onSurfaceVariant: "#43474E",
+    surfaceDisabled: "rgba(26, 28, 30, 0.12)",
+    onSurfaceDisabled: "rgba(26, 28, 30, 0.38)",
     outline: "#74777F",
     outlineVariant: "#D5D8E1",
     inverseSurface: "#2F3033",
     inverseOnSurface: "#F1F0F4",
     inversePrimary: "#A5C8FF",
     error: "#C62828",
+    onError: "#FFFFFF",
     errorContainer: "#FFEDEA",
+    onErrorContainer: "#410002",
+    shadow: "#000000",
+    scrim: "#000000",
     backdrop: "rgba(20, 24, 32, 0.5)",
     ripple: "rgba(26, 28, 30, 0.12)",
     hover: "rgba(26, 28, 30, 0.06)",
@@ -49,21 +60,32 @@ const DARK: typeof LIGHT = {
     primaryContainer: "#004786",
     onPrimaryContainer: "#D4E3FF",
     secondary: "#BCC7DC",
+    onSecondary: "#273141",
     secondaryContainer: "#3D4758",
     onSecondaryContainer: "#D8E3F8",
+    tertiary: "#DABDE2",
+    onTertiary: "#3D2946",
+    tertiaryContainer: "#553F5D",
+    onTertiaryContainer: "#F7D8FF",
     background: "#141619",
     surface: "#141619",
     onBackground: "#E3E2E6",
     onSurface: "#E3E2E6",
     surfaceVariant: "#272B32",
     onSurfaceVariant: "#C3C6CF",
+    surfaceDisabled: "rgba(227, 226, 230, 0.12)",
+    onSurfaceDisabled: "rgba(227, 226, 230, 0.38)",
     outline: "#8D9199",
     outlineVariant: "#3A3E45",
     inverseSurface: "#E3E2E6",
     inverseOnSurface: "#2F3033",
     inversePrimary: "#005FAF",
     error: "#E57373",
+    onError: "#410002",
     errorContainer: "#33191A",
+    onErrorContainer: "#FFDAD6",
+    shadow: "#000000",
+    scrim: "#000000",
     backdrop: "rgba(0, 0, 0, 0.6)",
     ripple: "rgba(227, 226, 230, 0.12)",
     hover: "rgba(227, 226, 230, 0.06)",
@@ -79,14 +101,15 @@ export type AppTheme = MD3Theme & { colors: typeof LIGHT };
 // Each weight is a font of its own, so none may be made bold on top.
 const fonts = configureFonts({
     config: Object.fromEntries(
-        Object.entries(MD3LightTheme.fonts).map(([variant, font]) => [
+        Object.entries(configureFonts()).map(([variant, font]) => [
             variant,
             { ...font, fontFamily: font.fontWeight === "500" ? MEDIUM_FONT : REGULAR_FONT, fontWeight: "400" as const },
         ])
     ),
 });
 
-function themeOf(base: MD3Theme, palette: typeof LIGHT): AppTheme {
+/** Not built on Paper's themes, whose import brings all of its components into the bundle. */
+function themeOf(dark: boolean, palette: typeof LIGHT): AppTheme {
     const { raised } = palette;
     const elevation = {
         level0: "transparent",
@@ -96,11 +119,19 @@ function themeOf(base: MD3Theme, palette: typeof LIGHT): AppTheme {
         level4: raised,
         level5: raised,
     };
-    return { ...base, fonts, colors: { ...base.colors, ...palette, elevation } };
+    return {
+        dark,
+        version: 3,
+        isV3: true,
+        roundness: 4,
+        animation: { scale: 1 },
+        fonts,
+        colors: { ...palette, elevation },
+    };
 }
 
-export const lightTheme = themeOf(MD3LightTheme, LIGHT);
-export const darkTheme = themeOf(MD3DarkTheme, DARK);
+export const lightTheme = themeOf(false, LIGHT);
+export const darkTheme = themeOf(true, DARK);
 
 /** The calendar paints a raised surface behind its arrows, which must match the dialog that it lies on. */
 export function flatOnDialog(theme: AppTheme): AppTheme {

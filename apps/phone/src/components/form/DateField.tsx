@@ -1,13 +1,13 @@
 import type { Day } from "@splitter/ledger";
 import { dayReader, type FieldReader } from "@splitter/locale";
-import { memo, type ReactElement, useMemo, useState } from "react";
+import { createElement, memo, type ReactElement, useMemo, useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { IconAction } from "@/components/ui/Button";
 import { actOnce } from "@/device/taps";
 import { useLocale } from "@/hooks/locale";
 import { useToday } from "@/hooks/today";
-import { CalendarDialog } from "./CalendarDialog";
+import type * as calendar from "./CalendarDialog";
 import { Field, type FieldProps } from "./Field";
 import type { SchemaForm } from "./useSchemaForm";
 
@@ -16,6 +16,10 @@ interface Props<Values extends FieldValues, Parsed> extends Pick<FieldProps<Valu
     /** The one that the form's schema uses, if a missing year comes from its other dates and not from today. */
     reader?: FieldReader<Day>;
 }
+
+/** On first use, so that a launch does not run the calendar's library. */
+const CalendarDialog: typeof calendar.CalendarDialog = (props) =>
+    createElement(require("./CalendarDialog").CalendarDialog, props);
 
 function TypedOrPickedDate<Values extends FieldValues, Parsed>({
     form,
