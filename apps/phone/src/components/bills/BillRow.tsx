@@ -1,6 +1,6 @@
 import { type Bill, excerptOf, isOverdue, statusOf, billUse } from "@splitter/ledger";
 import { describeDueDate, describePaidCount, joinFacts } from "@splitter/locale";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { Paperclip } from "@/components/attachments/Paperclip";
 import { Row } from "@/components/ui/Row";
@@ -88,6 +88,6 @@ export function useBillRow(): (props: Props) => ReactElement {
     };
 }
 
-export function BillRow(props: Props): ReactElement {
+export const BillRow = memo(function BillRow(props: Props): ReactElement {
     return useBillRow()(props);
-}
+});

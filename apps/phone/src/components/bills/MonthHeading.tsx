@@ -1,10 +1,18 @@
 import type { Month } from "@splitter/ledger";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Heading, layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 
-export function MonthHeading({ month, totals, dates }: { month: Month; totals: string; dates?: string }): ReactElement {
+export const MonthHeading = memo(function MonthHeading({
+    month,
+    totals,
+    dates,
+}: {
+    month: Month;
+    totals: string;
+    dates?: string;
+}): ReactElement {
     const locale = useLocale();
     return (
         <>
@@ -23,4 +31,4 @@ export function MonthHeading({ month, totals, dates }: { month: Month; totals: s
             ) : null}
         </>
     );
-}
+});

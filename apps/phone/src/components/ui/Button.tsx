@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useColors } from "@/theme";
 import { Icon, type IconName } from "./Icon";
+import { memoControl } from "./memoControl";
 import { Tappable } from "./Tappable";
 import { Text, type Tone } from "./Text";
 
@@ -22,7 +23,16 @@ interface Props {
 const TONES = { text: "accent", tonal: "plain", filled: "onAccent", danger: "danger", destructive: "danger" } as const;
 
 /** Unlike Paper's button, its label wraps, so large text and long translations are never cut off. */
-export function Button({ label, onPress, look = "text", icon, fullLabel, disabled, busy, grows }: Props): ReactElement {
+export const Button = memoControl(function Button({
+    label,
+    onPress,
+    look = "text",
+    icon,
+    fullLabel,
+    disabled,
+    busy,
+    grows,
+}: Props): ReactElement {
     const colors = useColors();
     const tone = TONES[look];
 
@@ -55,7 +65,7 @@ export function Button({ label, onPress, look = "text", icon, fullLabel, disable
             </Text>
         </Tappable>
     );
-}
+});
 
 interface IconActionProps {
     icon: IconName;
@@ -68,13 +78,18 @@ interface IconActionProps {
 /** These step through periods or bills, often several at a time. */
 const ARROWS: ReadonlySet<IconName> = new Set(["chevron-left", "chevron-right"]);
 
-export function IconAction({ icon, label, tone, ...props }: IconActionProps): ReactElement {
+export const IconAction = memoControl(function IconAction({
+    icon,
+    label,
+    tone,
+    ...props
+}: IconActionProps): ReactElement {
     return (
         <Tappable {...props} aria-label={label} repeats={ARROWS.has(icon)} style={styles.round}>
             <Icon name={icon} tone={tone} />
         </Tappable>
     );
-}
+});
 
 const styles = StyleSheet.create({
     button: {

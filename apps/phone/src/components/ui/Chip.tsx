@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { GUTTER, themedStyles } from "@/theme";
 import { Icon } from "./Icon";
 import { layout } from "./layout";
+import { memoControl } from "./memoControl";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
@@ -18,7 +19,7 @@ interface Props {
     acts?: boolean;
 }
 
-export function Chip({ label, active, onPress, chooses, icon, acts }: Props): ReactElement {
+export const Chip = memoControl(function Chip({ label, active, onPress, chooses, icon, acts }: Props): ReactElement {
     const looks = useLooks();
     return (
         <Tappable
@@ -37,7 +38,7 @@ export function Chip({ label, active, onPress, chooses, icon, acts }: Props): Re
             </View>
         </Tappable>
     );
-}
+});
 
 /** Scrolls back to its start whenever `rewindOn` changes. */
 export function ChipRow({ rewindOn, children }: PropsWithChildren<{ rewindOn?: number }>): ReactElement {

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { memo, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useWindowDimensions, View, type ViewStyle } from "react-native";
 import { shadow } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -23,14 +23,12 @@ const BAR_TEXT_SCALE = 1.3;
 /** A title that would not fit between the buttons in the large size is set smaller, on up to two lines. */
 const LARGE_LETTER_WIDTH = 12;
 
-const BackButton = memo(function BackButton(): ReactElement {
-    return <IconAction icon="arrow-left" label={useLocale().t("common.back")} onPress={useNavigation().goBack} />;
-});
-
 export function Screen({ title, subtitle, actions, bar, hasTabBar, children }: PropsWithChildren<Props>): ReactElement {
+    const { t } = useLocale();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
 
+    const navigation = useNavigation();
     const { width, fontScale } = useWindowDimensions();
     const isLarge =
         !subtitle && title.length * fontScale * LARGE_LETTER_WIDTH < width - (hasTabBar ? 4 : 2.5) * TOUCH_TARGET;
@@ -46,7 +44,9 @@ export function Screen({ title, subtitle, actions, bar, hasTabBar, children }: P
                 <View style={styles.line}>
                     {bar ?? (
                         <View style={styles.bar}>
-                            {!isHome && <BackButton />}
+                            {!isHome && (
+                                <IconAction icon="arrow-left" label={t("common.back")} onPress={navigation.goBack} />
+                            )}
                             <View style={[styles.titles, isHome && styles.homeTitle]}>
                                 <Text
                                     role="heading"

@@ -1,6 +1,5 @@
 import { selectHousehold } from "@splitter/state";
-import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactElement, useCallback, useMemo, useState } from "react";
+import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { IconAction } from "@/components/ui/Button";
 import { ChipRow } from "@/components/ui/Chip";
 import { TabStrip } from "@/components/ui/Segments";
@@ -19,27 +18,6 @@ import { SearchBar } from "./SearchBar";
 import { SpendingView } from "./SpendingView";
 
 const VIEWS = ["entries", "spending", "meters", "changes"] as const;
-
-const Actions = memo(function Actions({
-    householdId,
-    onSearch,
-}: {
-    householdId: string | undefined;
-    onSearch: () => void;
-}): ReactElement {
-    const { t } = useLocale();
-    const navigation = useNavigation();
-    return (
-        <>
-            <IconAction icon="magnify" label={t("history.search")} onPress={onSearch} />
-            <IconAction
-                icon="file-document-outline"
-                label={t("report.title")}
-                onPress={() => navigation.navigate("Report", householdId ? { householdId } : undefined)}
-            />
-        </>
-    );
-});
 
 export function HistoryScreen({ route, navigation }: ScreenProps<"History">): ReactElement {
     const { t } = useLocale();
@@ -62,10 +40,10 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">): Re
     const listsEverything = view === "entries" && !text && !Object.values({ ...filter, householdId: "" }).some(Boolean);
 
     const closeSearch = useCallback(() => setText(null), []);
-    const search = useCallback(() => {
+    function search(): void {
         setView("entries");
         setText("");
-    }, []);
+    }
     const tabs = useMemo(
         () => (
             <TabStrip
@@ -77,7 +55,16 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">): Re
         ),
         [t, view]
     );
-    const actions = <Actions householdId={householdId} onSearch={search} />;
+    const actions = (
+        <>
+            <IconAction icon="magnify" label={t("history.search")} onPress={search} />
+            <IconAction
+                icon="file-document-outline"
+                label={t("report.title")}
+                onPress={() => navigation.navigate("Report", householdId ? { householdId } : undefined)}
+            />
+        </>
+    );
     const bar = text === null ? undefined : <SearchBar text={text} onChange={setText} onClose={closeSearch} />;
     return (
         <Screen title={t("history.title")} subtitle={household?.name} actions={actions} bar={bar}>
