@@ -1,17 +1,8 @@
 import type { FieldReader } from "@splitter/locale";
-import {
-    memo,
-    type ReactElement,
-    type ReactNode,
-    use,
-    useCallback,
-    useId,
-    useImperativeHandle,
-    useRef,
-    useState,
-} from "react";
+import { memo, type ReactElement, type ReactNode, use, useId, useImperativeHandle, useRef, useState } from "react";
 import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
 import { Platform, StyleSheet, type TextInput, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { Button } from "@/components/ui/Button";
 import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
@@ -65,17 +56,17 @@ function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Value
     // What a sum lacks is said while it is typed, so that leaving the field changes only the line's colour.
     const lines = isSum ? [result, error ?? unreadable ?? hint] : error ? [error] : [result, hint];
     const help = lines.filter(Boolean).join("\n");
-    const { onTyped } = props;
-    const type = useCallback(
-        (typed: string) => {
-            onChange(typed);
-            onTyped?.(typed);
-        },
-        [onChange, onTyped]
-    );
+    const type = useLatestCallback((typed: string) => {
+        onChange(typed);
+        props.onTyped?.(typed);
+    });
     const input = useRef<TextInput>(null);
     useImperativeHandle(ref, () => input.current, []);
     const sum = useSumKeys(input, text, type);
+    const leave = useLatestCallback(() => {
+        sum.leave();
+        onBlur();
+    });
     const offersSum = reader.takesSums && sum.focused;
 
     return (
@@ -85,10 +76,7 @@ function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Value
                 ref={input}
                 value={text}
                 onChangeText={type}
-                onBlur={() => {
-                    sum.leave();
-                    onBlur();
-                }}
+                onBlur={leave}
                 label={compact ? undefined : label}
                 aria-label={props.fullLabel ?? label}
 
@@ -104,10 +92,14 @@ function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Value
                 affix={compact && offersSum ? undefined : affix}
                 large={props.large}
                 trailing={
-                    <>
-                        {offersSum && <SumKeysToggle open={sum.open} onPress={sum.toggle} />}
-                        {props.trailing}
-                    </>
+                    offersSum ? (
+                        <>
+                            <SumKeysToggle open={sum.open} onPress={sum.toggle} />
+                            {props.trailing}
+                        </>
+                    ) : (
+                        props.trailing
+                    )
                 }
                 enterKeyHint={props.onNext && "next"}
                 submitBehavior={props.onNext && "submit"}

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from "react";
+import { memo, type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { Platform, TextInput, type TextInputProps, View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { REGULAR_FONT, themedStyles, TOUCH_TARGET, useColors } from "@/theme";
@@ -20,7 +20,16 @@ const LABEL_HEIGHT = 22;
 const IN_A_BROWSER = Platform.select<object>({ web: { fieldSizing: "content", outlineStyle: "none" } });
 
 /** Material's filled field. Paper's cuts a label that is longer than the field, where this one wraps. */
-export function TextBox({ label, affix, trailing, invalid, large, onFocus, onBlur, ...input }: Props): ReactElement {
+export const TextBox = memo(function TextBox({
+    label,
+    affix,
+    trailing,
+    invalid,
+    large,
+    onFocus,
+    onBlur,
+    ...input
+}: Props): ReactElement {
     const colors = useColors();
     const styles = useStyles();
     const [focused, setFocused] = useState(false);
@@ -67,7 +76,7 @@ export function TextBox({ label, affix, trailing, invalid, large, onFocus, onBlu
             </View>
         </View>
     );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
     box: {

@@ -1,6 +1,7 @@
 import type { Outcome, Refusal } from "@splitter/ledger";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import type { FieldValues } from "react-hook-form";
+import useLatestCallback from "use-latest-callback";
 import type { SchemaForm } from "./useSchemaForm";
 
 export interface Saving {
@@ -37,10 +38,6 @@ export function useSaving<Values extends FieldValues, Parsed, Result extends Out
         else setRefusal(result?.refusal ?? null);
     }
     // One function for the form's life, as every field is handed it.
-    const latestSave = useRef(save);
-    useEffect(() => {
-        latestSave.current = save;
-    });
-    const submit = useCallback(() => void form.handleSubmit(latestSave.current)(), [form]);
-    return { refusal, submit };
+    const submit = useLatestCallback(() => void form.handleSubmit(save)());
+    return useMemo(() => ({ refusal, submit }), [refusal, submit]);
 }

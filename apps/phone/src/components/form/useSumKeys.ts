@@ -1,4 +1,4 @@
-import { type RefObject, useRef, useState } from "react";
+import { type RefObject, useMemo, useRef, useState } from "react";
 import type { TextInput, TextInputProps } from "react-native";
 
 interface SumTyping {
@@ -17,10 +17,8 @@ export function useSumKeys(input: RefObject<TextInput | null>, text: string, typ
     const [open, setOpen] = useState(false);
     const [wanted, setWanted] = useState<TextInputProps["selection"]>();
     const selected = useRef<TextInputProps["selection"]>(undefined);
-    return {
-        focused,
-        open,
-        inputProps: {
+    const inputProps = useMemo(
+        (): SumTyping["inputProps"] => ({
             selection: wanted,
             onFocus: () => setFocused(true),
             onChange: () => setWanted(undefined),
@@ -28,7 +26,13 @@ export function useSumKeys(input: RefObject<TextInput | null>, text: string, typ
                 selected.current = nativeEvent.selection;
                 setWanted(undefined);
             },
-        },
+        }),
+        [wanted]
+    );
+    return {
+        focused,
+        open,
+        inputProps,
         toggle: () => setOpen(!open),
         insert(sign) {
             const selection = focused ? selected.current : undefined;

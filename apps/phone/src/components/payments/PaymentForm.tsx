@@ -11,10 +11,10 @@ import { DateField } from "@/components/form/DateField";
 import { Field } from "@/components/form/Field";
 import { FormSheet, type Leave } from "@/components/form/FormSheet";
 import { FormNotice } from "@/components/form/FormNotice";
-import { useSaving } from "@/components/form/useSaving";
-import { useSchemaForm } from "@/components/form/useSchemaForm";
+import { type Saving, useSaving } from "@/components/form/useSaving";
+import { type SchemaForm, useSchemaForm } from "@/components/form/useSchemaForm";
 import { useWrite } from "@/hooks/useWrite";
-import { paymentFormSchema } from "./paymentFormSchema";
+import { paymentFormSchema, type PaymentReaders } from "./paymentFormSchema";
 
 interface Props {
     title: string;
@@ -38,49 +38,29 @@ interface Props {
     children: (amountMinor: number | null, leave: Leave) => ReactNode;
 }
 
-interface HeldProps extends Props {
-    isHeld: boolean;
-    onHold: (isHeld: boolean) => void;
+interface FieldsProps extends Props {
+    form: SchemaForm<Record<keyof PaymentInput, string>, PaymentInput>;
+    readers: PaymentReaders;
+    saving: Saving;
+    isDirty: boolean;
 }
 
-function PaymentFields(props: HeldProps): ReactElement {
-    const { initial, roomMinor = Infinity, amountReader, onClose } = props;
+// Apart from the form's own component, which react-hook-form draws again as soon as it has opened.
+const PaymentFields = memo(function PaymentFields({
+    form,
+    readers,
+    saving,
+    isDirty,
+    roomMinor = Infinity,
+    onClose,
+    ...props
+}: FieldsProps): ReactElement {
     const locale = useLocale();
     const { t } = locale;
     const today = useToday();
-    const dispatch = useAgreedDispatch();
-    const { announce } = useWrite();
-
-    const readers = useMemo(
-        () => ({ amount: amountReader, day: dayReader(locale), note: textReader(locale, noteField) }),
-        [amountReader, locale]
-    );
-    const schema = useMemo(() => paymentFormSchema(readers, roomMinor, locale), [readers, roomMinor, locale]);
-    const form = useSchemaForm(schema, {
-        amountMinor: readers.amount.write(props.showsZero ? initial.amountMinor : initial.amountMinor || null),
-        paidOn: readers.day.write(initial.paidOn),
-        note: readers.note.write(initial.note),
-    });
-    const { isDirty } = form.formState;
-
     const amountMinor = readers.amount.read(useWatch({ control: form.control, name: "amountMinor" })).value;
     const paidOn = readers.day.read(useWatch({ control: form.control, name: "paidOn" })).value;
     const fits = amountMinor !== null && !moreThanDueRefusal(amountMinor, roomMinor);
-
-    const saving = useSaving(
-        form,
-        async (input) => {
-            props.onHold(true);
-            const outcome = await dispatch(props.write(input));
-            if (!outcome?.ok) props.onHold(false);
-            return outcome && { ...outcome, input };
-        },
-        (outcome) => {
-            onClose();
-            announce(props.doneText(outcome.input), outcome);
-        }
-    );
-
     return (
         <FormSheet
             title={props.title}
@@ -108,10 +88,47 @@ function PaymentFields(props: HeldProps): ReactElement {
             <Field control={form.control} name="note" label={t("common.note")} reader={readers.note} />
         </FormSheet>
     );
+});
+
+interface HeldProps extends Props {
+    isHeld: boolean;
+    onHold: (isHeld: boolean) => void;
+}
+
+function PaymentEditor(props: HeldProps): ReactElement {
+    const { initial, roomMinor = Infinity, amountReader, onClose, onHold } = props;
+    const locale = useLocale();
+    const dispatch = useAgreedDispatch();
+    const { announce } = useWrite();
+    const readers = useMemo(
+        () => ({ amount: amountReader, day: dayReader(locale), note: textReader(locale, noteField) }),
+        [amountReader, locale]
+    );
+    const schema = useMemo(() => paymentFormSchema(readers, roomMinor, locale), [readers, roomMinor, locale]);
+    const form = useSchemaForm(schema, {
+        amountMinor: readers.amount.write(props.showsZero ? initial.amountMinor : initial.amountMinor || null),
+        paidOn: readers.day.write(initial.paidOn),
+        note: readers.note.write(initial.note),
+    });
+    const saving = useSaving(
+        form,
+        async (input) => {
+            onHold(true);
+            const outcome = await dispatch(props.write(input));
+            if (!outcome?.ok) onHold(false);
+            return outcome && { ...outcome, input };
+        },
+        (outcome) => {
+            onClose();
+            announce(props.doneText(outcome.input), outcome);
+        }
+    );
+
+    return <PaymentFields {...props} form={form} readers={readers} saving={saving} isDirty={form.formState.isDirty} />;
 }
 
 // A saved payment reaches the store before its sheet closes. The sheet would redraw, and check it against itself.
-const HeldWhileSaving = memo(PaymentFields, (_, { isHeld }) => isHeld);
+const HeldWhileSaving = memo(PaymentEditor, (_, { isHeld }) => isHeld);
 
 /** The sheet for a payment, an edit of one, or a transfer. */
 export function PaymentForm(props: Props): ReactElement {

@@ -3,14 +3,14 @@ import type { FieldReader, Locale } from "@splitter/locale";
 import type * as z from "zod";
 import { ruleUnder, typed, typedOrBlank } from "@/components/form/schemaParts";
 
-interface Readers {
+export interface PaymentReaders {
     amount: FieldReader<number>;
     day: FieldReader<Day>;
     note: FieldReader<string>;
 }
 
 export function paymentFormSchema(
-    readers: Readers,
+    readers: PaymentReaders,
     roomMinor: number,
     locale: Locale
 ): z.ZodType<PaymentInput, Record<keyof PaymentInput, string>> {
