@@ -5,7 +5,7 @@ import { defaultSettings } from "@splitter/ledger";
 import { selectSettings } from "@splitter/state";
 import { useFonts } from "expo-font";
 import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
-import { type ReactElement, useEffect, useState } from "react";
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
@@ -32,9 +32,14 @@ void preventAutoHideAsync();
 
 const FONTS = { [REGULAR_FONT]: Roboto_400Regular, [MEDIUM_FONT]: Roboto_500Medium, ...MaterialCommunityIcons.font };
 
+/** Apart from what it holds, so that a change to another setting does not draw the whole app again. */
+function StoredPresentation({ children }: PropsWithChildren): ReactElement {
+    return <Presentation {...useLedger(selectSettings)}>{children}</Presentation>;
+}
+
 function OpenApp(): ReactElement {
     return (
-        <Presentation {...useLedger(selectSettings)}>
+        <StoredPresentation>
             <CrashGuard>
                 <NamesProvider>
                     <Reminders />
@@ -50,7 +55,7 @@ function OpenApp(): ReactElement {
                     </LockGate>
                 </NamesProvider>
             </CrashGuard>
-        </Presentation>
+        </StoredPresentation>
     );
 }
 
