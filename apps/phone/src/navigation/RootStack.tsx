@@ -56,7 +56,7 @@ export function RootStack(): ReactElement {
         return { ...base, colors: { ...base.colors, background: colors.background } };
     }, [dark, colors]);
 
-    useEffect(() => void nextPaint().then(loadLaterScreens), []);
+    useEffect(() => void nextPaint().then(nextPaint).then(loadLaterScreens), []);
 
     // Pushed on top, so a half-filled form underneath is kept. With the lock on, this happens behind it.
     useEffect(() => {
