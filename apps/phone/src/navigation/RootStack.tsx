@@ -11,7 +11,6 @@ import { useTheme } from "react-native-paper";
 import { useLocale } from "@/hooks/locale";
 import { OverlayHost } from "@/components/ui/Overlay";
 import { useQuestions } from "@/components/ui/Questions";
-import { nextPaint } from "@/device/nextPaint";
 import { onNotificationTap } from "@/device/notifications";
 import { HomeScreen } from "@/screens/home/HomeScreen";
 import type { ImportScreen } from "@/screens/import/ImportScreen";
@@ -26,6 +25,7 @@ const Stack = createNativeStackNavigator<Routes>();
 
 /** Home is drawn before the other screens' code is run. */
 const loadLaterScreens = (): typeof laterScreens => require("./laterScreens");
+const HOME_PAINTED_MS = 100;
 /** On first use, so that a launch does not run the spreadsheet libraries. */
 const loadImportScreen = (): typeof ImportScreen => require("@/screens/import/ImportScreen").ImportScreen;
 
@@ -56,7 +56,10 @@ export function RootStack(): ReactElement {
         return { ...base, colors: { ...base.colors, background: colors.background } };
     }, [dark, colors]);
 
-    useEffect(() => void nextPaint().then(nextPaint).then(loadLaterScreens), []);
+    useEffect(() => {
+        const timer = setTimeout(loadLaterScreens, HOME_PAINTED_MS);
+        return () => clearTimeout(timer);
+    }, []);
 
     // Pushed on top, so a half-filled form underneath is kept. With the lock on, this happens behind it.
     useEffect(() => {
