@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit/function";
 import { DateTime } from "luxon";
 import type { Day, Month, Period } from "../records";
 
@@ -17,11 +18,20 @@ export const toDay = (year: number, month: number, day: number): Day =>
     `${toMonth(year, month)}-${String(day).padStart(2, "0")}`;
 
 // Days are worked out in UTC, where each has 24 hours. Naming a locale saves luxon from asking the system for one.
+const dateOf = (day: Day): DateTime =>
+    DateTime.utc(yearOf(day), monthNumberOf(day), dayNumberOf(day), { locale: "en-US" });
 
-export function shiftDay(day: Day, by: { months?: number; days?: number }): Day {
-    const shifted = DateTime.utc(yearOf(day), monthNumberOf(day), dayNumberOf(day), { locale: "en-US" }).plus(by);
-    return toDay(shifted.year, shifted.month, shifted.day);
-}
+// Luxon is slow, and a household's bills share their dates.
+const shifted = memoize(
+    ([day, months, days]: [Day, number, number]): Day => {
+        const date = dateOf(day).plus({ months, days });
+        return toDay(date.year, date.month, date.day);
+    },
+    { getCacheKey: String }
+);
+
+export const shiftDay = (day: Day, { months = 0, days = 0 }: { months?: number; days?: number }): Day =>
+    shifted([day, months, days]);
 
 export const shiftMonth = (month: Month, months: number): Month => monthOf(shiftDay(`${month}-01`, { months }));
 
@@ -34,7 +44,7 @@ export const inRange = (day: Day, { from, to }: DayRange): boolean => (!from || 
 
 export const rangeOfMonths = (first: Month, last: Month): { from: Day; to: Day } => ({
     from: `${first}-01`,
-    to: shiftDay(`${last}-01`, { months: 1, days: -1 }),
+    to: `${last}-${dateOf(`${last}-01`).daysInMonth}`,
 });
 
 export const rangeOfYear = (year: number): { from: Day; to: Day } => rangeOfMonths(toMonth(year, 1), toMonth(year, 12));
