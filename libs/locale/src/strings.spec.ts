@@ -53,6 +53,11 @@ it("groups a count in a sentence as the region does, and picks its plural each t
     ]);
 });
 
+it("has different words for a balance that is owed and for credit", () => {
+    for (const { t } of [english, vietnamese])
+        expect(t("statement.balanceOf", { amount: "$5" })).not.toBe(t("credit.has", { amount: "$5" }));
+});
+
 it("translates a built-in category until it is renamed", () => {
     const names = [
         { name: "Water", builtIn: true },
