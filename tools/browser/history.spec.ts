@@ -159,6 +159,23 @@ test("a long history draws few rows, and Back returns to the same place and filt
     await expect.poll(() => row.boundingBox()).toEqual(place);
 });
 
+test("a long list scrolls to its oldest bill, and keeps its header's filter", async ({ keeper, page }) => {
+    const history = seededHistory({ seed: 1, bills: 1000, lastMonth: "2025-02" });
+    await keeper.startAt(`/households/${history.households[0].id}/bills`, history);
+    await keeper.tap("Water", "radio");
+    await page.mouse.move(200, 600);
+    for (const [distance, goal] of [
+        [20_000, keeper.control("May 2004", "heading")],
+        [-20_000, keeper.control("Water", "radio")],
+    ]) {
+        await expect(async () => {
+            await page.mouse.wheel(0, distance);
+            await expect(goal).toBeInViewport({ timeout: 200 });
+        }).toPass({ intervals: [0] });
+    }
+    await expect(keeper.control("Water", "radio")).toBeChecked();
+});
+
 test("spending shows a year by month and category, and all years, and each figure opens its bills", async ({
     keeper,
 }) => {
