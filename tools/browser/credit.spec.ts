@@ -54,6 +54,16 @@ test("a couple who each pay a provider keep a year with one transfer a month", a
     expect(await keeper.printedBy("Send statement as PDF")).toMatch(/To pay now: \$35\.00.*To Ana/);
 });
 
+test("a debt to the household is named only beside a debt to a member", async ({ keeper }) => {
+    const bills = [
+        billIn("2025-01", { between: [ana, ben], amountMinor: 2000 }),
+        billIn("2025-02", { between: [ben], amountMinor: 700, payerId: ana.id }),
+    ];
+    await keeper.startAt(MEMBERS, livingWith([ana, ben], bills));
+    await expect(keeper.control(/^Ana .*Owes \$10\.00/)).toBeVisible();
+    await expect(keeper.control(/^Ben .*Owes the household \$10\.00/)).toContainText("Owes Ana $7.00");
+});
+
 test("a tenant pays ahead all year, the yearly bill takes its share, and the rest is paid back", async ({
     keeper,
     page,

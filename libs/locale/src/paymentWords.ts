@@ -18,11 +18,8 @@ export const describeSetOff = (
     { t, money }: Locale
 ): string => (setOffMinor > 0 ? t("payer.setOff", { owed: money(owedMinor), setOff: money(setOffMinor), name }) : "");
 
-export function describeDebt({ creditorId, dueMinor }: Debt, nameOf: NameOf, { t, money }: Locale): string {
-    return creditorId
-        ? t("payer.owes", { name: nameOf(creditorId), amount: money(dueMinor) })
-        : t("member.owes", { amount: money(dueMinor) });
-}
+export const describeDebt = ({ creditorId, dueMinor }: Debt, nameOf: NameOf, { t, money }: Locale): string =>
+    t("payer.owes", { name: creditorId ? nameOf(creditorId) : t("payer.household"), amount: money(dueMinor) });
 
 export const describeCredit = ({ credit }: Member, nameOf: NameOf, { t, money }: Locale): string[] =>
     credit.map(({ holderId, amountMinor }) =>

@@ -14,6 +14,7 @@ export function Standing({ member, debts }: { member: Member; debts: readonly De
     const names = useNames();
     const nameOf = (id: string | null): string => shorten(names.member(id ?? ""));
     const owed = debts.filter(({ memberId }) => memberId === member.id);
+    const namesCreditors = owed.some(({ creditorId }) => creditorId);
     const inFavour = [
         ...debts
             .filter(({ creditorId, dueMinor }) => creditorId === member.id && dueMinor > 0)
@@ -24,7 +25,11 @@ export function Standing({ member, debts }: { member: Member; debts: readonly De
         <>
             {owed.map((debt) => (
                 <Fragment key={debt.creditorId}>
-                    <Text variant="label">{describeDebt(debt, nameOf, locale)}</Text>
+                    <Text variant="label">
+                        {namesCreditors
+                            ? describeDebt(debt, nameOf, locale)
+                            : t("member.owes", { amount: money(debt.dueMinor) })}
+                    </Text>
                     <RowNote lines={3} text={describeSetOff(debt, nameOf(debt.creditorId), locale)} />
                 </Fragment>
             ))}
