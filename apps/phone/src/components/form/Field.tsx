@@ -7,7 +7,6 @@ import { Button } from "@/components/ui/Button";
 import { layout } from "@/components/ui/layout";
 import { Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-
 import { EnterContext } from "./enterKey";
 import { SumKeys, SumKeysToggle } from "./SumKeys";
 import { TextBox } from "./TextBox";
@@ -35,10 +34,12 @@ export interface FieldProps<Values extends FieldValues, Parsed> {
     onTyped?: (text: string) => void;
     /** A control inside the field's right edge. */
     trailing?: ReactNode;
+    /** Places a box that is too narrow for a sentence. Its help then runs under the whole row. */
+    inRow?: (box: ReactElement) => ReactElement;
 }
 
 function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Values, Parsed>): ReactElement {
-    const { control, name, label, reader, kind = "text", affix, unfinished, hint, compact } = props;
+    const { control, name, label, reader, kind = "text", affix, unfinished, hint, compact, inRow } = props;
     const onEnter = use(EnterContext);
     const helpId = useId();
     const { field, fieldState, formState } = useController({ control, name });
@@ -52,7 +53,7 @@ function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Value
     const isFinished = (value !== null && !unfinished) || choices || (isTouched && text !== "");
     const error = isFinished || formState.submitCount > savesBeforeShown ? problem?.message : undefined;
     useAnnouncement(error && `${label}: ${error}`, formState.submitCount);
-    const result = echo && `= ${echo}`;
+    const result = echo && (inRow ? `${label} = ${echo}` : `= ${echo}`);
     // What a sum lacks is said while it is typed, so that leaving the field changes only the line's colour.
     const lines = isSum ? [result, error ?? unreadable ?? hint] : error ? [error] : [result, hint];
     const help = lines.filter(Boolean).join("\n");
@@ -68,50 +69,52 @@ function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Value
         onBlur();
     });
     const offersSum = reader.takesSums && sum.focused;
+    const box = (
+        <TextBox
+            {...(reader.takesSums && sum.inputProps)}
+            ref={input}
+            value={text}
+            onChangeText={type}
+            onBlur={leave}
+            label={compact ? undefined : label}
+            aria-label={props.fullLabel ?? label}
+            aria-describedby={helpId}
+            accessibilityHint={help}
+            invalid={Boolean(error)}
+            inputMode={kind === "number" ? "decimal" : "text"}
+            multiline={kind === "paragraph"}
+            selectTextOnFocus={(kind === "number" && !sum.open) || kind === "date"}
+            autoCorrect={kind === "paragraph"}
+            autoComplete="off"
+            autoFocus={props.autoFocus}
+            affix={compact && offersSum ? undefined : affix}
+            large={props.large}
+            trailing={
+                offersSum ? (
+                    <>
+                        <SumKeysToggle open={sum.open} onPress={sum.toggle} />
+                        {props.trailing}
+                    </>
+                ) : (
+                    props.trailing
+                )
+            }
+            enterKeyHint={props.onNext && "next"}
+            submitBehavior={props.onNext && "submit"}
+            onSubmitEditing={props.onNext ?? (Platform.OS === "web" && kind !== "paragraph" ? onEnter : undefined)}
+        />
+    );
 
     return (
         <View>
-            <TextBox
-                {...(reader.takesSums && sum.inputProps)}
-                ref={input}
-                value={text}
-                onChangeText={type}
-                onBlur={leave}
-                label={compact ? undefined : label}
-                aria-label={props.fullLabel ?? label}
-
-                aria-describedby={helpId}
-                accessibilityHint={help}
-                invalid={Boolean(error)}
-                inputMode={kind === "number" ? "decimal" : "text"}
-                multiline={kind === "paragraph"}
-                selectTextOnFocus={(kind === "number" && !sum.open) || kind === "date"}
-                autoCorrect={kind === "paragraph"}
-                autoComplete="off"
-                autoFocus={props.autoFocus}
-                affix={compact && offersSum ? undefined : affix}
-                large={props.large}
-                trailing={
-                    offersSum ? (
-                        <>
-                            <SumKeysToggle open={sum.open} onPress={sum.toggle} />
-                            {props.trailing}
-                        </>
-                    ) : (
-                        props.trailing
-                    )
-                }
-                enterKeyHint={props.onNext && "next"}
-                submitBehavior={props.onNext && "submit"}
-                onSubmitEditing={props.onNext ?? (Platform.OS === "web" && kind !== "paragraph" ? onEnter : undefined)}
-            />
+            {inRow ? inRow(box) : box}
             {sum.open && <SumKeys onKey={sum.insert} />}
             <Text
                 nativeID={helpId}
                 role={error ? "alert" : undefined}
                 variant="caption"
                 tone={error ? "danger" : "muted"}
-                style={help ? styles.help : !compact && styles.space}
+                style={help ? styles.help : !compact && !inRow && styles.space}
             >
                 {help}
             </Text>

@@ -65,27 +65,36 @@ export function SubMeterFields({
             ? [...texts, t("working.nextStartsAt", { reading: locale.quantity(openingReading(next)) })]
             : texts;
     }
+    function rowWith(boxes: ReactElement[]): ReactElement {
+        const field = METER_FIELDS.at(-1 - boxes.length);
+        if (!field) return <View style={styles.fields}>{boxes}</View>;
+        return (
+            <Field
+                control={form.control}
+                name={`split.${index}.meter.${field}`}
+                kind="number"
+                label={t(`working.${field}`)}
+                fullLabel={t("working.fieldFor", {
+                    label: t(field === "use" ? "readings.consumption" : `readings.${field}`),
+                    name,
+                })}
+                reader={readers.reading}
+                unfinished={field === "current" && meter.current.length < meter.previous.length}
+                onTyped={() => follow(field)}
+                inRow={(box) =>
+                    rowWith([
+                        <View key={field} style={layout.fill}>
+                            {box}
+                        </View>,
+                        ...boxes,
+                    ])
+                }
+            />
+        );
+    }
     return (
         <>
-            <View style={styles.fields}>
-                {METER_FIELDS.map((field) => (
-                    <View key={field} style={layout.fill}>
-                        <Field
-                            control={form.control}
-                            name={`split.${index}.meter.${field}`}
-                            kind="number"
-                            label={t(`working.${field}`)}
-                            fullLabel={t("working.fieldFor", {
-                                label: t(field === "use" ? "readings.consumption" : `readings.${field}`),
-                                name,
-                            })}
-                            reader={readers.reading}
-                            unfinished={field === "current" && meter.current.length < meter.previous.length}
-                            onTyped={() => follow(field)}
-                        />
-                    </View>
-                ))}
-            </View>
+            <View style={styles.room}>{rowWith([])}</View>
             {cautions().map((text) => (
                 <FormNotice key={text} text={text} />
             ))}
@@ -93,4 +102,4 @@ export function SubMeterFields({
     );
 }
 
-const styles = StyleSheet.create({ fields: { flexDirection: "row", gap: 8 } });
+const styles = StyleSheet.create({ room: { paddingBottom: 12 }, fields: { flexDirection: "row", gap: 8 } });
