@@ -114,9 +114,10 @@ export const selectBooks = createSelector([selectBills, selectCredits], (bills, 
     credits,
 }));
 
+/** While its history is being read, it may not be among `selectLatestBills`. */
 export function selectBill(state: LedgerState, id?: string): Bill | undefined {
-    for (const householdId of id ? Object.keys(state.histories) : []) {
-        for (const { bills } of selectMonths(state, householdId)) {
+    for (const { months } of id ? Object.values(state.histories) : []) {
+        for (const { bills } of months) {
             const bill = findById(bills, id);
             if (bill) return bill;
         }

@@ -19,7 +19,7 @@ export function seriesOf(bills: readonly Bill[], categoryId: string): Bill[] {
 
 export function neighboursOf(series: readonly Bill[], bill: Bill): { previous?: Bill; next?: Bill } {
     const index = series.findIndex(({ id }) => id === bill.id);
-    return { previous: series[index + 1], next: series[index - 1] };
+    return index < 0 ? {} : { previous: series[index + 1], next: series[index - 1] };
 }
 
 /** Of several bills in that month, the one that ends nearest to a year earlier. */

@@ -23,6 +23,8 @@ export const ledgerOpened = createAction<{ settings: Settings; directory: Direct
 );
 export const firstPageRead = createAction<FirstPage>("history/firstPageRead");
 export const olderBillsRead = createAction<{ householdId: string; bills: Bill[] }>("history/olderBillsRead");
+/** One of the unread bills, ahead of the others. */
+export const soughtBillRead = createAction<Bill>("history/soughtBillRead");
 export const duesRead = createAction<SummedDues>("dues/read");
 export const changesRead = createAction<Change[]>("changes/read");
 /** The very rows that the repository has just committed. */

@@ -10,7 +10,15 @@ import {
     withItem,
     type Writes,
 } from "@splitter/ledger";
-import { firstPageRead, ledgerOpened, olderBillsRead, staleBillIds, type Unread, writesCommitted } from "./events";
+import {
+    firstPageRead,
+    ledgerOpened,
+    olderBillsRead,
+    soughtBillRead,
+    staleBillIds,
+    type Unread,
+    writesCommitted,
+} from "./events";
 
 export interface History {
     months: BillMonth[];
@@ -66,6 +74,10 @@ export function historiesReducer(state: Histories = {}, action: UnknownAction): 
     if (olderBillsRead.match(action)) {
         const { householdId, bills } = action.payload;
         return { ...state, [householdId]: withOlderBills(state[householdId]!, bills) };
+    }
+    if (soughtBillRead.match(action)) {
+        const { householdId } = action.payload;
+        return { ...state, [householdId]: afterWrites(state[householdId]!, householdId, { bills: [action.payload] }) };
     }
     if (!writesCommitted.match(action)) return state;
     const kept = Object.entries(state).filter(([id]) => !action.payload.deleted?.households?.includes(id));

@@ -1,4 +1,4 @@
-import { arrearsOf, debtsOf, duesOf, newestFirst, partsWhere } from "@splitter/ledger";
+import { arrearsOf, debtsOf, duesOf, neighboursOf, newestFirst, partsWhere } from "@splitter/ledger";
 import { inputOf, nextId, seededHistory } from "@splitter/ledger/testing";
 import { openRepository } from "@splitter/storage";
 import { openNodeDriver } from "@splitter/storage/testing";
@@ -42,7 +42,21 @@ it("starts with the latest months, with every payment made in them, and offers n
     expect(app.selectHistoryIndex(state, householdId).payments.filter(({ day }) => day >= from)).toHaveLength(
         partsWhere(history.bills, ({ paidOn }) => paidOn >= from).length
     );
-    expect([app.selectBills(state, householdId), app.selectBill(state, oldest.id)]).toEqual([[], undefined]);
+    expect(app.selectBills(state, householdId)).toEqual([]);
+});
+
+it("gives an older bill without the rest, counts it in no list until then, and once afterwards", async () => {
+    const [bill, latest] = [history.bills[200], app.selectLatestBills(store.getState())];
+    await store.dispatch(app.loadHistoryOfBill(bill.id));
+    const state = store.getState();
+    expect([app.selectBill(state, bill.id), app.selectLatestBills(state), app.selectBills(state)]).toEqual([
+        bill,
+        latest,
+        [],
+    ]);
+    expect(neighboursOf(app.selectSeries(state, householdId, bill.categoryId), bill)).toEqual({});
+    await store.dispatch(app.loadHistories([householdId]));
+    expect(app.selectBills(store.getState())).toEqual(history.bills.toSorted(newestFirst));
 });
 
 it("ends up whole when writes come between its pages", async () => {

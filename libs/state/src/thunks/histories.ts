@@ -1,7 +1,14 @@
 import { type Bill, monthOf } from "@splitter/ledger";
 import type { BillPage, BillQuery, Repository } from "@splitter/storage";
 import { selectBill, selectHousehold } from "../selectors";
-import { changesRead, type FirstPage, firstPageRead, olderBillsRead, type Unread } from "../slices/events";
+import {
+    changesRead,
+    type FirstPage,
+    firstPageRead,
+    olderBillsRead,
+    soughtBillRead,
+    type Unread,
+} from "../slices/events";
 import type { Thunk } from "../store";
 
 /** A longer history starts with a screenful. */
@@ -50,19 +57,23 @@ async function giveHeadStart(repository: Repository, pages: readonly FirstPage[]
     await nextTask();
 }
 
+/** To be dispatched inside a turn. */
+function readFirstPages(householdIds: readonly string[]): Thunk<void> {
+    return async (dispatch, getState, { repository }) => {
+        const pages: FirstPage[] = [];
+        async function readPages(): Promise<void> {
+            for (const id of householdIds)
+                if (!getState().histories[id]) pages.push(await readFirstPage(repository, id));
+        }
+        const [changes] = await Promise.all([getState().changes ? null : repository.readChanges({}), readPages()]);
+        await giveHeadStart(repository, pages);
+        if (changes) dispatch(changesRead(changes));
+        for (const page of pages) dispatch(firstPageRead(page));
+    };
+}
+
 export function beginHistories(householdIds: readonly string[]): Thunk<void> {
-    return (dispatch, getState, { repository, turns }) =>
-        turns.runExclusive(async () => {
-            const pages: FirstPage[] = [];
-            async function readPages(): Promise<void> {
-                for (const id of householdIds)
-                    if (!getState().histories[id]) pages.push(await readFirstPage(repository, id));
-            }
-            const [changes] = await Promise.all([getState().changes ? null : repository.readChanges({}), readPages()]);
-            await giveHeadStart(repository, pages);
-            if (changes) dispatch(changesRead(changes));
-            for (const page of pages) dispatch(firstPageRead(page));
-        });
+    return (dispatch, _getState, { turns }) => turns.runExclusive(() => dispatch(readFirstPages(householdIds)));
 }
 
 /** Each page takes a turn of its own, so a write, a deletion or a restore can come in between. */
@@ -102,10 +113,11 @@ export function loadHistories(householdIds: readonly string[], pause: Pause = as
 
 /** For a bill reached by its address or a reminder, before anything says which household it is in. */
 export function loadHistoryOfBill(billId: string): Thunk<void> {
-    return async (dispatch, getState, { repository }) => {
-        if (selectBill(getState(), billId)) return;
-        const householdIds = (await repository.readBills({ ids: [billId] })).map((bill) => bill.householdId);
-        await dispatch(beginHistories(householdIds));
-        if (!selectBill(getState(), billId)) await dispatch(loadHistories(householdIds));
-    };
+    return (dispatch, getState, { repository, turns }) =>
+        turns.runExclusive(async () => {
+            const [bill] = await repository.readBills({ ids: [billId] });
+            if (!bill) return;
+            await dispatch(readFirstPages([bill.householdId]));
+            if (!selectBill(getState(), billId)) dispatch(soughtBillRead(bill));
+        });
 }
