@@ -29,8 +29,9 @@ const isHeader = (item: Item): item is Header => item.kind === "header";
 // By default the list holds on to its first visible row, which would hide a row added above it.
 const UNANCHORED = { disabled: true };
 
-/** In a browser, about one row beyond each edge. A phone keeps the default, or a fling would show blank rows. */
-const DRAW_DISTANCE = Platform.select({ web: 80 });
+const DRAW_DISTANCE = 250;
+/** A browser draws rows beyond the edge only once it is scrolled. On a phone, a first fling would show blank rows. */
+const FIRST_DRAW_DISTANCE = Platform.OS === "web" ? 0 : DRAW_DISTANCE;
 
 /** By default the first screenful is drawn and measured two rows at a time. */
 const FIRST_DRAW = { initialDrawBatchSize: 16 };
@@ -56,6 +57,7 @@ export function List<Row extends Item>({
     header,
     ...props
 }: Props<Row>): ReactElement {
+    const [drawDistance, setDrawDistance] = useState(FIRST_DRAW_DISTANCE);
     const [reach, setReach] = useState(FIRST_ROWS);
     // As a row, because FlashList draws as far past the screen's edge as a header of its own is tall.
     const items = useMemo(
@@ -79,7 +81,8 @@ export function List<Row extends Item>({
             keyExtractor={keyOf}
             getItemType={(item) => (isHeader(item) ? "header" : shapeOf(item as Row))}
             maintainVisibleContentPosition={UNANCHORED}
-            drawDistance={DRAW_DISTANCE}
+            drawDistance={drawDistance}
+            onScroll={() => setDrawDistance(DRAW_DISTANCE)}
             overrideProps={FIRST_DRAW}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={layout.clearOfButton}
