@@ -1,8 +1,8 @@
 import { nice, ticks } from "d3-array";
-import type { ReactElement, ReactNode } from "react";
+import { Fragment, type ReactElement, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Svg, { G, Line, Text } from "react-native-svg";
+import Svg, { Line, Text } from "react-native-svg";
 import { useLocale } from "@/hooks/locale";
 import { APP_WIDTH, GUTTER, REGULAR_FONT, useColors } from "@/theme";
 
@@ -80,7 +80,7 @@ export function ChartFrame({ summary, decimals, labels, height = 180, values, on
             <View accessible role="img" aria-label={summary} collapsable={false}>
                 <Svg width={width} height={height}>
                     {marks.map(({ value, text }) => (
-                        <G key={value}>
+                        <Fragment key={value}>
                             <Line
                                 x1={left}
                                 x2={width}
@@ -91,7 +91,7 @@ export function ChartFrame({ summary, decimals, labels, height = 180, values, on
                             <Text {...lettering} x={left - 6} y={plot.y(value) + 4} textAnchor="end">
                                 {text}
                             </Text>
-                        </G>
+                        </Fragment>
                     ))}
                     {placeLabels(labels, plot, width).map(({ x, text }) => (
                         <Text key={x} {...lettering} x={x} y={height - 5} textAnchor="middle">

@@ -28,6 +28,9 @@ interface Props extends ChartProps {
 
 const isKnown = (point: LinePoint): point is LinePoint & { value: number } => point.value !== null;
 
+/** A stroke so short that only its round ends show, so that one path holds many dots. */
+const dotAt = (x: number, y: number): string => `M${x.toFixed(1)},${y.toFixed(1)}h0.1`;
+
 export function LineChart({ points, color, stepped, earlier, chosenAt, onChoose, ...chart }: Props): ReactElement {
     const colors = useColors();
     const stroke = color ?? colors.primary;
@@ -64,9 +67,14 @@ export function LineChart({ points, color, stepped, earlier, chosenAt, onChoose,
                                 strokeDasharray={EARLIER_DASHES}
                             />
                         )}
-                        {knownEarlier.map(({ at, value }) => (
-                            <Circle key={at} cx={plot.x(at)} cy={plot.y(value)} r={2} fill={colors.onSurfaceVariant} />
-                        ))}
+                        {earlier && (
+                            <Path
+                                d={knownEarlier.map(({ at, value }) => dotAt(plot.x(at), plot.y(value))).join("")}
+                                stroke={colors.onSurfaceVariant}
+                                strokeWidth={4}
+                                strokeLinecap="round"
+                            />
+                        )}
                         <Path d={path(points) ?? ""} fill="none" stroke={stroke} strokeWidth={stepped ? 1.5 : 2} />
                         {!stepped &&
                             known.map(({ at, value, hollow }) => (

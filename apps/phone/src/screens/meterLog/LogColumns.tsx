@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { PixelRatio, StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, type TextStyle, View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 import { GUTTER, useColors } from "@/theme";
@@ -11,25 +11,28 @@ export function LogColumns({
     cells,
     children,
 }: PropsWithChildren<{ cells: [use: Cell, daily: Cell, price: Cell] }>): ReactElement {
-    const cell = ([text, note]: Cell, flex: number): ReactElement => (
-        <View style={{ flex }}>
-            <Text variant="label" style={styles.figure}>
-                {text}
-            </Text>
-            {note ? (
+    const cell = ([text, note]: Cell, width: TextStyle): ReactElement =>
+        note ? (
+            <View style={width}>
+                <Text variant="label" style={styles.figure}>
+                    {text}
+                </Text>
                 <Text variant="caption" tone="muted" style={styles.figure}>
                     {note}
                 </Text>
-            ) : null}
-        </View>
-    );
+            </View>
+        ) : (
+            <Text variant="label" style={[styles.figure, width]}>
+                {text}
+            </Text>
+        );
     return (
         <View style={styles.line}>
             <View style={styles.words}>{children}</View>
             <View style={styles.figures}>
-                {cell(cells[0], 4)}
-                {cell(cells[1], 3)}
-                {cell(cells[2], 3)}
+                {cell(cells[0], styles.wide)}
+                {cell(cells[1], styles.narrow)}
+                {cell(cells[2], styles.narrow)}
             </View>
         </View>
     );
@@ -58,6 +61,8 @@ const styles = StyleSheet.create({
     line: { flexDirection: "row", flexWrap: "wrap" },
     words: { flexGrow: 3, flexShrink: 1, flexBasis: 92 * PixelRatio.getFontScale() },
     figures: { flexDirection: "row", gap: 4, flexGrow: 1, flexShrink: 1, flexBasis: 192 * PixelRatio.getFontScale() },
+    wide: { flex: 4 },
+    narrow: { flex: 3, minWidth: 0 },
     figure: { textAlign: "right", fontVariant: ["tabular-nums"] },
 });
 
