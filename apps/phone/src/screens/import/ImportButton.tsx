@@ -14,23 +14,29 @@ import { useLedgerDispatch } from "@/hooks/store";
 import { useWrite } from "@/hooks/useWrite";
 import type { ScreenProps } from "@/navigation/routes";
 
-export function ImportButton({ wanted }: { wanted: Import }): ReactElement {
+interface Props {
+    wanted: Import;
+    /** Null unless the import is under way or done. */
+    progress: number | null;
+    onProgress: (progress: number | null) => void;
+}
+
+export function ImportButton({ wanted, progress, onProgress }: Props): ReactElement {
     const { t } = useLocale();
     const navigation = useNavigation<ScreenProps<"Import">["navigation"]>();
     const dispatch = useLedgerDispatch();
     const { announce } = useWrite();
-    const [progress, setProgress] = useState<number | null>(null);
+
     const [refusal, setRefusal] = useState<Refusal | null>(null);
     const count = wanted.bills.length;
 
     async function submit(): Promise<void> {
-        setProgress(0);
+        onProgress(0);
         await nextPaint();
-        const outcome = await dispatch(importBills(wanted, setProgress));
-        setProgress(null);
+        const outcome = await dispatch(importBills(wanted, onProgress));
         setRefusal(outcome.ok ? null : outcome.refusal);
         const change = outcome.ok && outcome.writes.changes?.[0];
-        if (!change) return;
+        if (!change) return onProgress(null);
         navigation.popTo("Household", { householdId: wanted.householdId, screen: "Bills" });
         announce(t("import.done", { count }), { ...outcome, undo: undoChange(change) });
     }

@@ -24,7 +24,12 @@ export function ImportPreview({ importId, householdId, fileName, sheet, children
     const locale = useLocale();
     const { t } = locale;
     const known = useLedger(selectCategories);
-    const stored = useLedger((state) => selectBills(state, householdId));
+    const [progress, setProgress] = useState<number | null>(null);
+    // The imported bills reach the store before this screen has gone, and would each be found again as a double.
+    const stored = useLedger(
+        (state) => selectBills(state, householdId),
+        (shown, now) => shown === now || progress !== null
+    );
     const members = useLedger((state) => selectMembersOf(state, householdId));
     const [shape, setShape] = useState(() => shapeOf(sheet, fileName));
     const [answers, setAnswers] = useState<Answers>({});
@@ -80,7 +85,11 @@ export function ImportPreview({ importId, householdId, fileName, sheet, children
                 <ColumnChoices shape={shape} onChange={setShape} />
             </ScrollPage>
             {isSettled && bills.length > 0 && (
-                <ImportButton wanted={{ importId, householdId, fileName, categories, bills, split, countsAsPaid }} />
+                <ImportButton
+                    wanted={{ importId, householdId, fileName, categories, bills, split, countsAsPaid }}
+                    progress={progress}
+                    onProgress={setProgress}
+                />
             )}
         </>
     );
