@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { arrearsOf, dueOnBill, findById } from "@splitter/ledger";
 import { selectBilledCategories, selectMembersOf, selectMonths, selectDues } from "@splitter/state";
-import { type ReactElement, useMemo, useState } from "react";
+import { memo, type ReactElement, useMemo, useState } from "react";
 import { View } from "react-native";
 import { AddButton } from "@/components/ui/AddButton";
 import { Button } from "@/components/ui/Button";
@@ -65,7 +65,7 @@ function Arrears({ householdId }: { householdId: string }): ReactElement {
     );
 }
 
-export function BillsTab({ householdId }: { householdId: string }): ReactElement {
+export const BillsTab = memo(function BillsTab({ householdId }: { householdId: string }): ReactElement {
     const locale = useLocale();
     const { t } = locale;
     const navigation = useNavigation();
@@ -113,4 +113,4 @@ export function BillsTab({ householdId }: { householdId: string }): ReactElement
             <AddButton label={t("billForm.add")} onPress={add} />
         </>
     );
-}
+});

@@ -8,7 +8,7 @@ import {
     yearlyTrend,
 } from "@splitter/ledger";
 import { selectBilledCategories, selectSpendingBook } from "@splitter/state";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Figures } from "@/components/ui/Figures";
@@ -109,7 +109,7 @@ function Comparison({
     );
 }
 
-export function StatsTab({ householdId }: { householdId: string }): ReactElement {
+export const StatsTab = memo(function StatsTab({ householdId }: { householdId: string }): ReactElement {
     const locale = useLocale();
     const { t } = locale;
     const today = useToday();
@@ -145,4 +145,4 @@ export function StatsTab({ householdId }: { householdId: string }): ReactElement
             />
         </ScrollPage>
     );
-}
+});
