@@ -68,9 +68,10 @@ export function createLedgerDatabase(files: DatabaseFiles): LedgerDatabase {
         const next = { inUse: old.inUse + 1, aside: (await isSound(inUse)) ? old.aside : old.inUse };
         await removeDatabase(files, next.inUse);
         return openFile(files, next.inUse, async (driver) => {
-            // Until it is marked, an interrupted file is thrown away, so it needs no journal on the disk.
-            await driver.run("PRAGMA journal_mode = MEMORY");
+            // With its journal on the disk, this first write also makes SQLite flush the file's entry in the folder.
             const repository = await openRepository(driver);
+            // Until it is marked, an interrupted file is thrown away, so the rest needs no journal there.
+            await driver.run("PRAGMA journal_mode = MEMORY");
             await fill(repository);
             await driver.run("PRAGMA journal_mode = DELETE");
             // This is the switch: a launch before it finds the old records, and one after it the new.
