@@ -15,3 +15,4 @@ export * from "./thunks/files";
 export * from "./thunks/meterReadings";
 export { importBills } from "./thunks/importing";
 export * from "./thunks/histories";
+export { nextTask } from "./thunks/nextTask";

@@ -20,8 +20,8 @@ import {
 import { failureOf, readSnapshot, type Repository } from "@splitter/storage";
 import { ledgerOpened } from "../slices/events";
 import type { Thunk } from "../store";
-import { nextTask } from "./histories";
 import { earliestToday } from "./loading";
+import { whenSent } from "./nextTask";
 
 export interface ExportedBackup extends CheckedBackup {
     createdAt: Instant;
@@ -36,12 +36,10 @@ async function writeBillPages(repository: Repository): Promise<WrittenBills[]> {
     const pages: WrittenBills[] = [];
     let page = await repository.readBillPage({}, 0, PAGE_BILLS);
     while (page.next !== null) {
-        const { unpack } = page;
-        [page] = await Promise.all([
-            repository.readBillPage({}, page.next, PAGE_BILLS),
-            // The request must be on its way before writing takes the thread.
-            nextTask().then(() => pages.push(writeBackupPage(unpack()))),
-        ]);
+        const reading = repository.readBillPage({}, page.next, PAGE_BILLS);
+        await whenSent(reading);
+        pages.push(writeBackupPage(page.unpack()));
+        page = await reading;
     }
     return [...pages, writeBackupPage(page.unpack())];
 }

@@ -10,6 +10,7 @@ import {
     type Unread,
 } from "../slices/events";
 import type { Thunk } from "../store";
+import { whenSent } from "./nextTask";
 
 /** A longer history starts with a screenful. */
 const [MOST_READ_AT_ONCE, SCREENFUL] = [300, 16];
@@ -20,8 +21,6 @@ const HEAD_START_BILLS = 1000;
 
 /** Awaited before each older page is unpacked, to let the screen go first. */
 type Pause = () => Promise<void>;
-
-export const nextTask = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
 export const olderBills = (householdId: string, { before }: Unread): BillQuery => ({
     householdId,
@@ -47,14 +46,12 @@ async function readFirstPage(repository: Repository, householdId: string): Promi
 async function giveHeadStart(repository: Repository, pages: readonly FirstPage[]): Promise<void> {
     const page = pages.find(({ unread }) => unread);
     if (!page?.unread) return;
-    const reading = repository.readBillPage(olderBills(page.householdId, page.unread), 0, HEAD_START_BILLS);
     // If it fails, those bills are read again like any others.
-    headStarts.set(
-        page.unread,
-        reading.catch(() => null)
-    );
-    // The request must be on its way before drawing takes the thread.
-    await nextTask();
+    const reading = repository
+        .readBillPage(olderBills(page.householdId, page.unread), 0, HEAD_START_BILLS)
+        .catch(() => null);
+    headStarts.set(page.unread, reading);
+    await whenSent(reading);
 }
 
 /** To be dispatched inside a turn. */
