@@ -60,7 +60,7 @@ export * from "./payments/credit";
 export * from "./payments/debts";
 export * from "./payments/parts";
 export * from "./payments/reconcile";
-export * from "./payments/repaidShares";
+export * from "./payments/changedShares";
 
 export * from "./payments/habits";
 export * from "./attachments/attaching";

@@ -47,7 +47,7 @@ it("starts with the latest months, with every payment made in them, and offers n
 
 it("gives an older bill without the rest, counts it in no list until then, and once afterwards", async () => {
     const [bill, latest] = [history.bills[200], app.selectLatestBills(store.getState())];
-    await store.dispatch(app.loadHistoryOfBill(bill.id));
+    await store.dispatch(app.loadBill(bill.id));
     const state = store.getState();
     expect([app.selectBill(state, bill.id), app.selectLatestBills(state), app.selectBills(state)]).toEqual([
         bill,

@@ -109,7 +109,7 @@ export function loadHistories(householdIds: readonly string[], pause: Pause = as
 }
 
 /** For a bill reached by its address or a reminder, before anything says which household it is in. */
-export function loadHistoryOfBill(billId: string): Thunk<void> {
+export function loadBill(billId: string): Thunk<void> {
     return (dispatch, getState, { repository, turns }) =>
         turns.runExclusive(async () => {
             const [bill] = await repository.readBills({ ids: [billId] });

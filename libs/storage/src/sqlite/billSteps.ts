@@ -24,21 +24,21 @@ export function billSteps(bills: readonly Bill[], stored: ReadonlyMap<string, Bi
             lastDays.push([bill.id, lastDayOf(bill)]);
         } else whole.push(bill);
     }
-    const [anew, repaid] = [flattenBills(whole), flattenBills(partial)];
-    const repaidShares: ShareWithStatus[] = repaid.shares;
-    const repaidIds = repaidShares.map(({ id }) => id);
+    const [anew, changed] = [flattenBills(whole), flattenBills(partial)];
+    const changedShares: ShareWithStatus[] = changed.shares;
+    const changedIds = changedShares.map(({ id }) => id);
     return {
         bills: valuesOf(
             "bills",
             anew.bills.map((bill, at) => Object.assign(bill, { lastDay: lastDayOf(whole[at]!) }))
         ),
         sharesCleared: whole.map(({ id }) => id),
-        paymentsCleared: repaidIds,
-        duesCleared: repaidIds,
+        paymentsCleared: changedIds,
+        duesCleared: changedIds,
         shares: valuesOf("shares", anew.shares),
-        payments: valuesOf("payments", [...anew.payments, ...repaid.payments]),
+        payments: valuesOf("payments", [...anew.payments, ...changed.payments]),
         dues: valuesOf("dues", duesOf([...whole, ...partial])),
-        statuses: repaidShares.map(({ id, status }) => [id, status]),
+        statuses: changedShares.map(({ id, status }) => [id, status]),
         lastDays,
     };
 }

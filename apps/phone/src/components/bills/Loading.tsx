@@ -4,7 +4,7 @@ import {
     loadHistories,
     nextTask,
     selectHistoryIsBegun,
-    loadHistoryOfBill,
+    loadBill,
     selectBill,
     selectHistoryIsRead,
     selectHouseholdIds,
@@ -124,12 +124,12 @@ export function WithHistory({ householdId, latestWillDo, children }: HistoryProp
     );
 }
 
-/** A whole screen about one bill, shown at once for one of the latest, and else once its history has been read. */
+/** A whole screen about one bill, shown as soon as that bill is read. Its history is read behind it. */
 export function WithBill({ billId, children }: { billId: string; children: (bill: Bill) => ReactNode }): ReactNode {
     const { t } = useLocale();
     const bill = useLedger((state) => selectBill(state, billId));
     const [soughtId, setSoughtId] = useState<string>();
-    const reading = useMemo(() => ({ read: loadHistoryOfBill(billId), onDone: () => setSoughtId(billId) }), [billId]);
+    const reading = useMemo(() => ({ read: loadBill(billId), onDone: () => setSoughtId(billId) }), [billId]);
     if (bill)
         return (
             <WithHistory householdId={bill.householdId} latestWillDo>
