@@ -11,6 +11,7 @@ export const DUES_AND_LAST_DAYS = [
             shareMinor - (SELECT coalesce(sum(amountMinor), 0) FROM payments WHERE shareId = shares.id) AS dueMinor
         FROM shares JOIN bills ON bills.id = billId WHERE status <> 'paid'
     ) WHERE dueMinor > 0`,
+    "DROP INDEX unpaidShares",
     "CREATE INDEX duesByParties ON dues (memberId, creditorId, dueDate, dueMinor)",
     "CREATE INDEX duesByDay ON dues (dueDate)",
     "ALTER TABLE bills ADD COLUMN lastDay TEXT NOT NULL DEFAULT ''",
