@@ -21,11 +21,12 @@ export function checkReferences(tables: Tables): void {
             lastId: null as unknown,
         }));
         tables[table].forEach((row: Record<string, unknown>, index) => {
-            if (ids.add(row["id"]).size === index)
-                throw new InvalidBackup({ code: "repeatedId", table, row: index + 1 });
+            ids.add(row["id"]);
+            if (ids.size === index) throw new InvalidBackup({ code: "repeatedId", table, row: index + 1 });
             for (const reference of references) {
                 const { field, parentIds, lastId } = reference;
-                const id = (reference.lastId = row[field]);
+                const id = row[field];
+                reference.lastId = id;
                 if (id === null || id === lastId || parentIds.has(id)) continue;
                 throw new InvalidBackup({ code: "orphan", table, row: index + 1, field });
             }

@@ -1,6 +1,14 @@
 import * as fc from "fast-check";
 import { expect, it } from "vitest";
-import { fitsInBytes, LIMITS, planBillDeletion, readBackup, writeBackup, writeCheckedBackup } from "..";
+import {
+    fitsInBytes,
+    LIMITS,
+    planBillDeletion,
+    readBackup,
+    writeBackup,
+    writeBackupPage,
+    writeCheckedBackup,
+} from "..";
 import { ana, billOf, directory, flat, idOf, nextId, readingsOf, snapshotOf, stamp, WATER } from "../testing";
 
 const deletion = planBillDeletion(billOf({ paid: [1] }), directory, stamp).writes.changes[0];
@@ -12,11 +20,12 @@ const metered = billOf({
     attachments: [{ id: nextId(), kind: "pdf", name: "bill.pdf", size: 9 }],
 });
 const snapshot = snapshotOf([metered, billOf()], { changes: [deletion] });
+const checked = (records) => writeCheckedBackup(records, stamp.now, [writeBackupPage(records.bills)]);
 // Of two bad fields in one row, each may name another.
 const verdictOf = (fault) => [fault?.code, fault?.table, fault?.row];
 
 it("finds no fault in sound records", () => {
-    expect(writeCheckedBackup(snapshot, stamp.now)).toEqual({ text: writeBackup(snapshot, stamp.now), fault: null });
+    expect(checked(snapshot)).toEqual({ text: writeBackup(snapshot, stamp.now), fault: null });
 });
 
 it("finds the fault that Restore would, whichever stored value is damaged", () => {
@@ -33,7 +42,7 @@ it("finds the fault that Restore would, whichever stored value is damaged", () =
         (place, damage) => {
             let at = 0;
             const damaged = JSON.parse(stored, (_, value) => (isLeaf(value) && at++ === place ? damage : value));
-            const { text, fault } = writeCheckedBackup({ ...damaged, settings }, stamp.now);
+            const { text, fault } = checked({ ...damaged, settings });
             expect(verdictOf(fault)).toEqual(verdictOf(readBackup(text).fault));
             codes.add(fault?.code);
         }
@@ -67,5 +76,5 @@ it("counts a file's size in bytes, not letters", () => {
     });
     fc.assert(property, { seed: 7 });
     const huge = snapshotOf([billOf({ note: "ệ".repeat(LIMITS.backupBytes / 3) })]);
-    expect(writeCheckedBackup(huge, stamp.now).fault).toEqual({ code: "tooLarge" });
+    expect(checked(huge).fault).toEqual({ code: "tooLarge" });
 }, 60_000);

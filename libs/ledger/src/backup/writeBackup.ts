@@ -71,7 +71,7 @@ export interface CheckedBackup {
 export function writeCheckedBackup(
     snapshot: Snapshot,
     createdAt: Instant,
-    pages: readonly WrittenBills[] = [writeBackupPage(snapshot.bills)]
+    pages: readonly WrittenBills[]
 ): CheckedBackup {
     const { bills: _bills, settings, ...lists } = snapshot;
     const parts = [writeRows(lists), ...pages];

@@ -35,6 +35,7 @@ export interface PaymentEntry extends EntryBase {
     source: Payment["source"] | "paidBack";
     /** The bill of a single payment. Null for a transfer. */
     bill: Bill | null;
+    /** A getter on a single payment, so a spread copy would lack it. */
     readonly parts: PaymentPart[];
     credit: Credit | undefined;
 }

@@ -50,7 +50,7 @@ export function exportBackup(): Thunk<ExportedBackup> {
             const createdAt = now();
             const pages = await writeBillPages(repository);
             const bills = joinLists(pages.map((page) => page.bills));
-            const snapshot = await readSnapshot({ ...repository, readBills: async () => bills });
+            const snapshot = await readSnapshot(repository, bills);
             const attachments = attachmentsIn(snapshot);
             return { createdAt, attachments, ...writeCheckedBackup(snapshot, createdAt, pages) };
         });

@@ -25,6 +25,10 @@ export function rowReader<Name extends Table, Skipped extends keyof RowOf<Name> 
         JSON.stringify(Object.fromEntries([...columns.map(({ name }) => name), ...added].map((name) => [name, null])))
     );
     const seen = new Map<unknown, unknown>();
+    function remember(text: unknown): unknown {
+        seen.set(text, text);
+        return text;
+    }
     return {
         selected,
         blank,
@@ -34,7 +38,7 @@ export function rowReader<Name extends Table, Skipped extends keyof RowOf<Name> 
                 const value = values[first + at];
                 if (value === null) continue;
                 const { name, kind } = columns[at]!;
-                if (kind === "recurring") row[name] = seen.get(value) ?? (seen.set(value, value), value);
+                if (kind === "recurring") row[name] = seen.get(value) ?? remember(value);
                 else row[name] = kind === "flag" ? value === 1 : value;
             }
             return row as never;
