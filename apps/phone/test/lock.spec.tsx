@@ -1,8 +1,9 @@
 import { writeBackup } from "@splitter/ledger";
 import { billIn, CREATED, snapshotOf } from "@splitter/ledger/testing";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { phone } from "./fakes/phone";
-import { answerPrompt, becomes, control, field, fill, find, launch, leaveFor, stored, tap } from "./keeper";
+import { answerPrompt, becomes, control, field, fill, find, launch, leaveFor, settle, stored, tap } from "./keeper";
 
 const PASSED = { success: true };
 const CANCELLED = { success: false, error: "user_cancel" };
@@ -84,6 +85,21 @@ test("an open sheet is hidden too, and comes back half-filled", async () => {
     await answerPrompt(PASSED);
     await tap("Keep editing");
     expect(await field("Amount")).toHaveDisplayValue("12,5");
+});
+
+test("a field that the lock makes one leave does not read its error out", async () => {
+    await launchAndUnlock();
+    await tap(/Flat 3B/);
+    await tap("Add bill");
+    await fill({ Amount: "12 50" });
+    const amount = await field("Amount");
+    await leaveFor(120);
+    const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+    fireEvent(amount, "blur");
+    await settle();
+    expect(announce).not.toHaveBeenCalled();
+    await answerPrompt(PASSED);
+    expect(await screen.findByRole("alert")).toBeVisible();
 });
 
 test("a picked backup waits behind the lock, and restoring it does not turn the lock off", async () => {
