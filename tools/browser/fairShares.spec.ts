@@ -69,6 +69,8 @@ test("a house with a meter in each room keeps a year from the meters alone", asy
     });
     const error = await keeper.text("Current reading must be at least the previous reading").boundingBox();
     expect(error.width).toBeGreaterThan(300);
+    await keeper.enter({ "Current reading for Ben": "3oo", "Current reading for Ana": "1300" });
+    await expect(keeper.page.getByRole("alert")).toHaveText(/^Current: /);
     for (let month = 0; month < 12; month++) {
         const [cents, common] = [18_000 + 733 * month, 140 + month];
         const uses = { Ana: 120 + 7 * month, Ben: 90, Chi: 180 - 9 * month, Dee: 0 };

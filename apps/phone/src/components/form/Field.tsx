@@ -32,7 +32,7 @@ export interface FieldProps<Values extends FieldValues, Parsed> {
     /** Makes the keyboard's return key "Next". */
     onNext?: () => void;
     onTyped?: (text: string) => void;
-    /** A control inside the field's right edge. */
+    /** A control inside the right edge of a field that takes no sums. */
     trailing?: ReactNode;
     /** Places a box that is too narrow for a sentence. Its help then runs under the whole row. */
     inRow?: (box: ReactElement) => ReactElement;
@@ -55,7 +55,9 @@ function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Value
     useAnnouncement(error && `${label}: ${error}`, formState.submitCount);
     const result = echo && (inRow ? `${label} = ${echo}` : `= ${echo}`);
     // What a sum lacks is said while it is typed, so that leaving the field changes only the line's colour.
-    const lines = isSum ? [result, error ?? unreadable ?? hint] : error ? [error] : [result, hint];
+    const fault = isSum ? (error ?? unreadable) : error;
+    const namedFault = fault && inRow && fault === unreadable ? `${label}: ${fault}` : fault;
+    const lines = error && !isSum ? [namedFault] : [result, namedFault ?? hint];
     const help = lines.filter(Boolean).join("\n");
     const type = useLatestCallback((typed: string) => {
         onChange(typed);
@@ -89,16 +91,7 @@ function LedgerField<Values extends FieldValues, Parsed>(props: FieldProps<Value
             autoFocus={props.autoFocus}
             affix={compact && offersSum ? undefined : affix}
             large={props.large}
-            trailing={
-                offersSum ? (
-                    <>
-                        <SumKeysToggle open={sum.open} onPress={sum.toggle} />
-                        {props.trailing}
-                    </>
-                ) : (
-                    props.trailing
-                )
-            }
+            trailing={offersSum ? <SumKeysToggle open={sum.open} onPress={sum.toggle} /> : props.trailing}
             enterKeyHint={props.onNext && "next"}
             submitBehavior={props.onNext && "submit"}
             onSubmitEditing={props.onNext ?? (Platform.OS === "web" && kind !== "paragraph" ? onEnter : undefined)}
