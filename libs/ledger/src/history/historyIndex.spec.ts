@@ -95,6 +95,22 @@ it("joins several households' pieces in order, and leaves them fit to be joined 
     });
 });
 
+it("keeps a set-off beside its transfer, ahead of the day's single payments", () => {
+    const [made, paidOn] = [billIn("2025-01", { between: members }), "2025-02-03"];
+    const paid = (id, transferId, source = null) => ({
+        ...plainPayment,
+        id,
+        amountMinor: 1,
+        paidOn,
+        transferId,
+        source,
+    });
+    made.shares[0].payments = [paid("single", null), paid("first", idOf(7))];
+    made.shares[1].payments = [paid("second", idOf(8))];
+    made.shares[2].payments = [paid("its set-off", idOf(7), "setOff")];
+    expect(keysOf(indexHistory([made]).payments)).toEqual(["first", "its set-off", "second", "single"]);
+});
+
 it("orders entries as a plain stable sort does", () => {
     forAllBooks(({ bills, credits }) => {
         const index = indexHistory(bills, credits);
