@@ -24,6 +24,8 @@ overrides:
     # Version 2 needs Node 22.
     sax: ^1.4.1
 patchedDependencies:
+    # A browser reads and tabs through rows in the page's order, which recycling would scramble.
+    "@shopify/flash-list": patches/@shopify__flash-list.patch
     # In a browser, a write that runs out of quota must fail inside SQLite, or it can still commit later.
     expo-sqlite: patches/expo-sqlite.patch
 updateNotifier: false

@@ -30,14 +30,13 @@ const isHeader = (item: Item): item is Header => item.kind === "header";
 const UNANCHORED = { disabled: true };
 
 const DRAW_DISTANCE = 250;
-/** A browser draws rows beyond the edge only once it is scrolled. On a phone, a first fling would show blank rows. */
-const FIRST_DRAW_DISTANCE = Platform.OS === "web" ? 0 : DRAW_DISTANCE;
+/** A browser draws rows beyond the edge only once the list is in use. On a phone, a first fling would show blank rows. */
+const UNTOUCHED_DRAW_DISTANCE = Platform.OS === "web" ? 0 : DRAW_DISTANCE;
 
 /** By default the first screenful is drawn and measured two rows at a time. */
-const FIRST_DRAW = { initialDrawBatchSize: 16 };
+const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 16 };
 /** FlashList works out a place for every row that it is given, so it is given more as the list is scrolled. */
-const FIRST_ROWS = 100;
-const SCREENS_AHEAD = 3;
+const FEEDING = { firstRows: 100, growth: 4, screensAhead: 3 };
 
 /** FlashList throws if a measurement arrives for a row that a shorter list has since moved or dropped. */
 function Cell({ onLayout, index: _index, ...props }: ViewProps & { index: number }): ReactElement {
@@ -57,8 +56,9 @@ export function List<Row extends Item>({
     header,
     ...props
 }: Props<Row>): ReactElement {
-    const [drawDistance, setDrawDistance] = useState(FIRST_DRAW_DISTANCE);
-    const [reach, setReach] = useState(FIRST_ROWS);
+    const [drawDistance, setDrawDistance] = useState(UNTOUCHED_DRAW_DISTANCE);
+    const drawAhead = (): void => setDrawDistance(DRAW_DISTANCE);
+    const [reach, setReach] = useState(FEEDING.firstRows);
     // As a row, because FlashList draws as far past the screen's edge as a header of its own is tall.
     const items = useMemo(
         (): (Item | Header)[] => [
@@ -75,15 +75,16 @@ export function List<Row extends Item>({
         <FlashList
             data={items}
             renderItem={renderItem}
-            onEndReached={() => rows.length > reach && setReach(4 * reach)}
-            onEndReachedThreshold={SCREENS_AHEAD}
+            onEndReached={() => rows.length > reach && setReach(FEEDING.growth * reach)}
+            onEndReachedThreshold={FEEDING.screensAhead}
             CellRendererComponent={Cell}
             keyExtractor={keyOf}
             getItemType={(item) => (isHeader(item) ? "header" : shapeOf(item as Row))}
             maintainVisibleContentPosition={UNANCHORED}
             drawDistance={drawDistance}
-            onScroll={() => setDrawDistance(DRAW_DISTANCE)}
-            overrideProps={FIRST_DRAW}
+            onScroll={drawAhead}
+            onFocus={drawAhead}
+            overrideProps={A_SCREENFUL_AT_ONCE}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={layout.clearOfButton}
             {...props}
