@@ -11,6 +11,7 @@ import { BackHandler, Platform, Pressable, StyleSheet, View, type ViewStyle } fr
 import { Portal } from "react-native-paper";
 import { onEscapeKey } from "@/device/escapeKey";
 import { KeyboardAvoidingView } from "@/device/keyboard";
+import { borrowKeyboardFocus } from "@/device/keyboardFocus";
 import { actOnce } from "@/device/taps";
 import { useColors } from "@/theme";
 import { CoveredContext } from "@/hooks/covered";
@@ -59,6 +60,8 @@ function useEscapeKey(onEscape: () => void): void {
 /** A stage above the keyboard for a dialog or sheet, shown for as long as it is mounted. */
 export function Overlay({ onEscape, children }: PropsWithChildren<{ onEscape: () => void }>): ReactElement {
     useEscapeKey(onEscape);
+    const [focus] = useState(borrowKeyboardFocus);
+    useEffect(() => focus?.giveBack, [focus]);
     const count = use(CountOverlay);
     useEffect(() => {
         count((open) => open + 1);
@@ -69,7 +72,9 @@ export function Overlay({ onEscape, children }: PropsWithChildren<{ onEscape: ()
             <OverlayHost>
                 <KeyboardAvoidingView behavior="padding" style={layout.fill}>
                     {/* The backdrop is placed absolutely, and would ignore the padding of its own parent. */}
-                    <View style={styles.stage}>{children}</View>
+                    <View ref={focus?.lendTo} style={styles.stage}>
+                        {children}
+                    </View>
                 </KeyboardAvoidingView>
             </OverlayHost>
         </Portal>
