@@ -70,7 +70,6 @@ export function createLocale(
     const { currencyCode, currencyDecimals: decimals } = currency;
     const conventions = appConventions(language, device);
     const { marks } = conventions;
-
     const sign = currencySign(currencyCode);
     const trimmed = (count: number, places: number): string =>
         writeNumber(count, marks, { decimals: places, leastDecimals: 0 });

@@ -2,7 +2,6 @@
 // oxlint-disable-next-line import/no-unassigned-import
 import "intl-pluralrules";
 import { createInstance, type i18n } from "i18next";
-
 import { en } from "./strings/en";
 import { vi } from "./strings/vi";
 

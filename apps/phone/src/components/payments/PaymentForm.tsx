@@ -41,6 +41,7 @@ interface Props {
 interface FieldsProps extends Props {
     form: SchemaForm<Record<keyof PaymentInput, string>, PaymentInput>;
     readers: PaymentReaders;
+    roomMinor: number;
     saving: Saving;
     isDirty: boolean;
 }
@@ -51,7 +52,7 @@ const PaymentFields = memo(function PaymentFields({
     readers,
     saving,
     isDirty,
-    roomMinor = Infinity,
+    roomMinor,
     onClose,
     ...props
 }: FieldsProps): ReactElement {
@@ -124,7 +125,16 @@ function PaymentEditor(props: HeldProps): ReactElement {
         }
     );
 
-    return <PaymentFields {...props} form={form} readers={readers} saving={saving} isDirty={form.formState.isDirty} />;
+    return (
+        <PaymentFields
+            {...props}
+            roomMinor={roomMinor}
+            form={form}
+            readers={readers}
+            saving={saving}
+            isDirty={form.formState.isDirty}
+        />
+    );
 }
 
 // A saved payment reaches the store before its sheet closes. The sheet would redraw, and check it against itself.

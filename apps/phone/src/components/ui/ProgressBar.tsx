@@ -12,6 +12,8 @@ interface Props {
 /** Paper's measures itself and draws again, even with its animation off. */
 export function ProgressBar({ label, fraction, color }: Props): ReactElement {
     const colors = useColors();
+    // A part of nothing is 0 / 0.
+    const percent = (fraction || 0) * 100;
     return (
         <View
             accessible
@@ -19,10 +21,10 @@ export function ProgressBar({ label, fraction, color }: Props): ReactElement {
             aria-label={label}
             aria-valuemin={0}
             aria-valuemax={100}
-            aria-valuenow={Math.floor(fraction * 100)}
+            aria-valuenow={Math.floor(percent)}
             style={[styles.track, { backgroundColor: colors.outlineVariant }]}
         >
-            <View style={{ flex: 1, width: `${(fraction || 0) * 100}%`, backgroundColor: color ?? colors.primary }} />
+            <View style={{ flex: 1, width: `${percent}%`, backgroundColor: color ?? colors.primary }} />
         </View>
     );
 }

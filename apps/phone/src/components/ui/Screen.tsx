@@ -27,7 +27,6 @@ export function Screen({ title, subtitle, actions, bar, hasTabBar, children }: P
     const { t } = useLocale();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-
     const navigation = useNavigation();
     const { width, fontScale } = useWindowDimensions();
     const isLarge =

@@ -26,7 +26,6 @@ export function ImportButton({ wanted, progress, onProgress }: Props): ReactElem
     const navigation = useNavigation<ScreenProps<"Import">["navigation"]>();
     const dispatch = useLedgerDispatch();
     const { announce } = useWrite();
-
     const [refusal, setRefusal] = useState<Refusal | null>(null);
     const count = wanted.bills.length;
 
