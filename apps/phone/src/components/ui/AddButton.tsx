@@ -6,6 +6,8 @@ import { GUTTER } from "@/theme";
 import { useSnackbarClearance } from "./Toast";
 
 const FAB_HEIGHT = 56;
+/** Paper would animate it from visible to visible, and draw it again on each frame of that. */
+const STILL = { animation: { scale: 0 } };
 
 interface Props {
     label: string;
@@ -18,7 +20,16 @@ export function AddButton({ label, onPress }: Props): ReactElement {
         actOnce();
         onPress();
     }
-    return <FAB icon="plus" animated={false} accessibilityLabel={label} onPress={press} style={styles.corner} />;
+    return (
+        <FAB
+            icon="plus"
+            animated={false}
+            theme={STILL}
+            accessibilityLabel={label}
+            onPress={press}
+            style={styles.corner}
+        />
+    );
 }
 
 const styles = StyleSheet.create({ corner: { position: "absolute", right: GUTTER, bottom: GUTTER } });
