@@ -33,7 +33,6 @@ export function Row(props: RowProps): ReactElement {
         <>
             {leading}
             {/* The figures drop to a line of their own when large text leaves the words too little room. */}
-
             <View style={styles.words}>
                 <Text numberOfLines={TITLE_LINES}>{title}</Text>
                 {detail ? (
@@ -84,7 +83,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: GUTTER,
         paddingVertical: 10,
     },
-
     words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 * PixelRatio.getFontScale(), minWidth: 0 },
     figures: { alignItems: "flex-end", marginLeft: "auto", maxWidth: "100%" },
     status: { textAlign: "right" },

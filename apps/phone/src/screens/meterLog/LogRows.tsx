@@ -6,7 +6,6 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/locale";
 import { useOpenBill } from "@/hooks/useOpenBill";
-
 import { Icon } from "@/components/ui/Icon";
 import { RowNote } from "@/components/bills/RowNote";
 import { Tappable } from "@/components/ui/Tappable";
