@@ -179,6 +179,11 @@ describe("a way of writing", () => {
         expect([found.doubts, linesOf(found)[1]]).toEqual([{}, "Water 2025-02-09 2025-03-09 200"]);
     });
 
+    it("in full-width signs reads as in plain ones", async () => {
+        const found = await importOf("Month;Water\n2025-01;２，８０１．４\n2025-02;＄１．５\n2025-03;－３");
+        expect(linesOf(found)).toEqual([`Water ${JANUARY} 280140`, `Water ${FEBRUARY} 150`]);
+    });
+
     it("in an old Windows encoding gives its figures, and names a word that lost letters", async () => {
         const pounds = await importOf(Buffer.from("Month,Water\n2025-01,£20.50", "latin1"), { currency: "GBP" });
         expect([linesOf(pounds), pounds.damagedWord]).toEqual([[`Water ${JANUARY} 2050`], undefined]);

@@ -20,9 +20,12 @@ interface Parts {
     negative: boolean;
 }
 
+/** An East Asian keyboard types marks and signs in full width. */
+const inPlainWidth = (text: string): string => text.replace(/[\uff01-\uff5e]/g, (sign) => sign.normalize("NFKC"));
+
 function partsOf(text: string): Parts | null {
     const [, before = "", digits, after = ""] =
-        (text.length <= LONGEST_TEXT && PARTS.exec(text.replace(/,-$/, ""))) || [];
+        (text.length <= LONGEST_TEXT && PARTS.exec(inPlainWidth(text).replace(/,-$/, ""))) || [];
     const affix = `${before}${after}`.replace(/[-−–+()\s\ufffd?*]|\bcr\b/gi, "");
     if (!digits || affix.length > LONGEST_AFFIX || /[%¢#]/.test(affix) || /\p{L}{4}/u.test(before)) return null;
     return {
@@ -52,7 +55,7 @@ export const isFigure = (cell: Cell): boolean => figureIn(cell, 0, null) !== nul
 
 /** The decimal mark that a cell proves. "either" is for one like 1.250, which needs to be told. */
 export function markShownBy(cell: Cell): DecimalMark | "either" | null {
-    const digits = typeof cell === "string" && /[.,]/.test(cell) ? partsOf(cell)?.digits : null;
+    const digits = typeof cell === "string" && /[.,．，]/.test(cell) ? partsOf(cell)?.digits : null;
     const marks = digits?.match(/[.,]/g);
     if (!digits || !marks) return null;
     const reading = readDigits(digits, null);
