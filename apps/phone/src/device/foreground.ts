@@ -8,3 +8,17 @@ export function nowAndOnForeground(run: () => void): () => void {
     });
     return () => subscription.remove();
 }
+
+/** Lets the screen draw and take taps in the midst of long work. In the background, Android would never end the wait. */
+export function pauseForScreen(): Promise<void> {
+    if (AppState.currentState === "background") return Promise.resolve();
+    return new Promise((resolve) => {
+        const timer = setTimeout(goOn);
+        const subscription = AppState.addEventListener("change", goOn);
+        function goOn(): void {
+            clearTimeout(timer);
+            subscription.remove();
+            resolve();
+        }
+    });
+}

@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useEffect, useRef, useState } from "react"
 import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
 import { ProgressBar } from "@/components/ui/ProgressBar";
+import { pauseForScreen } from "@/device/foreground";
 import { useLocale } from "@/hooks/locale";
 
 const LONGEST_TURN_MS = 80;
@@ -29,8 +30,7 @@ export function useLongJob(title: string): LongJob {
             return await work(async (done) => {
                 if (performance.now() - turnBegan > LONGEST_TURN_MS) {
                     setFraction(done);
-                    // Not a frame, since a hidden browser tab gets none.
-                    await new Promise((resolve) => setTimeout(resolve));
+                    await pauseForScreen();
                     turnBegan = performance.now();
                 }
                 if (cancelled.current) throw new Error("Cancelled");
