@@ -32,6 +32,28 @@ test("Tab goes on past a list's first screenful", async ({ keeper, page }) => {
     await expect(rowsOf(page).and(page.locator(":focus"))).toBeInViewport();
 });
 
+test("a press on a row draws no more rows", async ({ keeper, page }) => {
+    await keeper.startAt("/history", history);
+    await rowsOf(page).nth(2).hover();
+    await page.waitForTimeout(500);
+    const drawn = await rowsOf(page).count();
+    await page.mouse.down();
+    await expect(rowsOf(page).nth(2)).toBeFocused();
+    await page.waitForTimeout(500);
+    await expect(rowsOf(page)).toHaveCount(drawn);
+});
+
+test("the focus returns to a menu's button from the question that the menu led to", async ({ keeper, page }) => {
+    const records = snapshotOf([]);
+    await keeper.startAt(`/households/${records.households[0].id}/members`, records);
+    for (const label of ["More for Ana", "Delete", "Cancel"]) {
+        await keeper.control(label).focus();
+        await page.keyboard.press("Enter");
+        if (label === "Delete") await expect(page.getByRole("dialog").filter({ hasText: "Delete Ana" })).toBeFocused();
+    }
+    await expect(keeper.control("More for Ana")).toBeFocused();
+});
+
 test("a sheet or dialog that a key opened takes the focus, and gives it back", async ({ keeper, page }) => {
     const bill = billOf({ amountMinor: 9000 });
     await keeper.startAt(`/bills/${bill.id}`, snapshotOf([bill]));

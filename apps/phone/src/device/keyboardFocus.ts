@@ -8,3 +8,6 @@ export interface FocusLoan {
 
 /** A phone's screen reader follows a dialog by itself. In a browser, whoever uses the keyboard must keep their place. */
 export const borrowKeyboardFocus = (): FocusLoan | undefined => undefined;
+
+/** Whether a key, and not a press, moved the focus last. */
+export const keyboardHasFocus = (): boolean => false;

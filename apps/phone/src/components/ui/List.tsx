@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type Ref, useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { Platform, View, type ViewProps } from "react-native";
+import { keyboardHasFocus } from "@/device/keyboardFocus";
 import { layout } from "./layout";
 
 interface Item {
@@ -83,7 +84,7 @@ export function List<Row extends Item>({
             maintainVisibleContentPosition={UNANCHORED}
             drawDistance={drawDistance}
             onScroll={drawAhead}
-            onFocus={drawAhead}
+            onFocus={() => keyboardHasFocus() && drawAhead()}
             overrideProps={A_SCREENFUL_AT_ONCE}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={layout.clearOfButton}
