@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { chromiumOptions, PHONE_SIZE } from "./browser/support/chromium";
 
@@ -5,7 +6,8 @@ export default defineConfig({
     testDir: "browser",
     fullyParallel: true,
     forbidOnly: Boolean(process.env["CI"]),
-    workers: "75%",
+    // Not "75%", which counts cores that this process may not use.
+    workers: Math.max(1, Math.floor(availableParallelism() * 0.75)),
     reporter: "list",
     timeout: 180_000,
     expect: { timeout: 15_000 },

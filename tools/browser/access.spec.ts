@@ -38,6 +38,7 @@ for (const [name, records, colorScheme, width] of [
     ["Vietnamese, dark, 320 wide, long names", inVietnam(longNames), "dark", 320],
 ]) {
     test(`every screen passes the accessibility check in ${name}`, async ({ keeper, page }) => {
+        test.slow();
         await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
         await page.setViewportSize({ width, height: 800 });
         const found = [];
