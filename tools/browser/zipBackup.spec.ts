@@ -11,6 +11,8 @@ const ROOM = /^Photos and PDFs: 2, taking 11 MB/;
 test("a backup's attachments are all there after a restore into an empty app", async ({ keeper, page, browser }) => {
     await keeper.restore(await zipOf(files));
     await keeper.open("/settings/backup");
+    // This line moves the button down when it arrives.
+    await expect(keeper.text(ROOM)).toBeVisible();
     const { name, contents } = await keeper.downloadBackup();
     expect(name).toMatch(/^bill-splitter-backup-.*\.zip$/);
 

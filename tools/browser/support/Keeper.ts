@@ -109,7 +109,8 @@ export class Keeper {
         );
         await this.tap(this.t("backup.replace"));
         this.language = language;
-        await this.text(this.t("backup.restored")).waitFor();
+        // A large restore on a slow machine outlasts an action's limit, so only the test's own applies.
+        await this.text(this.t("backup.restored")).waitFor({ timeout: 0 });
     }
 
     /** Restores the records, then goes straight to an address. */
