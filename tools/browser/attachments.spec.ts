@@ -41,6 +41,7 @@ test("a turned JPEG with a location, a PNG and a PDF are stored upright, small a
         await keeper.control(`Open ${name}`).waitFor();
     }
     await keeper.open("/settings/backup");
+    await keeper.text(/^Photos and PDFs: /).waitFor();
     const backup = await keeper.downloadBackup();
     await keeper.restore(snapshotOf([], { households: [], members: [] }));
     await keeper.restore(backup.contents);
